@@ -1,0 +1,2 @@
+export const SEARCH_RADII_M = [3000, 8000, 20000];
+export const WIDEST_RADIUS_M = SEARCH_RADII_M[SEARCH_RADII_M.length - 1];
