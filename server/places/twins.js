@@ -1,0 +1,66 @@
+import { metresBetween } from '../../rules/geo.js';
+import { fold } from '../../rules/text.js';
+
+const BRANCH_REACH_M = 30;
+const VENUE_REACH_M = 100;
+const SIGHT_REACH_M = 250;
+const STARTER_REACH_M = 600;
+
+/** No twins lie further apart than this. It is the reach of kinds so large that two maps put their middle far apart. */
+export const TWIN_RADIUS_M = 1500;
+
+const SPRAWLING_KINDS = new Set(
+    'park nature_reserve forest beach lake trail promenade cemetery botanical_garden zoo theme_park'.split(' '),
+);
+const FILLER_WORDS = new Set('the a and of at le la les l el il de du des del della di da do d der die das'.split(' '));
+const KIND_WORDS = new Set(
+    `restaurant ristorante restaurante trattoria cafe caffe coffee bakery bar pub tavern saloon lounge club grill kitchen
+    museum musee museo museu gallery theatre cinema park garden market shop store book bookshop bookstore bookseller
+    ресторан кафе бар музеи`.split(/\s+/),
+);
+const SPELLINGS = new Map(Object.entries({ saint: 'st', theater: 'theatre', center: 'centre', mount: 'mt' }));
+
+/** A name's words without case, accents, articles, possessives or plurals. */
+export function nameWords(name) {
+    const words = fold(name).match(/[\p{L}\p{N}]+(['’]s\b)?/gu) ?? [];
+    const telling = words.filter((word) => !FILLER_WORDS.has(word));
+    if (telling.length === 0) return [fold(name)];
+    return telling.map((word) => SPELLINGS.get(word) ?? word.replace(/(?<=..)['’]?s$/, ''));
+}
+
+const isStarter = (place) => place.providerId.startsWith('starter:');
+const isVenue = ({ categories }) => categories.includes('feed_me') || categories.includes('night_moves');
+
+function reachM(a, b) {
+    if (SPRAWLING_KINDS.has(a.types[0]) && SPRAWLING_KINDS.has(b.types[0])) return TWIN_RADIUS_M;
+    if (isStarter(a) || isStarter(b)) return STARTER_REACH_M;
+    if (a.chain && b.chain) return BRANCH_REACH_M;
+    return isVenue(a) ? VENUE_REACH_M : SIGHT_REACH_M;
+}
+
+// A pub can be named after the park that it faces. Date Night holds both, so it shows no likeness.
+function areAlike(a, b) {
+    return isVenue(a) === isVenue(b) || a.categories.some((id) => id !== 'date_night' && b.categories.includes(id));
+}
+
+/** "Tartine" for "Tartine Bakery". Against the starter set, also "Dickens Museum" for "Charles Dickens Museum". */
+function isShortFor(short, long, isLoose) {
+    if (short.every((word) => KIND_WORDS.has(word)) || !short.every((word) => long.includes(word))) return false;
+    return (isLoose && short.length > 1) || long.every((word) => short.includes(word) || KIND_WORDS.has(word));
+}
+
+function shareName(a, b) {
+    const [namesA, namesB] = [a, b].map(({ name, nameEn }) => (nameEn ? [name, nameEn] : [name]).map(nameWords));
+    const isLoose = isStarter(a) !== isStarter(b);
+    const mayShorten = a.types[0] === b.types[0] || (isVenue(a) && isVenue(b));
+    const agree = (one, other) =>
+        one.join('') === other.join('') ||
+        (mayShorten && (isShortFor(one, other, isLoose) || isShortFor(other, one, isLoose)));
+    return namesA.some((one) => namesB.some((other) => agree(one, other)));
+}
+
+/** Whether two place records stand for one real place. */
+export function areTwins(a, b) {
+    if (a.providerId === b.providerId) return true;
+    return metresBetween(a, b) <= reachM(a, b) && areAlike(a, b) && shareName(a, b);
+}
