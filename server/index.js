@@ -1,0 +1,4 @@
+import { createStoreVerifier } from './receipts/storeVerifier.js';
+import { serve } from './serve.js';
+
+await serve(createStoreVerifier);

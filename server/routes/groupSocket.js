@@ -1,0 +1,63 @@
+import { logFailure } from '../log.js';
+
+// The host's 20 s run from the first unanswered ping, so the host is asked often enough to make that exact.
+const HOST_BEAT_MS = 500;
+const GUEST_BEAT_MS = 2000;
+const SILENCE_LIMIT_MS = 4000;
+const FRAMES_PER_SECOND = 40;
+const UNREAD_LIMIT_BYTES = 256 * 1024;
+
+export const SOCKET_OPTIONS = {
+    options: { maxPayload: 128, closeTimeout: 1000 },
+    errorHandler(error, socket) {
+        // Errors with a code are the peer's doing: a broken frame, an oversized one or a lost connection.
+        if (!error.code) logFailure('A group socket', error);
+        socket.terminate();
+    },
+};
+
+function linkTo(socket) {
+    return {
+        send(event) {
+            if (socket.bufferedAmount > UNREAD_LIMIT_BYTES) socket.terminate();
+            else socket.send(JSON.stringify(event));
+        },
+        close: () => socket.close(1000),
+    };
+}
+
+/** Carries one player's events over a WebSocket, and drops a peer that goes silent, floods or never reads. */
+export function attachSocket(socket, connect) {
+    const link = linkTo(socket);
+    const { isHost, disconnect } = connect(link);
+    const beatMs = isHost ? HOST_BEAT_MS : GUEST_BEAT_MS;
+    const framesPerBeat = (FRAMES_PER_SECOND * beatMs) / 1000;
+    let frames = 0;
+    // Silence is counted in beats, not read from a clock, so that a pause of our own drops nobody.
+    let unansweredBeats = 0;
+    const silentMs = () => Math.max(0, unansweredBeats - 1) * beatMs;
+
+    const heartbeat = setInterval(() => {
+        frames = 0;
+        unansweredBeats += 1;
+        if (silentMs() >= SILENCE_LIMIT_MS) socket.terminate();
+        else socket.ping();
+    }, beatMs);
+
+    function handleFrame() {
+        unansweredBeats = 0;
+        frames += 1;
+        if (frames > framesPerBeat) socket.terminate();
+    }
+
+    socket.on('ping', handleFrame).on('pong', handleFrame);
+    socket.on('message', (data) => {
+        handleFrame();
+        // Apps and browsers cannot see protocol pings, so they have a heartbeat of their own.
+        if (String(data) === 'ping') link.send({ type: 'pong' });
+    });
+    socket.on('close', () => {
+        clearInterval(heartbeat);
+        disconnect(silentMs());
+    });
+}
