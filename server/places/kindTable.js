@@ -69,7 +69,7 @@ const TABLE = {
     museum: [[BRAIN], IN, VARIES, 'tourism=museum'],
     gallery: [[BRAIN], IN, VARIES, 'tourism=gallery'],
     arts_centre: [[BRAIN], IN, VARIES, 'amenity=arts_centre @says!=children|institution'],
-    library: [[BRAIN], IN, FREE, 'amenity=library @sight', 'amenity=library @says!=children|institution !@within'],
+    library: [[BRAIN], IN, FREE, 'amenity=library @sight', 'amenity=library @says!=children|institution'],
     bookshop: [[BRAIN], IN, VARIES, 'shop=books !brand'],
     cathedral: [[BRAIN], IN, VARIES, 'amenity=place_of_worship building=cathedral'],
     church: [[BRAIN], IN, VARIES, 'amenity=place_of_worship religion=christian @sight'],
@@ -138,10 +138,23 @@ const TABLE = {
     curiosity: [[WEIRD], OUT, VARIES, 'tourism=attraction !amenity !building !natural !sport !historic !attraction'],
 };
 
+/** Left out, whatever row it matches. */
+export const LEFT_OUT = [
+    '@gated',
+    '@campus tourism!=museum|gallery|attraction amenity!=theatre|planetarium garden:type!=botanical',
+    'leisure=park|garden @tiny !@notable',
+];
+
 /** Every kind of place, imported or from the starter set: the values that `types[0]` can take. */
 export const KINDS = Object.fromEntries(
     Object.entries(TABLE).map(([kind, [categories, setting, priceLevel, ...selectors]]) => [
         kind,
-        { categories, setting, priceLevel, selectors },
+        {
+            categories,
+            setting,
+            priceLevel,
+            selectors,
+            isVenue: categories.includes(FEED) || categories.includes(NIGHT),
+        },
     ]),
 );

@@ -1,5 +1,6 @@
 import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
+import { KINDS } from './kindTable.js';
 
 const BRANCH_REACH_M = 30;
 const VENUE_REACH_M = 100;
@@ -12,6 +13,8 @@ export const TWIN_RADIUS_M = 1500;
 const SPRAWLING_KINDS = new Set(
     'park nature_reserve forest beach lake trail promenade cemetery botanical_garden zoo theme_park'.split(' '),
 );
+const VENUE_KINDS = new Set(Object.keys(KINDS).filter((kind) => KINDS[kind].isVenue));
+const VENUES_AND_SIGHTS = new Set(['market', 'music_venue', 'comedy_club', 'cabaret']);
 const FILLER_WORDS = new Set('the a and of at le la les l el il de du des del della di da do d der die das'.split(' '));
 const KIND_WORDS = new Set(
     `restaurant ristorante restaurante trattoria cafe caffe coffee bakery bar pub tavern saloon lounge club grill kitchen
@@ -28,35 +31,49 @@ export function nameWords(name) {
     return telling.map((word) => SPELLINGS.get(word) ?? word.replace(/(?<=..)['’]?s$/, ''));
 }
 
-const isStarter = (place) => place.providerId.startsWith('starter:');
-const isVenue = ({ categories }) => categories.includes('feed_me') || categories.includes('night_moves');
+/** The words of a name that do more than say what kind of place it is. */
+export const ownWords = (name) => nameWords(name).filter((word) => !KIND_WORDS.has(word));
 
-function reachM(a, b) {
-    if (SPRAWLING_KINDS.has(a.types[0]) && SPRAWLING_KINDS.has(b.types[0])) return TWIN_RADIUS_M;
-    if (isStarter(a) || isStarter(b)) return STARTER_REACH_M;
-    if (a.chain && b.chain) return BRANCH_REACH_M;
-    return isVenue(a) ? VENUE_REACH_M : SIGHT_REACH_M;
+const isStarter = (place) => place.providerId.startsWith('starter:');
+const isVenue = (place) => VENUE_KINDS.has(place.types[0]);
+
+/** How far from an imported place another import of it can lie. */
+export function twinReachM(place) {
+    if (SPRAWLING_KINDS.has(place.types[0])) return TWIN_RADIUS_M;
+    return isVenue(place) ? VENUE_REACH_M : SIGHT_REACH_M;
 }
 
-// A pub can be named after the park that it faces. Date Night holds both, so it shows no likeness.
+function reachM(a, b) {
+    const shared = Math.min(twinReachM(a), twinReachM(b));
+    if (isStarter(a) || isStarter(b)) return Math.max(shared, STARTER_REACH_M);
+    return a.chain && b.chain ? BRANCH_REACH_M : shared;
+}
+
+// A pub can be named after the park that it faces.
 function areAlike(a, b) {
-    return isVenue(a) === isVenue(b) || a.categories.some((id) => id !== 'date_night' && b.categories.includes(id));
+    return isVenue(a) === isVenue(b) || VENUES_AND_SIGHTS.has(a.types[0]) || VENUES_AND_SIGHTS.has(b.types[0]);
 }
 
 /** "Tartine" for "Tartine Bakery". Against the starter set, also "Dickens Museum" for "Charles Dickens Museum". */
 function isShortFor(short, long, isLoose) {
-    if (short.every((word) => KIND_WORDS.has(word)) || !short.every((word) => long.includes(word))) return false;
+    if (!short.every((word) => long.includes(word)) || short.every((word) => KIND_WORDS.has(word))) return false;
     return (isLoose && short.length > 1) || long.every((word) => short.includes(word) || KIND_WORDS.has(word));
 }
 
+// Each place meets all its neighbours, so its names are split once.
+const splitNames = new WeakMap();
+function namesOf(place) {
+    if (!splitNames.has(place)) splitNames.set(place, [place.name, place.nameEn].filter(Boolean).map(nameWords));
+    return splitNames.get(place);
+}
+
 function shareName(a, b) {
-    const [namesA, namesB] = [a, b].map(({ name, nameEn }) => (nameEn ? [name, nameEn] : [name]).map(nameWords));
     const isLoose = isStarter(a) !== isStarter(b);
     const mayShorten = a.types[0] === b.types[0] || (isVenue(a) && isVenue(b));
     const agree = (one, other) =>
         one.join('') === other.join('') ||
         (mayShorten && (isShortFor(one, other, isLoose) || isShortFor(other, one, isLoose)));
-    return namesA.some((one) => namesB.some((other) => agree(one, other)));
+    return namesOf(a).some((one) => namesOf(b).some((other) => agree(one, other)));
 }
 
 /** Whether two place records stand for one real place. */

@@ -1,0 +1,61 @@
+import { KINDS } from '../places/kindTable.js';
+import { nameWords, ownWords } from '../places/twins.js';
+import { metresBetween } from '../../rules/geo.js';
+
+// Further apart than this, two places called "Bella Italia" are more likely a coincidence.
+const NAMESAKE_REACH_M = 25000;
+const BUSINESS_KINDS = /_shop$|^(bookshop|cinema|escape_room|arcade)$/;
+
+const wholeKey = (name) => nameWords(name).join('');
+const isBusiness = ({ types: [kind] }) => KINDS[kind].isVenue || BUSINESS_KINDS.test(kind);
+
+/** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
+export const chainKey = (brand) => ownWords(brand).join('') || wholeKey(brand);
+
+/** What a place would have in common with another branch: a name, or a website named after its first words. */
+function marksOf({ name, nameEn, types: [kind], website }) {
+    const words = ownWords(name);
+    if (words.length === 0) return [];
+    const host = website && new URL(website).hostname.replace(/^www\./, '');
+    return [
+        wholeKey(name),
+        nameEn && wholeKey(nameEn),
+        `${kind}:${words.join('')}`,
+        host?.includes(words[0]) && host,
+    ].filter(Boolean);
+}
+
+/** "Pizza Express Euston" starts with a brand. One word would be too little to go on: "Paul's Place" is no branch. */
+function leadingBrand(name, brands) {
+    const words = ownWords(name);
+    return words.map((_, at) => words.slice(0, at + 1).join('')).find((key, at) => at > 0 && brands.has(key));
+}
+
+function groupByMark(records) {
+    const groups = new Map();
+    for (const record of records) {
+        for (const mark of new Set(marksOf(record))) {
+            if (groups.has(mark)) groups.get(mark).push(record);
+            else groups.set(mark, [record]);
+        }
+    }
+    return [...groups.values()].filter((group) => group.length > 1);
+}
+
+/** Gives a `chain` to the branches that no brand tag marked, and takes every chain out of Date Night. */
+export function markChains(records) {
+    const businesses = records.filter(isBusiness);
+    const brands = new Set(businesses.map(({ chain }) => chain).filter(Boolean));
+    for (const record of businesses) record.chain ??= leadingBrand(record.name, brands);
+
+    for (const group of groupByMark(businesses)) {
+        const key = group.find(({ chain }) => chain)?.chain ?? chainKey(group[0].name);
+        const hasNeighbour = (one) =>
+            group.some((other) => other !== one && metresBetween(one, other) < NAMESAKE_REACH_M);
+        for (const record of group) if (!record.chain && (brands.has(key) || hasNeighbour(record))) record.chain = key;
+    }
+
+    for (const record of records)
+        if (record.chain) record.categories = record.categories.filter((id) => id !== 'date_night');
+    return records.filter(({ categories }) => categories.length > 0);
+}

@@ -1,0 +1,33 @@
+import { CUISINES } from '../places/traitTable.js';
+import { valuesOf } from './selectors.js';
+import { topicsIn } from './wording.js';
+
+const LINK_KEYS = ['wikidata', 'wikipedia'];
+const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'species', 'name:etymology'];
+
+// Mappers often copy the link of a chain, or of the person on the plinth, onto the place itself.
+function hasOwnLink(tags) {
+    const links = LINK_KEYS.filter((key) => tags[key]);
+    return links.length > 0 && !links.some((key) => LINK_OWNERS.some((owner) => tags[`${owner}:${key}`] === tags[key]));
+}
+
+export function cuisinesOf(tags) {
+    return valuesOf(tags.cuisine).flatMap((spelling) => CUISINES.get(spelling) ?? []);
+}
+
+/** A place's tags, with the clues that follow from them and from its `surroundings`, for the tables' selectors. */
+export function withClues(tags, surroundings) {
+    const cuisines = cuisinesOf(tags);
+    const wording = [tags.name, tags['name:en'], tags.cuisine, tags.theme, tags['theatre:genre'], tags['theatre:type']];
+    const topics = topicsIn(wording.join('\n'));
+    const isNotable = hasOwnLink(tags);
+    return {
+        ...tags,
+        ...surroundings,
+        '@says': topics.join(';'),
+        '@serves': cuisines[0]?.id,
+        '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('canteen'),
+        '@notable': isNotable,
+        '@sight': tags.tourism === 'attraction' || (isNotable && Boolean(tags.wikipedia)),
+    };
+}

@@ -1,0 +1,63 @@
+import { fold } from '../../rules/text.js';
+import { KINDS, LEFT_OUT } from '../places/kindTable.js';
+import { TRAIT_SELECTORS } from '../places/traitTable.js';
+import { addressOf } from './address.js';
+import { cuisinesOf } from './clues.js';
+import { phoneOf, websiteOf } from './contact.js';
+import { matcherFor } from './selectors.js';
+
+const COORDINATE_DECIMALS = 6;
+const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
+
+const isLeftOut = matcherFor(LEFT_OUT);
+const KIND_MATCHERS = Object.entries(KINDS).map(([kind, { selectors }]) => [kind, matcherFor(selectors)]);
+const TRAIT_MATCHERS = Object.entries(TRAIT_SELECTORS).map(([trait, selectors]) => [trait, matcherFor(selectors)]);
+
+const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const rounded = (degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS));
+
+/** The kind that the table gives to tags and their clues, if any. */
+export function kindOf(tags) {
+    return isLeftOut(tags) ? undefined : KIND_MATCHERS.find(([, matches]) => matches(tags))?.[0];
+}
+
+function traitsOf(tags) {
+    const cuisines = new Set(cuisinesOf(tags).map(({ id }) => `cuisine:${id}`));
+    return [...cuisines, ...TRAIT_MATCHERS.filter(([, matches]) => matches(tags)).map(([trait]) => trait)];
+}
+
+function priceLevelOf(tags, { categories, priceLevel }) {
+    // On a bar or a market, "fee=no" is about the door and not the bill.
+    if (tags.shop || categories.includes('feed_me') || categories.includes('night_moves')) return priceLevel;
+    if (/^\s*(no|free|donation)\s*$/i.test(tags.fee)) return 0;
+    return tags.fee || tags.charge ? null : priceLevel;
+}
+
+function englishNameOf(tags) {
+    const english = tags['name:en'] ?? tags.int_name;
+    if (!english || !OTHER_SCRIPT.test(tags.name) || OTHER_SCRIPT.test(english)) return undefined;
+    return fold(tags.name).includes(fold(english)) ? undefined : oneLine(english);
+}
+
+/** The place record for a candidate whose tags include their clues. Facts that it lacks are undefined. */
+export function describePlace({ providerId, tags, kind, chain, lat, lng }, town) {
+    const { categories, setting } = KINDS[kind];
+    return {
+        providerId,
+        name: oneLine(tags.name),
+        nameEn: englishNameOf(tags),
+        lat: rounded(lat),
+        lng: rounded(lng),
+        address: oneLine(addressOf(tags, town)),
+        town: town.name,
+        categories,
+        types: [kind, ...traitsOf(tags)],
+        setting: tags.indoor === 'yes' ? 'indoor' : setting,
+        priceLevel: priceLevelOf(tags, KINDS[kind]),
+        notable: tags['@notable'] || undefined,
+        chain,
+        hours: tags.opening_hours,
+        website: websiteOf(tags),
+        phone: phoneOf(tags),
+    };
+}
