@@ -1,0 +1,19 @@
+import { daysBetween } from './calendar.js';
+
+export const NO_STREAK = { current: 0, best: 0, lastPlayedDate: null };
+
+function daysSincePlay({ lastPlayedDate }, date) {
+    return lastPlayedDate === null ? Infinity : daysBetween(lastPlayedDate, date);
+}
+
+export function extendStreak(streak, finishedDate) {
+    const gap = daysSincePlay(streak, finishedDate);
+    if (gap <= 0) return streak;
+    const current = gap === 1 ? streak.current + 1 : 1;
+    return { current, best: Math.max(streak.best, current), lastPlayedDate: finishedDate };
+}
+
+/** The streak as Home shows it: 0 once a day was missed. */
+export function livingStreak(streak, today) {
+    return daysSincePlay(streak, today) > 1 ? 0 : streak.current;
+}
