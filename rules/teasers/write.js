@@ -1,16 +1,49 @@
 import { pickWeighted } from '../deck/draw.js';
-import { CATEGORY_FALLBACKS, LAST_RESORTS } from './fallbacks.js';
 import { hidesNameOf } from './nameRule.js';
+import { fillFrame, sourceTiers } from './sources.js';
 
-/** One teaser for each of a deck's places, in order, and no two equal. */
+const QUICK_READ_LENGTH = 44;
+const SLOW_READ_CHANCE = 0.25;
+const ECHO_CHANCE = 0.05;
+const GLUE_WORDS = new Set(['the', 'and', 'for', 'you', 'your', 'with', 'food']);
+
+function keyWords(text) {
+    return (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter((word) => !GLUE_WORDS.has(word));
+}
+
+function fromRandomStart(items, random) {
+    const start = Math.floor(random() * items.length);
+    return [...items.slice(start), ...items.slice(0, start)];
+}
+
+/** One teaser from a source, or null when the name or the deck so far rules all of them out. */
+function draft({ frames, nouns, weight }, { written, hidesName, echoes, random }) {
+    const firstUsable = (texts) => texts.find((text) => !echoes(text) && hidesName(text)) ?? texts.find(hidesName);
+    const unused = frames.filter((frame) => !written.some((other) => other.frame === frame));
+    const frame = firstUsable(fromRandomStart(unused, random));
+    const noun = frame && firstUsable(nouns);
+    if (noun === undefined) return null;
+
+    const text = fillFrame(frame, noun);
+    if (written.some((other) => other.text === text)) return null;
+    const chance = weight * (echoes(text) ? ECHO_CHANCE : 1) * (text.length > QUICK_READ_LENGTH ? SLOW_READ_CHANCE : 1);
+    return { text, frame, chance };
+}
+
+function nextTeaser(place, { category, written, random }) {
+    const usedWords = new Set(written.flatMap(({ text }) => keyWords(text)));
+    const echoes = (text) => keyWords(text).some((word) => usedWords.has(word));
+    const context = { written, hidesName: hidesNameOf(place), echoes, random };
+    // The last tier passes any name and holds a whole deck, so this always returns.
+    for (const sources of sourceTiers(place.types, category)) {
+        const drafts = sources.map((source) => draft(source, context)).filter(Boolean);
+        if (drafts.length > 0) return pickWeighted(drafts, ({ chance }) => chance, random);
+    }
+}
+
+/** One teaser for each of a deck's places, in order. No two share a frame, and few share a word. */
 export function writeTeasers({ places, category, random }) {
     const written = [];
-    for (const place of places) {
-        const hidesName = hidesNameOf(place);
-        const usable = [CATEGORY_FALLBACKS[category], LAST_RESORTS]
-            .map((lines) => lines.filter((line) => hidesName(line) && !written.includes(line)))
-            .find((lines) => lines.length > 0);
-        written.push(pickWeighted(usable, () => 1, random));
-    }
-    return written;
+    for (const place of places) written.push(nextTeaser(place, { category, written, random }));
+    return written.map(({ text }) => text);
 }

@@ -1,0 +1,57 @@
+export default {
+    theatre: {
+        nouns: ['a theatre', 'a stage show', 'a playhouse'],
+        any: ['A theatre. See what is on.', 'Actors, live, with no pause button'],
+        date_night: [
+            'Keep the drama on stage for once',
+            'Share an armrest at a playhouse',
+            'Curtain up, fingers entwined',
+            'See a show, review it all the way home',
+        ],
+    },
+    cinema: {
+        nouns: ['a cinema', 'a movie', 'a big screen'],
+        any: ['A film you cannot pause', 'A cinema. Trailers count as plot.'],
+        date_night: ['A movie, and the old yawn-and-stretch', 'Big screen, back row, you two'],
+    },
+    opera_house: {
+        nouns: ['an opera house', 'arias', 'sung drama'],
+        any: ['Opera: feelings at full volume', 'High notes, higher stakes'],
+        date_night: ['Arias about love going worse than yours'],
+    },
+    concert_hall: {
+        nouns: ['a concert hall', 'live music', 'an auditorium'],
+        any: ['A concert hall. Clap when others do.', 'Music, straight from its makers'],
+        date_night: ['Audition an "our song", played live'],
+    },
+    ice_rink: {
+        nouns: ['ice skating', 'a rink', 'a frozen floor'],
+        any: ['Skating: falling, with style', 'Glide, wobble, grab the rail'],
+        date_night: ['Ice: an excuse to hold hands', 'Fall for them, literally, at a rink'],
+    },
+    mini_golf: {
+        nouns: ['mini golf', 'a round of putting', 'a tiny course'],
+        any: ['Mini golf, maximum rivalry', 'Tiny putts, enormous feelings'],
+        date_night: ['Mini golf. Learn how they lose.'],
+    },
+    baths: {
+        nouns: ['a bathhouse', 'a long soak', 'steam and hot water'],
+        any: ['A bathhouse. Become soup.', 'Soak until pleasantly wrinkled'],
+        date_night: ['Get into hot water, on purpose'],
+    },
+    ferris_wheel: {
+        nouns: ['a Ferris wheel', 'a slow spin skyward', 'a revolving view'],
+        any: ['Go round in circles, but higher', 'A big wheel to nowhere'],
+        date_night: ['A Ferris wheel. Kiss at the top.'],
+    },
+    scenic_ride: {
+        nouns: ['a scenic ride', 'sightseeing by cable', 'a moving view'],
+        any: ['A ride where the journey is the point', 'Scenery, with your legs off duty'],
+        date_night: ['A scenic ride. Offer the window seat.'],
+    },
+    promenade: {
+        nouns: ['a promenade', 'a long stroll', 'a walkway'],
+        any: ['A promenade. Saunter accordingly.', 'Purpose-built for dawdling'],
+        date_night: ['Stroll arm in arm, like it is 1890'],
+    },
+};

@@ -1,0 +1,159 @@
+export default {
+    animal_cafe: {
+        nouns: ['an animal café', 'drinks among creatures', 'four-legged company'],
+        any: ['A café where animals are management', 'Sip a drink, be judged by a creature', 'Hot drinks, live pets'],
+    },
+    game_cafe: {
+        nouns: ['board games', 'drinks and dice', 'tabletop rivalry'],
+        any: ['Board games. Friendships may vary.', 'Drinks, dice, betrayal', 'Argue over a rulebook, with drinks'],
+    },
+    odd_museum: {
+        nouns: ['an oddball museum', 'peculiar exhibits', 'a strange collection'],
+        any: [
+            'Yes, there is a museum for that',
+            'Exhibits no school trip would cover',
+            'A niche obsession, put on display',
+            'A collection that raises questions',
+        ],
+    },
+    escape_room: {
+        nouns: ['an escape room', 'a locked-door puzzle', 'clues and padlocks'],
+        any: ['Get locked in, for fun', 'An escape room. Panic as a team.', 'Solve puzzles to earn your exit'],
+    },
+    arcade: {
+        nouns: ['an arcade', 'game machines', 'button-mashing'],
+        any: ['An arcade. One more go. One more.', 'Mash buttons, chase a high score', 'Bleeps, bloops, game over'],
+    },
+    maze: {
+        nouns: ['a maze', 'a labyrinth', 'a winding puzzle'],
+        any: ['Get lost, by design', 'A labyrinth: the long way, on purpose', 'A path that will not get to the point'],
+    },
+    carousel: {
+        nouns: ['a carousel', 'a merry-go-round', 'a fairground spin'],
+        any: [
+            'A carousel. You are never too old.',
+            'Ride in circles, arrive happy',
+            'A merry-go-round. Pick your steed.',
+        ],
+    },
+    theme_park: {
+        nouns: ['a theme park', 'rides', 'amusements'],
+        any: ['A theme park. Act your shoe size.', 'Fun, on an industrial scale', 'Amusements for your inner child'],
+    },
+    flea_market: {
+        nouns: ['a flea market', 'second-hand stalls', 'a good rummage'],
+        any: [
+            "Rummage through strangers' pasts",
+            'A flea market. Fleas not included.',
+            'Haggle for a thing you do not need',
+        ],
+    },
+    occult_shop: {
+        nouns: ['a mystic shop', 'esoteric business', 'a brush with the occult'],
+        any: ['A mystic shop. They saw you coming.', 'Retail, but supernatural', 'Ask the cosmos, over a counter'],
+    },
+    antique_shop: {
+        nouns: ['an antique shop', 'vintage finds', 'old treasures'],
+        any: [
+            'Antiques. Possibly haunted.',
+            'Like a museum, but with price tags',
+            "Shop for someone else's heirlooms",
+            'Old things for sale. Mind your elbows.',
+        ],
+    },
+    record_shop: {
+        nouns: ['a record shop', 'crate-digging', 'racks of albums'],
+        any: [
+            'A record shop. Flip, flip, gasp.',
+            'Music you can drop on your foot',
+            'Dig for albums no algorithm knows',
+        ],
+    },
+    game_shop: {
+        nouns: ['a game shop', 'fun in boxes', 'a new hobby'],
+        any: ['A game shop. Roll for willpower.', 'Shelves of fun, rules included', 'Buy your next family argument'],
+    },
+    odd_shop: {
+        nouns: ['an oddball shop', 'niche retail', 'a curious store'],
+        any: [
+            'A shop with a very specific passion',
+            'Things you never knew were for sale',
+            'Niche retail. Extremely niche.',
+            "A store for nobody's grocery list",
+        ],
+    },
+    shipwreck: {
+        nouns: ['a wreck', 'a stranded hulk', 'a lost vessel'],
+        any: ['A wreck, going nowhere slowly', 'What the sea gave back', 'A vessel at its final stop'],
+    },
+    famous_tree: {
+        nouns: ['a famous tree', 'a leafy celebrity', 'one notable trunk'],
+        any: ['A tree more famous than you', 'Meet a celebrity with bark', 'One trunk, many admirers'],
+    },
+    cave: {
+        nouns: ['a cave', 'a hole in the rock', 'a grotto'],
+        any: ['A cave: the original studio flat', 'Peer inside the planet', 'A hole in rock. Test its echo.'],
+    },
+    windmill: {
+        nouns: ['a windmill', 'sails on dry land', 'breeze-powered machinery'],
+        any: ['A windmill. Big fan.', 'A building with sails, going nowhere', 'Green energy, before it was cool'],
+    },
+    fountain: {
+        nouns: ['a fountain', 'a water feature', 'ornamental plumbing'],
+        any: ['A fountain. Have a wish ready.', 'Water, showing off', 'Plumbing, promoted to art'],
+    },
+    mural: {
+        nouns: ['a mural', 'street art', 'a decorated wall', 'public artwork'],
+        any: [
+            'A wall with something to say',
+            'Art too big for your fridge door',
+            'A mural. Step back. Further.',
+            'Street art, no velvet rope',
+            'Go and stare at a wall. An arty one.',
+            'A picture that came with a building',
+            'Artwork nobody can steal',
+            'A mural for your next profile photo',
+        ],
+    },
+    art_installation: {
+        nouns: ['an art installation', 'a public artwork', "an artist's big idea"],
+        any: [
+            'An installation. Yes, that is the art.',
+            'Public art. Theories welcome.',
+            'An artist left this here on purpose',
+            'Conceptual, and hard to walk past',
+        ],
+    },
+    statue: {
+        nouns: ['a statue', 'a sculpted figure', 'someone very still'],
+        any: [
+            'A statue. Find out who, and why.',
+            'Visit someone who never blinks',
+            'A figure, still holding that pose',
+            'A statue. Very good listener.',
+        ],
+    },
+    sculpture: {
+        nouns: ['a sculpture', 'art in 3D', 'a public artwork'],
+        any: [
+            'A sculpture. Guess the title.',
+            'Art you can walk all the way round',
+            'A shape somebody felt strongly about',
+            'A sculpture, loose in public',
+            'Heavy art. Do not try to lift.',
+            'Three dimensions of "what is it?"',
+            'An artwork out in all weathers',
+        ],
+    },
+    curiosity: {
+        nouns: ['a local curiosity', 'an offbeat sight', 'a quirky attraction'],
+        any: [
+            'A local curiosity. Go and gawp.',
+            'A sight that fits no category',
+            'An attraction easier seen than explained',
+            'One of those "you had to be there" sights',
+            'A photo stop that needs a caption',
+            'Sightseeing, wildcard edition',
+        ],
+    },
+};
