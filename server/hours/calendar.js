@@ -1,0 +1,56 @@
+// The two jobs left to opening_hours: mending spellings, and calendars such as "Nov Th[4]", "easter" or "PH".
+import OpeningHours from 'opening_hours';
+import { remember } from './remember.js';
+
+const CACHED_SELECTORS = 50000;
+// Reading a selector is slow and asking it is quick, so each reading answers for a run of days.
+const DAYS_PER_READING = 32;
+
+// The library refuses "PH" and "SH" unless it is given somewhere that has both calendars.
+const WITH_HOLIDAYS = { address: { country_code: 'de', state: 'Berlin' } };
+// The United Kingdom has no common list, so a day there is certain only where its nations agree.
+const NATIONS = { gb: ['England', 'Scotland', 'Northern Ireland'] };
+
+/** "Mon-Fri 9am - 5pm" as "Mo-Fr 09:00-17:00", or '' when it makes no sense. It costs half a millisecond. */
+export function respell(text) {
+    try {
+        return new OpeningHours(text, WITH_HOLIDAYS).prettifyValue();
+    } catch {
+        return '';
+    }
+}
+
+export const isDateSelector = remember(CACHED_SELECTORS, (selector) => respell(selector) !== '');
+
+function matchesOn(dates, selector, address) {
+    // The library prints a request for a patch whenever it lacks a country's holidays, and has no option against it.
+    const { error } = console;
+    console.error = () => {};
+    try {
+        const reading = new OpeningHours(selector, { address });
+        return dates.map((date) => reading.getState(date));
+    } catch {
+        return dates.map(() => false);
+    } finally {
+        console.error = error;
+    }
+}
+
+function readRun(selector, country, run) {
+    // The library reads dates in the process's zone, so it is handed that zone's noon on each calendar date.
+    const firstDay = run * DAYS_PER_READING;
+    const noons = Array.from({ length: DAYS_PER_READING }, (_, day) => new Date(1970, 0, 1 + firstDay + day, 12));
+    const [first, ...others] = (NATIONS[country] ?? [undefined]).map((state) =>
+        matchesOn(noons, selector, { country_code: country, state }),
+    );
+    return first.map((matches, day) => (others.every((other) => other[day] === matches) ? matches : null));
+}
+
+const cachedRun = remember(CACHED_SELECTORS, readRun, (selector, country, run) => `${run}${country} ${selector}`);
+
+/** `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays. */
+export function isDateIn(selector, dayNumber, country) {
+    if (selector.includes('SH')) return null;
+    const run = Math.floor(dayNumber / DAYS_PER_READING);
+    return cachedRun(selector, selector.includes('PH') ? country : '', run)[dayNumber % DAYS_PER_READING];
+}

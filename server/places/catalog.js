@@ -1,0 +1,83 @@
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { MIN_DECK_SIZE } from '../../rules/bracket.js';
+import { CATEGORY_IDS } from '../../rules/categories.js';
+import { WIDEST_RADIUS_M } from '../../rules/search.js';
+import { answerJson } from './answerJson.js';
+import { hideDoubles } from './doubles.js';
+import { PLACE_FILE_EXTENSION, readPlaceFile, regionOf } from './placeFile.js';
+import { NEAR_SHARE, drawVaried } from './sample.js';
+import { circleAround } from './sphere.js';
+import { readStarterRecords } from './starter.js';
+
+// A city settles a count within its first few streets, so the widest search is made only where places are sparse.
+const COUNTING_RADII_M = [300, 3000, WIDEST_RADIUS_M];
+
+/** Newest first, since the newest import of a place is the one to serve. */
+function placeFilesIn(directory) {
+    return (existsSync(directory) ? readdirSync(directory) : [])
+        .filter((name) => name.endsWith(PLACE_FILE_EXTENSION))
+        .map((name) => join(directory, name))
+        .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs);
+}
+
+/** A region's matches, as one `{ source, slots }` for the near places of each sort and one for the far. */
+function groupsWithin(region, circle, category) {
+    const { sortIds, sortCount } = region.tables;
+    const nearSquared = circle.chordSquared * NEAR_SHARE ** 2;
+    const slotsByKey = new Array(2 * sortCount);
+    const groups = [];
+    region.visitWithin(circle, category, (slot, chordSquared) => {
+        const key = 2 * sortIds[slot] + (chordSquared <= nearSquared ? 1 : 0);
+        if (slotsByKey[key]) slotsByKey[key].push(slot);
+        else groups.push({ source: region, slots: (slotsByKey[key] = [slot]) });
+    });
+    return groups;
+}
+
+/** Every imported region in `placesDir`, which may be missing or empty, and the starter set. */
+export async function loadPlaces(placesDir) {
+    const imported = await Promise.all(placeFilesIn(placesDir).map(readPlaceFile));
+    const regions = [...imported, regionOf(readStarterRecords())];
+    hideDoubles(regions);
+
+    /** The body of GET /places, as bytes. */
+    function answer({ lat, lng, radius, category }, nowMs, random) {
+        const circle = circleAround({ lat, lng }, radius);
+        const groups = regions.flatMap((region) => groupsWithin(region, circle, category));
+        return answerJson(drawVaried(groups, nowMs, random), nowMs);
+    }
+
+    /** A chain counts once, as it does in a deck. */
+    function countWithin(circle, category) {
+        const chains = new Set();
+        let independents = 0;
+        for (const region of regions) {
+            region.visitWithin(circle, category, (slot) => {
+                if (region.chainAt(slot)) chains.add(region.chainAt(slot));
+                else independents += 1;
+            });
+        }
+        return independents + chains.size;
+    }
+
+    function someCategoryHas(count, point) {
+        return COUNTING_RADII_M.some((radius) => {
+            const circle = circleAround(point, radius);
+            return CATEGORY_IDS.some((category) => countWithin(circle, category) >= count);
+        });
+    }
+
+    return {
+        answer,
+        countNear: (point, radius, category) => countWithin(circleAround(point, radius), category),
+        /** Whether the widest search from here finds any place at all. */
+        hasPlacesNear: (point) => someCategoryHas(1, point),
+        /** Whether it finds enough for a game in some category, hours aside. */
+        isCovered: (point) => someCategoryHas(MIN_DECK_SIZE, point),
+        /** Every served place of a category, with its stored fields. */
+        *walk(category) {
+            for (const region of regions) yield* region.walk(category);
+        },
+    };
+}

@@ -1,0 +1,80 @@
+import { CLOSING_SOON_MS } from '../../rules/hours.js';
+
+export const ANSWER_SIZE = 60;
+/** A place within this share of the radius is near, and is drawn apart from far places of its sort. */
+export const NEAR_SHARE = 1 / 3;
+const KNOWN_HOURS_WEIGHT = 2;
+
+// The square root lets an abundant sort lead without crowding out the rest: 100 times the places get 10 times the seats.
+function weightOf({ source, slots }) {
+    return Math.sqrt(slots.length) * (source.hasHours(slots[0]) ? KNOWN_HOURS_WEIGHT : 1);
+}
+
+/** Shares `wanted` seats among the groups by weight, and offers each group's places to `accept` in random order. */
+function drawSeats(groups, wanted, random, accept) {
+    function drawOne(pool) {
+        const { source, slots } = pool.group;
+        while (pool.untried > 0) {
+            const at = Math.floor(random() * pool.untried);
+            const slot = slots[at];
+            pool.untried -= 1;
+            slots[at] = slots[pool.untried];
+            slots[pool.untried] = slot;
+            if (accept(source, slot)) {
+                slots[pool.untried] = slots[slots.length - 1];
+                slots.pop();
+                return true;
+            }
+        }
+        return false;
+    }
+
+    let pools = groups
+        .filter(({ slots }) => slots.length)
+        .map((group) => ({ group, weight: weightOf(group), untried: group.slots.length }));
+    let left = wanted;
+    while (left > 0 && pools.length) {
+        const seatsPerWeight = left / pools.reduce((sum, { weight }) => sum + weight, 0);
+        // Fractions of a seat carry over from a random start, so that small groups take turns.
+        let seats = random();
+        for (const pool of pools) {
+            for (seats += pool.weight * seatsPerWeight; seats >= 1; seats -= 1) {
+                if (left > 0 && drawOne(pool)) left -= 1;
+            }
+        }
+        pools = pools.filter(({ untried }) => untried > 0);
+    }
+}
+
+function staysOpen(spans, nowMs) {
+    return spans.length > 0 && spans[0][0] <= nowMs && spans[0][1] - nowMs > CLOSING_SOON_MS;
+}
+
+/**
+ * Up to 60 `{ source, slot, openSpans }`, taken out of `groups`: the `{ source, slots }` of each sort of place found.
+ * Places that a phone can deal come first. Shut places and further branches of a chain only fill the seats left over.
+ */
+export function drawVaried(groups, nowMs, random) {
+    const picks = [];
+    const chains = new Set();
+
+    function acceptDealable(source, slot) {
+        if (!source.couldBeOpen(slot, nowMs)) return false;
+        const chain = source.chainAt(slot);
+        if (chain && chains.has(chain)) return false;
+        const openSpans = source.openSpansAt(slot, nowMs);
+        if (openSpans && !staysOpen(openSpans, nowMs)) return false;
+        if (chain) chains.add(chain);
+        picks.push({ source, slot, openSpans });
+        return true;
+    }
+
+    function acceptAny(source, slot) {
+        picks.push({ source, slot, openSpans: source.openSpansAt(slot, nowMs) });
+        return true;
+    }
+
+    drawSeats(groups, ANSWER_SIZE, random, acceptDealable);
+    if (picks.length < ANSWER_SIZE) drawSeats(groups, ANSWER_SIZE - picks.length, random, acceptAny);
+    return picks;
+}

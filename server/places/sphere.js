@@ -1,0 +1,39 @@
+import { EARTH_RADIUS_M, RADIANS } from '../../rules/geo.js';
+
+// The index holds degrees as integers, to OpenStreetMap's precision.
+export const UNITS_PER_DEGREE = 1e7;
+const RADIUS_CM = EARTH_RADIUS_M * 100;
+
+/** Centimetres from the Earth's centre. Distances between these need no trigonometry and have no seam or pole. */
+export function toVector({ lat, lng }) {
+    const ring = RADIUS_CM * Math.cos(lat * RADIANS);
+    return [ring * Math.cos(lng * RADIANS), ring * Math.sin(lng * RADIANS), RADIUS_CM * Math.sin(lat * RADIANS)];
+}
+
+export function toPoint(x, y, z) {
+    return { lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS, lng: Math.atan2(y, x) / RADIANS };
+}
+
+/** One west-to-east range, or two where the circle crosses longitude 180. */
+function longitudeRanges({ lat, lng }, angle) {
+    const holdsPole = Math.abs(lat) + angle / RADIANS >= 90;
+    if (holdsPole) return [[-180, 180]];
+    const reach = Math.asin(Math.sin(angle) / Math.cos(lat * RADIANS)) / RADIANS;
+    const ranges = [[lng - reach, lng + reach]];
+    if (lng - reach <= -180) ranges.push([lng - reach + 360, 180]);
+    if (lng + reach >= 180) ranges.push([-180, lng + reach - 360]);
+    return ranges;
+}
+
+/** The index `boxes` that hold a circle, and the squared `chord` from its centre's vector to its edge. */
+export function circleAround(point, radiusM) {
+    const angle = radiusM / EARTH_RADIUS_M;
+    const [x, y, z] = toVector(point);
+    const boxes = longitudeRanges(point, angle).map(([west, east]) => ({
+        west: Math.floor(west * UNITS_PER_DEGREE),
+        south: Math.floor((point.lat - angle / RADIANS) * UNITS_PER_DEGREE),
+        east: Math.ceil(east * UNITS_PER_DEGREE),
+        north: Math.ceil((point.lat + angle / RADIANS) * UNITS_PER_DEGREE),
+    }));
+    return { x, y, z, boxes, chordSquared: (2 * RADIUS_CM * Math.sin(angle / 2)) ** 2 };
+}
