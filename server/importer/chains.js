@@ -4,13 +4,26 @@ import { metresBetween } from '../../rules/geo.js';
 
 // Further apart than this, two places called "Bella Italia" are more likely a coincidence.
 const NAMESAKE_REACH_M = 25000;
+const BRANCH_NAME = /\s\S+[^本商飯書茶理]店$/;
+const BRANCH_PAGE = /\/(locations?|stores|branches|filialen?|standorte?)[/.]/i;
 const BUSINESS_KINDS = /_shop$|^(bookshop|cinema|escape_room|arcade)$/;
 
 const wholeKey = (name) => nameWords(name).join('');
 const isBusiness = ({ types: [kind] }) => KINDS[kind].isVenue || BUSINESS_KINDS.test(kind);
 
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
-export const chainKey = (brand) => ownWords(brand).join('') || wholeKey(brand);
+const chainKey = (brand) => ownWords(brand).join('') || wholeKey(brand);
+
+/** The key of the chain that a place's own tags put it in: by a brand, a branch name or a branch's web page. */
+export function declaredChain(tags) {
+    const isBranch =
+        tags.brand ||
+        tags['brand:wikidata'] ||
+        tags.branch ||
+        BRANCH_NAME.test(tags.name) ||
+        BRANCH_PAGE.test(tags.website);
+    return isBranch ? chainKey(tags.brand ?? tags.name.replace(BRANCH_NAME, '')) : undefined;
+}
 
 /** What a place would have in common with another branch: a name, or a website named after its first words. */
 function marksOf({ name, nameEn, types: [kind], website }) {
@@ -25,10 +38,12 @@ function marksOf({ name, nameEn, types: [kind], website }) {
     ].filter(Boolean);
 }
 
-/** "Pizza Express Euston" starts with a brand. One word would be too little to go on: "Paul's Place" is no branch. */
-function leadingBrand(name, brands) {
+/** "Pizza Express Euston" starts with a brand. For a venue one word is too little: "Paul's Place" is no branch. */
+function leadingBrand({ name, types: [kind] }, brands) {
     const words = ownWords(name);
-    return words.map((_, at) => words.slice(0, at + 1).join('')).find((key, at) => at > 0 && brands.has(key));
+    return words
+        .map((_, at) => words.slice(0, at + 1).join(''))
+        .find((key, at) => brands.has(key) && (at > 0 || !KINDS[kind].isVenue));
 }
 
 function groupByMark(records) {
@@ -46,7 +61,7 @@ function groupByMark(records) {
 export function markChains(records) {
     const businesses = records.filter(isBusiness);
     const brands = new Set(businesses.map(({ chain }) => chain).filter(Boolean));
-    for (const record of businesses) record.chain ??= leadingBrand(record.name, brands);
+    for (const record of businesses) record.chain ??= leadingBrand(record, brands);
 
     for (const group of groupByMark(businesses)) {
         const key = group.find(({ chain }) => chain)?.chain ?? chainKey(group[0].name);
@@ -55,6 +70,8 @@ export function markChains(records) {
         for (const record of group) if (!record.chain && (brands.has(key) || hasNeighbour(record))) record.chain = key;
     }
 
+    // On a branded branch, a link is far more often the brand's than its own.
+    for (const record of businesses) if (brands.has(record.chain)) record.notable = undefined;
     for (const record of records)
         if (record.chain) record.categories = record.categories.filter((id) => id !== 'date_night');
     return records.filter(({ categories }) => categories.length > 0);

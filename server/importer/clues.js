@@ -1,9 +1,26 @@
 import { CUISINES } from '../places/traitTable.js';
-import { valuesOf } from './selectors.js';
+import { matcherFor, valuesOf } from './selectors.js';
 import { topicsIn } from './wording.js';
 
 const LINK_KEYS = ['wikidata', 'wikipedia'];
 const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'species', 'name:etymology'];
+const KNOWN_ABROAD_FROM_LANGUAGES = 4;
+
+const isProtected = matcherFor([
+    'wikipedia heritage',
+    'wikipedia listed_status',
+    'wikipedia historic historic!=memorial',
+]);
+const isWrittenUp = matcherFor([
+    'tourism=attraction',
+    'website',
+    'contact:website',
+    'description',
+    'image',
+    'wikimedia_commons',
+]);
+const isKnownAbroad = (tags) =>
+    Object.keys(tags).filter((key) => /^name:[a-z]{2}$/.test(key)).length >= KNOWN_ABROAD_FROM_LANGUAGES;
 
 // Mappers often copy the link of a chain, or of the person on the plinth, onto the place itself.
 function hasOwnLink(tags) {
@@ -26,8 +43,9 @@ export function withClues(tags, surroundings) {
         ...surroundings,
         '@says': topics.join(';'),
         '@serves': cuisines[0]?.id,
-        '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('canteen'),
+        '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('quick_food'),
         '@notable': isNotable,
-        '@sight': tags.tourism === 'attraction' || (isNotable && Boolean(tags.wikipedia)),
+        '@sight': tags.tourism === 'attraction' || (isNotable && (isProtected(tags) || isKnownAbroad(tags))),
+        '@documented': isNotable || isWrittenUp(tags),
     };
 }

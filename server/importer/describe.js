@@ -1,7 +1,8 @@
 import { fold } from '../../rules/text.js';
-import { KINDS, LEFT_OUT } from '../places/kindTable.js';
+import { KINDS, LEFT_OUT, SETTING_SELECTORS } from '../places/kindTable.js';
 import { TRAIT_SELECTORS } from '../places/traitTable.js';
 import { addressOf } from './address.js';
+import { declaredChain } from './chains.js';
 import { cuisinesOf } from './clues.js';
 import { phoneOf, websiteOf } from './contact.js';
 import { matcherFor } from './selectors.js';
@@ -11,14 +12,17 @@ const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
 
 const isLeftOut = matcherFor(LEFT_OUT);
 const KIND_MATCHERS = Object.entries(KINDS).map(([kind, { selectors }]) => [kind, matcherFor(selectors)]);
-const TRAIT_MATCHERS = Object.entries(TRAIT_SELECTORS).map(([trait, selectors]) => [trait, matcherFor(selectors)]);
+const [TRAIT_MATCHERS, SETTING_MATCHERS] = [TRAIT_SELECTORS, SETTING_SELECTORS].map((table) =>
+    Object.entries(table).map(([name, selectors]) => [name, matcherFor(selectors)]),
+);
 
+const firstMatch = (matchers, tags) => matchers.find(([, matches]) => matches(tags))?.[0];
 const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 const rounded = (degrees) => Number(degrees.toFixed(COORDINATE_DECIMALS));
 
 /** The kind that the table gives to tags and their clues, if any. */
 export function kindOf(tags) {
-    return isLeftOut(tags) ? undefined : KIND_MATCHERS.find(([, matches]) => matches(tags))?.[0];
+    return isLeftOut(tags) ? undefined : firstMatch(KIND_MATCHERS, tags);
 }
 
 function traitsOf(tags) {
@@ -26,9 +30,9 @@ function traitsOf(tags) {
     return [...cuisines, ...TRAIT_MATCHERS.filter(([, matches]) => matches(tags)).map(([trait]) => trait)];
 }
 
-function priceLevelOf(tags, { categories, priceLevel }) {
+function priceLevelOf(tags, { isVenue, priceLevel }) {
     // On a bar or a market, "fee=no" is about the door and not the bill.
-    if (tags.shop || categories.includes('feed_me') || categories.includes('night_moves')) return priceLevel;
+    if (tags.shop || isVenue) return priceLevel;
     if (/^\s*(no|free|donation)\s*$/i.test(tags.fee)) return 0;
     return tags.fee || tags.charge ? null : priceLevel;
 }
@@ -39,8 +43,8 @@ function englishNameOf(tags) {
     return fold(tags.name).includes(fold(english)) ? undefined : oneLine(english);
 }
 
-/** The place record for a candidate whose tags include their clues. Facts that it lacks are undefined. */
-export function describePlace({ providerId, tags, kind, chain, lat, lng }, town) {
+/** The place record for a candidate whose tags include their clues. `article` is only for `mergeDoubles`. */
+export function describePlace({ providerId, tags, kind, lat, lng }, town) {
     const { categories, setting } = KINDS[kind];
     return {
         providerId,
@@ -52,10 +56,11 @@ export function describePlace({ providerId, tags, kind, chain, lat, lng }, town)
         town: town.name,
         categories,
         types: [kind, ...traitsOf(tags)],
-        setting: tags.indoor === 'yes' ? 'indoor' : setting,
+        setting: firstMatch(SETTING_MATCHERS, tags) ?? setting,
         priceLevel: priceLevelOf(tags, KINDS[kind]),
         notable: tags['@notable'] || undefined,
-        chain,
+        article: tags['@notable'] && tags.wikidata,
+        chain: declaredChain(tags),
         hours: tags.opening_hours,
         website: websiteOf(tags),
         phone: phoneOf(tags),

@@ -8,6 +8,9 @@ const hasStreet = ({ address, town }) => address !== `Near ${town}`;
 const richness = (record) =>
     SHARED_FACTS.filter((fact) => record[fact]).length + record.types.length + hasStreet(record);
 
+// Two mappers can name one zoo quite differently and still link it to the same article.
+const shareArticle = (a, b) => a.article && a.article === b.article && a.types[0] === b.types[0] && !a.chain;
+
 function absorb(kept, double) {
     for (const fact of SHARED_FACTS) kept[fact] ??= double[fact];
     if (!hasStreet(kept) && hasStreet(double)) kept.address = double.address;
@@ -19,15 +22,17 @@ export function mergeDoubles(records) {
     const ranked = records.toSorted((a, b) => richness(b) - richness(a));
     const around = indexPoints(ranked);
     const absorbed = new Set();
-    return ranked.filter((record, rank) => {
+    const kept = ranked.filter((record, rank) => {
         if (absorbed.has(rank)) return false;
         for (const other of around(record, twinReachM(record))) {
-            if (other <= rank || absorbed.has(other) || !areTwins(record, ranked[other])) continue;
+            if (other <= rank || absorbed.has(other)) continue;
+            if (!shareArticle(record, ranked[other]) && !areTwins(record, ranked[other])) continue;
             absorb(record, ranked[other]);
             absorbed.add(other);
         }
         return true;
     });
+    return kept.map(({ article, ...record }) => record);
 }
 
 /** A place mapped twice is often marked closed or private only once. */

@@ -1,6 +1,6 @@
 import { isNeverOpen } from '../hours/compile.js';
 import { KINDS } from '../places/kindTable.js';
-import { chainKey, markChains } from './chains.js';
+import { markChains } from './chains.js';
 import { withClues } from './clues.js';
 import { describePlace, kindOf } from './describe.js';
 import { mergeDoubles, withoutDoublesOf } from './doubles.js';
@@ -34,10 +34,9 @@ async function readRecords(path, { nearestTown, today, onProgress }) {
         const tags = withClues(candidate.tags, surroundingsOf(candidate));
         const kind = kindOf(tags);
         if (!kind) return;
-        const chain = tags.brand || tags['brand:wikidata'] ? chainKey(tags.brand ?? tags.name) : undefined;
         const isBarred =
             isShut(tags, today) || isPrivate(tags) || (tags.opening_hours && isNeverOpen(tags.opening_hours));
-        (isBarred ? barred : open).push(describePlace({ ...candidate, tags, kind, chain }, nearestTown(candidate)));
+        (isBarred ? barred : open).push(describePlace({ ...candidate, tags, kind }, nearestTown(candidate)));
     });
     return { open, barred };
 }

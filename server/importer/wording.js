@@ -12,33 +12,49 @@ export function anyOf(list) {
 
 // What a name gives away where tags are silent. The tables read these as `@says=topic`.
 const TOPICS = {
+    adult: 'strip_bar strip_club gentlemen_s_club lap_danc* стриптиз* стрип',
     animals: 'cat_cafe dog_cafe owl_cafe katzencafé café_des_chats котокафе 猫カフェ ねこカフェ ふくろうカフェ',
     art: 'art arts arte kunst* художествен* 美術館 アート',
     board_games: 'board_game* game_cafe games_cafe',
     cabaret: 'cabaret burlesque кабаре',
-    canteen: 'canteen cafeteria refectory mensa kantine buffet deli diner express snack* столовая буфет 食堂',
     casino: 'casino spielbank казино',
-    children: 'child* kids youth kinder* enfant* jeunesse infantil ragazzi детск* 児童 こども',
+    children: 'child* kids youth kinder* enfant* jeunesse infantil ragazzi детск* юнош* молодежи 児童 こども',
     cocktails: 'cocktail* speakeasy coctel* коктейл* カクテル',
     coffee: 'coffee espresso roaster* kaffee* кофе* コーヒー 珈琲',
     concerts: 'concert* philharmon* symphony konzert* auditori* филармон* концерт* капелла',
     deli: 'deli delicatessen',
+    district: 'historic_district',
     flea: 'flea flohmarkt puces pulci rastro antique* блошин* 蚤の市',
     history: 'history historic* histoire historia stori* geschichte heritage истори* 歴史 郷土',
     hookah: 'hookah shisha кальян*',
     institution: `universit* universidad* college school campus faculty institut* academy hospital medical student*
         hochschul* schule école escuela escola scuola университет* институт* школ* академи* больниц* 大学 学校 病院`,
     jazz: 'jazz джаз* ジャズ',
+    juice: 'juice smoothie*',
     karaoke: 'karaoke караоке カラオケ',
+    lodging: 'hotel hostel resort communal residents',
     nature: 'natural zoolog* geolog* oceanograph* naturkunde* зоологи* минералоги*',
-    oddities: `illusion* illusioni wax torture oddities curiosities selfie toy magic
-        иллюзий восковых пыток аномалий`,
+    oddities: `illusion* wax torture oddities curiosities selfie toy toys magic upside_down perfum* parfum* anatom* arcade
+        pinball parasit* vagina superhero* show иллюзий восковых пыток аномалий анатомии вверх_дном наоборот великан*
+        игровых_автоматов`,
+    office: 'ltd llc gmbh administrative box_office ticket_office tours пвз',
+    open_air: 'open_air outdoor amphi* plein_air freiluft* freilicht* drive_in',
+    pastries: 'bakery pâtisserie pastisseria pasticceria pastelería croissant*',
+    pitches: 'playground play_area sports_field sports_ground recreation_cent* piscina spielplatz',
+    public: `public* pubblica publique branch community municipal* comunal* civica city county stadt* bücherei médiathèque
+        районная городская публичная 区立 市立 町立 都立 県立 府立`,
+    quick_food: `fast_food street_food takeaway take_out express snack* canteen cafeteria mensa kantine imbiss buffet deli
+        diner bakery burger* kebab gyro* sandwich* bagel* noodle* ramen soup* poke chicken taqueria столовая буфет 食堂
+        定食 ラーメン らーめん`,
     promenade: 'promenade boardwalk esplanade lungomare malecón paseo_marítimo',
     records: 'record* vinyl disc* disk* disque* platten* винил* пластин* レコード ディスク',
     rooftop: 'rooftop roof_terrace roof_garden sky_bar',
     sports: 'sports_bar sport_bar sports_pub спорт_бар',
     stand_up: 'comedy_club comedy_store comedy_cellar stand_up improv стендап',
     tiki: 'tiki',
+    tower: 'tower observatory torre turm башня タワー',
+    transport: 'railway transport cable_car tram automobil* voitures moto aviation 鉄道',
+    truck: 'truck food_cart',
     wine: 'wine* vin vins vino* vini enoteca wein* винн* вино винотека ワイン',
 };
 

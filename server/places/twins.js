@@ -2,7 +2,7 @@ import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
 import { KINDS } from './kindTable.js';
 
-const BRANCH_REACH_M = 30;
+const SAME_DOOR_M = 30;
 const VENUE_REACH_M = 100;
 const SIGHT_REACH_M = 250;
 const STARTER_REACH_M = 600;
@@ -46,7 +46,7 @@ export function twinReachM(place) {
 function reachM(a, b) {
     const shared = Math.min(twinReachM(a), twinReachM(b));
     if (isStarter(a) || isStarter(b)) return Math.max(shared, STARTER_REACH_M);
-    return a.chain && b.chain ? BRANCH_REACH_M : shared;
+    return a.chain && b.chain ? SAME_DOOR_M : shared;
 }
 
 // A pub can be named after the park that it faces.
@@ -79,5 +79,6 @@ function shareName(a, b) {
 /** Whether two place records stand for one real place. */
 export function areTwins(a, b) {
     if (a.providerId === b.providerId) return true;
-    return metresBetween(a, b) <= reachM(a, b) && areAlike(a, b) && shareName(a, b);
+    const apartM = metresBetween(a, b);
+    return apartM <= reachM(a, b) && (apartM <= SAME_DOOR_M || areAlike(a, b)) && shareName(a, b);
 }
