@@ -6,13 +6,16 @@ const WELL_KNOWN_WANTED = 1;
 const LESSER_KNOWN_WANTED = 3;
 const DISTANCE_STEPS_M = [1000, 3000, 8000];
 
-// What a deck mixes. Each chosen card that shares a candidate's value multiplies its chance by `echo`.
+const flavourOf = ({ place }) => place.types.find((type) => type.startsWith('cuisine:')) ?? place.types[0];
+
+// Each chosen card that shares a candidate's value multiplies the candidate's chance by `echo`.
+// Four facets that must mix, and four cards wanted for their fame, can never need more than eight cards.
 const FACETS = [
-    { echo: 0.5, of: ({ place }) => place.types[0] },
-    { echo: 0.15, of: ({ place }) => place.types.find((type) => type.startsWith('cuisine:')) ?? place.types[0] },
-    { echo: 0.7, of: ({ distanceM }) => DISTANCE_STEPS_M.findIndex((step) => distanceM < step) },
-    { echo: 0.85, of: ({ priceBand }) => priceBand },
-    { echo: 0.85, of: ({ setting }) => setting },
+    { mustMix: true, echo: 0.5, of: ({ place }) => place.types[0] },
+    { mustMix: true, echo: 0.7, of: ({ distanceM }) => DISTANCE_STEPS_M.findIndex((step) => distanceM < step) },
+    { mustMix: true, echo: 0.85, of: ({ priceBand }) => priceBand },
+    { mustMix: true, echo: 0.85, of: ({ setting }) => setting },
+    { mustMix: false, echo: 0.15, of: flavourOf },
 ];
 
 function count(items, test) {
@@ -33,7 +36,7 @@ function fillsGap({ isWellKnown, echoes }, chosen) {
     const isAllAlike = (facet) => chosen.every(({ values }) => values[facet] === chosen[0].values[facet]);
     return (
         count(chosen, (other) => other.isWellKnown === isWellKnown) < wanted ||
-        echoes.some((times, facet) => times === 0 && isAllAlike(facet))
+        echoes.some((times, facet) => times === 0 && FACETS[facet].mustMix && isAllAlike(facet))
     );
 }
 

@@ -115,35 +115,66 @@ export const SOLEMN_FRAMES = [
     'A thoughtful stop at {x}',
 ];
 
+/** `weight` is how much a trait is worth telling, against 1 for each of a subject's own lines. */
 export const TRAIT_FRAMES = {
     outdoor_seating: {
+        weight: 6,
         any: ['{x}, with seats outside', '{x}, al fresco if you dare'],
         feed_me: ['{x}. Sit outside, people-watch.'],
         night_moves: ['{x}. Sit outside, judge the moon.'],
         date_night: ['{x}, and two chairs outside'],
     },
     rooftop: {
+        weight: 30,
         any: ['{x}, up on a roof', '{x} at pigeon altitude', 'Going up! Top floor: {x}.'],
         date_night: ['{x} on a rooftop. Smooth.'],
     },
-    vegan: { any: ['{x}, 100% vegan', '{x}, powered entirely by plants', '{x}. Vegans, order anything.'] },
-    vegetarian: { any: ['{x}, all vegetarian', '{x}, with zero meat in sight', '{x}. Veggies run this place.'] },
+    vegan: {
+        weight: 30,
+        any: ['{x}, 100% vegan', '{x}, powered entirely by plants', '{x}. Vegans, order anything.'],
+    },
+    vegetarian: {
+        weight: 30,
+        any: ['{x}, all vegetarian', '{x}, with zero meat in sight', '{x}. Veggies run this place.'],
+    },
     vegan_options: {
+        weight: 2,
         feed_me: ['{x}. Vegans, you can come too.', '{x}, with vegan options'],
         date_night: ['{x}. Dating a vegan? Sorted.'],
     },
     vegetarian_options: {
+        weight: 1,
         feed_me: ['{x}. Herbivores catered for.', '{x}, with veggie options'],
         date_night: ['{x}. Veggie date? Covered.'],
     },
-    halal: { any: ['{x}, with halal on the menu', '{x}. Halal? Yes, available.'] },
-    kosher: { any: ['{x}, with kosher on the menu', '{x}. Kosher? Yes, available.'] },
+    halal: {
+        weight: 3,
+        any: ['{x}, with halal on the menu', '{x}. Halal? Yes, available.'],
+    },
+    kosher: {
+        weight: 3,
+        any: ['{x}, with kosher on the menu', '{x}. Kosher? Yes, available.'],
+    },
+    takeaway: { weight: 1, feed_me: ['{x}. Takeaway is on the table.', '{x}, with a to-go option'] },
     live_music: {
+        weight: 12,
         any: ['{x}, sometimes with live music', '{x}. Musicians may occur.'],
         date_night: ['{x}, with a risk of serenades'],
     },
-    real_ale: { night_moves: ['{x}, with real ale', '{x}. Cask fans, assemble.'] },
-    craft_beer: { night_moves: ['{x}, with craft beer', '{x}. Hop nerds, rejoice.'] },
-    lgbtq: { any: ['{x}, proudly LGBTQ+', '{x}, under the rainbow flag'] },
-    historic: { any: ['{x}, with a past', '{x}, plus a side of history', '{x}. Heritage included.'] },
+    real_ale: {
+        weight: 4,
+        night_moves: ['{x}, with real ale', '{x}. Cask fans, assemble.'],
+    },
+    craft_beer: {
+        weight: 4,
+        night_moves: ['{x}, with craft beer', '{x}. Hop nerds, rejoice.'],
+    },
+    lgbtq: {
+        weight: 30,
+        any: ['{x}, proudly LGBTQ+', '{x}, under the rainbow flag'],
+    },
+    historic: {
+        weight: 2,
+        any: ['{x}, with a past', '{x}, plus a side of history', '{x}. Heritage included.'],
+    },
 };

@@ -17,7 +17,7 @@ const NO_NOUN = [''];
 
 // Against 1 for each line that was written for the subject itself.
 const SHARED_FRAME_WEIGHT = 1.5;
-const EXTRA_FACT_WEIGHT = 12;
+const SIDELINE_WEIGHT = 12;
 
 const byType = (...tables) => new Map(tables.flatMap((table) => Object.entries(table)));
 const KINDS = byType(feedMe, getWeird, touchGrass, bigBrain, nightMoves, dateNight, solemn);
@@ -29,7 +29,7 @@ export function fillFrame(frame, noun) {
 }
 
 function linesFor(wordings, category) {
-    return [...(wordings?.[category] ?? []), ...(wordings?.any ?? [])];
+    return [...(wordings[category] ?? []), ...(wordings.any ?? [])];
 }
 
 function wholeLines(lines) {
@@ -42,14 +42,18 @@ function wholeLines(lines) {
  */
 export function sourceTiers(types, category) {
     const kind = KINDS.get(types.find((type) => KINDS.has(type))) ?? {};
-    const traitFrames = types.flatMap((type) => linesFor(TRAITS.get(type), category));
+    const traits = types.flatMap((type) => TRAITS.get(type) ?? []);
     const specialitiesOf = (group) =>
         types.filter((type) => type.startsWith(`${group}:`)).flatMap((type) => SPECIALITIES.get(type) ?? []);
 
     const about = ({ nouns = [], isSolemn, ...wordings }) => [
         wholeLines(linesFor(wordings, category)),
         { frames: isSolemn ? SOLEMN_FRAMES : CATEGORY_FRAMES[category], nouns, weight: SHARED_FRAME_WEIGHT },
-        { frames: isSolemn ? [] : traitFrames, nouns, weight: EXTRA_FACT_WEIGHT },
+        ...(isSolemn ? [] : traits).map((trait) => ({
+            frames: linesFor(trait, category),
+            nouns,
+            weight: trait.weight,
+        })),
     ];
     const serving = (weight) => ({
         frames: kind.serves ?? [],
@@ -59,7 +63,7 @@ export function sourceTiers(types, category) {
 
     return [
         ...specialitiesOf(kind.knownBy).map((speciality) => [...about(speciality), serving(SHARED_FRAME_WEIGHT)]),
-        [...about(kind), serving(EXTRA_FACT_WEIGHT)],
+        [...about(kind), serving(SIDELINE_WEIGHT)],
         [wholeLines(CATEGORY_FALLBACKS[category])],
         [wholeLines(LAST_RESORTS)],
     ];

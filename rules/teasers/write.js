@@ -1,10 +1,9 @@
-import { pickWeighted } from '../deck/draw.js';
+import { lowest, pickWeighted } from '../deck/draw.js';
 import { hidesNameOf } from './nameRule.js';
 import { fillFrame, sourceTiers } from './sources.js';
 
 const QUICK_READ_LENGTH = 44;
 const SLOW_READ_CHANCE = 0.25;
-const ECHO_CHANCE = 0.05;
 const GLUE_WORDS = new Set(['the', 'and', 'for', 'you', 'your', 'with', 'food']);
 
 function keyWords(text) {
@@ -26,8 +25,7 @@ function draft({ frames, nouns, weight }, { written, hidesName, echoes, random }
 
     const text = fillFrame(frame, noun);
     if (written.some((other) => other.text === text)) return null;
-    const chance = weight * (echoes(text) ? ECHO_CHANCE : 1) * (text.length > QUICK_READ_LENGTH ? SLOW_READ_CHANCE : 1);
-    return { text, frame, chance };
+    return { text, frame, chance: text.length > QUICK_READ_LENGTH ? weight * SLOW_READ_CHANCE : weight };
 }
 
 function nextTeaser(place, { category, written, random }) {
@@ -37,7 +35,8 @@ function nextTeaser(place, { category, written, random }) {
     // The last tier passes any name and holds a whole deck, so this always returns.
     for (const sources of sourceTiers(place.types, category)) {
         const drafts = sources.map((source) => draft(source, context)).filter(Boolean);
-        if (drafts.length > 0) return pickWeighted(drafts, ({ chance }) => chance, random);
+        const freshest = lowest(drafts, ({ text }) => (echoes(text) ? 1 : 0));
+        if (freshest.length > 0) return pickWeighted(freshest, ({ chance }) => chance, random);
     }
 }
 

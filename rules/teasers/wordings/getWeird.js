@@ -116,7 +116,7 @@ export default {
         ],
     },
     art_installation: {
-        nouns: ['an art installation', 'a public artwork', "an artist's big idea"],
+        nouns: ['an art installation', 'a public artwork', 'a creative experiment'],
         any: [
             'An installation. Yes, that is the art.',
             'Public art. Theories welcome.',

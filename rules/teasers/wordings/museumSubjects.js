@@ -38,7 +38,7 @@ export default {
         any: ['Stories of those who served'],
     },
     'subject:music': {
-        nouns: ['a music museum', 'exhibits to hum at', 'tuneful history'],
+        nouns: ['a music museum', 'hummable exhibits', 'tuneful history'],
         any: ['A museum for your ears', 'Liner notes you can walk through'],
     },
     'subject:film': {

@@ -74,7 +74,7 @@ export default {
         any: ['Do go chasing waterfalls', 'A river having a dramatic moment', 'A cascade: white noise, unplugged'],
     },
     hot_spring: {
-        nouns: ['a hot spring', 'thermal water', 'geothermal warmth'],
+        nouns: ['a hot spring', 'thermal water', 'naturally warm water'],
         any: ["A hot spring: the planet's kettle", 'Water, warmed by geology', 'Thermal, with no gas bill'],
     },
     swimming_spot: {

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isUsuallyShut } from '../../rules/usualHours.js';
+import { KINDS } from '../../server/places/kindTable.js';
+import { barePlace, hoursAfterNoon } from '../support/deckPool.js';
+
+function isShutAt(utcHour, kind, fields) {
+    return isUsuallyShut(barePlace('a', { types: [kind], ...fields }), hoursAfterNoon(utcHour - 12));
+}
+
+test('a museum is usually shut at 23:00, a bar at 09:00, and a park never', () => {
+    assert.deepEqual([isShutAt(23, 'museum'), isShutAt(12, 'museum')], [true, false]);
+    assert.deepEqual([isShutAt(9, 'bar'), isShutAt(25, 'bar'), isShutAt(27, 'bar')], [true, false, true]);
+    assert.equal(isShutAt(27, 'park'), false);
+});
+
+test("the hour is the place's own", () => {
+    assert.equal(isShutAt(14, 'museum', { utcOffsetMinutes: 9 * 60 }), true);
+    assert.equal(isShutAt(23, 'museum', { utcOffsetMinutes: -8 * 60 }), false);
+    assert.equal(isShutAt(12.5, 'museum', { utcOffsetMinutes: 5.5 * 60 }), true);
+});
+
+test('longitude stands in for a missing offset', () => {
+    assert.equal(isShutAt(14, 'museum', { lng: 139 }), true);
+    assert.equal(isShutAt(14, 'museum', { lng: 139, utcOffsetMinutes: 0 }), false);
+});
+
+test('known hours outrank the guess', () => {
+    assert.equal(isShutAt(23, 'museum', { openSpans: [[hoursAfterNoon(0), hoursAfterNoon(13)]] }), false);
+});
+
+test('every indoor kind has usual hours', () => {
+    const alwaysOpen = Object.keys(KINDS).filter((kind) => KINDS[kind].setting === 'indoor' && !isShutAt(5, kind));
+    assert.deepEqual(alwaysOpen, []);
+});
