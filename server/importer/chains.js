@@ -34,7 +34,7 @@ function marksOf({ name, nameEn, types: [kind], website }) {
         wholeKey(name),
         nameEn && wholeKey(nameEn),
         `${kind}:${words.join('')}`,
-        host?.includes(words[0]) && host,
+        words[0].length > 2 && host?.includes(words[0]) && host,
     ].filter(Boolean);
 }
 

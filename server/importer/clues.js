@@ -4,6 +4,7 @@ import { topicsIn } from './wording.js';
 
 const LINK_KEYS = ['wikidata', 'wikipedia'];
 const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'species', 'name:etymology'];
+const BEFORE_1800 = /^\D*(1[0-7]\d\d|\d{3}|C\d|C1[0-8])\b/;
 const KNOWN_ABROAD_FROM_LANGUAGES = 4;
 
 const isProtected = matcherFor([
@@ -19,6 +20,7 @@ const isWrittenUp = matcherFor([
     'image',
     'wikimedia_commons',
 ]);
+const isOld = (tags) => BEFORE_1800.test(tags.start_date);
 const isKnownAbroad = (tags) =>
     Object.keys(tags).filter((key) => /^name:[a-z]{2}$/.test(key)).length >= KNOWN_ABROAD_FROM_LANGUAGES;
 
@@ -42,10 +44,12 @@ export function withClues(tags, surroundings) {
         ...tags,
         ...surroundings,
         '@says': topics.join(';'),
+        '@run_by': [...topics, ...topicsIn(tags.operator ?? '')].join(';'),
         '@serves': cuisines[0]?.id,
         '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('quick_food'),
         '@notable': isNotable,
-        '@sight': tags.tourism === 'attraction' || (isNotable && (isProtected(tags) || isKnownAbroad(tags))),
+        '@sight':
+            tags.tourism === 'attraction' || (isNotable && (isProtected(tags) || isOld(tags) || isKnownAbroad(tags))),
         '@documented': isNotable || isWrittenUp(tags),
     };
 }

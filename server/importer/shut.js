@@ -40,7 +40,6 @@ const isTaggedPrivate = matcherFor([
     'access=private|no|permit|members|residents|employees|students|military',
     'access=customers !amenity !shop !fee tourism!=museum|gallery|zoo|aquarium|theme_park|viewpoint',
     'garden:type=private|residential',
-    'fast_food=cafeteria',
     'public=no',
     'private',
 ]);

@@ -16,6 +16,7 @@ const TOPICS = {
     animals: 'cat_cafe dog_cafe owl_cafe katzencafé café_des_chats котокафе 猫カフェ ねこカフェ ふくろうカフェ',
     art: 'art arts arte kunst* художествен* 美術館 アート',
     board_games: 'board_game* game_cafe games_cafe',
+    bridge: 'bridge pont ponte puente brücke мост',
     cabaret: 'cabaret burlesque кабаре',
     casino: 'casino spielbank казино',
     children: 'child* kids youth kinder* enfant* jeunesse infantil ragazzi детск* юнош* молодежи 児童 こども',
@@ -28,11 +29,12 @@ const TOPICS = {
     history: 'history historic* histoire historia stori* geschichte heritage истори* 歴史 郷土',
     hookah: 'hookah shisha кальян*',
     institution: `universit* universidad* college school campus faculty institut* academy hospital medical student*
-        hochschul* schule école escuela escola scuola университет* институт* школ* академи* больниц* 大学 学校 病院`,
+        hochschul* univ schule école escuela escola scuola университет* институт* школ* академи* больниц* 大学 学校 病院`,
     jazz: 'jazz джаз* ジャズ',
     juice: 'juice smoothie*',
     karaoke: 'karaoke караоке カラオケ',
     lodging: 'hotel hostel resort communal residents',
+    memorial: 'memorial plaque grave denkmal памятник',
     nature: 'natural zoolog* geolog* oceanograph* naturkunde* зоологи* минералоги*',
     oddities: `illusion* wax torture oddities curiosities selfie toy toys magic upside_down perfum* parfum* anatom* arcade
         pinball parasit* vagina superhero* show иллюзий восковых пыток аномалий анатомии вверх_дном наоборот великан*
@@ -41,7 +43,7 @@ const TOPICS = {
     open_air: 'open_air outdoor amphi* plein_air freiluft* freilicht* drive_in',
     pastries: 'bakery pâtisserie pastisseria pasticceria pastelería croissant*',
     pitches: 'playground play_area sports_field sports_ground recreation_cent* piscina spielplatz',
-    public: `public* pubblica publique branch community municipal* comunal* civica city county stadt* bücherei médiathèque
+    public: `public* pubblica publique branch community municipal* comunal* civica council borough county stadt* bücherei médiathèque
         районная городская публичная 区立 市立 町立 都立 県立 府立`,
     quick_food: `fast_food street_food takeaway take_out express snack* canteen cafeteria mensa kantine imbiss buffet deli
         diner bakery burger* kebab gyro* sandwich* bagel* noodle* ramen soup* poke chicken taqueria столовая буфет 食堂

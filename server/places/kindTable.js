@@ -69,7 +69,13 @@ const TABLE = {
     museum: [[BRAIN], IN, VARIES, 'tourism=museum'],
     gallery: [[BRAIN], IN, VARIES, 'tourism=gallery'],
     arts_centre: [[BRAIN], IN, VARIES, 'amenity=arts_centre @documented @says!=children|institution'],
-    library: [[BRAIN], IN, FREE, 'amenity=library @sight', 'amenity=library @says=public @says!=children|institution'],
+    library: [
+        [BRAIN],
+        IN,
+        FREE,
+        'amenity=library @sight',
+        'amenity=library @run_by=public @run_by!=children|institution',
+    ],
     bookshop: [[BRAIN], IN, VARIES, 'shop=books !brand @says!=institution|stationery'],
     cathedral: [[BRAIN], IN, VARIES, 'amenity=place_of_worship building=cathedral'],
     church: [[BRAIN], IN, VARIES, 'amenity=place_of_worship religion=christian @sight'],
@@ -137,16 +143,27 @@ const TABLE = {
 
     // Sights that no row above explains
     tower: [[BRAIN, DATE], OUT, VARIES, 'tourism=viewpoint', 'man_made=tower tower:type=observation @documented'],
-    bridge: [[GRASS], OUT, FREE, 'man_made=bridge tourism=attraction'],
+    bridge: [
+        [GRASS, WEIRD],
+        OUT,
+        FREE,
+        'man_made=bridge tourism=attraction',
+        'tourism=attraction @says=bridge !building',
+    ],
     square: [[GRASS], OUT, FREE, 'place=square tourism=attraction'],
     monument: [[BRAIN], OUT, FREE, 'historic=monument|city_gate @notable', 'historic=memorial @sight'],
     landmark: [[BRAIN], OUT, VARIES, 'tourism=attraction @notable building'],
-    curiosity: [[WEIRD], OUT, VARIES, 'tourism=attraction !amenity !building !natural !sport !historic !attraction'],
+    curiosity: [
+        [WEIRD],
+        OUT,
+        VARIES,
+        'tourism=attraction !amenity !building !natural !sport !historic !attraction @says!=memorial',
+    ],
 };
 
 /** Left out, whatever row it matches. */
 export const LEFT_OUT = [
-    '@gated',
+    '@gated tourism!=museum',
     '@campus tourism!=museum|gallery|attraction amenity!=theatre|planetarium garden:type!=botanical',
     '@vast',
     '@says=adult|office',

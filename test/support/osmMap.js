@@ -8,6 +8,9 @@ import { encodeOsmPbf } from './osmPbf.js';
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 const STREET_GAP_M = 300;
 
+/** Reads "amenity=cafe, name=Zed" as tags. */
+export const tagsOf = (text) => Object.fromEntries(text.split(', ').map((tag) => tag.split('=')));
+
 /** The corners of a square around `[east, north]`, with the first repeated to close it. */
 export function square(sideM, [east, north] = [0, 0]) {
     const half = sideM / 2;

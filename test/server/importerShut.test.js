@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createMap, importTags, square, tagsOf } from '../support/osmMap.js';
+
+/** Those of `texts` that are imported, once `tagsFor` has made each into a place. */
+async function survivors(texts, tagsFor) {
+    const records = await importTags(texts.map(tagsFor));
+    return texts.filter((_, at) => records[at]);
+}
+
+const barWith = (text) => ({ amenity: 'bar', ...tagsOf(text) });
+const barWhose = (key) => (text) => ({ amenity: 'bar', [key]: text });
+
+test('a name that says the place has closed', async () => {
+    const closed = `Zed (closed)|Zed [CLOSED]|Zed - Closed|CLOSED: Zed|Closed - Zed|Zed CLOSED|Zed *closed*|vacant
+        |Zed (Permanently closed)|Zed temporarily closed|Zed (closed 2019)|Zed (closed for renovation)|Zed (now closed)
+        |Zed (former)|Zed (disused)|Zed (coming soon)|Zed (fermé)|Zed fermé définitivement|Zed (cerrado)|Zed (tancat)
+        |Zed - chiuso|Zed (dauerhaft geschlossen)|Zed (fechado)|Зет (закрыто)|Зет временно закрыт|ゼット（閉店）|【休業中】ゼット`;
+    const open = [
+        'Behind Closed Doors',
+        'The Closed Loop',
+        'La Ferme',
+        'Enclosed',
+        'Zed (former Bank)',
+        'Sabor do Cerrado',
+        'Zed (closed Mondays)',
+    ];
+    assert.deepEqual(await survivors([...closed.split(/\s*\|/), ...open], barWhose('name')), open);
+});
+
+test('hours that never open', async () => {
+    const closed = [
+        'Closed',
+        'closed',
+        ' CLOSED ',
+        'off',
+        'Mo-Su off',
+        'closed "Back soon"',
+        '"Temporarily closed"',
+        'permanently closed',
+        'fermé',
+        '"by appointment"',
+    ];
+    const open = ['Su off', 'Mo-Fr 09:00-17:00; Sa,Su closed', 'ask at the door', 'Closed Mondays'];
+    assert.deepEqual(await survivors([...closed, ...open], barWhose('opening_hours')), open);
+});
+
+test('a remark that the place has closed or is for insiders', async () => {
+    const closed = [
+        'PERMANENTLY CLOSED',
+        'Closed in May 2021',
+        'Temporarily closed. Fire damage.',
+        'Students and guests only',
+    ];
+    const open = ['Closed on Mondays', 'The terrace is closed in winter', 'Popular with students'];
+    assert.deepEqual(await survivors([...closed, ...open], barWhose('note')), open);
+});
+
+test('tags for a place that is gone or not yet there', async () => {
+    const gone = [
+        'disused=yes',
+        'disused=bar',
+        'abandoned=yes',
+        'disused:amenity=bar',
+        'shop=vacant',
+        'end_date=2024-03',
+        'opening_date=2027',
+        'construction=yes',
+    ];
+    const open = [
+        'disused=no',
+        'disused:amenity=bank',
+        'disused:website=example.com',
+        'end_date=2030',
+        'opening_date=2020-01-31',
+    ];
+    assert.deepEqual(await survivors([...gone, ...open], barWith), open);
+});
+
+test('a garden that is not for everyone', async () => {
+    const barred = [
+        'access=private',
+        'access=Private',
+        'access=no',
+        'access=permit',
+        'access=customers',
+        'garden:type=residential',
+    ];
+    const open = ['access=yes', 'access=permissive', 'access=customers, fee=yes'];
+    assert.deepEqual(await survivors([...barred, ...open], (text) => ({ leisure: 'garden', ...tagsOf(text) })), open);
+});
+
+test('a bar for customers is open to anyone who orders', async () => {
+    assert.deepEqual(await survivors(['access=customers'], barWith), ['access=customers']);
+});
+
+test('the unmarked double of a private or closed place goes with it', async () => {
+    const map = createMap();
+    map.way({ leisure: 'garden', name: 'Keyholder Gardens', access: 'private' }, square(100));
+    map.node({ leisure: 'park', name: 'Keyholder Gardens' }, [10, 10]);
+    map.way({ amenity: 'pub', name: 'The Zed', building: 'yes' }, square(20, [500, 0]));
+    map.node({ amenity: 'pub', name: 'The Zed', opening_hours: 'closed' }, [505, 0]);
+    assert.deepEqual(await map.records(), []);
+});
