@@ -6,21 +6,21 @@ const CACHED_SELECTORS = 50000;
 // Reading a selector is slow and asking it is quick, so each reading answers for a run of days.
 const DAYS_PER_READING = 32;
 
-// The library refuses "PH" and "SH" unless it is given somewhere that has both calendars.
-const WITH_HOLIDAYS = { address: { country_code: 'de', state: 'Berlin' } };
+// The library refuses "PH" without a country, and guesses at day names in that country's language.
+const IN_ENGLISH = { address: { country_code: 'us' } };
 // The United Kingdom has no common list, so a day there is certain only where its nations agree.
 const NATIONS = { gb: ['England', 'Scotland', 'Northern Ireland'] };
 
 /** "Mon-Fri 9am - 5pm" as "Mo-Fr 09:00-17:00", or '' when it makes no sense. It costs half a millisecond. */
 export function respell(text) {
     try {
-        return new OpeningHours(text, WITH_HOLIDAYS).prettifyValue();
+        return new OpeningHours(text, IN_ENGLISH).prettifyValue();
     } catch {
         return '';
     }
 }
 
-export const isDateSelector = remember(CACHED_SELECTORS, (selector) => respell(selector) !== '');
+export const isDateSelector = remember(CACHED_SELECTORS, (selector) => respell(selector.replace('SH', 'PH')) !== '');
 
 function matchesOn(dates, selector, address) {
     // The library prints a request for a patch whenever it lacks a country's holidays, and has no option against it.

@@ -2,7 +2,7 @@ import { isDateSelector, respell } from './calendar.js';
 import { describeSchedule } from './describe.js';
 import { parseRules } from './parse.js';
 import { remember } from './remember.js';
-import { CLEAR, DAY_MINUTES, OPEN_END, SHUT, UNSURE } from './steps.js';
+import { CLEAR, DAY_MINUTES, OPEN_END, SHUT, UNSURE, isSunTime, shiftWeekdays } from './steps.js';
 
 // OpenStreetMap's own limit for a tag.
 const MAX_LENGTH = 255;
@@ -17,12 +17,13 @@ function replacesEarlierHours(rule, previous) {
     return rule.separator === ';' && (rule.namesDays || !previous?.namesDays);
 }
 
-function actionsOf({ state, hasTimes, ranges }) {
-    if (state === SHUT && !hasTimes) return [];
-    return ranges.flatMap(({ from, to, isOpenEnded }) => [
-        ...(from === to ? [] : [[state, from, to]]),
-        ...(isOpenEnded ? [[state === SHUT ? SHUT : OPEN_END, to, OPEN_END_UNTIL]] : []),
-    ]);
+/** `[weekdays, action, from, to]` for each step that one of a rule's time ranges needs. */
+function actionsOf(weekdays, state, { from, to, endsNextDay, isOpenEnded }) {
+    const actions = from === to ? [] : [[weekdays, state, from, to]];
+    if (isOpenEnded) actions.push([weekdays, state === SHUT ? SHUT : OPEN_END, to, OPEN_END_UNTIL]);
+    // A break such as "22:00-06:00 off" also cuts into the next day's own hours.
+    if (state === SHUT && endsNextDay) actions.push([shiftWeekdays(weekdays, 1), SHUT, 0, to - DAY_MINUTES]);
+    return actions;
 }
 
 function toSchedule(rules) {
@@ -30,21 +31,31 @@ function toSchedule(rules) {
     const dates = [''];
     let weekdaysSet = 0;
     rules.forEach((rule, index) => {
+        const ranges = rule.state === SHUT && !rule.hasTimes ? [] : rule.ranges;
         for (const { weekdays, selector } of rule.occasions) {
             if (!dates.includes(selector)) dates.push(selector);
-            const when = [weekdays, dates.indexOf(selector)];
-            if (weekdays & weekdaysSet && replacesEarlierHours(rule, rules[index - 1]))
-                steps.push(...when, CLEAR, 0, 0);
-            for (const action of actionsOf(rule)) steps.push(...when, ...action);
+            const clears = weekdays & weekdaysSet && replacesEarlierHours(rule, rules[index - 1]);
+            const actions = clears ? [[weekdays, CLEAR, 0, 0]] : [];
+            for (const range of ranges) actions.push(...actionsOf(weekdays, rule.state, range));
+            for (const [days, action, from, to] of actions) steps.push(days, dates.indexOf(selector), action, from, to);
             weekdaysSet |= weekdays;
         }
     });
     return { steps, start: 0, end: steps.length, dates };
 }
 
+/** "sunset-sunrise off" cannot be put into lines that hold all year. */
+function isBreakBySun({ state, ranges }) {
+    return state === SHUT && ranges.some(({ from, to }) => isSunTime(from) || isSunTime(to));
+}
+
+function saysNothing({ state, namesDays, hasTimes }) {
+    return state === UNSURE && !namesDays && !hasTimes;
+}
+
 function compile(text) {
     const parsed = text.length <= MAX_LENGTH && (parseRules(text) ?? parseRules(respell(text)));
-    if (!parsed || parsed.every((rule) => rule.state === UNSURE && !rule.namesDays && !rule.hasTimes)) return null;
+    if (!parsed || parsed.every(saysNothing) || parsed.some(isBreakBySun)) return null;
 
     // "|| closed" only repeats what goes without saying.
     const rules = parsed.filter((rule) => !(rule.separator === '||' && rule.state === SHUT));

@@ -106,9 +106,11 @@ export function describeSchedule(schedule) {
         return toLines(namedTexts, selectorText(schedule.dates[index + 1]));
     });
 
-    const isUsuallyClosed = usual.every((text) => text === CLOSED);
-    if (isUsuallyClosed && exceptions.length) {
-        return { lines: [...exceptions, `Other days: ${CLOSED}`], isNeverOpen: false };
+    // "Mon–Fri: Closed" would mislead above a season that opens those days.
+    const opensSpecially = usual.some((text, day) => text === CLOSED && special.some((texts) => texts[day] !== CLOSED));
+    if (opensSpecially) {
+        const openDays = toLines(usual.map((text) => (text === CLOSED ? null : text)));
+        return { lines: [...openDays, ...exceptions, `Other days: ${CLOSED}`], isNeverOpen: false };
     }
-    return { lines: [...toLines(usual), ...exceptions], isNeverOpen: isUsuallyClosed };
+    return { lines: [...toLines(usual), ...exceptions], isNeverOpen: usual.every((text) => text === CLOSED) };
 }

@@ -1,5 +1,5 @@
 // Reads OpenStreetMap's opening_hours syntax in its standard spelling. Date selectors are passed on as text.
-import { DAY_MINUTES, EVERY_WEEKDAY, OPEN, SHUT, SUN_EVENTS, UNSURE, packSunTime } from './steps.js';
+import { DAY_MINUTES, EVERY_WEEKDAY, OPEN, SHUT, SUN_EVENTS, UNSURE, packSunTime, shiftWeekdays } from './steps.js';
 
 export const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
@@ -15,7 +15,7 @@ const RANGE = `${TIME}(?:-${TIME}\\+?|\\+)`;
 const RULE = new RegExp(
     `^(?:(?<dates>${DATE_WORD}(?:${DATE_WORD}|${WEEKDAY}\\[-?\\d\\]|days?|[-+,/ ]|\\d\\d?(?!\\d))*?)(?:: ?| |$))?` +
         `(?:(?<holiday>[PS]H) (?=${WEEKDAY}))?(?<days>${DAY}(?:, ?${DAY})*)?:? ?` +
-        `(?<ranges>${RANGE}(?:, ?${RANGE})*|24/7)? ?(?<word>open|off|closed|unknown)? ?(?<comment>")?$`,
+        `(?<ranges>${RANGE}(?:(?:, ?| )${RANGE})*|24/7)? ?(?<word>open|off|closed|unknown)? ?(?<comment>")?$`,
 );
 const RANGE_PARTS = new RegExp(`(${TIME})(?:-(${TIME}))?(\\+)?`, 'g');
 const TIME_PARTS = new RegExp(`^\\(?(${SUN})?([+-])?(?:(\\d+):(\\d+))?`);
@@ -26,7 +26,7 @@ const SEPARATOR = new RegExp(`(;|\\|\\||(?<=:\\d\\d|[+)"]|${SUN}|open|off|closed
 
 const STATE_OF_WORD = { open: OPEN, off: SHUT, closed: SHUT, unknown: UNSURE };
 const USUAL_SUN_MINUTE = { dawn: 330, sunrise: 360, sunset: 1080, dusk: 1110 };
-const WHOLE_DAY = [{ from: 0, to: DAY_MINUTES, isOpenEnded: false }];
+const WHOLE_DAY = [{ from: 0, to: DAY_MINUTES, endsNextDay: false, isOpenEnded: false }];
 
 function readTime(text) {
     const [, event, sign, hours = 0, minutes = 0] = TIME_PARTS.exec(text);
@@ -40,14 +40,18 @@ function readRange([, fromText, toText, plus]) {
     const [from, to] = [readTime(fromText), readTime(toText ?? fromText)];
     if (from.usual >= DAY_MINUTES || to.usual > 2 * DAY_MINUTES) return null;
     const endsNextDay = toText !== undefined && to.usual <= from.usual && !to.isNightfall;
-    return { from: from.time, to: to.time + (endsNextDay ? DAY_MINUTES : 0), isOpenEnded: plus !== undefined };
+    return {
+        from: from.time,
+        to: to.time + (endsNextDay ? DAY_MINUTES : 0),
+        endsNextDay,
+        isOpenEnded: plus !== undefined,
+    };
 }
 
 function weekdayMask(first, last = first) {
     const start = WEEKDAY_CODES.indexOf(first);
     const length = ((WEEKDAY_CODES.indexOf(last) - start + 7) % 7) + 1;
-    const bits = ((1 << length) - 1) << start;
-    return (bits | (bits >> 7)) & EVERY_WEEKDAY;
+    return shiftWeekdays((1 << length) - 1, start);
 }
 
 /** "May-Oct Sa,PH" applies on two occasions: Saturdays in "May-Oct", and any weekday in "May-Oct PH". */

@@ -13,6 +13,10 @@ export const STEP_SIZE = 5;
 
 export const EVERY_WEEKDAY = 0b1111111;
 
+export function shiftWeekdays(mask, days) {
+    return ((mask << days) | (mask >> (7 - days))) & EVERY_WEEKDAY;
+}
+
 /** DATES indexes a list of selectors such as "Apr-Sep" or "PH". The first of them is the empty one. */
 export const ANY_DATE = 0;
 

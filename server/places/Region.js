@@ -43,11 +43,11 @@ export default class Region {
         }
     }
 
-    /** The served places of every category inside the circle. */
+    /** The set of served places of every category inside the circle. */
     slotsWithin(circle) {
         const slots = new Set();
         for (const category of this.categories.keys()) this.visitWithin(circle, category, (slot) => slots.add(slot));
-        return [...slots];
+        return slots;
     }
 
     chordSquaredTo({ x, y, z }, slot) {

@@ -38,8 +38,9 @@ function groupsWithin(region, circle, category) {
 /** Every imported region in `placesDir`, which may be missing or empty, and the starter set. */
 export async function loadPlaces(placesDir) {
     const imported = await Promise.all(placeFilesIn(placesDir).map(readPlaceFile));
-    const regions = [...imported, regionOf(readStarterRecords())];
-    hideDoubles(regions);
+    const starter = regionOf(readStarterRecords());
+    hideDoubles(imported, starter);
+    const regions = [...imported, starter];
 
     /** The body of GET /places, as bytes. */
     function answer({ lat, lng, radius, category }, nowMs, random) {

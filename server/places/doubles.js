@@ -1,46 +1,63 @@
 import { remember } from '../hours/remember.js';
-import { circleAround } from './sphere.js';
+import { areWithin, circleAround } from './sphere.js';
 import { TWIN_RADIUS_M, areTwins } from './twins.js';
 
-const SAME_SPOT_M = 2;
 const CLEARING_M = 30000;
 const CACHED_PLACES = 50000;
 
-/** Calls `found(slot, otherSlot)` for each place of `region` that `other` holds too. */
-function findDoubles(region, other, found) {
+function repeatedHashes(regions) {
+    const hashes = new Uint32Array(regions.reduce((sum, { count }) => sum + count, 0));
+    let filled = 0;
+    for (const { tables, count } of regions) {
+        hashes.set(tables.idHashes, filled);
+        filled += count;
+    }
+    return new Set(hashes.sort().filter((hash, at) => hash === hashes[at + 1]));
+}
+
+/** Ids are compared wherever they lie, since two extracts can each clip a large park and put its middle far apart. */
+function hideRepeatedIds(regions) {
+    const suspects = repeatedHashes(regions);
+    const seen = new Set();
+    for (const region of regions) {
+        region.tables.idHashes.forEach((hash, slot) => {
+            if (!suspects.has(hash)) return;
+            const { providerId } = region.placeAt(slot);
+            if (seen.has(providerId)) region.hide(slot);
+            seen.add(providerId);
+        });
+    }
+}
+
+/** Calls `found(slot, otherSlot)` for each place of `region` that has a twin in `other`. */
+function findTwins(region, other, found) {
     const otherAt = remember(CACHED_PLACES, (slot) => other.placeAt(slot));
     const near = (point, radiusM) => other.slotsWithin(circleAround(point, radiusM));
-
-    function twinsAmong(candidates, slot) {
-        const place = candidates.length ? region.placeAt(slot) : null;
-        return candidates.filter((otherSlot) => areTwins(place, otherAt(otherSlot)));
-    }
 
     // Slots run from neighbour to neighbour, so one wide search that finds nothing clears a long run of them.
     let clearing = null;
     for (let slot = 0; slot < region.count; slot += 1) {
-        if (clearing && region.chordSquaredTo(clearing, slot) <= clearing.chordSquared) continue;
-        if (region.hidden[slot]) continue;
-        const point = region.pointAt(slot);
-
-        // Where extracts overlap, nearly every double lies on the very same spot.
-        let twins = twinsAmong(near(point, SAME_SPOT_M), slot);
-        if (twins.length === 0) {
-            const neighbours = near(point, TWIN_RADIUS_M);
-            twins = twinsAmong(neighbours, slot);
-            const isRemote = neighbours.length === 0 && near(point, CLEARING_M + TWIN_RADIUS_M).length === 0;
-            if (isRemote) clearing = circleAround(point, CLEARING_M);
+        if (region.hidden[slot] || (clearing && region.chordSquaredTo(clearing, slot) <= clearing.chordSquared))
+            continue;
+        const place = region.placeAt(slot);
+        const neighbours = near(place, TWIN_RADIUS_M);
+        for (const otherSlot of neighbours) if (areTwins(place, otherAt(otherSlot))) found(slot, otherSlot);
+        if (neighbours.size === 0 && near(place, CLEARING_M + TWIN_RADIUS_M).size === 0) {
+            clearing = circleAround(place, CLEARING_M);
         }
-        for (const otherSlot of twins) found(slot, otherSlot);
     }
 }
 
-/** Where several regions hold one place, only the earliest of them goes on serving it. */
-export function hideDoubles(regions) {
-    regions.forEach((later, index) => {
-        for (const earlier of regions.slice(0, index)) {
-            if (later.count <= earlier.count) findDoubles(later, earlier, (slot) => later.hide(slot));
-            else findDoubles(earlier, later, (_, slot) => later.hide(slot));
-        }
+function hideTwins(earlier, later) {
+    if (!areWithin(earlier.tables.bounds, later.tables.bounds, TWIN_RADIUS_M)) return;
+    if (later.count <= earlier.count) findTwins(later, earlier, (slot) => later.hide(slot));
+    else findTwins(earlier, later, (_, slot) => later.hide(slot));
+}
+
+/** Where several regions hold one place, the first of them goes on serving it, and the starter set comes last. */
+export function hideDoubles(imported, starter) {
+    if (imported.length > 1) hideRepeatedIds(imported);
+    [...imported, starter].forEach((later, index) => {
+        for (const earlier of imported.slice(0, index)) hideTwins(earlier, later);
     });
 }

@@ -9,7 +9,7 @@ import { buildRegion } from './regionTables.js';
 export const PLACE_FILE_EXTENSION = '.places';
 
 const MAGIC = 'WHIMBOUT';
-const VERSION = 1;
+const VERSION = 2;
 const [VERSION_AT, CHECKSUM_AT, TABLES_SIZE_AT, HEADER_SIZE] = [8, 12, 16, 20];
 // The most that Node reads in one call.
 const MAX_FILE_BYTES = 2 ** 31 - 1;

@@ -1,10 +1,12 @@
 // Turns place records into what a region is served from: finished JSON, and flat tables that point into it.
+import { crc32 } from 'node:zlib';
 import zoneAt from '@photostructure/tz-lookup';
 import KDBush from 'kdbush';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { compileHours } from '../hours/compile.js';
 import { DATES, STEP_SIZE } from '../hours/steps.js';
-import { UNITS_PER_DEGREE, toVector } from './sphere.js';
+import { sortOf } from './sample.js';
+import { UNITS_PER_DEGREE, boundsOf, toVector } from './sphere.js';
 
 const PLACES_PER_CHUNK = 2000;
 
@@ -50,11 +52,6 @@ function storedJson(record, hours) {
     }).slice(0, -1);
 }
 
-/** Places of one sort are alike for the purpose of a varied answer. */
-function sortOf({ types, setting, priceLevel, notable }, hours) {
-    return `${types[0]} ${setting} ${priceLevel} ${Boolean(notable)} ${Boolean(hours)}`;
-}
-
 function categoryTable(records, category) {
     const slots = [];
     records.forEach(({ categories }, slot) => categories.includes(category) && slots.push(slot));
@@ -68,6 +65,7 @@ export function buildRegion(unordered) {
     const [zones, sorts, dates, chains] = [numbering(), numbering(), numbering(['']), numbering([undefined])];
     const columns = {
         vectors: new Int32Array(3 * count),
+        idHashes: new Uint32Array(count),
         zoneIds: new Uint16Array(count),
         sortIds: new Uint16Array(count),
         chainIds: new Uint32Array(count),
@@ -83,6 +81,7 @@ export function buildRegion(unordered) {
             steps.push(at % STEP_SIZE === DATES ? dates.numberOf(hours.dates[cell]) : cell),
         );
         columns.vectors.set(toVector(record).map(Math.round), 3 * slot);
+        columns.idHashes[slot] = crc32(record.providerId);
         columns.zoneIds[slot] = zones.numberOf(zoneAt(record.lat, record.lng));
         columns.sortIds[slot] = sorts.numberOf(sortOf(record, hours));
         columns.chainIds[slot] = chains.numberOf(record.chain);
@@ -99,6 +98,7 @@ export function buildRegion(unordered) {
 
     const tables = {
         ...columns,
+        bounds: boundsOf(columns.vectors),
         steps: Int32Array.from(steps),
         zones: zones.values,
         dates: dates.values,

@@ -5,6 +5,11 @@ export const ANSWER_SIZE = 60;
 export const NEAR_SHARE = 1 / 3;
 const KNOWN_HOURS_WEIGHT = 2;
 
+/** Places of one sort are alike for the purpose of a varied answer. */
+export function sortOf({ types, setting, priceLevel, notable }, hours) {
+    return `${types[0]} ${setting} ${priceLevel} ${Boolean(notable)} ${Boolean(hours)}`;
+}
+
 // The square root lets an abundant sort lead without crowding out the rest: 100 times the places get 10 times the seats.
 function weightOf({ source, slots }) {
     return Math.sqrt(slots.length) * (source.hasHours(slots[0]) ? KNOWN_HOURS_WEIGHT : 1);

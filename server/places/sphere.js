@@ -2,7 +2,8 @@ import { EARTH_RADIUS_M, RADIANS } from '../../rules/geo.js';
 
 // The index holds degrees as integers, to OpenStreetMap's precision.
 export const UNITS_PER_DEGREE = 1e7;
-const RADIUS_CM = EARTH_RADIUS_M * 100;
+const CM_PER_METRE = 100;
+const RADIUS_CM = EARTH_RADIUS_M * CM_PER_METRE;
 
 /** Centimetres from the Earth's centre. Distances between these need no trigonometry and have no seam or pole. */
 export function toVector({ lat, lng }) {
@@ -36,4 +37,20 @@ export function circleAround(point, radiusM) {
         north: Math.ceil((point.lat + angle / RADIANS) * UNITS_PER_DEGREE),
     }));
     return { x, y, z, boxes, chordSquared: (2 * RADIUS_CM * Math.sin(angle / 2)) ** 2 };
+}
+
+/** `[least, most]` on each axis of a flat list of vectors. */
+export function boundsOf(vectors) {
+    const bounds = [0, 1, 2].map(() => [Infinity, -Infinity]);
+    vectors.forEach((value, at) => {
+        const axis = bounds[at % 3];
+        axis[0] = Math.min(axis[0], value);
+        axis[1] = Math.max(axis[1], value);
+    });
+    return bounds;
+}
+
+export function areWithin(bounds, others, metres) {
+    const gap = metres * CM_PER_METRE;
+    return bounds.every(([least, most], axis) => least - gap <= others[axis][1] && most + gap >= others[axis][0]);
 }

@@ -28,6 +28,8 @@ export function placeRecord(fields) {
     };
 }
 
+export const placeRecords = (length, fields) => Array.from({ length }, () => placeRecord(fields));
+
 const directories = [];
 process.on('exit', () => directories.forEach((directory) => rmSync(directory, { recursive: true, force: true })));
 
