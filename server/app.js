@@ -16,6 +16,12 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const STALLED_CONNECTION_MS = 15_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+/** No hook runs for a URL that the router cannot read, so nothing else would ever close an upgrade's socket. */
+function refuseUnroutable(error, request, reply) {
+    reply.raw.once('finish', () => request.socket.destroy());
+    sendError(error, request, reply.header('connection', 'close'));
+}
+
 function createServer(settings) {
     return Fastify({
         // Fastify and its plugins log URLs, which hold coordinates, town queries and player ids. See log.js.
@@ -25,7 +31,7 @@ function createServer(settings) {
         requestTimeout: REQUEST_TIMEOUT_MS,
         connectionTimeout: STALLED_CONNECTION_MS,
         http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
-        frameworkErrors: sendError,
+        frameworkErrors: refuseUnroutable,
     });
 }
 

@@ -25,7 +25,8 @@ const record = (required, optional = {}) => ({
 
 const placeId = filledText(200);
 const playerId = text(100);
-const nickname = text(300);
+// Its length is judged by rules/group.js, which counts characters as people do.
+const nickname = { type: 'string' };
 const setting = { enum: ['indoor', 'outdoor', null] };
 
 const card = record(

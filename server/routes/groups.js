@@ -1,7 +1,7 @@
 import Ajv from 'ajv';
 import { cleanCode } from '../../rules/group.js';
 import { Refusal } from '../refusal.js';
-import { createGroupLimit } from './groupLimits.js';
+import { createGroupLimits } from './groupLimits.js';
 import { CREATE_BODY, JOIN_BODY, PLAYER_ONLY, REOPEN_BODY, VOTE_BODY } from './groupSchemas.js';
 import { attachSocket } from './groupSocket.js';
 
@@ -17,10 +17,8 @@ export default async function groupsRoutes(app, { authority }) {
         done();
     });
 
-    const limit = createGroupLimit(app, authority);
+    const { forAnyone, forPlayers } = createGroupLimits(app, authority);
     const withDeck = { bodyLimit: DECK_BODY_LIMIT_BYTES };
-    const forAnyone = { preValidation: limit({ needsSeat: false }) };
-    const forPlayers = { preValidation: limit({ needsSeat: true }), config: { rateLimit: false } };
 
     const groupCall = (name, body, options) =>
         app.post(`/sessions/:code/${name}`, { ...options, schema: { body } }, (request) =>
