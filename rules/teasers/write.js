@@ -1,13 +1,16 @@
 import { lowest, pickWeighted } from '../deck/draw.js';
 import { hidesNameOf } from './nameRule.js';
-import { fillFrame, sourceTiers } from './sources.js';
+import { SLOT, fillFrame, sourceTiers } from './sources.js';
 
 const QUICK_READ_LENGTH = 44;
 const SLOW_READ_CHANCE = 0.25;
+const STEM_LENGTH = 5;
 const GLUE_WORDS = new Set(['the', 'and', 'for', 'you', 'your', 'with', 'food']);
 
+/** Cut short, so that "loiter" echoes "loitering". */
 function keyWords(text) {
-    return (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter((word) => !GLUE_WORDS.has(word));
+    const words = text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+    return words.filter((word) => !GLUE_WORDS.has(word)).map((word) => word.slice(0, STEM_LENGTH));
 }
 
 function fromRandomStart(items, random) {
@@ -20,8 +23,8 @@ function draft({ frames, nouns, weight }, { written, hidesName, echoes, random }
     const firstUsable = (texts) => texts.find((text) => !echoes(text) && hidesName(text)) ?? texts.find(hidesName);
     const unused = frames.filter((frame) => !written.some((other) => other.frame === frame));
     const frame = firstUsable(fromRandomStart(unused, random));
-    const noun = frame && firstUsable(nouns);
-    if (noun === undefined) return null;
+    const noun = frame?.includes(SLOT) ? firstUsable(nouns) : '';
+    if (frame === undefined || noun === undefined) return null;
 
     const text = fillFrame(frame, noun);
     if (written.some((other) => other.text === text)) return null;
@@ -33,7 +36,7 @@ function nextTeaser(place, { category, written, random }) {
     const echoes = (text) => keyWords(text).some((word) => usedWords.has(word));
     const context = { written, hidesName: hidesNameOf(place), echoes, random };
     // The last tier passes any name and holds a whole deck, so this always returns.
-    for (const sources of sourceTiers(place.types, category)) {
+    for (const sources of sourceTiers(place, category)) {
         const drafts = sources.map((source) => draft(source, context)).filter(Boolean);
         const freshest = lowest(drafts, ({ text }) => (echoes(text) ? 1 : 0));
         if (freshest.length > 0) return pickWeighted(freshest, ({ chance }) => chance, random);

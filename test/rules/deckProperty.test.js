@@ -14,7 +14,9 @@ const mostly = (usual, other) =>
 
 /** The hardest names are made of the very words that the place's teasers would use. */
 function awkwardName(types, category, picks) {
-    const texts = sourceTiers(types, category).flatMap((tier) => tier.flatMap(({ frames, nouns }) => [frames, nouns]));
+    const texts = sourceTiers({ types }, category).flatMap((tier) =>
+        tier.flatMap(({ frames, nouns }) => [frames, nouns]),
+    );
     return picks.flatMap((pick) => texts[pick % texts.length].slice(0, 4)).join(' ');
 }
 

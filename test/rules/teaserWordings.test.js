@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { SOLEMN_FRAMES } from '../../rules/teasers/frames.js';
 import { hidesNameOf } from '../../rules/teasers/nameRule.js';
-import { fillFrame, sourceTiers } from '../../rules/teasers/sources.js';
+import { SLOT, fillFrame, sourceTiers } from '../../rules/teasers/sources.js';
 import { KINDS } from '../../server/places/kindTable.js';
 import { TRAITS } from '../../server/places/traitTable.js';
 import { barePlace, decksOf, many } from '../support/deckPool.js';
@@ -11,20 +11,20 @@ import { barePlace, decksOf, many } from '../support/deckPool.js';
 const GENERIC_TIERS = 2;
 const SPECIALITIES = TRAITS.filter((trait) => trait.includes(':'));
 const kindFor = (speciality) => (speciality.startsWith('subject:') ? 'museum' : 'restaurant');
-const ownSources = (types, category) => sourceTiers(types, category).slice(0, -GENERIC_TIERS).flat();
+const ownSources = (types, category) => sourceTiers({ types }, category).slice(0, -GENERIC_TIERS).flat();
 const teasersOf = (cards) => cards.map(({ teaser }) => teaser);
 const teasersFor = (types, category) => teasersOf(decksOf([barePlace('a', { types })], { category }).flat());
 
 function textsOf(sources) {
     return sources.flatMap(({ frames, nouns }) =>
-        frames.flatMap((frame) => nouns.map((noun) => fillFrame(frame, noun))),
+        frames.flatMap((frame) => (frame.includes(SLOT) ? nouns.map((noun) => fillFrame(frame, noun)) : frame)),
     );
 }
 
 const EVERY_TEASER = [
     ...new Set(
         Object.keys(KINDS).flatMap((kind) => [
-            ...CATEGORY_IDS.flatMap((category) => textsOf(sourceTiers([kind, ...TRAITS], category).flat())),
+            ...CATEGORY_IDS.flatMap((category) => textsOf(sourceTiers({ types: [kind, ...TRAITS] }, category).flat())),
             ...SPECIALITIES.flatMap((speciality) => textsOf(ownSources([kind, speciality], 'feed_me').slice(-1))),
         ]),
     ),
@@ -100,10 +100,19 @@ test('no frame is used twice in a deck', () => {
     }
 });
 
+test('a sight whose name shows it to be a memorial gets no joke, and a bar still does', () => {
+    const framesFor = (name, ...types) => sourceTiers({ name, types }, 'get_weird')[0].flatMap(({ frames }) => frames);
+    assert.deepEqual(framesFor('Fableton Holocaust Museum', 'museum', 'subject:history'), SOLEMN_FRAMES);
+    assert.deepEqual(framesFor('Jardin du Mémorial', 'garden', 'historic'), SOLEMN_FRAMES);
+    assert.deepEqual(framesFor('Жертвам наводнения', 'sculpture'), SOLEMN_FRAMES);
+    assert.notDeepEqual(framesFor('Warren Gravel Garden', 'garden'), SOLEMN_FRAMES);
+    assert.notDeepEqual(framesFor('The Crypt', 'bar'), SOLEMN_FRAMES);
+});
+
 test('places of worship and remembrance are never put in a joke', () => {
     const kinds = ['cathedral', 'church', 'mosque', 'synagogue', 'shrine', 'temple', 'cemetery', 'monument'];
     const frames = kinds
         .flatMap((kind) => CATEGORY_IDS.flatMap((category) => ownSources([kind, ...TRAITS], category)))
-        .flatMap((source) => source.frames.filter((frame) => frame.includes('{x}')));
+        .flatMap((source) => source.frames.filter((frame) => frame.includes(SLOT)));
     assert.deepEqual(new Set(frames), new Set(SOLEMN_FRAMES));
 });

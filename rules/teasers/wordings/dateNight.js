@@ -1,12 +1,12 @@
 export default {
     theatre: {
         nouns: ['a theatre', 'a stage show', 'a playhouse'],
-        any: ['A theatre. See what is on.', 'Actors, live, with no pause button'],
+        any: ['A theatre. See what is on.', 'Actors, live, with no pause button', '{x}. Gasp in unison.'],
         date_night: [
-            'Keep the drama on stage for once',
+            'Leave all drama on stage, for once',
             'Share an armrest at a playhouse',
             'Curtain up, fingers entwined',
-            'See a show, review it all the way home',
+            'See a show, play critics going home',
         ],
     },
     cinema: {
@@ -16,17 +16,17 @@ export default {
     },
     opera_house: {
         nouns: ['an opera house', 'arias', 'sung drama'],
-        any: ['Opera: feelings at full volume', 'High notes, higher stakes'],
+        any: ['Opera: feelings at full volume', '{x}: high notes, higher stakes'],
         date_night: ['Arias about love going worse than yours'],
     },
     concert_hall: {
-        nouns: ['a concert hall', 'live music', 'an auditorium'],
-        any: ['A concert hall. Clap when others do.', 'Music, straight from its makers'],
+        nouns: ['a concert hall', 'live music', 'a recital'],
+        any: ['A concert hall. Clap when others do.', 'Music, live and unbuffered'],
         date_night: ['Audition an "our song", played live'],
     },
     ice_rink: {
         nouns: ['ice skating', 'a rink', 'a frozen floor'],
-        any: ['Skating: falling, with style', 'Glide, wobble, grab the rail'],
+        any: ['Skating: falling, with style', '{x}: glide, wobble, grab a rail'],
         date_night: ['Ice: an excuse to hold hands', 'Fall for them, literally, at a rink'],
     },
     mini_golf: {
@@ -37,21 +37,21 @@ export default {
     baths: {
         nouns: ['a bathhouse', 'a long soak', 'steam and hot water'],
         any: ['A bathhouse. Become soup.', 'Soak until pleasantly wrinkled'],
-        date_night: ['Get into hot water, on purpose'],
+        date_night: ['{x}. Wrinkle up together.'],
     },
     ferris_wheel: {
-        nouns: ['a Ferris wheel', 'a slow spin skyward', 'a revolving view'],
-        any: ['Go round in circles, but higher', 'A big wheel to nowhere'],
+        nouns: ['a Ferris wheel', 'a sky-high spin', 'a revolving view'],
+        any: ['A ride in circles, only higher', 'A big wheel to nowhere'],
         date_night: ['A Ferris wheel. Kiss at the top.'],
     },
     scenic_ride: {
         nouns: ['a scenic ride', 'sightseeing by cable', 'a moving view'],
-        any: ['A ride where the journey is the point', 'Scenery, with your legs off duty'],
+        any: ['A ride where the journey is the point', '{x}, with your legs off duty'],
         date_night: ['A scenic ride. Offer the window seat.'],
     },
     promenade: {
         nouns: ['a promenade', 'a long stroll', 'a walkway'],
-        any: ['A promenade. Saunter accordingly.', 'Purpose-built for dawdling'],
+        any: ['A promenade. Saunter accordingly.', 'A walkway built for dawdling'],
         date_night: ['Stroll arm in arm, like it is 1890'],
     },
 };

@@ -3,11 +3,11 @@ import feedMe from './feedMe.js';
 export default {
     'cuisine:bagel': {
         nouns: ['bagels', 'chewy bread rings'],
-        feed_me: ['Bagels: a plan with one hole in it', 'Bread, but with a hole in the middle'],
+        feed_me: ['Bagels: a plan with one hole in it', '{x}, for a well-rounded day'],
     },
     'cuisine:barbecue': {
         nouns: ['barbecue', 'BBQ', 'fire-cooked food'],
-        feed_me: ['Barbecue. Do not wear white.', 'Where there is smoke, there is a meal'],
+        feed_me: ['Barbecue. Do not wear white.', "Where there's smoke, there's {x}"],
         date_night: ['Barbecue. Love them at their messiest.'],
     },
     'cuisine:breakfast': {
@@ -20,7 +20,7 @@ export default {
         feed_me: [
             'A burger. Both hands, no dignity.',
             'Bun, patty, bun. A flawless system.',
-            'Unhinge jaw, insert patty',
+            '{x}. Unhinge jaw, proceed.',
         ],
     },
     'cuisine:cake': {
@@ -29,20 +29,16 @@ export default {
     },
     'cuisine:chicken': {
         nouns: ['chicken', 'poultry'],
-        feed_me: [
-            'Cross the road for chicken',
-            'Poultry in motion, towards your mouth',
-            'Winner, winner. You know the rest.',
-        ],
+        feed_me: ['Cross the road for chicken', 'Poultry in motion, towards your mouth', 'Winner, winner, {x} dinner'],
     },
     'cuisine:coffee': feedMe.coffee_shop,
     'cuisine:crepe': {
         nouns: ['pancakes', 'crêpes'],
-        feed_me: ['Pancakes: flat, yet uplifting', 'Batter, flipped by a professional'],
+        feed_me: ['Pancakes: flat, yet uplifting', '{x}, flipped by a professional'],
     },
     'cuisine:curry': {
         nouns: ['curry', 'spiced, saucy things'],
-        feed_me: ['Curry. Be honest about your heat level.', 'Spices, sauce, shirt at risk'],
+        feed_me: ['Curry. Be honest about your heat level.', '{x}. Your shirt is at risk.'],
         date_night: ['Curry favour, with actual curry'],
     },
     'cuisine:dim_sum': {
@@ -56,7 +52,7 @@ export default {
     },
     'cuisine:donut': {
         nouns: ['doughnuts', 'sweet fried dough'],
-        feed_me: ['Doughnuts: a well-rounded meal', 'Fried dough. Sugar on your chin.'],
+        feed_me: ['{x}. Join the inner circle.', 'Fried dough. Sugar on your chin.'],
     },
     'cuisine:dumplings': {
         nouns: ['dumplings', 'little edible parcels'],
@@ -65,15 +61,15 @@ export default {
     },
     'cuisine:falafel': {
         nouns: ['falafel', 'chickpea fritters'],
-        feed_me: ['Falafel: what chickpeas dream of', 'Legumes, fried into greatness'],
+        feed_me: ['Falafel: what chickpeas dream of', '{x}: legumes gone crunchy'],
     },
     'cuisine:fish_and_chips': {
         nouns: ['fish and chips', 'a battered supper'],
-        feed_me: ['Fish and chips. Watch for gulls.', 'Batter, salt, vinegar. Done.'],
+        feed_me: ['Fish and chips. Watch for gulls.', '{x}. Pass the vinegar.'],
     },
     'cuisine:grill': {
         nouns: ['grilled food', 'flame-cooked fare'],
-        feed_me: ['Food with grill marks to show off', 'Cooked over heat, like our ancestors did'],
+        feed_me: ['Food with grill marks to show off', '{x}, as cave dwellers intended'],
         date_night: ['A grill, in case sparks need help'],
     },
     'cuisine:hot_dog': {
@@ -89,7 +85,7 @@ export default {
     'cuisine:juice': feedMe.juice_bar,
     'cuisine:kebab': {
         nouns: ['kebabs', 'something off a skewer'],
-        feed_me: ['A kebab. Lean forward to eat.', 'Skewered, roasted, all yours'],
+        feed_me: ['A kebab. Lean forward to eat.', '{x}. Napkins advised.'],
     },
     'cuisine:noodles': {
         nouns: ['noodles', 'long, slurpable carbs'],
@@ -97,11 +93,11 @@ export default {
     },
     'cuisine:pie': {
         nouns: ['pie', 'filled pastry'],
-        feed_me: ['Pie. Easy as that.', 'Pastry with something to hide'],
+        feed_me: ['Pie. Easy as that.', 'Pastry with a filling to confess'],
     },
     'cuisine:pizza': {
         nouns: ['pizza', 'a slice or five', 'dough with toppings'],
-        feed_me: ['Pizza. Has it ever let you down?', 'Round meal, eaten in triangles', 'Crust, sauce, cheese, peace'],
+        feed_me: ['Pizza. Has it ever let you down?', '{x}: geometry you can eat', 'Crust, sauce, cheese, world peace'],
         date_night: ['Pizza. Settle the pineapple question.', 'True love leaves you the last slice'],
     },
     'cuisine:poke': {
@@ -135,17 +131,17 @@ export default {
     },
     'cuisine:soup': {
         nouns: ['soup', 'a meal by the ladle'],
-        feed_me: ['Soup: a hug, with a spoon', 'Comfort, served by ladle'],
+        feed_me: ['Soup: a hug, with a spoon', '{x}. Chewing optional.'],
     },
     'cuisine:steak': {
         nouns: ['steak', 'serious beef', 'a slab of meat'],
-        feed_me: ['Steak. A rare opportunity.', 'Have beef, in the nice sense'],
+        feed_me: ['Steak. A rare opportunity.', '{x}. Loosen your belt.'],
         date_night: ['A date with high steaks', 'The only beef between you two'],
     },
     'cuisine:sushi': {
         nouns: ['sushi', 'nigiri and friends', 'Japanese rice rolls'],
-        feed_me: ['Sushi. That is how you roll.', 'Rice, wearing tiny fish blankets', 'Misjudge some wasabi'],
-        date_night: ['Sushi with your soy mate', 'Blame the blushing on wasabi'],
+        feed_me: ['Sushi. That is how you roll.', '{x}. Chopstick exam today.'],
+        date_night: ['Sushi with your soy mate', '{x}. Blame wasabi for blushing.'],
     },
     'cuisine:tacos': {
         nouns: ['tacos', 'loaded tortillas'],

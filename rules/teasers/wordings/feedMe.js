@@ -25,8 +25,12 @@ export default {
             'See how they treat a waiter',
             'A meal, then a duel over the bill',
             'A restaurant. Check your teeth after.',
-            'Order two things, swap halfway',
-            'Gaze fondly over a menu',
+            'Order two dishes, swap halfway',
+            'Gaze fondly while a chef does the work',
+            '"Not hungry," they say. Order extra.',
+            'Napkins on laps, hearts on sleeves',
+            'Romance, with cutlery',
+            'Three courses of getting to know you',
         ],
     },
     casual_restaurant: {
@@ -52,12 +56,12 @@ export default {
         serves: ['A café that does {x}', '{x}, café-style', 'Hot drinks, plus {x}'],
         feed_me: [
             'A café. Loitering is the point.',
-            'Something hot, something to nibble',
+            'A hot drink and something to nibble',
             'Start your novel at a café table',
             'Café stop. You deserve a sit-down.',
             'Hold a warm cup, stare into space',
             'Little-treat time, at a café',
-            'Make one cup last an hour',
+            'A café. Make one cup last an hour.',
         ],
         date_night: ['Two cups, one long conversation'],
     },
@@ -65,21 +69,21 @@ export default {
         nouns: ['coffee', 'a caffeine stop', 'a cup of joe'],
         feed_me: [
             'Coffee first, personality second',
-            'Hot bean water, as nature intended',
+            '{x}. Spill the beans.',
             'Let a barista fix everything',
-            'Caffeine: cheaper than a holiday',
+            'Caffeine: a nap in a cup',
             'Your battery is low. Insert coffee.',
             'A cup of joe. Sleep is overrated.',
         ],
         date_night: ['"Just coffee." Sure it is.'],
     },
     tea_house: {
-        nouns: ['a pot of tea', 'hot leaf juice', 'a well-steeped cuppa'],
-        any: ['Tea: sip some, spill some', 'Leaves, hot water, inner peace', 'Put your problems on to steep'],
+        nouns: ['a pot of tea', 'hot leaf juice', 'a cuppa'],
+        any: ['Tea: sip some, spill some', 'Leaves, hot water, inner peace', '{x}. Let your problems steep.'],
     },
     bubble_tea: {
-        nouns: ['bubble tea', 'boba', 'tapioca pearls'],
-        any: ['A drink you have to chew', 'Boba. Chase that last pearl.', 'Bubble tea, comically wide straw'],
+        nouns: ['bubble tea', 'boba', 'pearl milk tea'],
+        any: ['{x}: a drink you can chew', 'Boba. Chase that last pearl.', 'Bubble tea, comically wide straw'],
     },
     juice_bar: {
         nouns: ['a juice stop', 'drinkable fruit', 'liquid vitamins'],
@@ -90,12 +94,12 @@ export default {
         any: ['Brain freeze, by the scoop', 'Ice cream is a meal if you believe', 'A dessert with a melting deadline'],
     },
     bakery: {
-        nouns: ['a bakery', 'baked goods', 'oven-made carbs'],
+        nouns: ['a bakery', 'baked goods', 'a bread shop'],
         feed_me: [
             'A bakery. Inhale deeply.',
-            'Flour, living its dream',
+            '{x}: flour, living its dream',
             'Baked goods. Wear the crumbs proudly.',
-            'Carbs that rose to the occasion',
+            'Bread that rose to the occasion',
         ],
     },
     dessert_shop: {
@@ -103,9 +107,9 @@ export default {
         any: ['Skip straight to dessert', 'Your sweet tooth made this booking', 'Pastries. Point at two.'],
     },
     deli: {
-        nouns: ['a deli', 'a counter of good things', 'picnic supplies'],
+        nouns: ['a deli', 'a food counter', 'picnic supplies'],
         serves: ['A deli that does {x}', '{x} from a counter'],
-        any: ['A deli. Point at everything.', 'Provisions, from behind glass', 'Raid a counter, call it lunch'],
+        any: ['A deli. Point at everything.', '{x}. Sample with your eyes.', 'Raid a counter, call it lunch'],
     },
     food_hall: {
         nouns: ['a food hall', 'a row of kitchens', 'rival counters'],
@@ -118,6 +122,6 @@ export default {
     },
     market: {
         nouns: ['a market', 'stall-hopping', 'rows of traders'],
-        any: ['Graze your way round a market', 'Stalls to browse, no list required', 'Forage, but with vendors'],
+        any: ['Graze your way round a market', 'Market stalls, no shopping list', 'A market: foraging, made easy'],
     },
 };

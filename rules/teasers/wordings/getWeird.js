@@ -1,6 +1,6 @@
 export default {
     animal_cafe: {
-        nouns: ['an animal café', 'drinks among creatures', 'four-legged company'],
+        nouns: ['an animal café', 'drinks among creatures', 'tea with critters'],
         any: ['A café where animals are management', 'Sip a drink, be judged by a creature', 'Hot drinks, live pets'],
     },
     game_cafe: {
@@ -22,56 +22,48 @@ export default {
     },
     arcade: {
         nouns: ['an arcade', 'game machines', 'button-mashing'],
-        any: ['An arcade. One more go. One more.', 'Mash buttons, chase a high score', 'Bleeps, bloops, game over'],
+        any: ['An arcade. One more go. One more.', 'Mash buttons, chase a high score', '{x}: bleep, bloop, game over'],
     },
     maze: {
         nouns: ['a maze', 'a labyrinth', 'a winding puzzle'],
-        any: ['Get lost, by design', 'A labyrinth: the long way, on purpose', 'A path that will not get to the point'],
+        any: ['{x}. Get lost, by design.', 'A labyrinth: the long way, on purpose', '{x}. Your satnav cannot help.'],
     },
     carousel: {
         nouns: ['a carousel', 'a merry-go-round', 'a fairground spin'],
-        any: [
-            'A carousel. You are never too old.',
-            'Ride in circles, arrive happy',
-            'A merry-go-round. Pick your steed.',
-        ],
+        any: ['A carousel. You are never too old.', '{x}. Go nowhere, happily.', 'A merry-go-round. Pick your steed.'],
     },
     theme_park: {
         nouns: ['a theme park', 'rides', 'amusements'],
-        any: ['A theme park. Act your shoe size.', 'Fun, on an industrial scale', 'Amusements for your inner child'],
+        any: [
+            'A theme park. Act your shoe size.',
+            '{x}: fun on an industrial scale',
+            'Amusements for your inner child',
+        ],
     },
     flea_market: {
         nouns: ['a flea market', 'second-hand stalls', 'a good rummage'],
-        any: [
-            "Rummage through strangers' pasts",
-            'A flea market. Fleas not included.',
-            'Haggle for a thing you do not need',
-        ],
+        any: ["Rummage through strangers' pasts", 'A flea market. Fleas not included.', '{x}. Haggle for junk.'],
     },
     occult_shop: {
         nouns: ['a mystic shop', 'esoteric business', 'a brush with the occult'],
-        any: ['A mystic shop. They saw you coming.', 'Retail, but supernatural', 'Ask the cosmos, over a counter'],
+        any: ['A mystic shop. They saw you coming.', 'Retail, but supernatural', '{x}. The signs say go.'],
     },
     antique_shop: {
         nouns: ['an antique shop', 'vintage finds', 'old treasures'],
         any: [
             'Antiques. Possibly haunted.',
-            'Like a museum, but with price tags',
+            '{x}: history with price tags',
             "Shop for someone else's heirlooms",
             'Old things for sale. Mind your elbows.',
         ],
     },
     record_shop: {
         nouns: ['a record shop', 'crate-digging', 'racks of albums'],
-        any: [
-            'A record shop. Flip, flip, gasp.',
-            'Music you can drop on your foot',
-            'Dig for albums no algorithm knows',
-        ],
+        any: ['A record shop. Flip, flip, gasp.', '{x}: music you can hold', 'Dig for albums no algorithm knows'],
     },
     game_shop: {
         nouns: ['a game shop', 'fun in boxes', 'a new hobby'],
-        any: ['A game shop. Roll for willpower.', 'Shelves of fun, rules included', 'Buy your next family argument'],
+        any: ['A game shop. Roll for willpower.', '{x}, rulebook included', '{x}. Buy your next family feud.'],
     },
     odd_shop: {
         nouns: ['an oddball shop', 'niche retail', 'a curious store'],
@@ -84,34 +76,34 @@ export default {
     },
     shipwreck: {
         nouns: ['a wreck', 'a stranded hulk', 'a lost vessel'],
-        any: ['A wreck, going nowhere slowly', 'What the sea gave back', 'A vessel at its final stop'],
+        any: ['A wreck, going nowhere slowly', '{x}, slowly joining the sea', 'A vessel at its final stop'],
     },
     famous_tree: {
         nouns: ['a famous tree', 'a leafy celebrity', 'one notable trunk'],
-        any: ['A tree more famous than you', 'Meet a celebrity with bark', 'One trunk, many admirers'],
+        any: ['A tree more famous than you', '{x}. All bark, no autographs.', '{x}, quietly outliving us all'],
     },
     cave: {
         nouns: ['a cave', 'a hole in the rock', 'a grotto'],
-        any: ['A cave: the original studio flat', 'Peer inside the planet', 'A hole in rock. Test its echo.'],
+        any: ['A cave: the original studio flat', '{x}. Peer inside the planet.', 'A hole in rock. Test its echo.'],
     },
     windmill: {
         nouns: ['a windmill', 'sails on dry land', 'breeze-powered machinery'],
-        any: ['A windmill. Big fan.', 'A building with sails, going nowhere', 'Green energy, before it was cool'],
+        any: ['A windmill. Big fan.', 'A building with sails, going nowhere', '{x}: green before it was cool'],
     },
     fountain: {
         nouns: ['a fountain', 'a water feature', 'ornamental plumbing'],
-        any: ['A fountain. Have a wish ready.', 'Water, showing off', 'Plumbing, promoted to art'],
+        any: ['A fountain. Have a wish ready.', '{x}: H2O, showing off', '{x}. Mild splash risk.'],
     },
     mural: {
         nouns: ['a mural', 'street art', 'a decorated wall', 'public artwork'],
         any: [
-            'A wall with something to say',
-            'Art too big for your fridge door',
+            '{x} with something to say',
+            '{x}, too big for a fridge door',
             'A mural. Step back. Further.',
             'Street art, no velvet rope',
             'Go and stare at a wall. An arty one.',
             'A picture that came with a building',
-            'Artwork nobody can steal',
+            'Wall art no thief could carry',
             'A mural for your next profile photo',
         ],
     },
@@ -120,28 +112,28 @@ export default {
         any: [
             'An installation. Yes, that is the art.',
             'Public art. Theories welcome.',
-            'An artist left this here on purpose',
-            'Conceptual, and hard to walk past',
+            'Public art, left here on purpose',
+            '{x}. Ask "but why?"',
         ],
     },
     statue: {
-        nouns: ['a statue', 'a sculpted figure', 'someone very still'],
+        nouns: ['a statue', 'a sculpted figure', 'a likeness in 3D'],
         any: [
             'A statue. Find out who, and why.',
-            'Visit someone who never blinks',
-            'A figure, still holding that pose',
+            '{x}, unbeaten at staring contests',
+            '{x}, still holding that pose',
             'A statue. Very good listener.',
         ],
     },
     sculpture: {
         nouns: ['a sculpture', 'art in 3D', 'a public artwork'],
         any: [
-            'A sculpture. Guess the title.',
+            '{x}. Guess its title.',
             'Art you can walk all the way round',
-            'A shape somebody felt strongly about',
+            '{x}. Try copying its pose.',
             'A sculpture, loose in public',
             'Heavy art. Do not try to lift.',
-            'Three dimensions of "what is it?"',
+            '{x}. But what is it?',
             'An artwork out in all weathers',
         ],
     },

@@ -1,32 +1,32 @@
 export default {
     'subject:art': {
-        nouns: ['an art museum', 'rooms of art', 'creative works'],
+        nouns: ['an art museum', 'rooms of art', 'a gallery wander', 'creative works'],
         any: [
             'An art museum. Tilt head, say "hmm".',
             'Pick which artwork you would steal',
-            'Masterpieces? You be the critic.',
-            'Exhibits made of pure imagination',
+            '{x}. You be the critic.',
+            '{x}. Have a feeling or two.',
         ],
     },
     'subject:history': {
         nouns: ['a history museum', 'exhibits from the past', 'bygone days'],
-        any: ['History: gossip, but with labels', 'Time travel, by display case', 'A museum of how we got here'],
+        any: ['History, without the homework', 'Time travel, by display case', 'A museum of how we got here'],
     },
     'subject:archaeology': {
         nouns: ['an archaeology museum', 'ancient finds', 'dug-up relics'],
-        any: ['Lost property, centuries overdue', 'Archaeology, with no digging for you'],
+        any: ['{x}: very old lost property', 'Archaeology, with no digging for you'],
     },
     'subject:science': {
         nouns: ['a science museum', 'clever inventions', 'how-it-works exhibits'],
         any: ['Science, minus the lab report', 'Exhibits on how stuff works'],
     },
     'subject:nature': {
-        nouns: ['a natural history museum', 'specimens', 'nature exhibits'],
-        any: ['Nature, holding still for once', 'Specimens from one odd planet'],
+        nouns: ['a natural history museum', 'nature exhibits', 'halls of specimens'],
+        any: ['{x}, holding still for once', 'Specimens from one odd planet'],
     },
     'subject:transport': {
         nouns: ['a transport museum', 'retired vehicles', 'old ways to travel'],
-        any: ['Vehicles, enjoying their retirement', 'A museum of getting from A to B'],
+        any: ['A retirement home for vehicles', 'A museum of getting from A to B'],
     },
     'subject:maritime': {
         nouns: ['a maritime museum', 'seafaring history', 'nautical exhibits'],
@@ -39,7 +39,7 @@ export default {
     },
     'subject:music': {
         nouns: ['a music museum', 'hummable exhibits', 'tuneful history'],
-        any: ['A museum for your ears', 'Liner notes you can walk through'],
+        any: ['A museum for your ears', '{x}: walk-in liner notes'],
     },
     'subject:film': {
         nouns: ['a film museum', 'movie history', 'cinema exhibits'],
@@ -47,7 +47,7 @@ export default {
     },
     'subject:photography': {
         nouns: ['a photography museum', 'camera work', 'framed moments'],
-        any: ['Photos you cannot scroll past', 'Camera work, a thousand words each'],
+        any: ['Photos too big to scroll past', 'Camera work, a thousand words each'],
     },
     'subject:design': {
         nouns: ['a design museum', 'well-made things', 'stylish exhibits'],

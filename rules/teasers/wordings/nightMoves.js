@@ -2,7 +2,7 @@ const PUB_LINES = [
     'A pub. Fix the world by closing time.',
     'Just the one pint (a classic lie)',
     'Pints, and theories to go with them',
-    "Borrow somebody else's local",
+    '{x}. Pose as a regular.',
     'A pub. Whose round is it?',
     'Tall tales over a beer',
     'A tavern, where all quests begin',
@@ -19,7 +19,7 @@ export default {
             'Clink glasses, invent a reason',
             'One drink. Famous last words.',
             'A watering hole for night creatures',
-            'Order "the usual" somewhere new',
+            'A bar. Boldly ask for "my usual".',
             'Drinks, with gossip on the rocks',
             'A nightcap that may grow sequels',
             'Raise a glass to leaving the house',
@@ -46,28 +46,45 @@ export default {
         night_moves: [
             'Cocktails better dressed than you',
             'Shaken or stirred? Decide en route.',
-            'Drinks that come with accessories',
+            '{x}, accessories included',
             'Cocktails. Garnish counts as fruit.',
             'Mixology: chemistry you can sip',
         ],
-        date_night: ['Cocktails. "Can I try yours?"', 'Drinks shaken, feelings stirred', 'Flirt over a garnish'],
+        date_night: [
+            'Cocktails. "Can I try yours?"',
+            'Drinks shaken, feelings stirred',
+            '{x}, with a garnish of flirting',
+        ],
     },
     wine_bar: {
         nouns: ['a wine bar', 'a glass of vino', 'red or white'],
-        night_moves: ['Swirl, sniff, bluff about wine', 'Grapes, all grown up', 'Red or white? Say "notes of" a lot.'],
-        date_night: ['One bottle, two glasses', 'Wine. See if you two pair well.', 'Uncork something together'],
+        night_moves: [
+            'Swirl, sniff, bluff about wine',
+            '{x}: grapes, all grown up',
+            'Red or white? Say "notes of" a lot.',
+        ],
+        date_night: [
+            'One bottle of vino, two glasses',
+            'Wine. See if you two pair well.',
+            'Uncork a bottle, spill a secret',
+        ],
     },
     brewery: {
         nouns: ['a brewery', 'house-made beer', 'a taproom'],
         any: ['Beer with a very short commute', 'Drink a pint at its birthplace', 'A brewery. Call it research.'],
     },
     beer_garden: {
+        implies: 'outdoor_seating',
         nouns: ['a beer garden', 'open-air pints', 'a cold one'],
-        any: ['Beer, but it counts as fresh air', 'Pints under an actual sky', 'Gardening, if it meant drinking'],
+        any: ['Beer, but it counts as fresh air', 'Pints under an actual sky', '{x}. Counts as going outside.'],
     },
     sports_bar: {
         nouns: ['a sports bar', 'drinks and a match', 'pints among fans'],
-        any: ['A sports bar. Advise the referee.', 'Watch athletes, lift a drink', 'Cheer at a screen with strangers'],
+        any: [
+            'A sports bar. Advise the referee.',
+            'Watch athletes, lift a drink',
+            "Drink, and cheer on strangers' teams",
+        ],
     },
     tiki_bar: {
         nouns: ['a tiki bar', 'tropical cocktails', 'holiday drinks'],
@@ -93,7 +110,7 @@ export default {
     },
     jazz_club: {
         nouns: ['jazz', 'swinging tunes', 'improvised solos'],
-        any: ['Jazz. Nod like you follow it.', 'Where wrong notes are called solos', 'Swing, solos, finger-snapping'],
+        any: ['Jazz. Nod like you follow it.', '{x}, where no note is wrong', 'Swing, solos, finger-snapping'],
         date_night: ['Jazz. You two can improvise.'],
     },
     comedy_club: {
@@ -103,15 +120,23 @@ export default {
     },
     cabaret: {
         nouns: ['cabaret', 'a floor show', 'a variety stage'],
-        any: ['Cabaret. Subtlety has the night off.', 'A floor show, with feeling', 'Razzle on stage, dazzle likely'],
+        any: [
+            'Cabaret. Subtlety has the night off.',
+            'A floor show, with feeling',
+            '{x}. Expect razzle, maybe dazzle.',
+        ],
     },
     karaoke: {
         nouns: ['karaoke', 'a singalong', 'a turn on the mic'],
-        any: ['Karaoke. Talent optional.', 'Ruin a song you love, on a mic', 'Your shower voice goes public'],
+        any: ['Karaoke. Talent optional.', 'Ruin a song you love, on a mic', '{x}: your shower voice, in public'],
     },
     casino: {
         nouns: ['a casino', 'games of chance', 'a small flutter'],
-        any: ['A casino. Set a limit, feel like a spy.', 'Practise your poker face', 'Games of chance. Mostly theirs.'],
+        any: [
+            'A casino. Set a limit, feel like a spy.',
+            '{x}. Practise your poker face.',
+            'Games of chance. Mostly theirs.',
+        ],
     },
     bowling_alley: {
         nouns: ['bowling', 'ten pins', 'strikes and spares'],

@@ -1,3 +1,12 @@
+const SOLEMN_WORDS = [
+    /memori|rememb|holocaust|shoah|genocid|slave|victim|terror|massacre|martyr|resistance|internment|\bwar\b|9\/11/,
+    /cemeter|burial|churchyard|graveyard|\b(grave|tomb|crypt)s?\b|mausole|catacomb|ossuar|jewish|judisch|ebraic/,
+    /gedenk|mahnmal|opfer|мемориал|памят|блокад|жертв|кладбищ|慰霊|墓/,
+];
+
+/** A museum, park or sculpture can be a memorial with no tag to say so. This is tried on its folded name. */
+export const SOLEMN_NAME = new RegExp(SOLEMN_WORDS.map(({ source }) => source).join('|'));
+
 export default {
     cathedral: {
         isSolemn: true,
@@ -36,7 +45,7 @@ export default {
     },
     monument: {
         isSolemn: true,
-        nouns: ['a monument', 'a marker of history', 'a commemorative site'],
+        nouns: ['a monument', 'a historic marker', 'a commemorative site'],
         any: ['A monument. Find out what it marks.', 'Built so that people would remember'],
     },
     war_relic: {

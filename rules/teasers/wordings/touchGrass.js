@@ -1,14 +1,14 @@
 export default {
     park: {
-        nouns: ['a park', 'some green space', 'a patch of outdoors', 'open space'],
+        nouns: ['a park', 'some green space', 'a patch of green', 'open space'],
         touch_grass: [
-            'A park. Do nothing, outdoors.',
+            '{x}, for doing nothing in',
             'Green space, no password needed',
             "A park. Rate other people's dogs.",
-            'Stroll, sit, photosynthesise',
-            'Like a backyard you never have to mow',
+            '{x}. Go photosynthesise.',
+            '{x} you never have to mow',
             'Open space for aimless wandering',
-            'Find a bench, become a local',
+            '{x}. Loiter like a local.',
             'Literally a walk in the park',
             'A breather, with greenery',
             'Public greenery. You part-own it.',
@@ -16,14 +16,14 @@ export default {
         date_night: ['A park, a stroll, a hand to hold'],
     },
     garden: {
-        nouns: ['a garden', 'well-tended plants', 'some greenery'],
+        nouns: ['a garden', 'a leafy nook', 'some greenery'],
         touch_grass: [
             'A garden you never have to weed',
             'Plants somebody else keeps alive',
-            'Nature, with its hair combed',
-            'Stop and sniff whatever is growing',
+            '{x}: nature with combed hair',
+            '{x}. Stop and sniff something.',
             'Greenery with a manicure',
-            'Loiter among leaves',
+            '{x}, for some light loitering',
         ],
         date_night: [
             'A garden: the bouquet, still planted',
@@ -33,12 +33,16 @@ export default {
     },
     botanical_garden: {
         nouns: ['a botanical garden', 'a plant collection', 'labelled greenery'],
-        any: ['Plants wearing name tags', 'A zoo, but for leaves', 'A botanical garden. Mangle some Latin.'],
+        any: ['{x}: leaves with name tags', 'Like a zoo, but for plants', 'A botanical garden. Mangle some Latin.'],
         date_night: ['Why bring flowers? Go to them.'],
     },
     community_garden: {
-        nouns: ['a community garden', 'shared plots', 'neighbour-grown greenery'],
-        any: ['See what the neighbours are growing', 'A garden run as a group project', 'Shared plots, no twist'],
+        nouns: ['a community garden', 'shared allotments', 'neighbour-grown greenery'],
+        any: [
+            'See what the neighbours are growing',
+            'A garden run as a group project',
+            'Allotments: many plots, no twist',
+        ],
     },
     viewpoint: {
         nouns: ['a viewpoint', 'a lookout', 'a vista', 'some scenery'],
@@ -46,18 +50,18 @@ export default {
             'A view your camera will undersell',
             'A lookout. Point at distant things.',
             'Scenery, in widescreen',
-            'Gaze afar like a main character',
+            '{x}. Gaze like a main character.',
             'A vista to make problems look small',
             'Survey your kingdom from a lookout',
         ],
         date_night: [
             'A view to ignore while looking at them',
             'A lookout, made for leaning in',
-            'Scenery does the wooing',
+            'Let {x} do the wooing',
         ],
     },
     nature_reserve: {
-        nouns: ['a nature reserve', 'protected wilds', 'wildlife habitat'],
+        nouns: ['a nature reserve', 'protected wildland', 'wildlife habitat'],
         any: [
             'Wildlife lives here. You are a guest.',
             'Nature, left to its own devices',
@@ -66,16 +70,16 @@ export default {
     },
     beach: {
         nouns: ['a beach', 'a stretch of shore', "the water's edge"],
-        any: ['A beach. Shoes optional.', 'Where land gives up and water starts', 'A shoreline to stare from'],
+        any: ['A beach. Shoes optional.', '{x}, where land gives up', 'A shoreline to stare from'],
         date_night: ['That long walk on a beach you promised'],
     },
     waterfall: {
         nouns: ['a waterfall', 'a cascade', 'a tumbling stream'],
-        any: ['Do go chasing waterfalls', 'A river having a dramatic moment', 'A cascade: white noise, unplugged'],
+        any: ['Do go chasing waterfalls', '{x}: a river being dramatic', 'A cascade: white noise, unplugged'],
     },
     hot_spring: {
         nouns: ['a hot spring', 'thermal water', 'naturally warm water'],
-        any: ["A hot spring: the planet's kettle", 'Water, warmed by geology', 'Thermal, with no gas bill'],
+        any: ["A hot spring: the planet's kettle", 'Water, heated by geology', '{x}, with no gas bill'],
     },
     swimming_spot: {
         nouns: ['a swimming spot', 'an outdoor dip', 'a splash'],
@@ -85,9 +89,9 @@ export default {
         nouns: ['a lake', 'still water', 'a waterside pause'],
         any: [
             'A lake. Reflect, as it does.',
-            'A puddle with real ambition',
+            '{x}: a puddle with ambition',
             'Stare at water, feel better',
-            'Ripples instead of notifications',
+            '{x}: ripples, not notifications',
         ],
     },
     forest: {
@@ -96,18 +100,14 @@ export default {
     },
     hill: {
         nouns: ['a hill', 'a summit', 'higher ground'],
-        any: [
-            'A hill. Your calves will remember.',
-            'Climb up, feel smug, climb down',
-            'Claim some literal high ground',
-        ],
+        any: ['A hill. Your calves will remember.', '{x}. Go up, feel smug.', '{x}. Look down on everyone.'],
     },
     trail: {
         nouns: ['a trail', 'a footpath', 'a walk'],
         any: [
             'A trail. Left, right, repeat.',
             'A footpath: no decisions for a while',
-            'Give your step counter a thrill',
+            '{x} to thrill your step counter',
         ],
     },
     picnic_spot: {
@@ -115,36 +115,32 @@ export default {
         any: [
             'A picnic spot. Ants may attend.',
             'Bring snacks, eat them under sky',
-            'Take a sandwich on an outing',
+            '{x}. Bring a sandwich along.',
             'Outdoor dining. You are the caterer.',
         ],
     },
     pier: {
-        nouns: ['a pier', 'a jetty', 'a walk over water'],
-        any: ['A pier: a bridge that quit halfway', 'Walk on water, with help', 'A jetty. Stop at the end.'],
+        nouns: ['a pier', 'a jetty', 'a boardwalk'],
+        any: ['A pier: a bridge that quit halfway', '{x}. Walk on water, with help.', 'A jetty. Stop at the end.'],
     },
     harbor: { any: ['Harbor views'] },
     lighthouse: {
         nouns: ['a lighthouse', 'a beacon', "a sailors' landmark"],
-        any: ['A lighthouse. Consider a career change.', 'A night light for ships', 'A beacon to brood beside'],
+        any: ['A lighthouse. Consider a career change.', '{x}: a night light for ships', 'A beacon to brood beside'],
     },
     bridge: {
-        nouns: ['a bridge', 'a crossing', 'a notable span'],
-        any: [
-            'Cross that bridge. You have come to it.',
-            'A span. You will get over it.',
-            'Engineering, from side to side',
-        ],
+        nouns: ['a bridge', 'a landmark crossing', 'a notable span'],
+        any: ['Cross that bridge. You have come to it.', 'A bridge. You will get over it.', '{x}. See both sides.'],
     },
     square: {
-        nouns: ['a public square', 'a plaza', 'people-watching'],
-        any: ['A square. Be there.', 'A plaza, for competitive people-watching', "The town's open-air living room"],
+        nouns: ['a public square', 'a plaza', 'a civic open space'],
+        any: ['A square. Be there.', 'A plaza, for competitive people-watching', "{x}, the town's living room"],
     },
     zoo: {
         nouns: ['a zoo', 'animal-watching', 'wild creatures'],
         any: [
             'A zoo. Let animals have a look at you.',
-            'Visit some very distant relatives',
+            '{x}. Visit distant relatives.',
             'Creatures who nap better than you',
         ],
     },
