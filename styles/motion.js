@@ -1,0 +1,44 @@
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+
+export const FADE_MS = 200;
+
+const useNativeDriver = Platform.OS !== 'web';
+
+let motionReduced = false;
+
+/** Follows the system's reduced-motion setting until the returned function is called. */
+export function watchReducedMotion() {
+    const remember = (isReduced) => {
+        motionReduced = isReduced;
+    };
+    AccessibilityInfo.isReduceMotionEnabled().then(remember);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
+    return () => subscription.remove();
+}
+
+export function isMotionReduced() {
+    return motionReduced;
+}
+
+export function glide(value, toValue, { duration = FADE_MS, ...options } = {}) {
+    return Animated.timing(value, {
+        toValue,
+        duration: motionReduced ? 0 : duration,
+        easing: Easing.out(Easing.quad),
+        useNativeDriver,
+        ...options,
+    });
+}
+
+export function spring(value, toValue, feel) {
+    return motionReduced ? glide(value, toValue) : Animated.spring(value, { toValue, useNativeDriver, ...feel });
+}
+
+/** A countdown is information, so it keeps moving when other motion is reduced. */
+export function drain(value, duration) {
+    return Animated.timing(value, { toValue: 0, duration, easing: Easing.linear, useNativeDriver });
+}
+
+export function between(progress, from, to) {
+    return progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
+}
