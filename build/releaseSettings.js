@@ -1,0 +1,24 @@
+const WEB_ADDRESS = {
+    isValid: (value) => /^https?:\/\//i.test(value) && URL.canParse(value),
+    shape: 'an address that starts with https://',
+};
+const MAIL_ADDRESS = {
+    isValid: (value) => /^[^\s@,;<>]+@[^\s@,;<>?&]+\.[^\s@,;<>?&]+$/.test(value),
+    shape: 'one email address',
+};
+
+function read(env, name, { isValid, shape }, isRequired) {
+    const value = env[name]?.trim();
+    if (!value && isRequired) throw new Error(`A release build needs ${name}. Set it to ${shape}.`);
+    if (value && !isValid(value)) throw new Error(`${name} must be ${shape}.`);
+    return value || undefined;
+}
+
+export default function releaseSettings(env) {
+    return {
+        apiUrl: read(env, 'API_URL', WEB_ADDRESS, true),
+        supportEmail: read(env, 'SUPPORT_EMAIL', MAIL_ADDRESS, true),
+        termsUrl: read(env, 'TERMS_URL', WEB_ADDRESS, false),
+        androidMapsKey: env.ANDROID_MAPS_KEY?.trim(),
+    };
+}

@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { glow, gradients, palette, surfaces, tint } from '../styles/palette.js';
+import { radius, space } from '../styles/spacing.js';
+import { FIXED_BOX_SCALE } from '../styles/type.js';
+import AppText from './AppText.js';
+import Gradient from './Gradient.js';
+import Touchable from './Touchable.js';
+
+const LOOKS = {
+    main: { box: glow(palette.violet), color: palette.text },
+    quiet: { box: surfaces.wash, color: palette.text },
+    danger: { box: tint(palette.coral), color: palette.coral },
+};
+
+export default function Button({ label, icon: Icon, look = 'main', busy = false, disabled = false, ...rest }) {
+    const { box, color } = LOOKS[look];
+
+    return (
+        <Touchable
+            disabled={disabled || busy}
+            aria-busy={busy}
+            style={[styles.button, box, disabled && styles.disabled]}
+            {...rest}
+        >
+            {look === 'main' && <Gradient colors={gradients.button} borderRadius={radius.button} />}
+            <View style={styles.content}>
+                {busy ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon size={18} color={color} />}
+                <AppText
+                    variant="button"
+                    color={color}
+                    centred
+                    maxFontSizeMultiplier={FIXED_BOX_SCALE}
+                    style={styles.label}
+                >
+                    {label}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { minHeight: 56, borderRadius: radius.button, padding: space.tight },
+    content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
+    label: { flexShrink: 1 },
+    disabled: { opacity: 0.45 },
+});

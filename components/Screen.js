@@ -1,0 +1,30 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { palette } from '../styles/palette.js';
+import { space } from '../styles/spacing.js';
+
+/** A header and a footer that stay put, around a body that scrolls unless it is `fixed`. */
+export default function Screen({ header, footer, fixed = false, testID, children }) {
+    return (
+        <SafeAreaView style={styles.screen} testID={testID}>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {header}
+                {fixed ? (
+                    <View style={[styles.body, styles.fill]}>{children}</View>
+                ) : (
+                    <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+                        {children}
+                    </ScrollView>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.ground },
+    fill: { flex: 1 },
+    body: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.side, paddingBottom: space.gap },
+    footer: { gap: space.gap, paddingHorizontal: space.side, paddingBottom: space.inset },
+});

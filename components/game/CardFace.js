@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_LOOKS } from '../../styles/looks.js';
+import { gradients, palette } from '../../styles/palette.js';
+import { space } from '../../styles/spacing.js';
+import { FIXED_BOX_SCALE } from '../../styles/type.js';
+import { cardFacts } from '../../utils/cardWords.js';
+import AppText from '../AppText.js';
+import Chip from '../Chip.js';
+import Disc from '../Disc.js';
+import HeroCard from '../HeroCard.js';
+
+const LONG_TEASER = 48;
+
+const CardTop = memo(function CardTop({ category, warning, isCompact, isVoted }) {
+    const { emoji, hue } = CATEGORY_LOOKS[category];
+
+    return (
+        <View style={styles.top}>
+            <Disc emoji={emoji} hue={hue} size={isCompact ? 34 : 52} />
+            {isVoted && <Chip label="Your vote" icon={Check} hue={palette.teal} />}
+            {!isVoted && warning && <Chip label={warning} icon={Clock} hue={palette.coral} />}
+            {!isVoted && !warning && <ChevronsUp size={22} color={palette.textSoft} />}
+        </View>
+    );
+});
+
+export default memo(function CardFace({ card, category, unit, isCompact, isFinal, isVoted, teaserTestID }) {
+    const { distance, price, setting, warning } = cardFacts(card, unit);
+    const isLong = card.teaser.length > LONG_TEASER;
+    const teaserSize = isCompact ? styles.teaserCompact : isLong && styles.teaserLong;
+
+    return (
+        <HeroCard
+            rim={isFinal ? gradients.gold : gradients.rim}
+            style={styles.card}
+            faceStyle={[styles.face, isCompact && styles.faceCompact]}
+        >
+            <CardTop category={category} warning={warning} isCompact={isCompact} isVoted={isVoted} />
+            <AppText
+                variant="title"
+                testID={teaserTestID}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={FIXED_BOX_SCALE}
+                style={[styles.teaser, teaserSize]}
+            >
+                {card.teaser}
+            </AppText>
+            <View style={styles.facts}>
+                <Chip label={distance} icon={isCompact ? null : MapPin} />
+                {price && <Chip label={price} hue={palette.amber} />}
+                {setting && <Chip label={setting} hue={palette.mint} />}
+            </View>
+        </HeroCard>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { flex: 1, userSelect: 'none' },
+    face: { flex: 1, justifyContent: 'space-between', gap: space.hair },
+    faceCompact: { padding: space.gap },
+    top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.tight },
+    teaser: { flexShrink: 1 },
+    teaserLong: { fontSize: 20, lineHeight: 25 },
+    teaserCompact: { fontSize: 17, lineHeight: 21 },
+    facts: { flexDirection: 'row', gap: 6 },
+});

@@ -1,0 +1,57 @@
+import { Animated, Easing } from 'react-native';
+import { between, glide, spring } from '../../styles/motion.js';
+
+const EXIT_MS = 240;
+const FLIGHT = -520;
+const DROP = 160;
+const ORIGIN = { x: 0, y: 0 };
+
+function carriedBy({ x, y }) {
+    const rotate = x.interpolate({ inputRange: [-300, 300], outputRange: ['-10deg', '10deg'] });
+    return [{ translateX: x }, { translateY: y }, { rotate }];
+}
+
+/**
+ * The moving parts of one card's place on the screen. The live card never leaves it: when the pair changes, a copy of
+ * the old card takes over from where the finger let go, so the new one can be picked at once.
+ */
+export default function createCardMotion() {
+    const drag = new Animated.ValueXY();
+    const handover = new Animated.ValueXY();
+    const exit = new Animated.Value(1);
+    let heldAt = ORIGIN;
+
+    const leaving = (distance, scale, fadeFrom) => ({
+        opacity: exit.interpolate({ inputRange: [fadeFrom, 1], outputRange: [1, 0], extrapolate: 'clamp' }),
+        transform: [
+            ...carriedBy(handover),
+            { translateY: between(exit, 0, distance) },
+            { scale: between(exit, 1, scale) },
+        ],
+    });
+
+    return {
+        liveStyle: { transform: carriedBy(drag) },
+        winnerStyle: leaving(FLIGHT, 1.04, 0.5),
+        loserStyle: leaving(DROP, 0.8, 0),
+
+        follow(offset) {
+            heldAt = offset;
+            drag.setValue(offset);
+        },
+
+        springBack() {
+            spring(drag, ORIGIN, { friction: 6, tension: 120 }).start(({ finished }) => {
+                if (finished) heldAt = ORIGIN;
+            });
+        },
+
+        handOver() {
+            handover.setValue(heldAt);
+            heldAt = ORIGIN;
+            drag.setValue(ORIGIN);
+            exit.setValue(0);
+            glide(exit, 1, { duration: EXIT_MS, easing: Easing.out(Easing.cubic) }).start();
+        },
+    };
+}

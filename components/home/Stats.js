@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
+import { space } from '../../styles/spacing.js';
+import { counted } from '../../utils/format.js';
+import AppText from '../AppText.js';
+import Panel from '../Panel.js';
+
+export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
+    const stats = [
+        { id: 'games-left', label: 'Today', value: isPro ? 'Unlimited' : `${gamesLeft} of ${FREE_GAMES_PER_DAY} left` },
+        { id: 'streak', label: 'Streak', value: `${streak > 0 ? '🔥 ' : ''}${counted(streak, 'day')}` },
+        { id: 'best-score', label: 'Best score', value: bestScore ?? '–' },
+    ];
+
+    return (
+        <View style={styles.stats}>
+            {stats.map(({ id, label, value }) => (
+                <Panel key={id} accessible style={styles.stat}>
+                    <AppText variant="strong" testID={id}>
+                        {value}
+                    </AppText>
+                    <AppText variant="label">{label}</AppText>
+                </Panel>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+    stat: {
+        flexGrow: 1,
+        minWidth: '30%',
+        alignItems: 'center',
+        gap: 0,
+        paddingVertical: 9,
+        paddingHorizontal: space.hair,
+    },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ConfettiCannon from 'react-native-confetti-cannon';
+import { isMotionReduced } from '../../styles/motion.js';
+import { palette } from '../../styles/palette.js';
+
+// More pieces than this drop frames on a slow phone.
+const PIECES = 50;
+const COLORS = [palette.accent, palette.lemon, palette.teal, palette.pink, palette.periwinkle];
+
+export default function Confetti() {
+    const { width } = useWindowDimensions();
+    if (isMotionReduced()) return null;
+
+    return (
+        <View aria-hidden testID="confetti" style={[styles.sky, { width }]}>
+            <ConfettiCannon count={PIECES} colors={COLORS} origin={{ x: width / 2, y: 0 }} fallSpeed={2000} fadeOut />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sky: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'center', overflow: 'hidden', pointerEvents: 'none' },
+});

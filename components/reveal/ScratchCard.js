@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { CATEGORY_LOOKS } from '../../styles/looks.js';
+import { spring } from '../../styles/motion.js';
+import { gradients } from '../../styles/palette.js';
+import { FIXED_BOX_SCALE } from '../../styles/type.js';
+import { fullName } from '../../utils/format.js';
+import AppText from '../AppText.js';
+import Emoji from '../Emoji.js';
+import HeroCard from '../HeroCard.js';
+import LiveRegion from '../LiveRegion.js';
+import PlaceName from '../PlaceName.js';
+import ScratchLayer from './ScratchLayer.js';
+
+const FITTED = { centred: true, numberOfLines: 4, adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_BOX_SCALE };
+
+/** Only the teaser lies under the foil. The name is not rendered until `isRevealed`. */
+export default function ScratchCard({ category, card, place, isRevealed, onCleared }) {
+    const [scale] = useState(() => new Animated.Value(1));
+
+    useEffect(() => {
+        if (!isRevealed) return;
+        scale.setValue(0.9);
+        spring(scale, 1, { bounciness: 16 }).start();
+    }, [isRevealed, scale]);
+
+    return (
+        <Animated.View style={[styles.square, { transform: [{ scale }] }]}>
+            <HeroCard
+                rim={isRevealed ? gradients.gold : gradients.rim}
+                style={StyleSheet.absoluteFill}
+                faceStyle={styles.face}
+            >
+                <Emoji size={64}>{CATEGORY_LOOKS[category].emoji}</Emoji>
+                <LiveRegion text={isRevealed && fullName(place)} style={styles.words}>
+                    {isRevealed ? (
+                        <PlaceName place={place} {...FITTED} />
+                    ) : (
+                        <AppText variant="heading" {...FITTED}>
+                            {card.teaser}
+                        </AppText>
+                    )}
+                </LiveRegion>
+                {!isRevealed && <ScratchLayer onCleared={onCleared} />}
+            </HeroCard>
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    square: { alignSelf: 'center', width: '100%', maxWidth: 400, aspectRatio: 1 },
+    face: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    words: { alignSelf: 'stretch' },
+});

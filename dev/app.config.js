@@ -1,0 +1,16 @@
+import expoConfig from '../build/expoConfig.js';
+import releaseSettings from '../build/releaseSettings.js';
+import { API_PORT } from './ports.js';
+
+const settings = releaseSettings({
+    SUPPORT_EMAIL: 'support@example.com',
+    TERMS_URL: 'https://example.com/terms',
+    API_URL: `http://localhost:${API_PORT}`,
+    ...process.env,
+});
+
+export default () => ({
+    ...expoConfig({ root: '..', ...settings }),
+    platforms: ['ios', 'android', 'web'],
+    web: { favicon: '../assets/icon.png' },
+});

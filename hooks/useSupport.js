@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+import { APP_VERSION, SUPPORT_EMAIL } from '../config.js';
+import { tierAt } from '../rules/access.js';
+import { supportMail } from '../utils/supportMail.js';
+import useServices from './useServices.js';
+import useStores from './useStores.js';
+
+const PLATFORM = Platform.select({
+    ios: `iOS ${Platform.Version}`,
+    android: `Android (API ${Platform.Version})`,
+    default: 'Web',
+});
+const PLAN_NAMES = { free: 'Free', pro: 'Pro' };
+
+/** The one way to Support. The returned function takes an optional `{ topic, facts }` about what went wrong. */
+export default function useSupport() {
+    const { handoff } = useServices();
+    const { entitlement, overlay } = useStores();
+
+    return (about = {}) => {
+        const plan = PLAN_NAMES[tierAt(entitlement.getState(), new Date())];
+        const mail = supportMail(about, { address: SUPPORT_EMAIL, version: APP_VERSION, platform: PLATFORM, plan });
+        overlay.showSupport(mail);
+        handoff.open(mail.url);
+    };
+}

@@ -1,0 +1,47 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import Notice from '../components/Notice.js';
+import SupportDialog from '../components/support/SupportDialog.js';
+import SupportLink from '../components/support/SupportLink.js';
+import TextButton from '../components/TextButton.js';
+import Toast from '../components/Toast.js';
+import useServices from '../hooks/useServices.js';
+import useStores from '../hooks/useStores.js';
+import useSupport from '../hooks/useSupport.js';
+import { space } from '../styles/spacing.js';
+import { aboutFailure } from '../utils/supportMail.js';
+
+/** What can show along with any screen. A storage failure waits until the game in hand is over. */
+export default function Overlays() {
+    const { handoff } = useServices();
+    const { overlay, saves } = useStores();
+    const { toast, supportMail, isMidGame } = useStore(overlay);
+    const { failure } = useStore(saves);
+    const contactSupport = useSupport();
+
+    return (
+        <>
+            {failure && !isMidGame && (
+                <SafeAreaView edges={['bottom']} style={styles.failure}>
+                    <Notice
+                        icon={TriangleAlert}
+                        title="Couldn't save to this phone"
+                        text="Its storage may be full. Make room, then retry."
+                        onDismiss={saves.dismiss}
+                    >
+                        <TextButton label="Retry" onPress={saves.retry} testID="retry-save" />
+                        <SupportLink onPress={() => contactSupport(aboutFailure('Saving', failure))} />
+                    </Notice>
+                </SafeAreaView>
+            )}
+            {toast && <Toast text={toast} />}
+            {supportMail && <SupportDialog mail={supportMail} onCopy={handoff.copy} onClose={overlay.hideSupport} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    failure: { paddingHorizontal: space.side, paddingBottom: space.gap },
+});

@@ -1,0 +1,119 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Info from 'lucide-react-native/icons/info';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import { Platform } from 'react-native';
+import Choices from '../components/Choices.js';
+import Header from '../components/Header.js';
+import Row from '../components/Row.js';
+import Screen from '../components/Screen.js';
+import SectionLabel from '../components/SectionLabel.js';
+import EraseRow from '../components/settings/EraseRow.js';
+import ReminderProblem from '../components/settings/ReminderProblem.js';
+import Answers from '../components/support/Answers.js';
+import SwitchRow from '../components/SwitchRow.js';
+import useHandoff from '../hooks/useHandoff.js';
+import useIsPro from '../hooks/useIsPro.js';
+import useReminder, { REMINDER_TIME } from '../hooks/useReminder.js';
+import useSettings from '../hooks/useSettings.js';
+import useStores from '../hooks/useStores.js';
+import useSupport from '../hooks/useSupport.js';
+import { FREE_GAMES_PER_DAY } from '../rules/access.js';
+
+const SUBSCRIPTIONS_URL = Platform.select({
+    android: 'https://play.google.com/store/account/subscriptions',
+    default: 'https://apps.apple.com/account/subscriptions',
+});
+
+export default function SettingsScreen({ navigation }) {
+    const { settings, overlay, eraseAll } = useStores();
+    const { haptics, unit, manualLocation } = useSettings();
+    const isPro = useIsPro();
+    const reminder = useReminder();
+    const handoff = useHandoff();
+    const contactSupport = useSupport();
+
+    async function handleErase() {
+        await eraseAll();
+        overlay.toast('All local data deleted');
+        navigation.popToTop();
+    }
+
+    return (
+        <Screen header={<Header title="Settings" onBack={navigation.goBack} />}>
+            <SectionLabel>Plan</SectionLabel>
+            <Row
+                icon={Sparkles}
+                title={isPro ? 'Pro' : 'Free'}
+                subtitle={isPro ? 'Unlimited games, no ads, hosting' : `${FREE_GAMES_PER_DAY} games a day`}
+                onPress={() => navigation.navigate('Paywall')}
+                testID="plan"
+            />
+            {isPro && (
+                <Row
+                    icon={CreditCard}
+                    title="Manage subscription"
+                    subtitle="Change or cancel in the store"
+                    onPress={() => handoff.open(SUBSCRIPTIONS_URL)}
+                />
+            )}
+
+            <SectionLabel>Play</SectionLabel>
+            <SwitchRow
+                icon={Bell}
+                title="Streak reminder"
+                subtitle={`Every day at ${REMINDER_TIME}`}
+                isOn={reminder.isOn}
+                onChange={reminder.turn}
+            />
+            <ReminderProblem
+                problem={reminder.problem}
+                onOpenSettings={handoff.openAppSettings}
+                onSupport={contactSupport}
+            />
+            <SwitchRow
+                icon={Vibrate}
+                title="Haptics"
+                isOn={haptics}
+                onChange={(isOn) => settings.change({ haptics: isOn })}
+            />
+            <Row
+                icon={Ruler}
+                title="Distance"
+                end={
+                    <Choices
+                        label="Distance unit"
+                        options={['km', 'mi']}
+                        chosen={unit}
+                        onChoose={(chosen) => settings.change({ unit: chosen })}
+                    />
+                }
+            />
+            <Row
+                icon={MapPin}
+                title="Location"
+                subtitle={manualLocation?.label ?? 'Using this phone'}
+                onPress={() => navigation.navigate('Location')}
+                testID="change-location"
+            />
+
+            <SectionLabel>Help</SectionLabel>
+            <Row
+                icon={LifeBuoy}
+                title="Support"
+                subtitle="Write to us"
+                onPress={() => contactSupport()}
+                testID="support"
+            />
+            <Answers />
+
+            <SectionLabel>Your data</SectionLabel>
+            <Row icon={Info} title="Privacy and data sources" onPress={() => navigation.navigate('Privacy')} />
+            <EraseRow onErase={handleErase} onSupport={contactSupport} />
+        </Screen>
+    );
+}
