@@ -20,15 +20,8 @@ const SETTINGS = {
         description: `a run of characters from ${CODE_ALPHABET}`,
     },
     APPLE_ROOT_CERTIFICATE: { type: 'string', description: "the path of Apple's root certificate" },
-    APPLE_APP_ID: { type: 'integer', minimum: 1, description: "the app's numeric Apple ID from App Store Connect" },
     APPLE_ALLOW_SANDBOX: { type: 'boolean', default: false, description: 'true or false' },
     PLAY_PUBLIC_KEY: { type: 'string', description: 'the Base64 RSA public key from the Play Console' },
-};
-
-const SCHEMA = {
-    type: 'object',
-    properties: SETTINGS,
-    dependencies: { APPLE_ROOT_CERTIFICATE: ['APPLE_APP_ID'], APPLE_APP_ID: ['APPLE_ROOT_CERTIFICATE'] },
 };
 
 export class SettingError extends Error {
@@ -43,7 +36,7 @@ export function readSettings(env) {
     const given = Object.keys(SETTINGS).map((name) => [name, String(env[name] ?? '').trim()]);
     const data = Object.fromEntries(given.filter(([, value]) => value !== ''));
     try {
-        return envSchema({ schema: SCHEMA, data, env: false });
+        return envSchema({ schema: { type: 'object', properties: SETTINGS }, data, env: false });
     } catch (error) {
         const names = error.errors.map(({ instancePath, params }) => params.missingProperty ?? instancePath.slice(1));
         throw new SettingError([...new Set(names)]);

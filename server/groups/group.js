@@ -1,11 +1,10 @@
-import { MIN_PLAYERS, VOTE_WINDOW_MS } from '../../rules/group.js';
+import { MIN_PLAYERS, SESSION_MS, VOTE_WINDOW_MS } from '../../rules/group.js';
 import { Refusal } from '../refusal.js';
 import { Ballot } from './ballot.js';
 import { closedEvent, lobbyEvent, matchupEvent, resultEvent, voteCountEvent } from './events.js';
 import { createPlayer, hangUp } from './player.js';
 
 const HOST_GRACE_MS = 20_000;
-const LIFETIME_MS = 30 * 60_000;
 const RESULT_KEPT_MS = 3 * 60_000;
 // How much quicker than the server saw it a phone may say that a pick was: the trip there and back on a poor link.
 const TRAVEL_ALLOWANCE_MS = 1500;
@@ -22,7 +21,7 @@ export class Group {
         this.matchupOpenedAtMs = 0;
         this.scores = null;
         this.timers = {};
-        this.closeAfter(LIFETIME_MS, 'expired');
+        this.closeAfter(SESSION_MS, 'expired');
         this.closeAfter(HOST_GRACE_MS, 'host-left');
     }
 

@@ -17,7 +17,7 @@ function readSignedPurchase(receipt, key) {
 }
 
 /** Checks a Play purchase, which the store signs with SHA1withRSA. The signed data holds no expiry date. */
-export function createPlayCheck({ PLAY_PUBLIC_KEY }) {
+export function createCheck({ PLAY_PUBLIC_KEY }) {
     const key = createPublicKey({ key: Buffer.from(PLAY_PUBLIC_KEY, 'base64'), format: 'der', type: 'spki' });
 
     return function check(receipt) {

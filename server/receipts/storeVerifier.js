@@ -1,23 +1,23 @@
 import { blameSetting } from '../settings.js';
-import { createAppStoreCheck } from './appStore.js';
-import { createPlayCheck } from './play.js';
 import { hostingRefusal } from './purchase.js';
 
+// A store's module is loaded only when its key is set, to keep the start quick.
 const STORES = [
     {
         shape: /^[\w-]+\.[\w-]+\.[\w-]+$/,
         key: 'APPLE_ROOT_CERTIFICATE',
-        create: createAppStoreCheck,
+        load: () => import('./appStore.js'),
         noKey: 'noAppStoreKey',
     },
-    { shape: /^\{/, key: 'PLAY_PUBLIC_KEY', create: createPlayCheck, noKey: 'noPlayKey' },
+    { shape: /^\{/, key: 'PLAY_PUBLIC_KEY', load: () => import('./play.js'), noKey: 'noPlayKey' },
 ];
 
 /** Gives `verifyReceipt(receipt)`, which works offline and resolves to the subscriber's stable id, or throws a Refusal. */
 export async function createStoreVerifier(settings) {
     const checks = new Map();
     for (const store of STORES.filter(({ key }) => settings[key])) {
-        checks.set(store, await blameSetting(store.key, () => store.create(settings)));
+        const { createCheck } = await store.load();
+        checks.set(store, await blameSetting(store.key, () => createCheck(settings)));
     }
     if (checks.size === 0) console.warn('Hosting is off until APPLE_ROOT_CERTIFICATE or PLAY_PUBLIC_KEY is set.');
 

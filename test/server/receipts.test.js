@@ -31,7 +31,7 @@ const playKeys = newPlayKeys();
 const folder = await mkdtemp(join(tmpdir(), 'whimbout-keys-'));
 after(() => rm(folder, { recursive: true }));
 
-const APPLE = { APPLE_ROOT_CERTIFICATE: join(folder, 'root.cer'), APPLE_APP_ID: '1234567890' };
+const APPLE = { APPLE_ROOT_CERTIFICATE: join(folder, 'root.cer') };
 const PLAY = { PLAY_PUBLIC_KEY: playKeys.publicKey.export({ type: 'spki', format: 'der' }).toString('base64') };
 await writeFile(APPLE.APPLE_ROOT_CERTIFICATE, root.der);
 
@@ -69,7 +69,7 @@ test('an App Store subscriber is the same one across renewals and plans', async 
 test('a genuine transaction that gives no right to host is refused with its reason', async () => {
     const faults = [
         [{ bundleId: 'app.other' }, /could not be verified/],
-        [{ environment: 'Xcode' }, /could not be verified/],
+        [{ environment: 'Xcode' }, /test purchases/],
         [{ environment: 'Sandbox' }, /test purchases/],
         [{ productId: 'tip_jar' }, /needs Whimbout Pro/],
         [{ expiresDate: Date.now() - 1000 }, /expired/],
@@ -100,6 +100,11 @@ test("a chain that is not the App Store's own is refused", async () => {
     for (const [fault, chain] of Object.entries(chains)) {
         await assert.rejects(verify(await appStoreReceipt({}, chain)), UNVERIFIED, fault);
     }
+});
+
+test('a subscription outlives the certificate that signed it', async () => {
+    const lapsed = chainUnder(root, { signer: { daysLeft: -1 } });
+    assert.equal(await verify(await appStoreReceipt({ signedDate: Date.now() - 2 * DAY_MS }, lapsed)), 'apple:2001');
 });
 
 test('an edited transaction, or one signed with another key, is refused', async () => {
