@@ -1,6 +1,7 @@
 import KDBush from 'kdbush';
 import { couldBeOpen, openSpans } from '../hours/spans.js';
 import { zoneClock } from '../hours/zoneClock.js';
+import { NEAR_SHARE } from './sample.js';
 import { toPoint } from './sphere.js';
 
 /** One place's hours, as a window on its region's steps. */
@@ -26,33 +27,46 @@ export default class Region {
         this.json = json;
         this.count = tables.zoneIds.length;
         this.hidden = new Uint8Array(this.count);
+        this.slotsByKey = new Array(2 * tables.sortCount).fill(null);
         this.categories = new Map(
             tables.categories.map(({ id, slots, index }) => [id, { slots, index: KDBush.from(index) }]),
         );
     }
 
-    /** Calls `visit(slot, chordSquared)` for each served place of a category inside the circle. */
-    visitWithin(circle, category, visit) {
+    /** The served places of a category in a circle: a `{ source, slots }` for each sort's near ones, and one for its far. */
+    groupsWithin(circle, category) {
+        const groups = [];
         const { slots, index } = this.categories.get(category);
+        const { hidden, slotsByKey } = this;
+        const { sortIds } = this.tables;
+        const nearSquared = circle.chordSquared * NEAR_SHARE ** 2;
+
         for (const { west, south, east, north } of circle.boxes) {
-            for (const id of index.range(west, south, east, north)) {
-                const slot = slots[id];
+            const ids = index.range(west, south, east, north);
+            for (let at = 0; at < ids.length; at += 1) {
+                const slot = slots[ids[at]];
                 const chordSquared = this.chordSquaredTo(circle, slot);
-                if (chordSquared <= circle.chordSquared && !this.hidden[slot]) visit(slot, chordSquared);
+                if (chordSquared > circle.chordSquared || hidden[slot]) continue;
+                const key = 2 * sortIds[slot] + (chordSquared <= nearSquared ? 1 : 0);
+                if (slotsByKey[key]) slotsByKey[key].push(slot);
+                else groups.push({ key, source: this, slots: (slotsByKey[key] = [slot]) });
             }
         }
+        for (const { key } of groups) slotsByKey[key] = null;
+        return groups;
     }
 
-    /** The set of served places of every category inside the circle. */
+    /** The set of served places of every category in a circle. */
     slotsWithin(circle) {
-        const slots = new Set();
-        for (const category of this.categories.keys()) this.visitWithin(circle, category, (slot) => slots.add(slot));
-        return slots;
+        const groups = [...this.categories.keys()].flatMap((category) => this.groupsWithin(circle, category));
+        return new Set(groups.flatMap(({ slots }) => slots));
     }
 
     chordSquaredTo({ x, y, z }, slot) {
         const { vectors } = this.tables;
-        const [dx, dy, dz] = [vectors[3 * slot] - x, vectors[3 * slot + 1] - y, vectors[3 * slot + 2] - z];
+        const dx = vectors[3 * slot] - x;
+        const dy = vectors[3 * slot + 1] - y;
+        const dz = vectors[3 * slot + 2] - z;
         return dx * dx + dy * dy + dz * dz;
     }
 
@@ -61,10 +75,15 @@ export default class Region {
         return toPoint(vectors[3 * slot], vectors[3 * slot + 1], vectors[3 * slot + 2]);
     }
 
+    /** A view of the place's JSON, which lacks its closing brace. */
+    jsonAt(slot) {
+        const { jsonStarts } = this.tables;
+        return this.json.subarray(jsonStarts[slot], jsonStarts[slot + 1]);
+    }
+
     /** The stored fields as an object. Requests never need one. */
     placeAt(slot) {
-        const { jsonStarts } = this.tables;
-        return JSON.parse(`${this.json.toString('utf8', jsonStarts[slot], jsonStarts[slot + 1])}}`);
+        return JSON.parse(`${this.jsonAt(slot).toString()}}`);
     }
 
     *walk(category) {

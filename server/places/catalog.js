@@ -6,7 +6,7 @@ import { WIDEST_RADIUS_M } from '../../rules/search.js';
 import { answerJson } from './answerJson.js';
 import { hideDoubles } from './doubles.js';
 import { PLACE_FILE_EXTENSION, readPlaceFile, regionOf } from './placeFile.js';
-import { NEAR_SHARE, drawVaried } from './sample.js';
+import { drawVaried } from './sample.js';
 import { circleAround } from './sphere.js';
 import { readStarterRecords } from './starter.js';
 
@@ -21,20 +21,6 @@ function placeFilesIn(directory) {
         .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs);
 }
 
-/** A region's matches, as one `{ source, slots }` for the near places of each sort and one for the far. */
-function groupsWithin(region, circle, category) {
-    const { sortIds, sortCount } = region.tables;
-    const nearSquared = circle.chordSquared * NEAR_SHARE ** 2;
-    const slotsByKey = new Array(2 * sortCount);
-    const groups = [];
-    region.visitWithin(circle, category, (slot, chordSquared) => {
-        const key = 2 * sortIds[slot] + (chordSquared <= nearSquared ? 1 : 0);
-        if (slotsByKey[key]) slotsByKey[key].push(slot);
-        else groups.push({ source: region, slots: (slotsByKey[key] = [slot]) });
-    });
-    return groups;
-}
-
 /** Every imported region in `placesDir`, which may be missing or empty, and the starter set. */
 export async function loadPlaces(placesDir) {
     const imported = await Promise.all(placeFilesIn(placesDir).map(readPlaceFile));
@@ -42,36 +28,42 @@ export async function loadPlaces(placesDir) {
     hideDoubles(imported, starter);
     const regions = [...imported, starter];
 
+    function groupsWithin(circle, category) {
+        const groups = [];
+        for (const region of regions) groups.push(...region.groupsWithin(circle, category));
+        return groups;
+    }
+
     /** The body of GET /places, as bytes. */
     function answer({ lat, lng, radius, category }, nowMs, random) {
-        const circle = circleAround({ lat, lng }, radius);
-        const groups = regions.flatMap((region) => groupsWithin(region, circle, category));
+        const groups = groupsWithin(circleAround({ lat, lng }, radius), category);
         return answerJson(drawVaried(groups, nowMs, random), nowMs);
     }
 
-    /** A chain counts once, as it does in a deck. */
-    function countWithin(circle, category) {
+    /** Whether a circle holds `count` places of a category. A chain counts once, as it does in a deck. */
+    function holds(count, circle, category) {
         const chains = new Set();
         let independents = 0;
-        for (const region of regions) {
-            region.visitWithin(circle, category, (slot) => {
-                if (region.chainAt(slot)) chains.add(region.chainAt(slot));
+        return groupsWithin(circle, category).some(({ source, slots }) =>
+            slots.some((slot) => {
+                if (source.chainAt(slot)) chains.add(source.chainAt(slot));
                 else independents += 1;
-            });
-        }
-        return independents + chains.size;
+                return independents + chains.size >= count;
+            }),
+        );
     }
 
     function someCategoryHas(count, point) {
         return COUNTING_RADII_M.some((radius) => {
             const circle = circleAround(point, radius);
-            return CATEGORY_IDS.some((category) => countWithin(circle, category) >= count);
+            return CATEGORY_IDS.some((category) => holds(count, circle, category));
         });
     }
 
     return {
         answer,
-        countNear: (point, radius, category) => countWithin(circleAround(point, radius), category),
+        /** Whether a category has enough for a game within a radius, hours aside. */
+        hasDeck: (point, radius, category) => holds(MIN_DECK_SIZE, circleAround(point, radius), category),
         /** Whether the widest search from here finds any place at all. */
         hasPlacesNear: (point) => someCategoryHas(1, point),
         /** Whether it finds enough for a game in some category, hours aside. */

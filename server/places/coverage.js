@@ -24,7 +24,7 @@ function findHubs(places, towns, category) {
     const stocked = [];
     for (let id = 0; id < towns.count; id += 1) {
         const point = towns.pointAt(id);
-        if (places.countNear(point, IN_TOWN_M, category) >= MIN_DECK_SIZE) stocked.push({ id, ...point });
+        if (places.hasDeck(point, IN_TOWN_M, category)) stocked.push({ id, ...point });
     }
     const index = indexOf(stocked);
     const hubs = stocked.filter(

@@ -1,7 +1,7 @@
 // A place file is a header, the tables in V8's serialisation, and then every place's JSON.
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
+import { Deserializer, Serializer } from 'node:v8';
 import { crc32 } from 'node:zlib';
 import Region from './Region.js';
 import { buildRegion } from './regionTables.js';
@@ -9,36 +9,57 @@ import { buildRegion } from './regionTables.js';
 export const PLACE_FILE_EXTENSION = '.places';
 
 const MAGIC = 'WHIMBOUT';
-const VERSION = 2;
+const VERSION = 1;
 const [VERSION_AT, CHECKSUM_AT, TABLES_SIZE_AT, HEADER_SIZE] = [8, 12, 16, 20];
-// The most that Node reads in one call.
-const MAX_FILE_BYTES = 2 ** 31 - 1;
+// One read call brings in little more than this.
+const MAX_FILE_BYTES = 2e9;
+
+const checksumOf = (chunks) => chunks.reduce((sum, chunk) => (chunk.length ? crc32(chunk, sum) : sum), 0);
+
+// Unlike v8.serialize, these classes give each table memory of its own, so the bytes that were read can be freed.
+function packTables(tables) {
+    const serializer = new Serializer();
+    serializer.writeHeader();
+    serializer.writeValue(tables);
+    return serializer.releaseBuffer();
+}
+
+function unpackTables(bytes) {
+    const deserializer = new Deserializer(bytes);
+    deserializer.readHeader();
+    return deserializer.readValue();
+}
 
 function encode(records) {
     const { tables, jsonChunks } = buildRegion(records);
-    const body = [serialize(tables), ...jsonChunks];
+    const body = [packTables(tables), ...jsonChunks];
     const header = Buffer.alloc(HEADER_SIZE);
     header.write(MAGIC);
     header.writeUInt32LE(VERSION, VERSION_AT);
-    header.writeUInt32LE(
-        body.reduce((sum, chunk) => crc32(chunk, sum), 0),
-        CHECKSUM_AT,
-    );
+    header.writeUInt32LE(checksumOf(body), CHECKSUM_AT);
     header.writeUInt32LE(body[0].length, TABLES_SIZE_AT);
     return [header, ...body];
 }
 
-function decode(bytes) {
-    if (bytes.length < HEADER_SIZE || bytes.toString('latin1', 0, MAGIC.length) !== MAGIC) {
+async function decode(file) {
+    const { size } = await file.stat();
+    async function bytesBetween(start, end) {
+        const buffer = Buffer.allocUnsafeSlow(Math.min(end, size) - Math.min(start, size));
+        const { bytesRead } = await file.read({ buffer, position: start });
+        return buffer.subarray(0, bytesRead);
+    }
+
+    const header = await bytesBetween(0, HEADER_SIZE);
+    if (header.length < HEADER_SIZE || header.toString('latin1', 0, MAGIC.length) !== MAGIC) {
         throw new Error('it is not a place file');
     }
-    const version = bytes.readUInt32LE(VERSION_AT);
+    const version = header.readUInt32LE(VERSION_AT);
     if (version !== VERSION) throw new Error(`it is in format ${version}, and this server reads format ${VERSION}`);
 
-    const body = bytes.subarray(HEADER_SIZE);
-    if (crc32(body) !== bytes.readUInt32LE(CHECKSUM_AT)) throw new Error('it is damaged or cut short');
-    const tablesSize = bytes.readUInt32LE(TABLES_SIZE_AT);
-    return new Region(deserialize(body.subarray(0, tablesSize)), body.subarray(tablesSize));
+    const jsonStart = HEADER_SIZE + header.readUInt32LE(TABLES_SIZE_AT);
+    const [tables, json] = await Promise.all([bytesBetween(HEADER_SIZE, jsonStart), bytesBetween(jsonStart, size)]);
+    if (checksumOf([tables, json]) !== header.readUInt32LE(CHECKSUM_AT)) throw new Error('it is damaged or cut short');
+    return new Region(unpackTables(tables), json);
 }
 
 /** Stores a region, or replaces the one of that name. A failure leaves the folder as it was. */
@@ -59,14 +80,18 @@ export async function writePlaceFile(directory, regionName, records) {
 }
 
 export async function readPlaceFile(path) {
+    const file = await open(path);
     try {
-        return decode(await readFile(path));
+        return await decode(file);
     } catch (cause) {
         throw new Error(`Cannot load ${path}: ${cause.message}. Import its extract again, or delete it.`, { cause });
+    } finally {
+        await file.close();
     }
 }
 
 /** The region that a file of these records would hold, without the disk. */
 export function regionOf(records) {
-    return decode(Buffer.concat(encode(records)));
+    const { tables, jsonChunks } = buildRegion(records);
+    return new Region(tables, Buffer.concat(jsonChunks));
 }
