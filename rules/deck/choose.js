@@ -18,10 +18,6 @@ const FACETS = [
     { mustMix: false, echo: 0.15, of: flavourOf },
 ];
 
-function count(items, test) {
-    return items.reduce((total, item) => (test(item) ? total + 1 : total), 0);
-}
-
 /** A tier is dealt only when those before it have run out. */
 function tierOf({ wonLast, isRepeat, usuallyShut }, mayRepeat) {
     if (wonLast) return 5;
@@ -30,46 +26,41 @@ function tierOf({ wonLast, isRepeat, usuallyShut }, mayRepeat) {
     return mayRepeat ? 1 : 3;
 }
 
-/** Whether the deck still lacks this level of fame, or is all alike in some way that this entry is not. */
-function fillsGap({ isWellKnown, echoes }, chosen) {
-    const wanted = isWellKnown ? WELL_KNOWN_WANTED : LESSER_KNOWN_WANTED;
-    const isAllAlike = (facet) => chosen.every(({ values }) => values[facet] === chosen[0].values[facet]);
-    return (
-        count(chosen, (other) => other.isWellKnown === isWellKnown) < wanted ||
-        echoes.some((times, facet) => times === 0 && FACETS[facet].mustMix && isAllAlike(facet))
+/** A test for entries that the deck lacks: a level of fame it is short of, or a change where its cards all agree. */
+function gapTest(chosen) {
+    const wellKnown = chosen.filter(({ candidate }) => candidate.place.notable).length;
+    const wantsWellKnown = wellKnown < WELL_KNOWN_WANTED;
+    const wantsLesserKnown = chosen.length - wellKnown < LESSER_KNOWN_WANTED;
+    const firstValues = chosen[0]?.values ?? [];
+    const unmixed = [...FACETS.keys()].filter(
+        (facet) => FACETS[facet].mustMix && chosen.every(({ values }) => values[facet] === firstValues[facet]),
     );
+    return ({ candidate, values }) =>
+        (candidate.place.notable ? wantsWellKnown : wantsLesserKnown) ||
+        unmixed.some((facet) => values[facet] !== firstValues[facet]);
 }
 
-function toEntry(candidate) {
-    return {
-        candidate,
-        isWellKnown: Boolean(candidate.place.notable),
-        values: FACETS.map((facet) => facet.of(candidate)),
-        echoes: FACETS.map(() => 0),
-        chance: 1,
-    };
-}
-
-function noteEchoes(entry, pick) {
+function dampenEchoes(entries, pick) {
     FACETS.forEach(({ echo }, facet) => {
-        if (entry.values[facet] !== pick.values[facet]) return;
-        entry.echoes[facet] += 1;
-        entry.chance *= echo;
+        for (const entry of entries) if (entry.values[facet] === pick.values[facet]) entry.chance *= echo;
     });
 }
 
 /** Draws one card at a time: from the best tier left, among those that fill a gap, favouring the least alike. */
 export function chooseCandidates(candidates, random) {
     const chosen = [];
-    let left = candidates.map(toEntry);
+    const left = candidates.map((candidate) => ({
+        candidate,
+        values: FACETS.map(({ of }) => of(candidate)),
+        chance: 1,
+    }));
     while (chosen.length < DECK_SIZE && left.length > 0) {
-        const mayRepeat = count(chosen, ({ candidate }) => candidate.isRepeat) < MAX_REPEATS;
+        const mayRepeat = chosen.filter(({ candidate }) => candidate.isRepeat).length < MAX_REPEATS;
         const tier = lowest(left, ({ candidate }) => tierOf(candidate, mayRepeat));
-        const wanted = lowest(tier, (entry) => (fillsGap(entry, chosen) ? 0 : 1));
-        const pick = pickWeighted(wanted, ({ chance }) => chance, random);
-        chosen.push(pick);
-        left = left.filter((entry) => entry !== pick);
-        left.forEach((entry) => noteEchoes(entry, pick));
+        const gapFillers = tier.filter(gapTest(chosen));
+        const pick = pickWeighted(gapFillers.length > 0 ? gapFillers : tier, ({ chance }) => chance, random);
+        chosen.push(...left.splice(left.indexOf(pick), 1));
+        dampenEchoes(left, pick);
     }
     return chosen.map(({ candidate }) => candidate);
 }

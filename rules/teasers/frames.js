@@ -156,7 +156,7 @@ export const TRAIT_FRAMES = {
         weight: 3,
         any: ['{x}, with kosher on the menu', '{x}, kosher options included'],
     },
-    takeaway: { weight: 1, feed_me: ['{x}. Takeaway is on the table.', '{x}, with a to-go option'] },
+    takeaway: { weight: 1, feed_me: ['{x}, happy to leave with you', '{x}, with a to-go option'] },
     live_music: {
         weight: 12,
         any: ['{x}, sometimes with live music', '{x}. Musicians may occur.'],

@@ -52,7 +52,7 @@ export default {
         ],
     },
     cafe: {
-        nouns: ['a café', 'a sip and a snack', 'a hot-drink stop'],
+        nouns: ['a café', 'a sip and a snack', 'a cuppa and a bite'],
         serves: ['A café that does {x}', '{x}, café-style', 'Hot drinks, plus {x}'],
         feed_me: [
             'A café. Loitering is the point.',
@@ -91,7 +91,7 @@ export default {
     },
     ice_cream: {
         nouns: ['ice cream', 'a frozen treat', 'a scoop or three'],
-        any: ['Brain freeze, by the scoop', 'Ice cream is a meal if you believe', 'A dessert with a melting deadline'],
+        any: ['Brain freeze, by the scoop', 'Ice cream is a meal if you believe', 'A frozen treat with a deadline'],
     },
     bakery: {
         nouns: ['a bakery', 'baked goods', 'a bread shop'],
@@ -113,7 +113,11 @@ export default {
     },
     food_hall: {
         nouns: ['a food hall', 'a row of kitchens', 'rival counters'],
-        any: ['A food court: nobody has to agree', 'Many kitchens, one stomach', 'Do a lap, then pick a counter'],
+        any: [
+            'A food court: nobody has to agree',
+            'Many food stalls, just one stomach',
+            'Do a lap, then pick a counter',
+        ],
     },
     food_truck: {
         nouns: ['street food', 'a kerbside bite', 'a mobile kitchen'],

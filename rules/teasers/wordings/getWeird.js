@@ -62,7 +62,7 @@ export default {
         any: ['A record shop. Flip, flip, gasp.', '{x}: music you can hold', 'Dig for albums no algorithm knows'],
     },
     game_shop: {
-        nouns: ['a game shop', 'fun in boxes', 'a new hobby'],
+        nouns: ['a game shop', 'a hobby store', 'tabletop supplies'],
         any: ['A game shop. Roll for willpower.', '{x}, rulebook included', '{x}. Buy your next family feud.'],
     },
     odd_shop: {

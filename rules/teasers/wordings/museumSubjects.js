@@ -9,7 +9,7 @@ export default {
         ],
     },
     'subject:history': {
-        nouns: ['a history museum', 'exhibits from the past', 'bygone days'],
+        nouns: ['a history museum', 'historical exhibits', 'a heritage collection'],
         any: ['History, without the homework', 'Time travel, by display case', 'A museum of how we got here'],
     },
     'subject:archaeology': {

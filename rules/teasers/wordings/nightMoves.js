@@ -2,7 +2,7 @@ const PUB_LINES = [
     'A pub. Fix the world by closing time.',
     'Just the one pint (a classic lie)',
     'Pints, and theories to go with them',
-    '{x}. Pose as a regular.',
+    'A pub. Pose as a regular.',
     'A pub. Whose round is it?',
     'Tall tales over a beer',
     'A tavern, where all quests begin',
@@ -101,7 +101,7 @@ export default {
             'A nightclub. WHAT? A NIGHTCLUB.',
             'Cardio, with a DJ',
             'Unleash both of your dance moves',
-            'Bass now, sleep eventually',
+            'Dance now, sleep eventually',
         ],
     },
     music_venue: {
@@ -109,7 +109,7 @@ export default {
         any: ['A gig venue. See who is on.', 'Music with no skip button', 'Where bands make ears ring'],
     },
     jazz_club: {
-        nouns: ['jazz', 'swinging tunes', 'improvised solos'],
+        nouns: ['jazz', 'improvised music', 'bebop and friends'],
         any: ['Jazz. Nod like you follow it.', '{x}, where no note is wrong', 'Swing, solos, finger-snapping'],
         date_night: ['Jazz. You two can improvise.'],
     },

@@ -1,7 +1,7 @@
 const SOLEMN_WORDS = [
-    /memori|rememb|holocaust|shoah|genocid|slave|victim|terror|massacre|martyr|resistance|internment|\bwar\b|9\/11/,
+    /memori|rememb|holocaust|shoah|genocid|slave|victim|terror|massacre|martyr|resistance|liberation|\bwar\b|9\/11/,
     /cemeter|burial|churchyard|graveyard|\b(grave|tomb|crypt)s?\b|mausole|catacomb|ossuar|jewish|judisch|ebraic/,
-    /gedenk|mahnmal|opfer|мемориал|памят|блокад|жертв|кладбищ|慰霊|墓/,
+    /gedenk|mahnmal|opfer|\bstasi|liberazione|deporta|internment|мемориал|памят|блокад|жертв|кладбищ|慰霊|墓/,
 ];
 
 /** A museum, park or sculpture can be a memorial with no tag to say so. This is tried on its folded name. */
