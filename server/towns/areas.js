@@ -54,8 +54,7 @@ function spell({ district, region, regionCode, country, localCountry, countryCod
 
 const spelled = new WeakMap();
 
-/** How well the key of what follows a town's name ("orusa" for "OR, USA") describes an area, from 0 to 1. */
-export function areaFit(area, key) {
+function areaFit(area, key) {
     if (!spelled.has(area)) spelled.set(area, spell(area));
     const { code, spellings } = spelled.get(area);
     if (spellings.includes(key)) return FIT.whole;
@@ -63,8 +62,16 @@ export function areaFit(area, key) {
     return spellings.some((spelling) => spelling.startsWith(key)) ? FIT.halfTyped : FIT.none;
 }
 
+/** Gives, by area index, how well the key of what follows a town's name ("orusa") describes that area, from 0 to 1. */
+export function areaFitter(areas, key) {
+    const fits = new Map();
+    return (index) => {
+        if (!fits.has(index)) fits.set(index, areaFit(areas[index], key));
+        return fits.get(index);
+    };
+}
+
 /** "Oregon, United States" for Portland, but just "Japan" for Tokyo. */
 export function areaLabel({ district, region, country }, townName) {
-    const isRepeat = [townName, country].map(fold).includes(fold(region));
-    return [district, !isRepeat && region, country].filter(Boolean).join(', ');
+    return [district, fold(region) !== fold(townName) && region, country].filter(Boolean).join(', ');
 }
