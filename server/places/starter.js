@@ -13,7 +13,7 @@ const REQUIRED_COLUMNS = ['name', 'lat', 'lng', 'kind'];
 const COLUMNS = [...REQUIRED_COLUMNS, 'tags', 'address', 'name_en'];
 const MAX_CITY_SPAN_M = 60000;
 
-// The tags that are neither a trait nor a category. `paid` is for a kind that is usually free, at an unknown price.
+// The tags that are neither a trait nor a category. `paid` clears a price that the kind would wrongly settle.
 const FIELD_TAGS = new Map([
     ['notable', { notable: true }],
     ['indoor', { setting: 'indoor' }],
