@@ -52,7 +52,7 @@ export default {
         ],
     },
     cafe: {
-        nouns: ['a café', 'a sip and a snack', 'a cuppa and a bite'],
+        nouns: ['a café', 'a sip and a snack', 'a cuppa break'],
         serves: ['A café that does {x}', '{x}, café-style', 'Hot drinks, plus {x}'],
         feed_me: [
             'A café. Loitering is the point.',
