@@ -32,7 +32,7 @@ const townOf = (city) => city.replaceAll('-', ' ').replace(/(?<=^| )./g, (letter
 const isKnownTag = (tag) => FIELD_TAGS.has(tag) || TRAITS.includes(tag) || CATEGORY_IDS.includes(tag);
 
 function readHeader(cells) {
-    const header = cells.map((cell) => cell.toLowerCase());
+    const header = cells.map((cell) => cell.toLowerCase() || false);
     const isComplete = REQUIRED_COLUMNS.every((column) => header.includes(column));
     if (isComplete && header.every((column) => !column || COLUMNS.includes(column))) return header;
     throw new Error(`The first line must name the columns, with commas between them: ${COLUMNS.join(',')}.`);

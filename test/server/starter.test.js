@@ -58,7 +58,7 @@ test('tags add traits and categories, and overrule the kind', () => {
 });
 
 test('a file reads the same as a spreadsheet or a hurried editor saves it', () => {
-    const saved = '\ufeffKind, Name ,Lat,Lng,Tags,\r\n\r\n,,,,,\r\n Park ,"Fée Park", 56.50 ,3.0,,\n';
+    const saved = '\ufeffKind,, Name ,Lat,Lng,Tags,\r\n\r\n,,,,,\r\n Park ,,"Fée Park", 56.50 ,3.0,,\n';
     assert.deepEqual(readFile(saved), read(PARK));
 });
 
