@@ -12,7 +12,10 @@ export default function Screen({ header, footer, fixed = false, testID, children
                 {fixed ? (
                     <View style={[styles.body, styles.fill]}>{children}</View>
                 ) : (
-                    <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+                    <ScrollView
+                        contentContainerStyle={[styles.body, footer && styles.aboveFooter]}
+                        keyboardShouldPersistTaps="handled"
+                    >
                         {children}
                     </ScrollView>
                 )}
@@ -26,5 +29,6 @@ const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.ground },
     fill: { flex: 1 },
     body: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.side, paddingBottom: space.gap },
-    footer: { gap: space.gap, paddingHorizontal: space.side, paddingBottom: space.inset },
+    aboveFooter: { paddingBottom: space.hair },
+    footer: { gap: space.gap, paddingTop: space.tight, paddingHorizontal: space.side, paddingBottom: space.inset },
 });

@@ -4,7 +4,8 @@
 export const FOIL_SIZE = 300;
 export const REVEAL_SHARE = 0.6;
 const BRUSH_RADIUS = 26;
-const STAMP_GAP = 3;
+const STAMP_GAP = 2;
+const STEPS_PER_UNIT = 4;
 
 export function freshFoil() {
     return Array.from({ length: FOIL_SIZE }, () => [[0, FOIL_SIZE]]);
@@ -27,7 +28,7 @@ function strokeReach(from, to) {
 }
 
 function cutRow(stretches, reach) {
-    const [left, right] = reach.map(Math.round);
+    const [left, right] = reach.map((x) => Math.round(x * STEPS_PER_UNIT) / STEPS_PER_UNIT);
     return stretches
         .flatMap(([start, end]) => [
             [start, Math.min(end, left)],

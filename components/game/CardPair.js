@@ -1,15 +1,40 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useState } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { cardIdOn, currentIndex, FINAL_INDEX, withoutByes } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
 import { COMPACT_HEIGHT, radius, space } from '../../styles/spacing.js';
 import { stageName } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
 import LiveRegion from '../LiveRegion.js';
+import createCardMotion from './cardMotion.js';
 import CardSlot from './CardSlot.js';
 
+function createMotions() {
+    const [a, b] = [createCardMotion(), createCardMotion()];
+    return { a, b, medal: Animated.multiply(a.stillness, b.stillness) };
+}
+
+const Medal = memo(function Medal({ opacity, isCompact, isFinal }) {
+    return (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.seam]}>
+            <Animated.View
+                style={[styles.medal, isCompact && styles.medalCompact, isFinal && styles.medalFinal, { opacity }]}
+            >
+                {isFinal ? (
+                    <Trophy size={18} color={palette.ink} />
+                ) : (
+                    <AppText variant="chip" allowFontScaling={false}>
+                        VS
+                    </AppText>
+                )}
+            </Animated.View>
+        </View>
+    );
+});
+
 export default memo(function CardPair({ cards, matchups, category, unit, ...slotProps }) {
+    const [motions] = useState(createMotions);
     const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
     const index = currentIndex(matchups);
     const open = matchups[index];
@@ -25,6 +50,7 @@ export default memo(function CardPair({ cards, matchups, category, unit, ...slot
                 <CardSlot
                     key={side}
                     side={side}
+                    motion={motions[side]}
                     index={index}
                     card={cardOn(side, open)}
                     departed={cardOn(side, last)}
@@ -33,17 +59,7 @@ export default memo(function CardPair({ cards, matchups, category, unit, ...slot
                     {...slotProps}
                 />
             ))}
-            <View aria-hidden style={[StyleSheet.absoluteFill, styles.seam]}>
-                <View style={[styles.medal, isCompact && styles.medalCompact, isFinal && styles.medalFinal]}>
-                    {isFinal ? (
-                        <Trophy size={18} color={palette.ink} />
-                    ) : (
-                        <AppText variant="chip" allowFontScaling={false}>
-                            VS
-                        </AppText>
-                    )}
-                </View>
-            </View>
+            <Medal opacity={motions.medal} isCompact={isCompact} isFinal={isFinal} />
         </LiveRegion>
     );
 });

@@ -1,19 +1,17 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { radius } from '../../styles/spacing.js';
 import assistivePress from '../../utils/assistivePress.js';
 import { spokenCard } from '../../utils/cardWords.js';
 import CardFace from './CardFace.js';
-import createCardMotion from './cardMotion.js';
 import createPickGesture from './pickGesture.js';
 
 /**
  * One side of the pair, 'a' or 'b'. It stays mounted for the whole game. `card` is null once the game is over, and
  * `departed` is the card that stood here in the last pair.
  */
-export default function CardSlot({ side, index, card, departed, didAdvance, votedFor, look, now, onPick }) {
-    const [motion] = useState(createCardMotion);
+export default function CardSlot({ side, motion, index, card, departed, didAdvance, votedFor, look, now, onPick }) {
     const name = `card-${side}`;
     const gesture = useMemo(
         () => createPickGesture({ name, motion, now, onPick: (touchedAt) => onPick({ side, touchedAt }) }),

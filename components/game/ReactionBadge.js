@@ -14,7 +14,7 @@ const ENTRANCES = {
     GUT_INSTINCT: { feel: { speed: 28, bounciness: 22 }, path: (entry) => [{ scale: between(entry, 0.6, 1) }] },
     ZERO_HESITATION: {
         feel: { speed: 40, bounciness: 12 },
-        path: (entry) => [{ scale: between(entry, 1.35, 1) }, { rotate: between(entry, '4deg', '-3deg') }],
+        path: (entry) => [{ scale: between(entry, 1.22, 1) }, { rotate: between(entry, '4deg', '-3deg') }],
     },
 };
 

@@ -1,9 +1,10 @@
-import { Animated, Easing } from 'react-native';
+import { Animated } from 'react-native';
 import { between, glide, spring } from '../../styles/motion.js';
 
-const EXIT_MS = 240;
+const EXIT_MS = 260;
 const FLIGHT = -520;
 const DROP = 160;
+const NUDGE = 40;
 const ORIGIN = { x: 0, y: 0 };
 
 function carriedBy({ x, y }) {
@@ -31,6 +32,11 @@ export default function createCardMotion() {
     });
 
     return {
+        /** 1 while the card sits in its place, and 0 while it is carried off. */
+        stillness: Animated.multiply(
+            drag.y.interpolate({ inputRange: [-NUDGE, 0, NUDGE], outputRange: [0, 1, 0], extrapolate: 'clamp' }),
+            exit.interpolate({ inputRange: [0.6, 1], outputRange: [0, 1], extrapolate: 'clamp' }),
+        ),
         liveStyle: { transform: carriedBy(drag) },
         winnerStyle: leaving(FLIGHT, 1.04, 0.5),
         loserStyle: leaving(DROP, 0.8, 0),
@@ -51,7 +57,7 @@ export default function createCardMotion() {
             heldAt = ORIGIN;
             drag.setValue(ORIGIN);
             exit.setValue(0);
-            glide(exit, 1, { duration: EXIT_MS, easing: Easing.out(Easing.cubic) }).start();
+            glide(exit, 1, { duration: EXIT_MS }).start();
         },
     };
 }

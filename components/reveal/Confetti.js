@@ -12,12 +12,12 @@ export default function Confetti() {
     if (isMotionReduced()) return null;
 
     return (
-        <View aria-hidden testID="confetti" style={[styles.sky, { width }]}>
+        <View aria-hidden testID="confetti" style={[styles.sky, { width, marginLeft: -width / 2 }]}>
             <ConfettiCannon count={PIECES} colors={COLORS} origin={{ x: width / 2, y: 0 }} fallSpeed={2000} fadeOut />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    sky: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'center', overflow: 'hidden', pointerEvents: 'none' },
+    sky: { position: 'absolute', top: 0, bottom: 0, left: '50%', overflow: 'hidden', pointerEvents: 'none' },
 });

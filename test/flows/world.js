@@ -1,0 +1,34 @@
+import { FIXTURE_PLACES, placeRecord, placeRecords } from '../support/placesDir.js';
+
+// Made-up spots in the North Sea, each far from the others and from every real place.
+export const HARBOR = { lat: 55.5, lng: 3 };
+export const QUIET_HARBOR = { lat: 55.5, lng: 4 };
+export const SPREAD_OUT = { lat: 57.5, lng: 3 };
+export const PARKS_ONLY = { lat: 58, lng: 2 };
+export const ODD_NAMES = { lat: 56, lng: 5 };
+export const LONG_NAMES = { lat: 57, lng: 5 };
+export const OFF_THE_KENT_COAST = { lat: 51.6, lng: 1.6 };
+
+export const ODD_NAME = "Tom & Jo's #1 (Old)? 🍜";
+const LONG_NAME = 'Воображаемый государственный музей-заповедник выдуманных историй и небылиц';
+
+const northOf = ({ lat, lng }, km) => ({ lat: lat + km / 111.2, lng });
+const withNeighbours = (point, fields) => [placeRecord({ ...point, ...fields }), ...placeRecords(7, northOf(point, 1))];
+
+export const WORLD = [
+    ...FIXTURE_PLACES,
+    ...withNeighbours(HARBOR, { name: 'Blue Harbor Cafe', types: ['harbor'] }),
+    ...withNeighbours(QUIET_HARBOR, { name: 'Blue Door', types: ['harbor'] }),
+    ...withNeighbours(ODD_NAMES, { name: ODD_NAME, providerId: 'osm:way/77', hours: '24/7' }),
+    ...withNeighbours(LONG_NAMES, {
+        name: LONG_NAME,
+        nameEn: 'The Imaginary State Museum and Reserve of Invented Stories and Tall Tales',
+        hours: '24/7',
+        website: 'https://example.com',
+        phone: '+44 1632 960000',
+    }),
+    ...[1, 5, 15].flatMap((km) => placeRecords(2, northOf(SPREAD_OUT, km))),
+    ...placeRecords(3, PARKS_ONLY),
+    ...placeRecords(5, { ...PARKS_ONLY, categories: ['touch_grass'], types: ['park'], setting: 'outdoor' }),
+    ...placeRecords(5, { ...PARKS_ONLY, categories: ['night_moves'], types: ['bar'] }),
+];
