@@ -16,23 +16,33 @@ export const SOCKET_OPTIONS = {
     },
 };
 
-function linkTo(socket) {
+function linkTo(socket, tcp) {
+    const flush = () => tcp.uncork();
     return {
         send(event) {
-            if (socket.bufferedAmount > UNREAD_LIMIT_BYTES) socket.terminate();
-            else socket.send(JSON.stringify(event));
+            if (socket.bufferedAmount > UNREAD_LIMIT_BYTES) return socket.terminate();
+            // Writes are most of a vote's cost, so the events of one turn of the loop share a write.
+            if (!tcp.writableCorked) {
+                tcp.cork();
+                setImmediate(flush);
+            }
+            socket.send(JSON.stringify(event));
         },
         close: () => socket.close(1000),
     };
 }
 
-/** Carries one player's events over a WebSocket, and drops a peer that goes silent, floods or never reads. */
-export function attachSocket(socket, connect) {
-    const link = linkTo(socket);
+/**
+ * Carries one player's events over a WebSocket, and drops a peer that goes silent, floods or never reads.
+ * `tcp` is the connection under the socket.
+ */
+export function attachSocket(socket, tcp, connect) {
+    const link = linkTo(socket, tcp);
     const { isHost, disconnect } = connect(link);
     const beatMs = isHost ? HOST_BEAT_MS : GUEST_BEAT_MS;
     const framesPerBeat = (FRAMES_PER_SECOND * beatMs) / 1000;
     let frames = 0;
+    let spokeUnasked = false;
     // Silence is counted in beats, not read from a clock, so that a pause of our own drops nobody.
     let unansweredBeats = 0;
     const silentMs = () => Math.max(0, unansweredBeats - 1) * beatMs;
@@ -41,7 +51,8 @@ export function attachSocket(socket, connect) {
         frames = 0;
         unansweredBeats += 1;
         if (silentMs() >= SILENCE_LIMIT_MS) socket.terminate();
-        else socket.ping();
+        else if (!spokeUnasked) socket.ping();
+        spokeUnasked = false;
     }, beatMs);
 
     function handleFrame() {
@@ -53,6 +64,7 @@ export function attachSocket(socket, connect) {
     socket.on('ping', handleFrame).on('pong', handleFrame);
     socket.on('message', (data) => {
         handleFrame();
+        spokeUnasked = true;
         // Apps and browsers cannot see protocol pings, so they have a heartbeat of their own.
         if (String(data) === 'ping') link.send({ type: 'pong' });
     });

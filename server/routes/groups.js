@@ -34,8 +34,8 @@ export default async function groupsRoutes(app, { authority }) {
 
     app.get('/sessions/:code/events', {
         ...forPlayers,
-        wsHandler: (socket, { params, query }) =>
-            attachSocket(socket, (link) => authority.connect(params.code, query.playerId, link)),
+        wsHandler: (socket, { params, query, socket: tcp }) =>
+            attachSocket(socket, tcp, (link) => authority.connect(params.code, query.playerId, link)),
         handler() {
             throw new Refusal('invalid', 'Open this address as a WebSocket.');
         },

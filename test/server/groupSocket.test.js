@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { test } from 'node:test';
 import FakeTimers from '@sinonjs/fake-timers';
 import { attachSocket } from '../../server/routes/groupSocket.js';
@@ -40,6 +41,18 @@ test('a silent guest is noticed within 6 s and returns to the current matchup, w
     assert.equal((await back.next({ type: 'matchup' })).index, 1);
 });
 
+test("the app's own pings keep its socket open, and spare it the server's", async (t) => {
+    const { api, pass } = await startSlowBackend(t);
+    const { host, guests } = await api.openLobby(2);
+    const onPing = t.mock.fn();
+    guests[0].socket.on('ping', onPing);
+    for (let beat = 0; beat < 5; beat += 1) {
+        guests[0].socket.send('ping');
+        await pass(2000);
+    }
+    assert.deepEqual([connectedIn(host), onPing.mock.callCount()], [[true, true], 0]);
+});
+
 test('a host whose socket is silent for 19 s keeps the seat', async (t) => {
     const { api, pass, goSilent } = await startSlowBackend(t);
     const { code, host, guests } = await api.openLobby(2);
@@ -69,7 +82,7 @@ for (const how of ['silent', 'closed']) {
 test('a peer that lets its events pile up unread is dropped', (t) => {
     const socket = Object.assign(new EventEmitter(), { send: t.mock.fn(), terminate: () => socket.emit('close') });
     const disconnect = t.mock.fn();
-    attachSocket(socket, () => ({ isHost: false, disconnect }));
+    attachSocket(socket, new PassThrough(), () => ({ isHost: false, disconnect }));
     for (const bufferedAmount of [100_000, 300_000]) Object.assign(socket, { bufferedAmount }).emit('message', 'ping');
     assert.deepEqual([socket.send.mock.callCount(), disconnect.mock.callCount()], [1, 1]);
 });
