@@ -1,6 +1,6 @@
 // The two jobs left to opening_hours: mending spellings, and calendars such as "Nov Th[4]", "easter" or "PH".
 import OpeningHours from 'opening_hours';
-import { remember } from './remember.js';
+import { remember } from '../remember.js';
 
 const CACHED_SELECTORS = 50000;
 // Reading a selector is slow and asking it is quick, so each reading answers for a run of days.

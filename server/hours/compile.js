@@ -1,7 +1,7 @@
 import { isDateSelector, respell } from './calendar.js';
 import { describeSchedule } from './describe.js';
 import { parseRules } from './parse.js';
-import { remember } from './remember.js';
+import { remember } from '../remember.js';
 import { CLEAR, DAY_MINUTES, OPEN_END, SHUT, UNSURE, isSunTime, shiftWeekdays } from './steps.js';
 
 // OpenStreetMap's own limit for a tag.

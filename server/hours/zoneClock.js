@@ -2,7 +2,7 @@ import { getCountryForTimezone } from 'countries-and-timezones';
 import { getTimes } from 'suncalc';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
 import { isDateIn } from './calendar.js';
-import { remember } from './remember.js';
+import { remember } from '../remember.js';
 import { DAY_MINUTES, MINUTE_MS, unpackSunTime } from './steps.js';
 
 const CACHED_ZONES = 1000;

@@ -2,7 +2,7 @@ import KDBush from 'kdbush';
 import { couldBeOpen, openSpans } from '../hours/spans.js';
 import { zoneClock } from '../hours/zoneClock.js';
 import { NEAR_SHARE } from './sample.js';
-import { toPoint } from './sphere.js';
+import { areWithin, toPoint } from './sphere.js';
 
 /** One place's hours, as a window on its region's steps. */
 class Schedule {
@@ -28,13 +28,15 @@ export default class Region {
         this.count = tables.zoneIds.length;
         this.hidden = new Uint8Array(this.count);
         this.slotsByKey = new Array(2 * tables.sortCount).fill(null);
+        this.examples = new Array(tables.sortCount).fill(null);
         this.categories = new Map(
             tables.categories.map(({ id, slots, index }) => [id, { slots, index: KDBush.from(index) }]),
         );
     }
 
-    /** The served places of a category in a circle: a `{ source, slots }` for each sort's near ones, and one for its far. */
+    /** The served places of a category in a circle, in one group for each sort's near ones and one for its far. */
     groupsWithin(circle, category) {
+        if (!areWithin(this.tables.bounds, circle.centre, circle.radiusM)) return [];
         const groups = [];
         const { slots, index } = this.categories.get(category);
         const { hidden, slotsByKey } = this;
@@ -49,11 +51,21 @@ export default class Region {
                 if (chordSquared > circle.chordSquared || hidden[slot]) continue;
                 const key = 2 * sortIds[slot] + (chordSquared <= nearSquared ? 1 : 0);
                 if (slotsByKey[key]) slotsByKey[key].push(slot);
-                else groups.push({ key, source: this, slots: (slotsByKey[key] = [slot]) });
+                else groups.push(this.#openGroup(key, slot));
             }
         }
         for (const { key } of groups) slotsByKey[key] = null;
         return groups;
+    }
+
+    #openGroup(key, slot) {
+        const sortId = this.tables.sortIds[slot];
+        if (!this.examples[sortId]) {
+            const { notable, setting } = this.placeAt(slot);
+            this.examples[sortId] = { notable, setting };
+        }
+        this.slotsByKey[key] = [slot];
+        return { key, source: this, slots: this.slotsByKey[key], example: this.examples[sortId] };
     }
 
     /** The set of served places of every category in a circle. */

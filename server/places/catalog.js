@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { WIDEST_RADIUS_M } from '../../rules/search.js';
+import { remember } from '../remember.js';
 import { answerJson } from './answerJson.js';
 import { hideDoubles } from './doubles.js';
 import { PLACE_FILE_EXTENSION, readPlaceFile, regionOf } from './placeFile.js';
@@ -12,6 +13,7 @@ import { readStarterRecords } from './starter.js';
 
 // A city settles a count within its first few streets, so the widest search is made only where places are sparse.
 const COUNTING_RADII_M = [300, 3000, WIDEST_RADIUS_M];
+const CACHED_TOWNS = 20000;
 
 /** Newest first, since the newest import of a place is the one to serve. */
 function placeFilesIn(directory) {
@@ -67,7 +69,11 @@ export async function loadPlaces(placesDir) {
         /** Whether the widest search from here finds any place at all. */
         hasPlacesNear: (point) => someCategoryHas(1, point),
         /** Whether it finds enough for a game in some category, hours aside. */
-        isCovered: (point) => someCategoryHas(MIN_DECK_SIZE, point),
+        isCovered: remember(
+            CACHED_TOWNS,
+            (point) => someCategoryHas(MIN_DECK_SIZE, point),
+            ({ lat, lng }) => `${lat} ${lng}`,
+        ),
         /** Every served place of a category, with its stored fields. */
         *walk(category) {
             for (const region of regions) yield* region.walk(category);

@@ -1,4 +1,4 @@
-import { remember } from '../hours/remember.js';
+import { remember } from '../remember.js';
 import { areWithin, circleAround } from './sphere.js';
 import { TWIN_RADIUS_M, areTwins } from './twins.js';
 

@@ -26,7 +26,7 @@ function longitudeRanges({ lat, lng }, angle) {
     return ranges;
 }
 
-/** The index `boxes` that hold a circle, and the squared `chord` from its centre's vector to its edge. */
+/** A circle's middle as a vector and as bounds, the index `boxes` that hold it, and the squared chord to its edge. */
 export function circleAround(point, radiusM) {
     const angle = radiusM / EARTH_RADIUS_M;
     const [x, y, z] = toVector(point);
@@ -36,7 +36,15 @@ export function circleAround(point, radiusM) {
         east: Math.ceil(east * UNITS_PER_DEGREE),
         north: Math.ceil((point.lat + angle / RADIANS) * UNITS_PER_DEGREE),
     }));
-    return { x, y, z, boxes, chordSquared: (2 * RADIUS_CM * Math.sin(angle / 2)) ** 2 };
+    return {
+        x,
+        y,
+        z,
+        radiusM,
+        centre: [x, y, z].map((value) => [value, value]),
+        boxes,
+        chordSquared: (2 * RADIUS_CM * Math.sin(angle / 2)) ** 2,
+    };
 }
 
 /** `[least, most]` on each axis of a flat list of vectors. */

@@ -72,6 +72,16 @@ test('one abundant kind or chain does not crowd out the rest', async () => {
     }
 });
 
+test('a lone well-known place and a lone outdoor one always get a seat', async () => {
+    const scarce = [placeRecord({ notable: true }), placeRecord({ setting: 'outdoor' })];
+    const plenty = ['restaurant', 'cafe', 'bakery', 'deli'].flatMap((kind) => placeRecords(900, { types: [kind] }));
+    const catalog = await catalogOf([...plenty, ...scarce]);
+    for (const seed of SEEDS) {
+        const ids = idsOf(placesAt(catalog, { seed }));
+        assert.ok(scarce.every(({ providerId }) => ids.includes(providerId)));
+    }
+});
+
 test('the few places that can be dealt are all found among thousands that cannot', async () => {
     const dealable = [...placeRecords(5, { hours: '24/7' }), ...placeRecords(4)];
     const shut = [...placeRecords(2000, { hours: '18:00-23:00' }), ...placeRecords(500, { hours: '08:00-12:30' })];
