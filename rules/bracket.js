@@ -57,6 +57,10 @@ export function lowerSeedId(cards, { aId, bId }) {
     return seedOf(aId) < seedOf(bId) ? aId : bId;
 }
 
+export function cardIdOn(side, { aId, bId }) {
+    return side === 'a' ? aId : bId;
+}
+
 export function withoutByes(matchups) {
     return matchups.filter((matchup) => !matchup.bye);
 }

@@ -1,4 +1,4 @@
-import { AUTO_PICK_MS, createMatchups, currentIndex, lowerSeedId, settleMatchup } from './bracket.js';
+import { AUTO_PICK_MS, cardIdOn, createMatchups, currentIndex, lowerSeedId, settleMatchup } from './bracket.js';
 import { reactionFor } from './reactions.js';
 
 export const GAME_MS = 50000;
@@ -23,16 +23,16 @@ export function enforceDeadline(play, now) {
     return enforceDeadline({ ...play, matchups: settleMatchup(play.matchups, index, outcome) }, now);
 }
 
-/** Returns the same play when the pick does not count. */
-export function applyPick(play, { cardId, touchedAt }, now) {
+/** `side` is 'a' or 'b'. Returns the same play when the pick does not count. */
+export function applyPick(play, { side, touchedAt }, now) {
     if (now >= play.deadline) return enforceDeadline(play, now);
 
     const index = currentIndex(play.matchups);
-    const { aId, bId } = play.matchups[index] ?? {};
-    if (![aId, bId].includes(cardId) || !isDeliberateTouch(touchedAt, play.shownAt)) return play;
+    if (index === -1 || !isDeliberateTouch(touchedAt, play.shownAt)) return play;
 
+    const pickedId = cardIdOn(side, play.matchups[index]);
     const decisionMs = Math.round(now - play.shownAt);
     const reaction = reactionFor(decisionMs, play.matchups.slice(0, index));
-    const matchups = settleMatchup(play.matchups, index, { pickedId: cardId, decisionMs, reaction });
+    const matchups = settleMatchup(play.matchups, index, { pickedId, decisionMs, reaction });
     return { ...play, matchups, shownAt: now };
 }

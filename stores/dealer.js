@@ -16,13 +16,15 @@ export default function createDealer({ records }, { places, network, random }) {
     const recall = (name, decode) => records.read(name, decode).catch(() => null);
     const keep = (name, data) => records.write(name, data).catch((error) => logFailure('Keeping places', error));
 
-    async function findPlaces({ origin, category, onRadius }) {
+    async function findPlaces({ origin, category, onRadius }, previous) {
+        function fetchWithin(radius) {
+            onRadius(radius);
+            return places.nearby(origin, category, radius);
+        }
+
         try {
             if (await network.isOffline()) throw new Error('This phone has no connection.');
-            const found = await widenSearch((radius) => {
-                onRadius(radius);
-                return places.nearby(origin, category, radius);
-            }, Date.now());
+            const found = await widenSearch(fetchWithin, Date.now(), previous);
 
             const fetched = { origin, savedAt: new Date().toISOString(), places: found };
             if (canReuseFetch(fetched, origin, Date.now())) keep(`places:${category}`, fetched);
@@ -38,7 +40,8 @@ export default function createDealer({ records }, { places, network, random }) {
         /** Resolves to `{ category, cards, places }`, with fewer than four cards when the area has too few places. */
         async deal(search) {
             const { origin, category } = search;
-            const [pool, previous] = await Promise.all([findPlaces(search), recall(`dealt:${category}`, asLastDeal)]);
+            const previous = await recall(`dealt:${category}`, asLastDeal);
+            const pool = await findPlaces(search, previous);
             const cards = dealCards({ places: pool, origin, category, nowMs: Date.now(), random, previous });
             return { category, cards, places: cards.map((card) => pool.find((place) => place.id === card.placeId)) };
         },

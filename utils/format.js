@@ -1,10 +1,9 @@
-const METRES_IN = { km: 1000, mi: 1609.344 };
-const BAND_EDGES = { km: [1, 3, 8], mi: [0.5, 2, 5] };
+import { BAND_EDGES, bandIndex, METRES_IN } from '../rules/distance.js';
 
 export function distanceBand(metres, unit) {
     const edges = BAND_EDGES[unit];
-    const above = edges.findIndex((edge) => metres / METRES_IN[unit] < edge);
-    if (above === -1) return `over ${edges[edges.length - 1]} ${unit}`;
+    const above = bandIndex(metres, unit);
+    if (above === edges.length) return `over ${edges[above - 1]} ${unit}`;
     return above === 0 ? `under ${edges[0]} ${unit}` : `${edges[above - 1]}–${edges[above]} ${unit}`;
 }
 

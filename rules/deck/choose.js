@@ -1,10 +1,10 @@
 import { DECK_SIZE } from '../bracket.js';
+import { bandIndex } from '../distance.js';
 import { lowest, pickWeighted } from './draw.js';
 
-const MAX_REPEATS = 2;
+export const MAX_REPEATS = 2;
 const WELL_KNOWN_WANTED = 1;
 const LESSER_KNOWN_WANTED = 3;
-const DISTANCE_STEPS_M = [1000, 3000, 8000];
 
 const flavourOf = ({ place }) => place.types.find((type) => type.startsWith('cuisine:')) ?? place.types[0];
 
@@ -12,7 +12,7 @@ const flavourOf = ({ place }) => place.types.find((type) => type.startsWith('cui
 // Four facets that must mix, and four cards wanted for their fame, can never need more than eight cards.
 const FACETS = [
     { mustMix: true, echo: 0.5, of: ({ place }) => place.types[0] },
-    { mustMix: true, echo: 0.7, of: ({ distanceM }) => DISTANCE_STEPS_M.findIndex((step) => distanceM < step) },
+    { mustMix: true, echo: 0.7, of: ({ distanceM }) => bandIndex(distanceM, 'km') },
     { mustMix: true, echo: 0.85, of: ({ priceBand }) => priceBand },
     { mustMix: true, echo: 0.85, of: ({ setting }) => setting },
     { mustMix: false, echo: 0.15, of: flavourOf },
