@@ -1,4 +1,4 @@
-const HEARTBEAT_MS = 2000;
+const HEARTBEAT_MS = 1500;
 const SILENT_BEATS_BEFORE_REDIAL = 2;
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 2000;
@@ -13,6 +13,7 @@ const GIVE_UP_MS = 22000;
 export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
     let socket;
     let timer;
+    let retryMs = FIRST_RETRY_MS;
     // A sum of our own waits and not a clock reading, so that time spent suspended uses up no patience.
     let waitedMs = 0;
 
@@ -27,24 +28,23 @@ export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
         hangUp();
         if (waitedMs >= GIVE_UP_MS) return onLink('unreachable');
 
-        const delayMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS + waitedMs);
-        waitedMs += delayMs;
-        timer = setTimeout(dial, delayMs);
+        timer = setTimeout(dial, retryMs);
+        waitedMs += retryMs;
+        retryMs = Math.min(LONGEST_RETRY_MS, retryMs * 2);
         onLink('reconnecting');
     }
 
     function beat(silentBeats) {
-        if (silentBeats > 0) {
-            waitedMs += HEARTBEAT_MS;
-            onLink('reconnecting');
-        }
+        waitedMs += HEARTBEAT_MS;
+        if (silentBeats > 0) onLink('reconnecting');
         if (silentBeats === SILENT_BEATS_BEFORE_REDIAL) return redial();
-        if (silentBeats === 0) socket.send('ping');
+        if (silentBeats === 0 && socket.readyState === socket.OPEN) socket.send('ping');
         timer = setTimeout(beat, HEARTBEAT_MS, silentBeats + 1);
     }
 
     function handleMessage({ data }) {
         waitedMs = 0;
+        retryMs = FIRST_RETRY_MS;
         clearTimeout(timer);
         timer = setTimeout(beat, HEARTBEAT_MS, 0);
         onLink('live');
@@ -55,8 +55,7 @@ export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
         socket = openSocket();
         socket.onmessage = handleMessage;
         socket.onclose = redial;
-        // The server speaks first, so a new socket already owes us a message.
-        timer = setTimeout(beat, HEARTBEAT_MS, 1);
+        timer = setTimeout(beat, HEARTBEAT_MS, 0);
     }
 
     dial();

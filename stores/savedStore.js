@@ -24,9 +24,11 @@ export default function createSavedStore({ records, saves }, { name, initial, is
         update(change) {
             store.setState(change);
             changesBeforeRead?.push(change);
+            // The state as it is now, so that a later change cannot reach the disk ahead of the writes before it.
+            const changed = changesBeforeRead ? null : store.getState();
             return saves.run(name, async () => {
                 await readOnce();
-                await records.write(name, store.getState());
+                await records.write(name, changed ?? store.getState());
             });
         },
 

@@ -10,8 +10,7 @@ export default function createSavesStore() {
     async function attempt(name, write) {
         try {
             await write();
-            failed.delete(name);
-            if (failed.size === 0) store.setState({ failure: null });
+            if (failed.delete(name) && failed.size === 0) store.setState({ failure: null });
             return true;
         } catch (error) {
             logFailure('Saving', error);
@@ -31,7 +30,12 @@ export default function createSavesStore() {
         ...store,
         run,
         settled: () => queue,
-        retry: () => Promise.all([...failed].map(([name, write]) => run(name, write))),
+        retry() {
+            queue = queue.then(async () => {
+                for (const [name, write] of [...failed]) await attempt(name, write);
+            });
+            return queue;
+        },
         dismiss: () => store.setState({ failure: null }),
 
         /** Drops the failed writes of records that were then deleted, so that a retry cannot bring them back. */

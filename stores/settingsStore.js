@@ -1,3 +1,4 @@
+import { UNITS } from '../rules/distance.js';
 import createSavedStore from './savedStore.js';
 
 const REGIONS_THAT_USE_MILES = ['US', 'GB', 'LR', 'MM'];
@@ -17,7 +18,7 @@ export default function createSettingsStore(device, { region }) {
             nickname: '',
         },
         isSound: ({ unit, nickname, manualLocation }) =>
-            ['km', 'mi'].includes(unit) && typeof nickname === 'string' && (!manualLocation || isTown(manualLocation)),
+            UNITS.includes(unit) && typeof nickname === 'string' && (!manualLocation || isTown(manualLocation)),
     });
     const change = (fields) => store.update(() => fields);
 
