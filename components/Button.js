@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { glow, gradients, palette, surfaces, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
+import useIsCompact from '../styles/useIsCompact.js';
 import AppText from './AppText.js';
 import Gradient from './Gradient.js';
 import Touchable from './Touchable.js';
@@ -14,12 +15,13 @@ const LOOKS = {
 
 export default function Button({ label, icon: Icon, look = 'main', busy = false, disabled = false, ...rest }) {
     const { box, color } = LOOKS[look];
+    const isCompact = useIsCompact();
 
     return (
         <Touchable
             disabled={disabled || busy}
             aria-busy={busy}
-            style={[styles.button, box, disabled && styles.disabled]}
+            style={[styles.button, !isCompact && styles.tall, box, disabled && styles.disabled]}
             {...rest}
         >
             {look === 'main' && <Gradient colors={gradients.button} borderRadius={radius.button} />}
@@ -40,7 +42,8 @@ export default function Button({ label, icon: Icon, look = 'main', busy = false,
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: 56, borderRadius: radius.button, padding: space.tight },
+    button: { borderRadius: radius.button, padding: space.tight },
+    tall: { minHeight: 56 },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
     label: { flexShrink: 1 },
     disabled: { opacity: 0.45 },

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../styles/spacing.js';
+import useIsCompact from '../styles/useIsCompact.js';
 import AppText from './AppText.js';
 import Disc from './Disc.js';
 import HeroCard from './HeroCard.js';
 
 /** A few points to take in at a glance. Each is `{ icon, hue, text }`. */
 export default function PointsCard({ title, points }) {
+    const isCompact = useIsCompact();
+
     return (
-        <HeroCard faceStyle={styles.face}>
-            <AppText variant="title">{title}</AppText>
+        <HeroCard faceStyle={!isCompact && styles.roomy}>
+            <AppText variant={isCompact ? 'heading' : 'title'}>{title}</AppText>
             {points.map(({ text, ...disc }) => (
                 <View key={text} style={styles.point}>
-                    <Disc size={42} {...disc} />
-                    <AppText variant="strong" style={styles.words}>
+                    <Disc size={isCompact ? 34 : 52} {...disc} />
+                    <AppText variant={isCompact ? 'strong' : 'heading'} style={styles.words}>
                         {text}
                     </AppText>
                 </View>
@@ -22,7 +25,7 @@ export default function PointsCard({ title, points }) {
 }
 
 const styles = StyleSheet.create({
-    face: { gap: space.inset },
+    roomy: { gap: space.hero, padding: space.hero },
     point: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
     words: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import Touchable from './Touchable.js';
 export default function TextButton({ label, style, ...rest }) {
     return (
         <Touchable style={[styles.button, style]} {...rest}>
-            <AppText variant="chip" color={palette.accentText} centred>
+            <AppText variant="chip" color={palette.accentText}>
                 {label}
             </AppText>
         </Touchable>

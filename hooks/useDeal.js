@@ -10,8 +10,8 @@ function findOrigin({ manualLocation, locationChosen }, location) {
     return locationChosen ? location.locate() : { problem: 'unasked' };
 }
 
-async function dealFor(category, { settings, dealer }, { location, places }, onRadius) {
-    const { point: origin, problem } = await findOrigin(settings.getState(), location);
+async function dealFor({ category, point }, { settings, dealer }, { location, places }, onRadius) {
+    const { point: origin, problem } = point ? { point } : await findOrigin(settings.getState(), location);
     if (problem) return { step: 'lost', problem };
 
     const deal = await dealer.deal({ origin, category, onRadius });
@@ -21,16 +21,16 @@ async function dealFor(category, { settings, dealer }, { location, places }, onR
 }
 
 /** Finds the player and deals. `step` passes 'locating' and 'searching' to 'dealt', 'short', 'lost' or 'failed'. */
-export default function useDeal(category) {
+export default function useDeal(category, point) {
     const stores = useStores();
     const services = useServices();
     const [state, setState] = useState({ step: 'locating' });
 
     useEffect(() => {
-        dealFor(category, stores, services, (radius) => setState({ step: 'searching', radius }))
+        dealFor({ category, point }, stores, services, (radius) => setState({ step: 'searching', radius }))
             .catch((error) => ({ step: 'failed', error }))
             .then(setState);
-    }, [category, stores, services]);
+    }, [category, point, stores, services]);
 
     return state;
 }

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
+import { REMINDER_TIME } from '../constants/times.js';
 import { logFailure } from '../utils/logger.js';
 import useServices from './useServices.js';
 import useSettings from './useSettings.js';
 import useStores from './useStores.js';
-
-export const REMINDER_TIME = '19:00';
 
 /** The reminder is on only while the system still allows it. `problem` is null, 'refused' or 'failed'. */
 export default function useReminder() {

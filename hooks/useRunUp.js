@@ -12,7 +12,7 @@ const DECK_KEEPS_MS = 10 * 60 * 1000;
  * From a dealt deck to play. A solo game first shows any `ad`, then a first-timer's `lesson`. A host's deck goes to the
  * server, which may answer with a `refusal`.
  */
-export default function useRunUp(wish, { deal, dealtAt }) {
+export default function useRunUp(wish, { deal, dealtAt, isRedeal }) {
     const { progress, group } = useStores();
     const openOverHome = useOpenOverHome();
     const startGame = useStartGame();
@@ -22,8 +22,8 @@ export default function useRunUp(wish, { deal, dealtAt }) {
     const onDone = useCallback(() => setKnowsHow(true), []);
 
     const isSolo = Boolean(deal) && !wish.hosting;
-    const ad = isSolo && !wish.isRedeal ? pendingAd : null;
-    const lesson = isSolo && !wish.isRedeal && !knowsHow ? { onDone } : null;
+    const ad = isSolo && !isRedeal ? pendingAd : null;
+    const lesson = isSolo && !isRedeal && !knowsHow ? { onDone } : null;
     const isReady = isSolo && !ad && !lesson;
 
     useEffect(() => {
@@ -32,7 +32,7 @@ export default function useRunUp(wish, { deal, dealtAt }) {
 
     useEffect(() => {
         if (!isReady) return;
-        if (Date.now() - dealtAt > DECK_KEEPS_MS) startGame({ ...wish, isRedeal: true });
+        if (Date.now() - dealtAt > DECK_KEEPS_MS) startGame(wish, { isRedeal: true });
         else openOverHome('Game', { deal });
     }, [isReady, deal, dealtAt, wish, startGame, openOverHome]);
 

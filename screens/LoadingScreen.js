@@ -24,7 +24,7 @@ import { roundDistance } from '../utils/format.js';
 import { aboutFailure } from '../utils/supportMail.js';
 
 export default function LoadingScreen({ navigation, route }) {
-    const { wish } = route.params;
+    const { wish, point, isRedeal } = route.params;
     const { name, emoji, hue } = CATEGORY_LOOKS[wish.category];
     const { settings } = useStores();
     const { unit } = useSettings();
@@ -32,8 +32,8 @@ export default function LoadingScreen({ navigation, route }) {
     const openOverHome = useOpenOverHome();
     const startGame = useStartGame();
     const contactSupport = useSupport();
-    const { step, problem, radius, coverage, error, ...dealt } = useDeal(wish.category);
-    const { ad, lesson, refusal } = useRunUp(wish, dealt);
+    const { step, problem, radius, coverage, error, ...dealt } = useDeal(wish.category, point);
+    const { ad, lesson, refusal } = useRunUp(wish, { ...dealt, isRedeal });
 
     useEffect(() => {
         if (step === 'lost') openOverHome('Location', { wish, problem });

@@ -16,7 +16,7 @@ import useHandoff from '../hooks/useHandoff.js';
 import { MIN_PLAYERS, VOTE_WINDOW_MS } from '../rules/group.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 
-const HOW_TO_VOTE = `Tap or swipe up your pick of each pair within ${VOTE_WINDOW_MS / 1000} seconds.`;
+const HOW_TO_VOTE = `You get ${VOTE_WINDOW_MS / 1000} seconds to pick from each pair.`;
 
 export default function LobbyScreen({ lobby, isReconnecting, onStart, onLeave }) {
     const { name, emoji } = CATEGORY_LOOKS[lobby.category];

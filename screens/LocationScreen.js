@@ -43,7 +43,7 @@ export default function LocationScreen({ navigation, route }) {
     const search = useTownSearch(text);
     const notice = PROBLEMS[problem];
 
-    const carryOn = () => (wish ? startGame(wish) : navigation.goBack());
+    const carryOn = (point) => (wish ? startGame(wish, { point }) : navigation.goBack());
 
     function handleTown(town) {
         settings.chooseTown(town);
@@ -58,7 +58,7 @@ export default function LocationScreen({ navigation, route }) {
         // The player may have picked a town while the prompt was up.
         if (found.problem || !navigation.isFocused()) return;
         settings.chooseDevicePosition();
-        carryOn();
+        carryOn(found.point);
     }
 
     const header = (

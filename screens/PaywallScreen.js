@@ -54,12 +54,13 @@ export default function PaywallScreen({ navigation, route }) {
     }, [isPro, wish, startGame]);
 
     async function askStore(request, outcomeOf, failure) {
+        if (status === 'unavailable') return;
         setAttempt('busy');
         try {
             setAttempt(outcomeOf(await request()));
         } catch (error) {
             logFailure('The store', error);
-            setAttempt(status === 'unavailable' ? status : failure);
+            setAttempt(failure);
         }
     }
 

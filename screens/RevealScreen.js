@@ -12,6 +12,7 @@ import { FINAL_INDEX } from '../rules/bracket.js';
 import { totalDecisionMs } from '../rules/score.js';
 import { space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
+import useIsCompact from '../styles/useIsCompact.js';
 import { seconds } from '../utils/format.js';
 import { clockChose, winnerOf } from '../utils/gameSummary.js';
 
@@ -28,6 +29,7 @@ export default function RevealScreen({ route }) {
     const { game } = outcome;
     const { lead, title } = headingOf(game);
     const openOverHome = useOpenOverHome();
+    const isCompact = useIsCompact();
     const feel = useHaptics();
     const [isRevealed, setRevealed] = useState(false);
     const handleCleared = useCallback(() => setRevealed(true), []);
@@ -41,7 +43,7 @@ export default function RevealScreen({ route }) {
     }, [isRevealed, feel, handleDetails]);
 
     return (
-        <Screen fixed>
+        <Screen fixed header={<View style={styles.headroom} />}>
             {/* The final pick leads straight here, so its badge plays out here. */}
             <BadgeLane lastPick={game.mode === 'solo' ? game.matchups[FINAL_INDEX] : null} />
             <View style={styles.stage}>
@@ -49,7 +51,7 @@ export default function RevealScreen({ route }) {
                     <AppText variant="label" centred maxFontSizeMultiplier={FIXED_BOX_SCALE}>
                         {lead}
                     </AppText>
-                    <AppText variant="headline" role="heading" centred allowFontScaling={false}>
+                    <AppText variant={isCompact ? 'title' : 'headline'} role="heading" centred allowFontScaling={false}>
                         {isRevealed ? "You're going to" : title}
                     </AppText>
                 </View>
@@ -76,6 +78,7 @@ export default function RevealScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+    headroom: { height: space.side },
     stage: { flex: 1, justifyContent: 'center', gap: space.inset },
     heading: { gap: space.tight, marginBottom: space.hair },
 });

@@ -16,13 +16,15 @@ import EraseRow from '../components/settings/EraseRow.js';
 import ReminderProblem from '../components/settings/ReminderProblem.js';
 import Answers from '../components/support/Answers.js';
 import SwitchRow from '../components/SwitchRow.js';
+import { REMINDER_TIME } from '../constants/times.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useIsPro from '../hooks/useIsPro.js';
-import useReminder, { REMINDER_TIME } from '../hooks/useReminder.js';
+import useReminder from '../hooks/useReminder.js';
 import useSettings from '../hooks/useSettings.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import { FREE_GAMES_PER_DAY } from '../rules/access.js';
+import { UNITS } from '../rules/distance.js';
 
 const SUBSCRIPTIONS_URL = Platform.select({
     android: 'https://play.google.com/store/account/subscriptions',
@@ -87,7 +89,7 @@ export default function SettingsScreen({ navigation }) {
                 end={
                     <Choices
                         label="Distance unit"
-                        options={['km', 'mi']}
+                        options={UNITS}
                         chosen={unit}
                         onChoose={(chosen) => settings.change({ unit: chosen })}
                     />

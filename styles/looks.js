@@ -7,7 +7,7 @@ export const CATEGORY_LOOKS = {
     feed_me: { name: 'Feed Me', blurb: 'Something to eat', emoji: '🍜', hue: palette.coral },
     get_weird: { name: 'Get Weird', blurb: 'Odd little spots', emoji: '🛸', hue: palette.accentText },
     touch_grass: { name: 'Touch Grass', blurb: 'Fresh air', emoji: '🌿', hue: palette.mint },
-    big_brain: { name: 'Big Brain', blurb: 'Museums, galleries', emoji: '🧠', hue: palette.amber },
+    big_brain: { name: 'Big Brain', blurb: 'Museums and art', emoji: '🧠', hue: palette.amber },
     night_moves: { name: 'Night Moves', blurb: 'Bars, nightlife', emoji: '🍸', hue: palette.sky },
     date_night: { name: 'Date Night', blurb: 'Made for two', emoji: '💘', hue: palette.pink },
 };

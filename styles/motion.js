@@ -2,7 +2,7 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 export const FADE_MS = 200;
 
-const useNativeDriver = Platform.OS !== 'web';
+export const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 let motionReduced = false;
 
@@ -20,23 +20,22 @@ export function isMotionReduced() {
     return motionReduced;
 }
 
-export function glide(value, toValue, { duration = FADE_MS, ...options } = {}) {
+export function glide(value, toValue, duration) {
     return Animated.timing(value, {
         toValue,
         duration: motionReduced ? 0 : duration,
         easing: Easing.out(Easing.quad),
-        useNativeDriver,
-        ...options,
+        ...DRIVER,
     });
 }
 
 export function spring(value, toValue, feel) {
-    return motionReduced ? glide(value, toValue) : Animated.spring(value, { toValue, useNativeDriver, ...feel });
+    return motionReduced ? glide(value, toValue) : Animated.spring(value, { toValue, ...DRIVER, ...feel });
 }
 
 /** A countdown is information, so it keeps moving when other motion is reduced. */
 export function drain(value, duration) {
-    return Animated.timing(value, { toValue: 0, duration, easing: Easing.linear, useNativeDriver });
+    return Animated.timing(value, { toValue: 0, duration, easing: Easing.linear, ...DRIVER });
 }
 
 export function between(progress, from, to) {

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { palette } from '../../styles/palette.js';
 import { FIXED_BOX_SCALE } from '../../styles/type.js';
 import AppText from '../AppText.js';
@@ -31,10 +30,10 @@ export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...
             <CardPair {...pair} />
             <LiveRegion text={warning}>
                 <AppText
-                    variant={warning ? 'chip' : 'small'}
+                    variant="chip"
+                    color={warning ? palette.amber : palette.textSoft}
                     centred
                     maxFontSizeMultiplier={FIXED_BOX_SCALE}
-                    style={warning && styles.warning}
                 >
                     {warning ?? hint}
                 </AppText>
@@ -42,7 +41,3 @@ export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    warning: { color: palette.amber, lineHeight: 18 },
-});

@@ -14,7 +14,7 @@ import Chip from '../Chip.js';
 import Disc from '../Disc.js';
 import HeroCard from '../HeroCard.js';
 
-const LONG_TEASER = 48;
+const LONG_TEASER = 44;
 
 const CardTop = memo(function CardTop({ category, warning, isCompact, isVoted }) {
     const { emoji, hue } = CATEGORY_LOOKS[category];
@@ -32,7 +32,7 @@ const CardTop = memo(function CardTop({ category, warning, isCompact, isVoted })
 export default memo(function CardFace({ card, category, unit, isCompact, isFinal, isVoted, teaserTestID }) {
     const { distance, price, setting, warning } = cardFacts(card, unit);
     const isLong = card.teaser.length > LONG_TEASER;
-    const teaserSize = isCompact ? styles.teaserCompact : isLong && styles.teaserLong;
+    const teaserSize = [null, styles.teaserSmaller, styles.teaserSmallest][Number(isCompact) + Number(isLong)];
 
     return (
         <HeroCard
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     faceCompact: { padding: space.gap },
     top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.tight },
     teaser: { flexShrink: 1 },
-    teaserLong: { fontSize: 20, lineHeight: 25 },
-    teaserCompact: { fontSize: 17, lineHeight: 21 },
+    teaserSmaller: { fontSize: 20, lineHeight: 25 },
+    teaserSmallest: { fontSize: 17, lineHeight: 21 },
     facts: { flexDirection: 'row', gap: 6 },
 });

@@ -1,9 +1,10 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { cardIdOn, currentIndex, FINAL_INDEX, withoutByes } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
-import { COMPACT_HEIGHT, radius, space } from '../../styles/spacing.js';
+import { radius, space } from '../../styles/spacing.js';
+import useIsCompact from '../../styles/useIsCompact.js';
 import { stageName } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
 import LiveRegion from '../LiveRegion.js';
@@ -35,7 +36,7 @@ const Medal = memo(function Medal({ opacity, isCompact, isFinal }) {
 
 export default memo(function CardPair({ cards, matchups, category, unit, ...slotProps }) {
     const [motions] = useState(createMotions);
-    const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+    const isCompact = useIsCompact();
     const index = currentIndex(matchups);
     const open = matchups[index];
     const last = withoutByes(matchups).findLast((matchup) => matchup.pickedId !== null);

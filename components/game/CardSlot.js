@@ -19,9 +19,7 @@ export default function CardSlot({ side, motion, index, card, departed, didAdvan
     );
 
     const followsAnotherPair = departed !== null;
-    useLayoutEffect(() => {
-        if (followsAnotherPair) motion.handOver();
-    }, [motion, followsAnotherPair, index]);
+    useLayoutEffect(() => (followsAnotherPair ? motion.handOver() : undefined), [motion, followsAnotherPair, index]);
 
     const isVoted = card?.placeId === votedFor;
 

@@ -7,6 +7,7 @@ import { radius, space } from '../../styles/spacing.js';
 import AppText from '../AppText.js';
 
 const SHOWN_MS = 600;
+const SHOCKWAVE_MS = 420;
 
 // LIGHTNING strikes in from the side, GUT INSTINCT beats like a pulse, and ZERO HESITATION lands like a stamp.
 const ENTRANCES = {
@@ -29,7 +30,7 @@ export default function ReactionBadge({ reaction }) {
 
     useEffect(() => {
         spring(entry, 1, feel).start();
-        if (isBig) glide(shockwave, 1, { duration: SHOWN_MS * 0.7 }).start();
+        if (isBig) glide(shockwave, 1, SHOCKWAVE_MS).start();
         const timer = setTimeout(() => setShown(false), SHOWN_MS);
         return () => clearTimeout(timer);
     }, [entry, shockwave, feel, isBig]);

@@ -1,5 +1,5 @@
 import { Animated } from 'react-native';
-import { between, glide, spring } from '../../styles/motion.js';
+import { between, DRIVER, glide, spring } from '../../styles/motion.js';
 
 const EXIT_MS = 260;
 const FLIGHT = -520;
@@ -17,9 +17,10 @@ function carriedBy({ x, y }) {
  * the old card takes over from where the finger let go, so the new one can be picked at once.
  */
 export default function createCardMotion() {
-    const drag = new Animated.ValueXY();
-    const handover = new Animated.ValueXY();
-    const exit = new Animated.Value(1);
+    // On the native driver from the start, so that following a finger renders nothing.
+    const drag = new Animated.ValueXY(ORIGIN, DRIVER);
+    const handover = new Animated.ValueXY(ORIGIN, DRIVER);
+    const exit = new Animated.Value(1, DRIVER);
     let heldAt = ORIGIN;
 
     const leaving = (distance, scale, fadeFrom) => ({
@@ -52,12 +53,16 @@ export default function createCardMotion() {
             });
         },
 
+        /** Returns a function that cancels what is pending. */
         handOver() {
             handover.setValue(heldAt);
             heldAt = ORIGIN;
             drag.setValue(ORIGIN);
             exit.setValue(0);
-            glide(exit, 1, { duration: EXIT_MS }).start();
+            glide(exit, 1, EXIT_MS).start();
+            // A browser animates by the wall clock. If that is set back, the old card must still get out of the way.
+            const timer = setTimeout(() => exit.setValue(1), EXIT_MS + 50);
+            return () => clearTimeout(timer);
         },
     };
 }

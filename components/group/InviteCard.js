@@ -5,12 +5,14 @@ import QRCode from 'react-native-qrcode-svg';
 import { inviteLink } from '../../rules/group.js';
 import { palette } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
+import useIsCompact from '../../styles/useIsCompact.js';
 import AppText from '../AppText.js';
 import ChipButton from '../ChipButton.js';
 import HeroCard from '../HeroCard.js';
 
 export default function InviteCard({ code, onCopy, onShare }) {
     const link = inviteLink(code);
+    const isCompact = useIsCompact();
 
     return (
         <HeroCard faceStyle={styles.face}>
@@ -18,7 +20,7 @@ export default function InviteCard({ code, onCopy, onShare }) {
                 {code}
             </AppText>
             <View accessible role="img" aria-label={`QR code for ${[...code].join(' ')}`} style={styles.qr}>
-                <QRCode value={link} size={126} color={palette.ink} backgroundColor={palette.text} />
+                <QRCode value={link} size={isCompact ? 88 : 126} color={palette.ink} backgroundColor={palette.text} />
             </View>
             <View style={styles.actions}>
                 <ChipButton label="Copy" icon={Copy} onPress={() => onCopy(code)} />

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '../../styles/spacing.js';
 import Boundary from '../Boundary.js';
 import TextButton from '../TextButton.js';
 
@@ -17,15 +16,15 @@ export default function AdBreak({ AdSlot, onDone }) {
 
     return (
         <View style={styles.slot}>
+            {canSkip && <TextButton label="Skip ad" onPress={onDone} style={styles.skip} />}
             <Boundary onError={onDone}>
                 <AdSlot onDone={onDone} />
             </Boundary>
-            <View style={styles.skip}>{canSkip && <TextButton label="Skip ad" onPress={onDone} />}</View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     slot: { flexGrow: 1 },
-    skip: { minHeight: TOUCH_SIZE },
+    skip: { alignSelf: 'flex-end' },
 });

@@ -12,8 +12,8 @@ const GLANCE_SECONDS = 4;
 
 const STEPS = [
     { icon: EyeOff, hue: palette.accentText, text: 'Two real places, names hidden' },
-    { icon: ChevronsUp, hue: palette.teal, text: 'Tap or swipe up the one you fancy' },
-    { icon: Timer, hue: palette.lemon, text: `${GAME_MS / 1000} seconds in all. Fast picks score` },
+    { icon: ChevronsUp, hue: palette.teal, text: 'Tap or swipe up your favourite' },
+    { icon: Timer, hue: palette.lemon, text: `${GAME_MS / 1000} seconds in all, and faster scores higher` },
 ];
 
 // A browser cannot tell, and always answers yes.

@@ -5,6 +5,7 @@ import { palette } from '../../styles/palette.js';
 
 // More pieces than this drop frames on a slow phone.
 const PIECES = 50;
+const BELOW_SCREEN = 20;
 const COLORS = [palette.accent, palette.lemon, palette.teal, palette.pink, palette.periwinkle];
 
 export default function Confetti() {
@@ -13,7 +14,13 @@ export default function Confetti() {
 
     return (
         <View aria-hidden testID="confetti" style={[styles.sky, { width, marginLeft: -width / 2 }]}>
-            <ConfettiCannon count={PIECES} colors={COLORS} origin={{ x: width / 2, y: 0 }} fallSpeed={2000} fadeOut />
+            <ConfettiCannon
+                count={PIECES}
+                colors={COLORS}
+                origin={{ x: width / 2, y: -BELOW_SCREEN }}
+                fallSpeed={2000}
+                fadeOut
+            />
         </View>
     );
 }

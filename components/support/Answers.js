@@ -43,7 +43,7 @@ export default function Answers() {
 
 const styles = StyleSheet.create({
     panel: { gap: 0, paddingVertical: space.hair, borderRadius: radius.row },
-    question: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+    question: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: space.gap },
     words: { flex: 1 },
     answer: { marginBottom: space.gap },
 });

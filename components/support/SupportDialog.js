@@ -32,6 +32,7 @@ export default function SupportDialog({ mail, onCopy, onClose }) {
                             icon={copied === part ? Check : Copy}
                             aria-label={`${copied === part ? 'Copied' : 'Copy'} ${part}`}
                             onPress={() => handleCopy(part)}
+                            testID={`copy-${part}`}
                         />
                     </View>
                     <AppText variant="small" color={palette.text} selectable>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Easing, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { glide } from '../../styles/motion.js';
+import { isMotionReduced } from '../../styles/motion.js';
 import { palette } from '../../styles/palette.js';
 import AppText from '../AppText.js';
 
@@ -9,17 +9,19 @@ const SIZE = 96;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 44, strokeWidth: 8, fill: 'none' };
 const ROUND_TRIP = 2 * Math.PI * RING.r;
 const COUNT_MS = 700;
+const STEP_MS = 25;
 
 export default function ScoreRing({ score }) {
-    const [shown, setShown] = useState(0);
+    const [elapsedMs, setElapsedMs] = useState(() => (isMotionReduced() ? COUNT_MS : 0));
+    const isCounting = elapsedMs < COUNT_MS;
+    const shown = isCounting ? Math.round(score * Easing.out(Easing.quad)(elapsedMs / COUNT_MS)) : score;
 
     useEffect(() => {
-        const count = new Animated.Value(0);
-        count.addListener(({ value }) => setShown(Math.round(value)));
-        const counting = glide(count, score, { duration: COUNT_MS, useNativeDriver: false });
-        counting.start();
-        return () => counting.stop();
-    }, [score]);
+        if (!isCounting) return undefined;
+        const startedAt = performance.now();
+        const timer = setInterval(() => setElapsedMs(performance.now() - startedAt), STEP_MS);
+        return () => clearInterval(timer);
+    }, [isCounting]);
 
     return (
         <View accessible role="img" aria-label={`Gut Score ${score}`} style={styles.ring}>

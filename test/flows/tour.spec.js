@@ -59,7 +59,7 @@ for (const viewport of [
     test.describe(`${viewport.width} wide`, () => {
         test('solo', async ({ arrive }) => {
             const player = await arrive({ device: { viewport, at: LONG_NAMES, locale: 'en-US' } });
-            await player.page.clock.setFixedTime(todayAt('12:00'));
+            await player.page.clock.setSystemTime(todayAt('12:00'));
             await inspectOnce(player, 'Unlocks at 4 PM', 'home');
             await player.press('category-feed_me');
             await inspectOnce(player, 'Where are you?', 'location');
