@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import createFakeGroups from '../support/fakeGroups.js';
+import { hostingBody } from '../support/groupDeck.js';
+import { billingWith } from '../support/standIns.js';
+import { launch, press, tapCard, wait } from './phone.js';
+
+/** A friend on another phone, who always votes for the second card. */
+function playAlong(groups, seat) {
+    groups.listen(seat, {
+        onEvent: ({ type, index, bId }) => type === 'matchup' && groups.vote(seat, { cardId: bId, matchup: index }),
+    });
+}
+
+test('a host opens a lobby, starts, votes and sees the ranking', async () => {
+    const groups = createFakeGroups();
+    await launch({ groups, billing: billingWith('pro') });
+    for (const step of ['host', 'choose-big_brain', 'create-group', 'use-location']) await press(step);
+    const code = screen.getByTestId('group-code').props.children;
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`whimbout://join/${code}`);
+    await press(/^Copy$/);
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith(code);
+
+    await act(async () => playAlong(groups, { code, ...(await groups.join(code, 'Friend')) }));
+    await press('start-group');
+    expect(screen.getByText('1/2 voted')).toBeTruthy();
+    for (let vote = 0; vote < 6; vote += 1) await tapCard('b', 1500);
+    await wait(6500);
+    await press('reveal-next');
+    await press('reveal-next');
+
+    const [first, second] = screen.getAllByTestId('ranked-player');
+    expect(first).toHaveTextContent(/Friend/);
+    expect(second).toHaveTextContent('2Host (you)67');
+});
+
+test('an invite link opens Join with its code, and the game lands in History', async () => {
+    const groups = createFakeGroups();
+    const host = await groups.create(hostingBody());
+    playAlong(groups, host);
+    Linking.getInitialURL.mockResolvedValueOnce(`whimbout://join/${host.code.toLowerCase()}`);
+    await launch({ groups });
+
+    fireEvent.changeText(screen.getByTestId('nickname-input'), 'Guest');
+    await press('join-group');
+    await act(() => groups.start(host));
+    for (let vote = 0; vote < 7; vote += 1) await tapCard('b', 500);
+    for (const step of ['reveal-next', 'reveal-next', 'back', 'open-history']) await press(step);
+
+    expect(screen.getByTestId('history-row')).toHaveTextContent(/Fixture Diner 6/);
+});
