@@ -1,12 +1,16 @@
-import { CUISINES } from '../places/traitTable.js';
+import { fold } from '../../rules/text.js';
+import { CUISINES, TELLING_IN_A_NAME } from '../places/traitTable.js';
 import { matcherFor, valuesOf } from './selectors.js';
-import { topicsIn } from './wording.js';
+import { anyOf, topicsIn } from './wording.js';
 
 const LINK_KEYS = ['wikidata', 'wikipedia'];
 const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'species', 'name:etymology'];
 const BEFORE_1800 = /^\D*(1[0-7]\d\d|\d{3}|C\d|C1[0-8])\b/;
 const KNOWN_ABROAD_FROM_LANGUAGES = 4;
 
+const NAMED_CUISINE = new RegExp(anyOf(TELLING_IN_A_NAME), 'gu');
+
+const servesFood = matcherFor(['amenity=restaurant|fast_food|cafe']);
 const isProtected = matcherFor([
     'wikipedia heritage',
     'wikipedia listed_status',
@@ -30,21 +34,21 @@ function hasOwnLink(tags) {
     return links.length > 0 && !links.some((key) => LINK_OWNERS.some((owner) => tags[`${owner}:${key}`] === tags[key]));
 }
 
+/** From the cuisine tag, or else from a dish in the name of a place that serves food. */
 export function cuisinesOf(tags) {
-    return valuesOf(tags.cuisine).flatMap((spelling) => CUISINES.get(spelling) ?? []);
+    const named = !tags.cuisine && servesFood(tags) ? fold(tags.name).match(NAMED_CUISINE)?.join(';') : undefined;
+    return valuesOf(named ?? tags.cuisine).flatMap((spelling) => CUISINES.get(spelling) ?? []);
 }
 
-/** A place's tags, with the clues that follow from them and from its `surroundings`, for the tables' selectors. */
-export function withClues(tags, surroundings) {
+/** The clues that follow from a place's own tags, for the tables' selectors. */
+export function cluesIn(tags) {
     const cuisines = cuisinesOf(tags);
     const wording = [tags.name, tags['name:en'], tags.cuisine, tags.theme, tags['theatre:genre'], tags['theatre:type']];
     const topics = topicsIn(wording.join('\n'));
     const isNotable = hasOwnLink(tags);
     return {
-        ...tags,
-        ...surroundings,
         '@says': topics.join(';'),
-        '@run_by': [...topics, ...topicsIn(tags.operator ?? '')].join(';'),
+        '@run_by': [...topics, ...(tags.operator ? topicsIn(tags.operator) : [])].join(';'),
         '@serves': cuisines[0]?.id,
         '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('quick_food'),
         '@notable': isNotable,

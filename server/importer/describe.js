@@ -43,15 +43,15 @@ function englishNameOf(tags) {
     return fold(tags.name).includes(fold(english)) ? undefined : oneLine(english);
 }
 
-/** The place record for a candidate whose tags include their clues. `article` is only for `mergeDoubles`. */
-export function describePlace({ providerId, tags, kind, lat, lng }, town) {
+/** The place record for a candidate whose tags include their clues. `article` finds doubles, and is not stored. */
+export function describePlace({ providerId, tags, kind, point, town }) {
     const { categories, setting } = KINDS[kind];
     return {
         providerId,
         name: oneLine(tags.name),
         nameEn: englishNameOf(tags),
-        lat: rounded(lat),
-        lng: rounded(lng),
+        lat: rounded(point.lat),
+        lng: rounded(point.lng),
         address: oneLine(addressOf(tags, town)),
         town: town.name,
         categories,

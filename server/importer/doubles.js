@@ -22,7 +22,7 @@ export function mergeDoubles(records) {
     const ranked = records.toSorted((a, b) => richness(b) - richness(a));
     const around = indexPoints(ranked);
     const absorbed = new Set();
-    const kept = ranked.filter((record, rank) => {
+    return ranked.filter((record, rank) => {
         if (absorbed.has(rank)) return false;
         for (const other of around(record, twinReachM(record))) {
             if (other <= rank || absorbed.has(other)) continue;
@@ -32,7 +32,6 @@ export function mergeDoubles(records) {
         }
         return true;
     });
-    return kept.map(({ article, ...record }) => record);
 }
 
 /** A place mapped twice is often marked closed or private only once. */

@@ -1,4 +1,7 @@
-import { readBlocks } from './extractFile.js';
+import { readBackwards } from './extractFile.js';
+
+const AREA_RELATIONS = ['multipolygon', 'boundary', 'site'];
+const UNSEEN_WAY = [];
 
 /** Positions for a known set of node ids. Typed arrays take a tenth of the memory of a Map of objects. */
 function createNodeTable(lines) {
@@ -23,11 +26,11 @@ function createNodeTable(lines) {
     }
 
     return {
-        offer({ id, lat, lon }) {
+        offer(id, lat, lng) {
             const slot = slotOf(id);
             if (ids[slot] !== id) return;
             lats[slot] = lat;
-            lngs[slot] = lon;
+            lngs[slot] = lng;
         },
         pointOf(id) {
             const slot = slotOf(id);
@@ -36,48 +39,56 @@ function createNodeTable(lines) {
     };
 }
 
-const memberWayIds = (relation) => relation.members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
+export const tagsOf = (feature) => JSON.parse(feature.tagBytes.toString());
+
+/** Reads the file once. It adds to `wayNodes` the node ids of each way that a wanted feature needs. */
+async function sweep(path, isWanted, wayNodes, onProgress) {
+    const found = [];
+    let nodes;
+    let hasSeenWay = false;
+    let isSorted = true;
+
+    // The heap grows to a multiple of what it holds, so tags wait outside it, as bytes.
+    const keep = (type, id, tags, { lat, lng, wayIds }) =>
+        found.push({ type, id, lat, lng, wayIds, tagBytes: Buffer.from(JSON.stringify(tags)) });
+    const visitor = {
+        relation(id, tags, readWayIds) {
+            if (hasSeenWay || nodes) isSorted = false;
+            if (!AREA_RELATIONS.includes(tags?.type) || !isWanted(tags)) return;
+            const wayIds = readWayIds();
+            for (const wayId of wayIds) wayNodes.set(wayId, wayNodes.get(wayId) ?? UNSEEN_WAY);
+            keep('relation', id, tags, { wayIds });
+        },
+        way(id, tags, readNodeIds) {
+            if (nodes) isSorted = false;
+            hasSeenWay = true;
+            const isFeature = tags && isWanted(tags);
+            if (isFeature || wayNodes.has(id)) wayNodes.set(id, readNodeIds());
+            if (isFeature) keep('way', id, tags, { wayIds: [id] });
+        },
+        node(id, lat, lng, tags) {
+            nodes ??= createNodeTable([...wayNodes.values()]);
+            nodes.offer(id, lat, lng);
+            if (tags && isWanted(tags)) keep('node', id, tags, { lat, lng });
+        },
+    };
+    await readBackwards(path, visitor, onProgress);
+    return { found, nodes, isSorted };
+}
 
 /**
- * Yields `{ providerId, tags, lines }` for each node, way and multipolygon whose tags `isWanted` accepts. `lines` holds
- * lists of points, with null for a node that the extract lacks. Ways name nodes and relations name ways, so the file is
- * read up to three times, and nothing is held that a wanted feature does not need.
+ * The named nodes, ways and area relations whose tags `isWanted` accepts, as `features` with a `type` and an `id`.
+ * `linesOf(feature)` gives lists of points, with null for a node that the extract lacks.
+ *
+ * An extract lists nodes, then ways, then relations. Read backwards, each feature comes before its parts, so one sweep
+ * is enough, and nothing is held that no wanted feature needs.
  */
-export async function* readFeatures(path, isWanted, onProgress) {
-    const wanted = { node: [], way: [], relation: [] };
-    const blocksWith = { node: new Set(), way: new Set(), relation: new Set() };
+export async function readFeatures(path, isWanted, onProgress) {
+    const wayNodes = new Map();
+    const sweepAs = (step) => sweep(path, isWanted, wayNodes, (share) => onProgress(step, share));
+    let last = await sweepAs('finding places');
+    if (!last.isSorted) for (const step of ['tracing outlines', 'locating outlines']) last = await sweepAs(step);
 
-    async function reread(type, step, visit) {
-        const wants = (index) => blocksWith[type].has(index);
-        for await (const { entities, share } of readBlocks(path, { withTags: false, wants })) {
-            for (const entity of entities) if (entity.type === type) visit(entity);
-            onProgress(step, share);
-        }
-        onProgress(step, 1);
-    }
-
-    for await (const { index, entities, share } of readBlocks(path, { withTags: true, wants: () => true })) {
-        for (const entity of entities) {
-            const { type, tags } = entity;
-            blocksWith[type].add(index);
-            if (!tags || (type === 'relation' && tags.type !== 'multipolygon' && tags.type !== 'boundary')) continue;
-            if (isWanted(tags)) wanted[type].push(entity);
-        }
-        onProgress('finding places', share);
-    }
-
-    const wayNodes = new Map([
-        ...wanted.relation.flatMap(memberWayIds).map((id) => [id, []]),
-        ...wanted.way.map(({ id, refs }) => [id, refs]),
-    ]);
-    await reread('way', 'tracing outlines', ({ id, refs }) => wayNodes.get(id)?.length === 0 && wayNodes.set(id, refs));
-
-    const nodes = createNodeTable([...wayNodes.values()]);
-    await reread('node', 'locating outlines', nodes.offer);
-
-    const lineOf = (wayId) => wayNodes.get(wayId).map(nodes.pointOf);
-    const feature = ({ type, id, tags }, lines) => ({ providerId: `osm:${type}/${id}`, tags, lines });
-    for (const node of wanted.node) yield feature(node, [[{ lat: node.lat, lng: node.lon }]]);
-    for (const way of wanted.way) yield feature(way, [lineOf(way.id)]);
-    for (const relation of wanted.relation) yield feature(relation, memberWayIds(relation).map(lineOf));
+    const lineOf = (wayId) => wayNodes.get(wayId).map((id) => last.nodes?.pointOf(id) ?? null);
+    return { features: last.found, linesOf: ({ lat, lng, wayIds }) => wayIds?.map(lineOf) ?? [[{ lat, lng }]] };
 }

@@ -1,43 +1,52 @@
-import { isNeverOpen } from '../hours/compile.js';
 import { KINDS } from '../places/kindTable.js';
 import { markChains } from './chains.js';
-import { withClues } from './clues.js';
+import { cluesIn } from './clues.js';
 import { describePlace, kindOf } from './describe.js';
 import { mergeDoubles, withoutDoublesOf } from './doubles.js';
-import { readFeatures } from './features.js';
+import { readFeatures, tagsOf } from './features.js';
 import { sieveFor } from './selectors.js';
 import { shapeOf } from './shape.js';
 import { isPrivate, isShut } from './shut.js';
-import { isGrounds, surveySurroundings } from './surroundings.js';
+import { isGrounds, siteOf, surveySurroundings } from './surroundings.js';
 
 const passesSieve = sieveFor(Object.values(KINDS).flatMap(({ selectors }) => selectors));
-const isCandidate = (tags) => tags.name?.trim() && passesSieve(tags);
+const isCandidate = (tags) => tags.name.trim() && passesSieve(tags);
 const isWanted = (tags) => isCandidate(tags) || isGrounds(tags);
 
-async function readCandidates(path, onProgress) {
-    const candidates = [];
-    const grounds = [];
-    for await (const { providerId, tags, lines } of readFeatures(path, isWanted, onProgress)) {
-        const shape = shapeOf(lines);
-        if (shape && isCandidate(tags)) candidates.push({ providerId, tags, ...shape.point, spanM: shape.spanM });
-        if (shape?.rings.length > 0 && isGrounds(tags)) grounds.push({ providerId, tags, shape });
+function* shaped({ features, linesOf }, isChosen) {
+    for (const feature of features) {
+        const tags = tagsOf(feature);
+        const shape = isChosen(tags) && shapeOf(linesOf(feature));
+        if (shape) yield { feature, tags, shape };
     }
-    return { candidates, surroundingsOf: surveySurroundings(candidates, grounds) };
+}
+
+async function readCandidates(path, onProgress) {
+    const map = await readFeatures(path, isWanted, onProgress);
+    const candidates = Array.from(shaped(map, isCandidate), ({ feature, tags, shape }) => ({
+        feature,
+        site: siteOf(tags, shape),
+    }));
+    const sites = candidates.map(({ site }) => site);
+    return { candidates, surroundingsOf: surveySurroundings(sites, shaped(map, isGrounds)) };
 }
 
 async function readRecords(path, { nearestTown, today, onProgress }) {
     const { candidates, surroundingsOf } = await readCandidates(path, onProgress);
+    const total = candidates.length;
     const open = [];
     const barred = [];
-    candidates.forEach((candidate, index) => {
-        onProgress('sorting places', (index + 1) / candidates.length);
-        const tags = withClues(candidate.tags, surroundingsOf(candidate));
-        const kind = kindOf(tags);
-        if (!kind) return;
-        const isBarred =
-            isShut(tags, today) || isPrivate(tags) || (tags.opening_hours && isNeverOpen(tags.opening_hours));
-        (isBarred ? barred : open).push(describePlace({ ...candidate, tags, kind }, nearestTown(candidate)));
-    });
+    while (candidates.length > 0) {
+        // Taken off the list, so that its tags are freed as the records grow.
+        const { feature, site } = candidates.pop();
+        onProgress('sorting places', 1 - candidates.length / total);
+        const tags = tagsOf(feature);
+        const kind = kindOf(Object.assign(tags, cluesIn(tags), surroundingsOf(site)));
+        if (!kind) continue;
+        const providerId = `osm:${feature.type}/${feature.id}`;
+        const record = describePlace({ providerId, tags, kind, point: site, town: nearestTown(site) });
+        (isShut(tags, today) || isPrivate(tags) ? barred : open).push(record);
+    }
     return { open, barred };
 }
 

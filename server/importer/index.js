@@ -1,28 +1,20 @@
+import { once } from 'node:events';
 import { basename, resolve } from 'node:path';
-import { writePlaceFile } from '../places/placeFile.js';
+import { Worker } from 'node:worker_threads';
 import { readSettings } from '../settings.js';
-import { loadTowns } from '../towns/gazetteer.js';
-import { importPlaces } from './importPlaces.js';
-import { nearestTownIn } from './nearestTown.js';
-import { progressTo, summaryOf } from './report.js';
 
 const USAGE = `Usage: npm run places:import -- FILE…
 
 Imports OpenStreetMap extracts (.osm.pbf) into PLACES_DIR. Each file becomes a region, and replaces an earlier one of
 the same name. docs/place-data.md says where to get extracts.`;
 
-const regionOf = (file) => basename(file).replace(/(?<=.)(\.osm)?\.pbf$/i, '');
+// Only a worker's heap can be sized from code. Under a limit of 2 GB or more, V8 lets garbage quadruple the heap.
+const HEAP = { maxOldGenerationSizeMb: 2000 };
+const TOO_LARGE = 'The extract holds more places than one import can take. Split it with "osmium extract".';
 
-async function importFile(file, placesDir, nearestTown) {
-    console.log(`Reading ${file}`);
-    // npm runs a script in the project's root, and says in INIT_CWD where the command was typed.
-    const path = resolve(process.env.npm_lifecycle_event === 'places:import' ? process.env.INIT_CWD : '', file);
-    const today = new Date().toISOString().slice(0, 10);
-    const result = await importPlaces(path, { nearestTown, today, onProgress: progressTo(process.stdout) });
-    if (result.records.length === 0) throw new Error('It holds no places that Whimbout can deal.');
-    await writePlaceFile(placesDir, regionOf(file), result.records);
-    console.log(summaryOf(regionOf(file), result));
-}
+// npm runs a script in the project's root, and says in INIT_CWD where the command was typed.
+const typedIn = process.env.npm_lifecycle_event === 'places:import' ? process.env.INIT_CWD : '';
+const regionOf = (file) => basename(file).replace(/(?<=.)(\.osm)?\.pbf$/i, '');
 
 function fail(message) {
     console.error(message);
@@ -35,14 +27,16 @@ async function main(files) {
     const repeated = files.map(regionOf).find((region, at, regions) => regions.indexOf(region) < at);
     if (repeated) return fail(`Two files would both be saved as the region "${repeated}". Rename one of them.`);
 
-    const { PLACES_DIR } = readSettings(process.env);
-    const nearestTown = nearestTownIn(loadTowns());
-    console.log(`Importing into ${resolve(PLACES_DIR)}, which the backend reads when it starts.`);
-    for (const file of files) {
-        await importFile(file, PLACES_DIR, nearestTown).catch((error) =>
-            fail(`Could not import ${file}. ${error.message}\nThe places already there are untouched.`),
-        );
-    }
+    const placesDir = resolve(readSettings(process.env).PLACES_DIR);
+    const jobs = files.map((file) => ({ file, path: resolve(typedIn, file), region: regionOf(file) }));
+    console.log(`Importing into ${placesDir}, which the backend reads when it starts.`);
+
+    const workerData = { jobs, placesDir, isTerminal: process.stdout.isTTY };
+    const worker = new Worker(new URL('worker.js', import.meta.url), { workerData, resourceLimits: HEAP });
+    worker.on('message', ({ text, failure }) => (failure ? fail(failure) : process.stdout.write(text)));
+    await once(worker, 'exit');
 }
 
-await main(process.argv.slice(2)).catch((error) => fail(error.message));
+await main(process.argv.slice(2)).catch((error) =>
+    fail(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? TOO_LARGE : error.message),
+);

@@ -6,12 +6,12 @@ const figure = (count) => count.toLocaleString('en');
 const titleOf = (category) => category.replace('_', ' ').replace(/\b\w/g, (letter) => letter.toUpperCase());
 
 /** Shows each step's progress: on one rewritten line in a terminal, and on a few lines in a log. */
-export function progressTo(stream) {
+export function progressTo(print, isTerminal) {
     let shown;
     return (step, share) => {
-        const every = stream.isTTY ? 1 : LOGGED_EVERY_PERCENT;
+        const every = isTerminal ? 1 : LOGGED_EVERY_PERCENT;
         const line = `  ${step}: ${Math.floor((share * 100) / every) * every}%`;
-        if (line !== shown) stream.write(stream.isTTY && share < 1 ? `${line}\r` : `${line}\n`);
+        if (line !== shown) print(isTerminal && share < 1 ? `${line}\r` : `${line}\n`);
         shown = line;
     };
 }

@@ -1,11 +1,13 @@
+import { remember } from '../remember.js';
+
+const CACHED_VALUES = 5000;
 const TERM = /^(!?)([^=!]+)(?:(!?)=(.+))?$/;
 
 /** A tag's values as the tables spell them: "Fish and Chips; Tex-Mex" gives fish_and_chips and tex_mex. */
-export function valuesOf(text = '') {
-    if (/^[a-z_]+$/.test(text)) return [text];
+export const valuesOf = remember(CACHED_VALUES, (text = '') => {
     const values = text.toLowerCase().split(/[;,]/);
     return values.map((value) => value.replace(/^[\s_]+|\s+$/g, '').replace(/[\s-]+/g, '_')).filter(Boolean);
-}
+});
 
 function readTerm(term) {
     const [, lacks, key, differs, values] = term.match(TERM);

@@ -1,4 +1,5 @@
 import { fold } from '../../rules/text.js';
+import { isNeverOpen } from '../hours/compile.js';
 import { matcherFor } from './selectors.js';
 import { anyOf } from './wording.js';
 
@@ -56,6 +57,7 @@ export function isShut(tags, today) {
         PLACE_KEYS.some(isRetired) ||
         (isDate(tags.end_date) && tags.end_date <= today && !tags.historic) ||
         (isDate(tags.opening_date) && tags.opening_date > today) ||
+        (Boolean(tags.opening_hours) && isNeverOpen(tags.opening_hours)) ||
         saysAny([tags.name, tags['name:en']], NAME_NOTICE) ||
         saysAny([tags.note, tags.description, tags.opening_hours?.replaceAll('"', '')], REMARK_NOTICE)
     );

@@ -17,35 +17,43 @@ const isRefreshment = matcherFor(['amenity=restaurant|cafe|fast_food|bar|pub']);
 
 export const isGrounds = (tags) => isTicketed(tags) || isCampus(tags);
 
-/**
- * For each candidate, the clues that come from where it lies. Candidates are `{ providerId, tags, lat, lng, spanM }`,
- * and `grounds` are the `{ providerId, tags, shape }` of the areas that `isGrounds` accepted.
- */
-export function surveySurroundings(candidates, grounds) {
-    const candidatesAround = indexPoints(candidates);
-    const refreshmentsAround = indexPoints(candidates.filter(({ tags }) => isRefreshment(tags)));
+/** What `surveySurroundings` needs to know of a candidate for a place. */
+export function siteOf(tags, { point, spanM }) {
+    return {
+        lat: point.lat,
+        lng: point.lng,
+        spanM,
+        elevationM: parseFloat(tags.ele),
+        isRefreshment: isRefreshment(tags),
+    };
+}
 
-    function enclosedBy(isChosen) {
-        const inside = ({ providerId, shape }) =>
-            candidatesAround(shape.point, shape.spanM)
-                .map((index) => candidates[index])
-                .filter((candidate) => candidate.providerId !== providerId && encloses(shape, candidate))
-                .filter((candidate) => candidate.spanM <= shape.spanM);
-        return new Set(grounds.filter(({ tags }) => isChosen(tags)).flatMap(inside));
+/** A function from a site to the clues that come from where it lies. `grounds` yields `{ tags, shape }`. */
+export function surveySurroundings(sites, grounds) {
+    const sitesAround = indexPoints(sites);
+    const refreshmentsAround = indexPoints(sites.filter((site) => site.isRefreshment));
+    const isLivedIn = (site) =>
+        site.isRefreshment ||
+        refreshmentsAround(site, LIVED_IN.radiusM, LIVED_IN.refreshments).length === LIVED_IN.refreshments;
+
+    const behindGates = new Set();
+    const onCampus = new Set();
+    for (const { tags, shape } of grounds) {
+        const enclosed = isTicketed(tags) ? behindGates : onCampus;
+        for (const site of sitesAround(shape.point, shape.spanM).map((index) => sites[index])) {
+            // A zoo is not inside itself.
+            if (site.spanM < shape.spanM && encloses(shape, site)) enclosed.add(site);
+        }
     }
 
-    const behindGates = enclosedBy(isTicketed);
-    const onCampus = enclosedBy(isCampus);
-    const isLivedIn = (point) =>
-        refreshmentsAround(point, LIVED_IN.radiusM, LIVED_IN.refreshments).length === LIVED_IN.refreshments;
-    return (candidate) => ({
-        '@gated': behindGates.has(candidate),
-        '@campus': onCampus.has(candidate),
-        '@remote': !isRefreshment(candidate.tags) && !isLivedIn(candidate),
-        '@highland': parseFloat(candidate.tags.ele) >= HIGHLAND_FROM_M,
-        '@alpine': parseFloat(candidate.tags.ele) >= ALPINE_FROM_M,
-        '@tiny': candidate.spanM > 0 && candidate.spanM < TINY_UNDER_M,
-        '@large': candidate.spanM >= LARGE_FROM_M,
-        '@vast': candidate.spanM >= VAST_FROM_M,
+    return (site) => ({
+        '@gated': behindGates.has(site),
+        '@campus': onCampus.has(site),
+        '@remote': !isLivedIn(site),
+        '@highland': site.elevationM >= HIGHLAND_FROM_M,
+        '@alpine': site.elevationM >= ALPINE_FROM_M,
+        '@tiny': site.spanM > 0 && site.spanM < TINY_UNDER_M,
+        '@large': site.spanM >= LARGE_FROM_M,
+        '@vast': site.spanM >= VAST_FROM_M,
     });
 }

@@ -39,8 +39,9 @@ const TOPICS = {
     oddities: `illusion* wax torture oddities curiosities selfie toy toys magic upside_down perfum* parfum* anatom* arcade
         pinball parasit* vagina superhero* show иллюзий восковых пыток аномалий анатомии вверх_дном наоборот великан*
         игровых_автоматов`,
-    office: 'ltd llc gmbh administrative box_office ticket_office tours пвз',
+    office: 'ltd llc gmbh administrative box_office ticket_office tours',
     open_air: 'open_air outdoor amphi* plein_air freiluft* freilicht* drive_in',
+    passengers: 'first_class_lounge business_lounge business_premier departure_lounge airport_lounge',
     pastries: 'bakery pâtisserie pastisseria pasticceria pastelería croissant*',
     pitches: 'playground play_area sports_field sports_ground recreation_cent* piscina spielplatz',
     public: `public* pubblica publique branch community municipal* comunal* civica council borough county stadt* bücherei médiathèque
@@ -53,6 +54,7 @@ const TOPICS = {
     rooftop: 'rooftop roof_terrace roof_garden sky_bar',
     sports: 'sports_bar sport_bar sports_pub спорт_бар',
     stand_up: 'comedy_club comedy_store comedy_cellar stand_up improv стендап',
+    stationery: 'paper stationery schreibwaren papeterie cartoleria пвз',
     tiki: 'tiki',
     tower: 'tower observatory torre turm башня タワー',
     transport: 'railway transport cable_car tram automobil* voitures moto aviation 鉄道',

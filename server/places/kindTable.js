@@ -68,7 +68,7 @@ const TABLE = {
     historic_house: [[BRAIN], IN, VARIES, 'historic=house|manor tourism=museum|attraction'],
     museum: [[BRAIN], IN, VARIES, 'tourism=museum'],
     gallery: [[BRAIN], IN, VARIES, 'tourism=gallery'],
-    arts_centre: [[BRAIN], IN, VARIES, 'amenity=arts_centre @documented @says!=children|institution'],
+    arts_centre: [[BRAIN], IN, VARIES, 'amenity=arts_centre @documented @says!=children|institution|office'],
     library: [
         [BRAIN],
         IN,
@@ -157,7 +157,7 @@ const TABLE = {
         [WEIRD],
         OUT,
         VARIES,
-        'tourism=attraction !amenity !building !natural !sport !historic !attraction @says!=memorial',
+        'tourism=attraction !amenity !building !natural !sport !historic !attraction @says!=memorial|office',
     ],
 };
 
@@ -166,7 +166,7 @@ export const LEFT_OUT = [
     '@gated tourism!=museum',
     '@campus tourism!=museum|gallery|attraction amenity!=theatre|planetarium garden:type!=botanical',
     '@vast',
-    '@says=adult|office',
+    '@says=adult|passengers',
     'memorial=plaque|blue_plaque|stolperstein',
     'natural=peak @remote',
     'natural=peak @alpine',

@@ -47,6 +47,11 @@ const CASUAL_CUISINES = `
     hot_dog=sausage ice_cream=gelato|frozen_yogurt juice=smoothie kebab=shawarma|doner noodles=noodle|soba|udon pie poke
     ramen rice_bowl=beef_bowl salad sandwich=sandwiches|deli soup tacos=taco tea`;
 
+/** The spellings that settle a cuisine when they stand in a name. "French" and "Local" do not. */
+export const TELLING_IN_A_NAME = `bagel bagels bbq burger burgers burrito chinese curry donut donuts dumpling ethiopian falafel
+    gelato indian kebab korean lebanese noodle noodles pho pizza pizzeria ramen seafood steakhouse sushi taco tacos tapas
+    thai vietnamese`;
+
 function readCuisines(list, isCasual) {
     return list.match(/\S+/g).flatMap((entry) => {
         const spellings = entry.split(/[=|]/);

@@ -78,6 +78,7 @@ test('each bad file gets its own reason and changes nothing, and a good one besi
         page: ['<!doctype html><title>Not found</title>', 'not an OpenStreetMap extract'],
         empty: ['', 'is empty'],
         barren: [encodeOsmPbf([]), 'holds no places'],
+        history: [encodeOsmPbf([], { features: ['HistoricalInformation'] }), 'history of the map'],
         missing: [null, 'There is no file at'],
         folder: [null, 'not a file'],
     };

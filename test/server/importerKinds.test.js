@@ -72,7 +72,7 @@ test('a hill counts in town, but not in the wilds or high above a resort', async
 
 test('a campus keeps its museum, and loses its library and canteen', async () => {
     const map = createMap();
-    map.way({ amenity: 'university' }, square(400));
+    map.way({ amenity: 'university', name: 'Testbury University' }, square(400));
     map.node({ amenity: 'library', name: 'North Branch Library' }, [50, 50]);
     map.node({ amenity: 'cafe', name: 'Quad Cafe' }, [-50, 50]);
     map.node({ tourism: 'museum', name: 'Fossil Museum' }, [0, -50]);
@@ -104,6 +104,16 @@ test('cuisines are read however they are spelled, and unknown ones are dropped',
         },
     ]);
     assert.deepEqual(types, ['restaurant', 'cuisine:mexican', 'cuisine:steak', 'outdoor_seating']);
+});
+
+test('a name gives a cuisine only to food that has no cuisine tag', async () => {
+    const cases = {
+        'amenity=restaurant, name=Zed SUSHI': ['restaurant', 'cuisine:sushi'],
+        'amenity=restaurant, name=Zed Sushi, cuisine=korean': ['restaurant', 'cuisine:korean'],
+        'amenity=restaurant, name=The French Horn': ['restaurant'],
+        'tourism=museum, name=Ramen Museum': ['museum'],
+    };
+    for (const [tags, types] of Object.entries(cases)) assert.deepEqual((await importOne(tags)).types, types);
 });
 
 test("only a place's own link makes it notable", async () => {

@@ -40,6 +40,11 @@ test('a multipolygon is put together from its ways, and placed outside its hole'
     await assertOnlyPlace(map, map.relation(PARK, [...halves, hole]), [125, 0]);
 });
 
+test('a file that lists its parts after the whole is read all the same', async () => {
+    const map = createMap({ lat: 10, lng: 20 }, ['relation', 'way', 'node']);
+    await assertOnlyPlace(map, map.relation(PARK, [map.way({}, square(200))]), [0, 0]);
+});
+
 test('a way that lacks some nodes is placed by the rest', async () => {
     const map = createMap();
     const park = map.way(PARK, square(200));

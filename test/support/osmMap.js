@@ -18,7 +18,7 @@ export function square(sideM, [east, north] = [0, 0]) {
 }
 
 /** Draws a made-up map. Positions are `[east, north]` in metres from `origin`. */
-export function createMap(origin = { lat: 10, lng: 20 }) {
+export function createMap(origin = { lat: 10, lng: 20 }, typeOrder) {
     const entities = [];
     let lastId = 0;
 
@@ -37,7 +37,7 @@ export function createMap(origin = { lat: 10, lng: 20 }) {
     const way = (tags, line) => add({ type: 'way', tags, refs: line.map((position) => node({}, position).id) });
     const relation = (tags, members) => add({ type: 'relation', tags: { type: 'multipolygon', ...tags }, members });
     const clip = (id) => entities.splice(entities.map((entity) => entity.id).indexOf(id), 1);
-    const save = (path) => writeFile(path, encodeOsmPbf(entities));
+    const save = (path) => writeFile(path, encodeOsmPbf(entities, { typeOrder }));
 
     async function records(town = { name: 'Testbury', country: 'GB' }) {
         const folder = await mkdtemp(join(tmpdir(), 'whimbout-map-'));

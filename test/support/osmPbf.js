@@ -66,10 +66,12 @@ function dataBlock(entities) {
     });
 }
 
-/** The bytes of an .osm.pbf file that holds these nodes, ways and relations. */
-export function encodeOsmPbf(entities) {
-    const header = message((pbf) => ['OsmSchema-V0.6', 'DenseNodes'].forEach((need) => pbf.writeStringField(4, need)));
-    const groups = MEMBER_TYPES.map((type) => entities.filter((entity) => entity.type === type));
+/** The bytes of an .osm.pbf file that holds these nodes, ways and relations, a block for each type. */
+export function encodeOsmPbf(entities, { typeOrder = MEMBER_TYPES, features = [] } = {}) {
+    const header = message((pbf) =>
+        ['OsmSchema-V0.6', 'DenseNodes', ...features].forEach((need) => pbf.writeStringField(4, need)),
+    );
+    const groups = typeOrder.map((type) => entities.filter((entity) => entity.type === type));
     const blocks = groups.filter((group) => group.length > 0).map((group) => frame('OSMData', dataBlock(group)));
     return Buffer.concat([frame('OSMHeader', header), ...blocks]);
 }
