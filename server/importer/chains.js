@@ -1,6 +1,7 @@
+import { metresBetween } from '../../rules/geo.js';
 import { KINDS } from '../places/kindTable.js';
 import { nameWords, ownWords } from '../places/twins.js';
-import { metresBetween } from '../../rules/geo.js';
+import { isKnownBrand } from './brands/knownBrands.js';
 
 // Further apart than this, two places called "Bella Italia" are more likely a coincidence.
 const NAMESAKE_REACH_M = 25000;
@@ -14,12 +15,13 @@ const isBusiness = ({ types: [kind] }) => KINDS[kind].isVenue || BUSINESS_KINDS.
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
 const chainKey = (brand) => ownWords(brand).join('') || wholeKey(brand);
 
-/** The key of the chain that a place's own tags put it in: by a brand, a branch name or a branch's web page. */
-export function declaredChain(tags) {
+/** The key of the chain that a place's own tags put it in: by a brand, or a branch's name or web page. */
+export function declaredChain(tags, kind, country) {
     const isBranch =
         tags.brand ||
         tags['brand:wikidata'] ||
         tags.branch ||
+        (KINDS[kind].isVenue && isKnownBrand(tags.name, country)) ||
         BRANCH_NAME.test(tags.name) ||
         BRANCH_PAGE.test(tags.website);
     return isBranch ? chainKey(tags.brand ?? tags.name.replace(BRANCH_NAME, '')) : undefined;

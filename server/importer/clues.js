@@ -11,6 +11,7 @@ const KNOWN_ABROAD_FROM_LANGUAGES = 4;
 const NAMED_CUISINE = new RegExp(anyOf(TELLING_IN_A_NAME), 'gu');
 
 const servesFood = matcherFor(['amenity=restaurant|fast_food|cafe']);
+const takesBookings = matcherFor(['reservation']);
 const isProtected = matcherFor([
     'wikipedia heritage',
     'wikipedia listed_status',
@@ -50,7 +51,9 @@ export function cluesIn(tags) {
         '@says': topics.join(';'),
         '@run_by': [...topics, ...(tags.operator ? topicsIn(tags.operator) : [])].join(';'),
         '@serves': cuisines[0]?.id,
-        '@casual': (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) || topics.includes('quick_food'),
+        '@casual':
+            (cuisines.length > 0 && cuisines.every(({ isCasual }) => isCasual)) ||
+            (topics.includes('quick_food') && !isNotable && !takesBookings(tags)),
         '@notable': isNotable,
         '@sight':
             tags.tourism === 'attraction' || (isNotable && (isProtected(tags) || isOld(tags) || isKnownAbroad(tags))),

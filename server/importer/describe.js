@@ -60,7 +60,7 @@ export function describePlace({ providerId, tags, kind, point, town }) {
         priceLevel: priceLevelOf(tags, KINDS[kind]),
         notable: tags['@notable'] || undefined,
         article: tags['@notable'] && tags.wikidata,
-        chain: declaredChain(tags),
+        chain: declaredChain(tags, kind, town.country),
         hours: tags.opening_hours,
         website: websiteOf(tags),
         phone: phoneOf(tags),

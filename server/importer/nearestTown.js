@@ -2,7 +2,7 @@ import { metresBetween } from '../../rules/geo.js';
 import { indexPoints } from './nearby.js';
 
 const TOWNS_WEIGHED = 8;
-const MIN_REACH_M = 1200;
+const MIN_REACH_M = 2000;
 const SQUARE_METRES_EACH = 300;
 
 const reachM = ({ population }) => Math.max(MIN_REACH_M, Math.sqrt((population * SQUARE_METRES_EACH) / Math.PI));

@@ -12,7 +12,7 @@ export function anyOf(list) {
 
 // What a name gives away where tags are silent. The tables read these as `@says=topic`.
 const TOPICS = {
-    adult: 'strip_bar strip_club gentlemen_s_club lap_danc* стриптиз* стрип',
+    adult: 'strip_bar centerfold* showgirls strip_club gentlemen_s_club lap_danc* стриптиз* стрип',
     animals: 'cat_cafe dog_cafe owl_cafe katzencafé café_des_chats котокафе 猫カフェ ねこカフェ ふくろうカフェ',
     art: 'art arts arte kunst* художествен* 美術館 アート',
     board_games: 'board_game* game_cafe games_cafe',
@@ -25,6 +25,7 @@ const TOPICS = {
     concerts: 'concert* philharmon* symphony konzert* auditori* филармон* концерт* капелла',
     deli: 'deli delicatessen',
     district: 'historic_district',
+    flagship: 'central main national zentral* центральная 中央図書館',
     flea: 'flea flohmarkt puces pulci rastro antique* блошин* 蚤の市',
     history: 'history historic* histoire historia stori* geschichte heritage истори* 歴史 郷土',
     hookah: 'hookah shisha кальян*',
@@ -33,6 +34,7 @@ const TOPICS = {
     jazz: 'jazz джаз* ジャズ',
     juice: 'juice smoothie*',
     karaoke: 'karaoke караоке カラオケ',
+    kebabs: 'kebab* döner shawarma',
     lodging: 'hotel hostel resort communal residents',
     memorial: 'memorial plaque grave denkmal памятник',
     nature: 'natural zoolog* geolog* oceanograph* naturkunde* зоологи* минералоги*',
@@ -42,13 +44,13 @@ const TOPICS = {
     office: 'ltd llc gmbh administrative box_office ticket_office tours',
     open_air: 'open_air outdoor amphi* plein_air freiluft* freilicht* drive_in',
     passengers: 'first_class_lounge business_lounge business_premier departure_lounge airport_lounge',
-    pastries: 'bakery pâtisserie pastisseria pasticceria pastelería croissant*',
+    pastries: 'bakery granja xocolat* chocolat* pâtisserie pastisseria pasticceria pastelería croissant*',
     pitches: 'playground play_area sports_field sports_ground recreation_cent* piscina spielplatz',
     public: `public* pubblica publique branch community municipal* comunal* civica council borough county stadt* bücherei médiathèque
         районная городская публичная 区立 市立 町立 都立 県立 府立`,
     quick_food: `fast_food street_food takeaway take_out express snack* canteen cafeteria mensa kantine imbiss buffet deli
         diner bakery burger* kebab gyro* sandwich* bagel* noodle* ramen soup* poke chicken taqueria столовая буфет 食堂
-        定食 ラーメン らーめん`,
+        定食 bento baguette* bowl* roll rolls pho pizza cafe fish_bar frankfurt ラーメン らーめん`,
     promenade: 'promenade boardwalk esplanade lungomare malecón paseo_marítimo',
     records: 'record* vinyl disc* disk* disque* platten* винил* пластин* レコード ディスク',
     rooftop: 'rooftop roof_terrace roof_garden sky_bar',

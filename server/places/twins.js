@@ -76,9 +76,17 @@ function shareName(a, b) {
     return namesOf(a).some((one) => namesOf(b).some((other) => agree(one, other)));
 }
 
+/** "Gelateria Fassi" and "Palazzo del Freddo Giovanni Fassi": enough for a starter place at the very same door. */
+function shareMostWords(a, b) {
+    const [one, other] = [a, b].map(({ name, nameEn }) => ownWords(nameEn ?? name));
+    const shared = one.filter((word) => other.includes(word)).length;
+    return shared > 0 && 2 * shared >= Math.min(one.length, other.length);
+}
+
 /** Whether two place records stand for one real place. */
 export function areTwins(a, b) {
     if (a.providerId === b.providerId) return true;
     const apartM = metresBetween(a, b);
-    return apartM <= reachM(a, b) && (apartM <= SAME_DOOR_M || areAlike(a, b)) && shareName(a, b);
+    if (apartM > SAME_DOOR_M) return apartM <= reachM(a, b) && areAlike(a, b) && shareName(a, b);
+    return shareName(a, b) || (isStarter(a) !== isStarter(b) && areAlike(a, b) && shareMostWords(a, b));
 }

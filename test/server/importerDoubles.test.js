@@ -44,6 +44,7 @@ const CHAINS = {
     'a brand': ['name=Zed North, brand=Zed', 'name=Zed South, brand=ZED Restaurant'],
     'a brand on one branch only': ["name=Zed's, brand:wikidata=Q1", 'name=Zeds'],
     'a brand that leads the name': ['name=Pasta Zed, brand=Pasta Zed', 'name=Pasta Zed Riverside'],
+    'a name known in its country': ['name=PIZZA EXPRESS'],
     'a repeated name': ['name=Café Zéd', 'name=cafe zed'],
     'a website': ['name=Zed Soho, website=zed.example/soho', 'name=Zed Bank, website=www.zed.example/bank'],
     'a branch name': ['name=ゼット 新宿店', 'name=ゼット 渋谷店'],
@@ -91,6 +92,8 @@ const PAIRS = [
     [true, 450, 'starter museum Ada Zed Museum', 'osm museum The Zed Museum'],
     [true, 450, 'starter theatre Saint Zed’s Theater', 'osm theatre St. Zeds Theatre'],
     [true, 450, 'starter temple Blue Temple', 'osm shrine 青寺/Blue Temple'],
+    [true, 20, 'starter museum Zed Museum of Archaeology', 'osm gallery Zed Archeology Rooms'],
+    [false, 20, 'starter cafe Zed Cafe', 'osm cafe Quill Cafe'],
     [true, 1200, 'starter park Zed Park', 'osm park Zed Park'],
     [false, 1200, 'starter bar Zed', 'osm bar Zed'],
 ];

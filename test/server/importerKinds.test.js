@@ -28,7 +28,7 @@ const KEPT = [
     ['tourism=museum, fee=no', 'museum', 'big_brain', 'indoor', 0],
     ['tourism=museum, name=Hall of Illusions', 'odd_museum', 'get_weird', 'indoor', null],
     ['tourism=artwork, artwork_type=mural', 'mural', 'get_weird', 'outdoor', 0],
-    ['amenity=library, operator=Testbury Council', 'library', 'big_brain', 'indoor', 0],
+    ['amenity=library, operator=Testbury Council, wikidata=Q1', 'library', 'big_brain', 'indoor', 0],
 ];
 for (const [tags, ...expected] of KEPT) {
     test(`${tags} is a ${expected[0]}`, async () => {
@@ -47,8 +47,8 @@ const LEFT_OUT = [
     'tourism=artwork, artwork_type=statue',
     'natural=peak, ele=2600, wikidata=Q1',
     'natural=peak, ele=2600, tourism=viewpoint',
-    'amenity=library, name=County Hospital Library',
-    'amenity=library, name=Public Policy Library, operator=Testbury University',
+    'amenity=library, name=County Hospital Main Library',
+    'amenity=library, name=Public Policy Library, operator=Testbury University, wikidata=Q1',
     'amenity=library, name=Reading Room',
     'amenity=place_of_worship, religion=christian, wikidata=Q1',
 ];
@@ -73,11 +73,11 @@ test('a hill counts in town, but not in the wilds or high above a resort', async
 test('a campus keeps its museum, and loses its library and canteen', async () => {
     const map = createMap();
     map.way({ amenity: 'university', name: 'Testbury University' }, square(400));
-    map.node({ amenity: 'library', name: 'North Branch Library' }, [50, 50]);
+    map.node({ amenity: 'library', name: 'Main Public Library' }, [50, 50]);
     map.node({ amenity: 'cafe', name: 'Quad Cafe' }, [-50, 50]);
     map.node({ tourism: 'museum', name: 'Fossil Museum' }, [0, -50]);
-    map.node({ amenity: 'library', name: 'South Branch Library' }, [0, -220]);
-    assert.deepEqual(await namesIn(map), ['Fossil Museum', 'South Branch Library']);
+    map.node({ amenity: 'library', name: 'Central Public Library' }, [0, -220]);
+    assert.deepEqual(await namesIn(map), ['Fossil Museum', 'Central Public Library']);
 });
 
 test('a zoo is one place, without what lies behind its gates', async () => {
