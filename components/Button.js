@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { glow, gradients, palette, surfaces, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
-import useIsCompact from '../styles/useIsCompact.js';
+import useRoom from '../styles/useRoom.js';
 import AppText from './AppText.js';
 import Gradient from './Gradient.js';
 import Touchable from './Touchable.js';
@@ -15,7 +15,7 @@ const LOOKS = {
 
 export default function Button({ label, icon: Icon, look = 'main', busy = false, disabled = false, ...rest }) {
     const { box, color } = LOOKS[look];
-    const isCompact = useIsCompact();
+    const { isCompact } = useRoom();
 
     return (
         <Touchable

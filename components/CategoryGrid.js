@@ -7,13 +7,13 @@ import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { glow, palette, surfaces, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
-import useIsCompact from '../styles/useIsCompact.js';
+import useRoom from '../styles/useRoom.js';
 import AppText from './AppText.js';
 import Emoji from './Emoji.js';
 import Touchable from './Touchable.js';
 
 function Tile({ id, isLocked, chosen, onPress }) {
-    const isCompact = useIsCompact();
+    const { isCompact } = useRoom();
     const hasLargeText = useWindowDimensions().fontScale > FIXED_BOX_SCALE;
     const { name, blurb, emoji, hue } = CATEGORY_LOOKS[id];
     const isChosen = id === chosen;

@@ -5,7 +5,7 @@ import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
 import AppText from './AppText.js';
 
-export default memo(function Chip({ label, icon: Icon, hue, style }) {
+export default memo(function Chip({ label, icon: Icon, hue, maxScale = FIXED_BOX_SCALE, style }) {
     const color = hue ?? palette.text;
 
     return (
@@ -15,7 +15,7 @@ export default memo(function Chip({ label, icon: Icon, hue, style }) {
                 variant="chip"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={FIXED_BOX_SCALE}
+                maxFontSizeMultiplier={maxScale}
                 style={styles.label}
             >
                 {label}

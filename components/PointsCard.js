@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../styles/spacing.js';
-import useIsCompact from '../styles/useIsCompact.js';
+import useRoom from '../styles/useRoom.js';
 import AppText from './AppText.js';
 import Disc from './Disc.js';
 import HeroCard from './HeroCard.js';
 
 /** A few points to take in at a glance. Each is `{ icon, hue, text }`. */
 export default function PointsCard({ title, points }) {
-    const isCompact = useIsCompact();
+    const { isCompact } = useRoom();
 
     return (
         <HeroCard faceStyle={!isCompact && styles.roomy}>

@@ -15,7 +15,7 @@ import { aboutFailure } from '../utils/supportMail.js';
 
 export default function JoinScreen({ navigation, route }) {
     const { group } = useStores();
-    const [code, setCode] = useState(() => cleanCode(route.params?.code ?? group.getState().unsentCode));
+    const [code, setCode] = useState(() => cleanCode(route.params?.code ?? group.getState().lastCode));
     const [codeError, setCodeError] = useState(null);
     const nicknameInput = useRef(null);
     const { field, accept } = useNickname();

@@ -12,7 +12,7 @@ import { FINAL_INDEX } from '../rules/bracket.js';
 import { totalDecisionMs } from '../rules/score.js';
 import { space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
-import useIsCompact from '../styles/useIsCompact.js';
+import useRoom from '../styles/useRoom.js';
 import { seconds } from '../utils/format.js';
 import { clockChose, winnerOf } from '../utils/gameSummary.js';
 
@@ -29,7 +29,7 @@ export default function RevealScreen({ route }) {
     const { game } = outcome;
     const { lead, title } = headingOf(game);
     const openOverHome = useOpenOverHome();
-    const isCompact = useIsCompact();
+    const { isCompact } = useRoom();
     const feel = useHaptics();
     const [isRevealed, setRevealed] = useState(false);
     const handleCleared = useCallback(() => setRevealed(true), []);

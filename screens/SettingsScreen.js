@@ -55,14 +55,12 @@ export default function SettingsScreen({ navigation }) {
                 onPress={() => navigation.navigate('Paywall')}
                 testID="plan"
             />
-            {isPro && (
-                <Row
-                    icon={CreditCard}
-                    title="Manage subscription"
-                    subtitle="Change or cancel in the store"
-                    onPress={() => handoff.open(SUBSCRIPTIONS_URL)}
-                />
-            )}
+            <Row
+                icon={CreditCard}
+                title="Manage subscription"
+                subtitle="Change or cancel in the store"
+                onPress={() => handoff.open(SUBSCRIPTIONS_URL)}
+            />
 
             <SectionLabel>Play</SectionLabel>
             <SwitchRow

@@ -39,6 +39,8 @@ export default function createStores(services) {
         async launch() {
             await Promise.all(savedStores.map((store) => store.load()));
             entitlement.verify();
+            // A phone can keep the app alive for longer than a plan is held, or a receipt is good.
+            services.clock.onResume(entitlement.verify);
             await Promise.all([gameLog.recover(), group.resume()]);
         },
 

@@ -13,7 +13,7 @@ const NO_GROUP = {
     lastPick: null,
     outcome: null,
     ending: null,
-    unsentCode: '',
+    lastCode: '',
 };
 
 const asSeat = checkedBy(({ code, playerId, gameId }) =>
@@ -22,7 +22,7 @@ const asSeat = checkedBy(({ code, playerId, gameId }) =>
 
 /**
  * This phone's place in a Group Session. The `seat` is stored, so a relaunch returns to it. A group ends with either
- * an `outcome` (the finished game) or an `ending` (why there is none).
+ * an `outcome` (the finished game) or an `ending` (why there is none). After an ending, `lastCode` waits in Join.
  */
 export default function createGroupStore({ records, saves }, { gameLog, dealer, entitlement }, services) {
     const { groups, clock, network, newId } = services;
@@ -37,7 +37,11 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
 
     function end(result) {
         hangUp?.();
-        store.setState({ seat: null, ...result });
+        store.setState(({ seat }) => ({
+            seat: null,
+            lastCode: result.ending && !seat.isHost ? seat.code : '',
+            ...result,
+        }));
         saves.run(SEAT_RECORD, () => records.remove([SEAT_RECORD]));
     }
 
@@ -153,8 +157,8 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
             if (seat) castVote(store, (vote) => groups.vote(seat, vote), touch, clock.now());
         },
 
-        /** The server never answered a create or a join. The typed code waits in Join for the next try. */
-        reportUnreachable: (unsentCode = '') => store.setState({ ending: 'unreachable', unsentCode }),
+        /** The server never answered a create or a join. */
+        reportUnreachable: (lastCode = '') => store.setState({ ending: 'unreachable', lastCode }),
 
         acknowledgeEnd: () => store.setState({ outcome: null, ending: null }),
     };

@@ -29,8 +29,18 @@ const CardTop = memo(function CardTop({ category, warning, isCompact, isVoted })
     );
 });
 
-export default memo(function CardFace({ card, category, unit, isCompact, isFinal, isVoted, teaserTestID }) {
+export default memo(function CardFace({
+    card,
+    category,
+    unit,
+    isCompact,
+    cardTextScale,
+    isFinal,
+    isVoted,
+    teaserTestID,
+}) {
     const { distance, price, setting, warning } = cardFacts(card, unit);
+    const chipScale = Math.min(cardTextScale, FIXED_BOX_SCALE);
     const isLong = card.teaser.length > LONG_TEASER;
     const teaserSize = [null, styles.teaserSmaller, styles.teaserSmallest][Number(isCompact) + Number(isLong)];
 
@@ -41,19 +51,13 @@ export default memo(function CardFace({ card, category, unit, isCompact, isFinal
             faceStyle={[styles.face, isCompact && styles.faceCompact]}
         >
             <CardTop category={category} warning={warning} isCompact={isCompact} isVoted={isVoted} />
-            <AppText
-                variant="title"
-                testID={teaserTestID}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={FIXED_BOX_SCALE}
-                style={[styles.teaser, teaserSize]}
-            >
+            <AppText variant="title" testID={teaserTestID} maxFontSizeMultiplier={cardTextScale} style={teaserSize}>
                 {card.teaser}
             </AppText>
             <View style={styles.facts}>
-                <Chip label={distance} icon={isCompact ? null : MapPin} />
-                {price && <Chip label={price} hue={palette.amber} />}
-                {setting && <Chip label={setting} hue={palette.mint} />}
+                <Chip label={distance} icon={isCompact ? null : MapPin} maxScale={chipScale} />
+                {price && <Chip label={price} hue={palette.amber} maxScale={chipScale} />}
+                {setting && <Chip label={setting} hue={palette.mint} maxScale={chipScale} />}
             </View>
         </HeroCard>
     );
@@ -64,7 +68,6 @@ const styles = StyleSheet.create({
     face: { flex: 1, justifyContent: 'space-between', gap: space.hair },
     faceCompact: { padding: space.gap },
     top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.tight },
-    teaser: { flexShrink: 1 },
     teaserSmaller: { fontSize: 20, lineHeight: 25 },
     teaserSmallest: { fontSize: 17, lineHeight: 21 },
     facts: { flexDirection: 'row', gap: 6 },

@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { cardIdOn, currentIndex, FINAL_INDEX, withoutByes } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
-import useIsCompact from '../../styles/useIsCompact.js';
+import useRoom from '../../styles/useRoom.js';
 import { stageName } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
 import LiveRegion from '../LiveRegion.js';
@@ -36,7 +36,7 @@ const Medal = memo(function Medal({ opacity, isCompact, isFinal }) {
 
 export default memo(function CardPair({ cards, matchups, category, unit, ...slotProps }) {
     const [motions] = useState(createMotions);
-    const isCompact = useIsCompact();
+    const { isCompact, cardTextScale } = useRoom();
     const index = currentIndex(matchups);
     const open = matchups[index];
     const last = withoutByes(matchups).findLast((matchup) => matchup.pickedId !== null);
@@ -56,7 +56,7 @@ export default memo(function CardPair({ cards, matchups, category, unit, ...slot
                     card={cardOn(side, open)}
                     departed={cardOn(side, last)}
                     didAdvance={last && cardIdOn(side, last) === last.pickedId}
-                    look={{ category, unit, isCompact, isFinal }}
+                    look={{ category, unit, isCompact, cardTextScale, isFinal }}
                     {...slotProps}
                 />
             ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { currentIndex, FINAL_INDEX } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
@@ -5,6 +6,12 @@ import { radius, space } from '../../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../../styles/type.js';
 import { stageName } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
+
+const Pip = memo(function Pip({ isPlayed, isOpen, endsRound }) {
+    return (
+        <View style={[styles.pip, isPlayed && styles.played, isOpen && styles.open, endsRound && styles.lastOfRound]} />
+    );
+});
 
 export default function StageMarker({ matchups }) {
     const open = currentIndex(matchups);
@@ -26,14 +33,11 @@ export default function StageMarker({ matchups }) {
                 {matchups.map(
                     ({ round, bye }, at) =>
                         !bye && (
-                            <View
+                            <Pip
                                 key={at}
-                                style={[
-                                    styles.pip,
-                                    at < index && styles.played,
-                                    at === index && styles.open,
-                                    round < matchups[at + 1]?.round && styles.lastOfRound,
-                                ]}
+                                isPlayed={at < index}
+                                isOpen={at === index}
+                                endsRound={round < matchups[at + 1]?.round}
                             />
                         ),
                 )}

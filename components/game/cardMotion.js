@@ -2,6 +2,7 @@ import { Animated } from 'react-native';
 import { between, DRIVER, glide, spring } from '../../styles/motion.js';
 
 const EXIT_MS = 260;
+const SETTLED_MS = 320;
 const FLIGHT = -520;
 const DROP = 160;
 const NUDGE = 40;
@@ -53,15 +54,21 @@ export default function createCardMotion() {
             });
         },
 
-        /** Returns a function that cancels what is pending. */
         handOver() {
             handover.setValue(heldAt);
             heldAt = ORIGIN;
             drag.setValue(ORIGIN);
             exit.setValue(0);
             glide(exit, 1, EXIT_MS).start();
-            // A browser animates by the wall clock. If that is set back, the old card must still get out of the way.
-            const timer = setTimeout(() => exit.setValue(1), EXIT_MS + 50);
+        },
+
+        /** Returns a function that cancels the call. */
+        afterExit(callback) {
+            const timer = setTimeout(() => {
+                // A browser animates by the wall clock. If that is set back, the old card must still get out of the way.
+                exit.setValue(1);
+                callback();
+            }, SETTLED_MS);
             return () => clearTimeout(timer);
         },
     };

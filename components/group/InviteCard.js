@@ -5,14 +5,14 @@ import QRCode from 'react-native-qrcode-svg';
 import { inviteLink } from '../../rules/group.js';
 import { palette } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
-import useIsCompact from '../../styles/useIsCompact.js';
+import useRoom from '../../styles/useRoom.js';
 import AppText from '../AppText.js';
 import ChipButton from '../ChipButton.js';
 import HeroCard from '../HeroCard.js';
 
 export default function InviteCard({ code, onCopy, onShare }) {
     const link = inviteLink(code);
-    const isCompact = useIsCompact();
+    const { isCompact } = useRoom();
 
     return (
         <HeroCard faceStyle={styles.face}>

@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { spring } from '../../styles/motion.js';
 import { gradients } from '../../styles/palette.js';
-import { FIXED_BOX_SCALE } from '../../styles/type.js';
+import useRoom from '../../styles/useRoom.js';
 import { fullName } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Emoji from '../Emoji.js';
@@ -12,11 +12,10 @@ import LiveRegion from '../LiveRegion.js';
 import PlaceName from '../PlaceName.js';
 import ScratchLayer from './ScratchLayer.js';
 
-const FITTED = { centred: true, numberOfLines: 4, adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_BOX_SCALE };
-
 /** Only the teaser lies under the foil. The name is not rendered until `isRevealed`. */
 export default function ScratchCard({ category, card, place, isRevealed, onCleared }) {
     const [scale] = useState(() => new Animated.Value(1));
+    const fitted = { centred: true, numberOfLines: 4, maxFontSizeMultiplier: useRoom().cardTextScale };
 
     useEffect(() => {
         if (!isRevealed) return;
@@ -34,9 +33,9 @@ export default function ScratchCard({ category, card, place, isRevealed, onClear
                 <Emoji size={64}>{CATEGORY_LOOKS[category].emoji}</Emoji>
                 <LiveRegion text={isRevealed && fullName(place)} style={styles.words}>
                     {isRevealed ? (
-                        <PlaceName place={place} {...FITTED} />
+                        <PlaceName place={place} {...fitted} />
                     ) : (
-                        <AppText variant="heading" {...FITTED}>
+                        <AppText variant="heading" {...fitted}>
                             {card.teaser}
                         </AppText>
                     )}
