@@ -1,4 +1,4 @@
-import expoConfig from './build/expoConfig.js';
-import releaseSettings from './build/releaseSettings.js';
+import expoConfig from './appConfig/expoConfig.js';
+import releaseSettings from './appConfig/releaseSettings.js';
 
 export default () => expoConfig({ root: '.', ...releaseSettings(process.env) });

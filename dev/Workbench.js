@@ -6,6 +6,7 @@ import Choices from '../components/Choices.js';
 import { palette } from '../styles/palette.js';
 import storeControls from './storeControls.js';
 
+// react-native-web has no DevSettings to import by name.
 const { DevSettings, StyleSheet, useWindowDimensions, View } = ReactNative;
 
 const PHONE = { width: 390, height: 844 };

@@ -1,5 +1,5 @@
-import expoConfig from '../build/expoConfig.js';
-import releaseSettings from '../build/releaseSettings.js';
+import expoConfig from '../appConfig/expoConfig.js';
+import releaseSettings from '../appConfig/releaseSettings.js';
 import { API_PORT } from './ports.js';
 
 const settings = releaseSettings({

@@ -1,15 +1,17 @@
+import { PRO_PRODUCT_IDS } from '../rules/product.js';
 import { DEV_RECEIPT } from './devReceipt.js';
 
+const [MONTHLY, YEARLY] = PRO_PRODUCT_IDS;
 const PRODUCTS = [
-    { id: 'whimbout_pro_monthly', price: '$2.99', period: 'month', renews: true },
-    { id: 'whimbout_pro_yearly', price: '$19.99', period: 'year', renews: true },
+    { id: MONTHLY, price: '$2.99', period: 'month', renews: true },
+    { id: YEARLY, price: '$19.99', period: 'year', renews: true },
 ];
 
 /** `Billing` with no store behind it. `controls` is a zustand store of `{ tier, store }`, as in storeControls.js. */
 export default function createLocalBilling(controls) {
     // Each launch is its own subscriber, so that many tabs do not share one receipt's limit of open groups.
     const receipt = `${DEV_RECEIPT}:${Math.random()}`;
-    let productId = PRODUCTS[0].id;
+    let productId = MONTHLY;
 
     function reach() {
         if (controls.getState().store === 'unreachable') throw new Error('The test store is unreachable.');

@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
@@ -18,7 +19,9 @@ const app = {
 };
 
 console.log(`\nOpen Whimbout at http://localhost:${APP_PORT} (the first load takes a moment). Ctrl-C stops it.`);
-if (lan) console.log(`On a phone with Expo Go, open exp://<this computer's address>:${APP_PORT}`);
+for (const { family, internal, address } of lan ? Object.values(networkInterfaces()).flat() : []) {
+    if (family === 'IPv4' && !internal) console.log(`On a phone with Expo Go, open exp://${address}:${APP_PORT}`);
+}
 console.log();
 
 const { result } = concurrently([backend, app], {

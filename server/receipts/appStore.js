@@ -2,7 +2,8 @@ import { X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { decodeProtectedHeader, jwtVerify } from 'jose';
 import { trustedChain, wasValidAt } from './appStoreChain.js';
-import { APP_ID, hostingRefusal, PRO_PRODUCT_IDS } from './purchase.js';
+import { APP_ID, PRO_PRODUCT_IDS } from '../../rules/product.js';
+import { hostingRefusal } from './purchase.js';
 
 async function readSignedTransaction(receipt, root) {
     try {

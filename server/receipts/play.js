@@ -1,5 +1,6 @@
 import { createPublicKey, verify } from 'node:crypto';
-import { APP_ID, hostingRefusal, PRO_PRODUCT_IDS } from './purchase.js';
+import { APP_ID, PRO_PRODUCT_IDS } from '../../rules/product.js';
+import { hostingRefusal } from './purchase.js';
 
 // As the signed JSON numbers it. The Billing Library's getPurchaseState() uses other numbers.
 const PURCHASED = 0;

@@ -1,9 +1,5 @@
 import { Refusal } from '../refusal.js';
 
-/** The iOS bundle id and the Android package. */
-export const APP_ID = 'app.whimbout';
-export const PRO_PRODUCT_IDS = ['whimbout_pro_monthly', 'whimbout_pro_yearly'];
-
 const REASONS = {
     noKeys: 'Hosting is unavailable, because this server has no store keys to check subscriptions with.',
     noAppStoreKey: 'Hosting is unavailable, because this server has no key to check App Store subscriptions with.',

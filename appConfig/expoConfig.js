@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { APP_ID } from '../rules/product.js';
 import { palette } from '../styles/palette.js';
 import withNativeLimits from './withNativeLimits.js';
-
-const APP_ID = 'app.whimbout';
 
 const LOCATION_PERMISSIONS = {
     locationWhenInUsePermission: 'Whimbout uses your position to deal places near you.',
