@@ -1,4 +1,5 @@
 // The two jobs left to opening_hours: mending spellings, and calendars such as "Nov Th[4]", "easter" or "PH".
+import { Script, createContext } from 'node:vm';
 import OpeningHours from 'opening_hours';
 import { remember } from '../remember.js';
 
@@ -11,29 +12,39 @@ const IN_ENGLISH = { address: { country_code: 'us' } };
 // The United Kingdom has no common list, so a day there is certain only where its nations agree.
 const NATIONS = { gb: ['England', 'Scotland', 'Northern Ireland'] };
 
+// A few typos, such as "24/7::2027", send the library into an endless loop. Only a script's timeout can break one.
+const PATIENCE_MS = 2000;
+const sandbox = createContext({});
+const runJob = new Script('job()');
+
+/** What `job` gives, or null when the library refuses. */
+function tryLibrary(job) {
+    // It prints a request for a patch whenever it lacks a country's holidays, and has no option against that.
+    const { error } = console;
+    console.error = () => {};
+    try {
+        sandbox.job = job;
+        return runJob.runInContext(sandbox, { timeout: PATIENCE_MS });
+    } catch {
+        return null;
+    } finally {
+        console.error = error;
+    }
+}
+
 /** "Mon-Fri 9am - 5pm" as "Mo-Fr 09:00-17:00", or '' when it makes no sense. It costs half a millisecond. */
 export function respell(text) {
-    try {
-        return new OpeningHours(text, IN_ENGLISH).prettifyValue();
-    } catch {
-        return '';
-    }
+    return tryLibrary(() => new OpeningHours(text, IN_ENGLISH).prettifyValue()) ?? '';
 }
 
 export const isDateSelector = remember(CACHED_SELECTORS, (selector) => respell(selector.replace('SH', 'PH')) !== '');
 
 function matchesOn(dates, selector, address) {
-    // The library prints a request for a patch whenever it lacks a country's holidays, and has no option against it.
-    const { error } = console;
-    console.error = () => {};
-    try {
+    const matches = tryLibrary(() => {
         const reading = new OpeningHours(selector, { address });
         return dates.map((date) => reading.getState(date));
-    } catch {
-        return dates.map(() => false);
-    } finally {
-        console.error = error;
-    }
+    });
+    return matches ?? dates.map(() => false);
 }
 
 function readRun(selector, country, run) {

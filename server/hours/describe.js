@@ -25,7 +25,9 @@ function timeText(time) {
 function stretchText({ from, to, state }) {
     if (state === OPEN_END) return `from ${timeText(from)}`;
     if (from === 0 && to === DAY_MINUTES) return state === OPEN ? 'open 24 hours' : 'check ahead';
-    const range = [from, to].map(timeText).join(isSunTime(from) || isSunTime(to) ? ' to ' : '–');
+    const followsSun = isSunTime(from) || isSunTime(to);
+    const ends = [from, to].map(timeText).join(followsSun ? ' to ' : '–');
+    const range = !followsSun && to - from >= DAY_MINUTES ? `${ends} next day` : ends;
     return state === UNSURE ? `${range} (check ahead)` : range;
 }
 

@@ -38,8 +38,8 @@ function readTime(text) {
 
 function readRange([, fromText, toText, plus]) {
     const [from, to] = [readTime(fromText), readTime(toText ?? fromText)];
-    if (from.usual >= DAY_MINUTES || to.usual > 2 * DAY_MINUTES) return null;
-    const endsNextDay = toText !== undefined && to.usual <= from.usual && !to.isNightfall;
+    if (from.usual < 0 || from.usual >= DAY_MINUTES || to.usual > 2 * DAY_MINUTES) return null;
+    const endsNextDay = toText !== undefined && (to.time === from.time || (to.usual <= from.usual && !to.isNightfall));
     return {
         from: from.time,
         to: to.time + (endsNextDay ? DAY_MINUTES : 0),

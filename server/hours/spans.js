@@ -30,8 +30,8 @@ function addSpan(spans, opens, closes) {
 }
 
 /**
- * `[[opensMs, closesMs], …]` from now to the clock's horizon. It is null while the hours leave it open to doubt whether
- * the place is open. Later doubtful stretches are left out, so that a cached answer never calls them open.
+ * `[[opensMs, closesMs], …]` from now to the clock's horizon. It is null while the hours do not say whether the place
+ * is open. Later doubtful stretches are left out, so that a cached answer never calls them open.
  */
 export function openSpans(schedule, clock) {
     const spans = [];

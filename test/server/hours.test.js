@@ -79,7 +79,7 @@ test('a place that never shuts has one span, which outlasts a cached answer', ()
 
 test('what cannot be read is unknown', () => {
     const unreadable = ['', ' ', 'ask Bob', '"by appointment"', 'Mo-Fr 25:00-26:00', 'Feb 45 10:00-12:00', 'unknown'];
-    for (const hours of [...unreadable, 'Mo-Fr 09:00-17:00; whenever', 'Mo 10:00-12:00; '.repeat(1000)]) {
+    for (const hours of [...unreadable, '24/7::2027', 'Mo-Fr 09:00-17:00; whenever', 'Mo 10:00-12:00; '.repeat(1000)]) {
         assert.equal(stateAt(hours, london, Date.parse('2027-01-08T12:00Z')), 'unknown', hours);
     }
 });

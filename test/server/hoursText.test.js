@@ -6,6 +6,7 @@ const LINES = {
     'Mo-We 11:30-22:00; Th,Fr,Sa 11:30-22:00': ['Mon–Sat: 11:30–22:00', 'Sun: Closed'],
     'Fr,Sa 20:00-26:00': ['Mon–Thu: Closed', 'Fri–Sat: 20:00–02:00', 'Sun: Closed'],
     '18:00-23:00,9:00-14:00': ['Every day: 09:00–14:00, 18:00–23:00'],
+    'Su 10:00-40:00': ['Mon–Sat: Closed', 'Sun: 10:00–16:00 next day'],
     '24/7': ['Every day: Open 24 hours'],
     'sunrise-sunset': ['Every day: Sunrise to sunset'],
     '08:00-(sunset-00:30)': ['Every day: 08:00 to 30 min before sunset'],
