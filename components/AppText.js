@@ -1,8 +1,14 @@
 import { StyleSheet, Text } from 'react-native';
-import { type } from '../styles/type.js';
+import { largestScaleOf, type } from '../styles/type.js';
 
 export default function AppText({ variant = 'body', color, centred = false, style, ...rest }) {
-    return <Text style={[type[variant], color && { color }, centred && styles.centred, style]} {...rest} />;
+    return (
+        <Text
+            maxFontSizeMultiplier={largestScaleOf(variant)}
+            style={[type[variant], color && { color }, centred && styles.centred, style]}
+            {...rest}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

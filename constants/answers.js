@@ -23,6 +23,6 @@ export const ANSWERS = [
     },
     {
         heading: 'How do I restore or cancel Pro?',
-        text: 'To restore, tap your plan in Settings, then Restore. To cancel, tap "Manage subscription" in Settings, which opens your app store.',
+        text: 'To restore, tap your plan in Settings, then Restore. To cancel, tap "Manage plan" in Settings, which opens your app store.',
     },
 ];

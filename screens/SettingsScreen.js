@@ -57,7 +57,7 @@ export default function SettingsScreen({ navigation }) {
             />
             <Row
                 icon={CreditCard}
-                title="Manage subscription"
+                title="Manage plan"
                 subtitle="Change or cancel in the store"
                 onPress={() => handoff.open(SUBSCRIPTIONS_URL)}
             />

@@ -32,3 +32,6 @@ export const type = StyleSheet.create({
 
 /** How far the system's text size may enlarge text in a box that cannot grow or scroll. */
 export const FIXED_BOX_SCALE = 1.25;
+
+/** Anywhere else text may double, but a title that grew as much would break in mid-word. */
+export const largestScaleOf = (variant) => (variant === 'title' ? 1.4 : 2);

@@ -40,7 +40,7 @@ export default memo(function CardFace({
     teaserTestID,
 }) {
     const { distance, price, setting, warning } = cardFacts(card, unit);
-    const chipScale = Math.min(cardTextScale, FIXED_BOX_SCALE);
+    const chipFit = { maxScale: Math.min(cardTextScale, FIXED_BOX_SCALE), style: isCompact && styles.chipCompact };
     const isLong = card.teaser.length > LONG_TEASER;
     const teaserSize = [null, styles.teaserSmaller, styles.teaserSmallest][Number(isCompact) + Number(isLong)];
 
@@ -55,9 +55,9 @@ export default memo(function CardFace({
                 {card.teaser}
             </AppText>
             <View style={styles.facts}>
-                <Chip label={distance} icon={isCompact ? null : MapPin} maxScale={chipScale} />
-                {price && <Chip label={price} hue={palette.amber} maxScale={chipScale} />}
-                {setting && <Chip label={setting} hue={palette.mint} maxScale={chipScale} />}
+                <Chip label={distance} icon={setting ? null : MapPin} {...chipFit} />
+                {price && <Chip label={price} hue={palette.amber} {...chipFit} />}
+                {setting && <Chip label={setting} hue={palette.mint} {...chipFit} />}
             </View>
         </HeroCard>
     );
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.tight },
     teaserSmaller: { fontSize: 20, lineHeight: 25 },
     teaserSmallest: { fontSize: 17, lineHeight: 21 },
+    chipCompact: { paddingHorizontal: space.tight },
     facts: { flexDirection: 'row', gap: 6 },
 });

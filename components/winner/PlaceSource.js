@@ -16,6 +16,12 @@ export default function PlaceSource({ place, onReport }) {
 }
 
 const styles = StyleSheet.create({
-    source: { flexDirection: 'row', alignItems: 'center', gap: space.gap, marginVertical: -space.tight },
-    credit: { flex: 1 },
+    source: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.gap,
+        marginVertical: -space.tight,
+    },
+    credit: { flexGrow: 1, flexBasis: 140 },
 });

@@ -15,6 +15,10 @@ function findCutOffText() {
     while (walker.nextNode()) {
         const { parentElement, textContent } = walker.currentNode;
         if (!parentElement.checkVisibility() || parentElement.closest('[aria-hidden=true]')) continue;
+        // Only the town on Home is meant to end in an ellipsis.
+        if (parentElement.closest('[data-testid=origin]')) continue;
+        if (parentElement.scrollWidth > parentElement.clientWidth + 1) cutOff.push(textContent);
+
         const range = document.createRange();
         range.selectNode(walker.currentNode);
         const text = range.getBoundingClientRect();

@@ -24,6 +24,8 @@ export const WORLD = [
         name: LONG_NAME,
         nameEn: 'The Imaginary State Museum and Reserve of Invented Stories and Tall Tales',
         hours: '24/7',
+        priceLevel: 0,
+        setting: 'outdoor',
         website: 'https://example.com',
         phone: '+44 1632 960000',
     }),
