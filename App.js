@@ -89,6 +89,7 @@ export default function App({ services }) {
 
     useEffect(() => {
         stores.launch().then(() => setLaunched(true));
+        return stores.close;
     }, [stores]);
 
     useEffect(() => {

@@ -1,5 +1,6 @@
+// Phones refuse plain http in a release, so it is only for this machine.
 const WEB_ADDRESS = {
-    isValid: (value) => /^https?:\/\//i.test(value) && URL.canParse(value),
+    isValid: (value) => /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)\b)/i.test(value) && URL.canParse(value),
     shape: 'an address that starts with https://',
 };
 const MAIL_ADDRESS = {

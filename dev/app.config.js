@@ -5,8 +5,8 @@ import { API_PORT } from './ports.js';
 const settings = releaseSettings({
     SUPPORT_EMAIL: 'support@example.com',
     TERMS_URL: 'https://example.com/terms',
-    API_URL: `http://localhost:${API_PORT}`,
     ...process.env,
+    API_URL: `http://localhost:${API_PORT}`,
 });
 
 export default () => ({

@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const BUNDLED_SETTINGS = ['API_PORT', 'API_URL', 'SUPPORT_EMAIL', 'TERMS_URL'];
+const BUNDLED_SETTINGS = ['API_PORT', 'SUPPORT_EMAIL', 'TERMS_URL'];
 
 module.exports = {
     ...getDefaultConfig(__dirname),

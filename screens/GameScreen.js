@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import ConfirmDialog from '../components/ConfirmDialog.js';
@@ -24,6 +25,7 @@ export default function GameScreen({ navigation, route }) {
     const feel = useHaptics();
     const [solo] = useState(() => createSoloStore(deal, stores, services));
     const { play, lastPick, outcome } = useStore(solo);
+    const isFocused = useIsFocused();
     const leaving = useLeaveGuard(!outcome);
     const handleUrgent = useCallback(() => feel('urgent'), [feel]);
 
@@ -31,8 +33,8 @@ export default function GameScreen({ navigation, route }) {
     useLayoutEffect(() => solo.run(), [solo]);
 
     useEffect(() => {
-        if (outcome) openOverHome('Reveal', outcome);
-    }, [outcome, openOverHome]);
+        if (outcome && isFocused) openOverHome('Reveal', outcome);
+    }, [outcome, isFocused, openOverHome]);
 
     return (
         <>

@@ -26,7 +26,7 @@ export default function GroupScreen({ navigation }) {
     const { seat, link, lobby, turn, lastPick, outcome } = useStore(group);
     const openOverHome = useOpenOverHome();
     const isFocused = useIsFocused();
-    const leaving = useLeaveGuard(isFocused && seat !== null, group.leave);
+    const leaving = useLeaveGuard(seat !== null, group.leave);
     const isReconnecting = link === 'reconnecting';
 
     usePickHaptic(group);

@@ -3,7 +3,7 @@ import axios from 'axios';
 const TIMEOUT_MS = 4000;
 
 /** `message` is a sentence for the player. `status` is null when our server gave no answer. */
-export class BackendError extends Error {
+class BackendError extends Error {
     constructor(message = "Whimbout's server can't be reached.", status = null) {
         super(message);
         this.status = status;

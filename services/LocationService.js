@@ -10,10 +10,11 @@ const RECENT_MS = 30 * 60 * 1000;
 const FRESH_MS = 2 * 60 * 1000;
 const FIX_WAIT_WHEN_FRESH_MS = 150;
 
+// Android's offer of better accuracy would stay on top of a game that began from the last known position.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: 0, mayShowUserSettingsDialog: false };
+
 async function findPosition() {
-    const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, maximumAge: 0 }).catch(
-        (error) => logFailure('Position', error),
-    );
+    const fix = Location.getCurrentPositionAsync(FIX_OPTIONS).catch((error) => logFailure('Position', error));
     const known = await within(KNOWN_WAIT_MS, Location.getLastKnownPositionAsync({ maxAge: RECENT_MS }));
     const isFresh = known && Date.now() - known.timestamp < FRESH_MS;
     return (await within(isFresh ? FIX_WAIT_WHEN_FRESH_MS : FIX_WAIT_MS, fix)) ?? known;

@@ -21,6 +21,8 @@ export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
         clearTimeout(timer);
         socket.onmessage = null;
         socket.onclose = null;
+        // Android ignores a close while the socket is still connecting.
+        socket.onopen = ({ target }) => target.close();
         socket.close();
     }
 

@@ -23,6 +23,7 @@ export default function createStores(services) {
     const gameLog = createGameLog(device, progress);
     const dealer = createDealer(device, services);
     const group = createGroupStore(device, { gameLog, dealer, entitlement }, services);
+    let stopVerifying;
 
     return {
         saves,
@@ -40,8 +41,14 @@ export default function createStores(services) {
             await Promise.all(savedStores.map((store) => store.load()));
             entitlement.verify();
             // A phone can keep the app alive for longer than a plan is held, or a receipt is good.
-            services.clock.onResume(entitlement.verify);
+            stopVerifying = services.clock.onResume(entitlement.verify);
             await Promise.all([gameLog.recover(), group.resume()]);
+        },
+
+        /** Android can remount the app while its JavaScript lives on, and two sets of stores would fight over a seat. */
+        close() {
+            stopVerifying?.();
+            group.suspend();
         },
 
         /** Leaves the app as a fresh install. It is never retried later, when there could be new games to lose. */

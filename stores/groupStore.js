@@ -150,6 +150,9 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
             listen(seat);
         },
 
+        /** Hangs up, and keeps the seat for the next launch. */
+        suspend: () => hangUp?.(),
+
         start: () => groups.start(store.getState().seat),
 
         vote(touch) {

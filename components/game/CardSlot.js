@@ -22,6 +22,7 @@ function StuntDouble({ motion, index, card, departed, didAdvance, look }) {
     return (
         <Animated.View
             aria-hidden
+            needsOffscreenAlphaCompositing
             style={[StyleSheet.absoluteFill, styles.double, didAdvance ? motion.winnerStyle : motion.loserStyle]}
         >
             {played && <CardFace card={played} {...look} isFinal={look.isFinal && (isStandingBy || !card)} />}

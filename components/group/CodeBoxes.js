@@ -38,7 +38,6 @@ export default function CodeBoxes({ value, error, ...input }) {
                     autoCapitalize="characters"
                     autoComplete="off"
                     autoCorrect={false}
-                    caretHidden
                     keyboardAppearance="dark"
                     onFocus={() => setFocused(true)}
                     onBlur={() => setFocused(false)}

@@ -13,18 +13,22 @@ export default function Confetti() {
     if (isMotionReduced()) return null;
 
     return (
-        <View aria-hidden testID="confetti" style={[styles.sky, { width, marginLeft: -width / 2 }]}>
-            <ConfettiCannon
-                count={PIECES}
-                colors={COLORS}
-                origin={{ x: width / 2, y: -BELOW_SCREEN }}
-                fallSpeed={2000}
-                fadeOut
-            />
+        <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.sky]}>
+            <View style={[styles.window, { width }]}>
+                <ConfettiCannon
+                    count={PIECES}
+                    colors={COLORS}
+                    origin={{ x: width / 2, y: -BELOW_SCREEN }}
+                    fallSpeed={2000}
+                    fadeOut
+                />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    sky: { position: 'absolute', top: 0, bottom: 0, left: '50%', overflow: 'hidden', pointerEvents: 'none' },
+    sky: { alignItems: 'center', overflow: 'hidden', pointerEvents: 'none' },
+    // The cannon spreads over the whole window, which can be wider than the app.
+    window: { flex: 1 },
 });

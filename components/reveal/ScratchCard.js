@@ -24,12 +24,8 @@ export default function ScratchCard({ category, card, place, isRevealed, onClear
     }, [isRevealed, scale]);
 
     return (
-        <Animated.View style={[styles.square, { transform: [{ scale }] }]}>
-            <HeroCard
-                rim={isRevealed ? gradients.gold : gradients.rim}
-                style={StyleSheet.absoluteFill}
-                faceStyle={styles.face}
-            >
+        <Animated.View style={[styles.frame, { transform: [{ scale }] }]}>
+            <HeroCard rim={isRevealed ? gradients.gold : gradients.rim} style={styles.square} faceStyle={styles.face}>
                 <Emoji size={64}>{CATEGORY_LOOKS[category].emoji}</Emoji>
                 <LiveRegion text={isRevealed && fullName(place)} style={styles.words}>
                     {isRevealed ? (
@@ -47,7 +43,9 @@ export default function ScratchCard({ category, card, place, isRevealed, onClear
 }
 
 const styles = StyleSheet.create({
-    square: { alignSelf: 'center', width: '100%', maxWidth: 400, aspectRatio: 1 },
+    // Two views, because Yoga applies an aspect ratio before a maximum width.
+    frame: { alignSelf: 'center', width: '100%', maxWidth: 400 },
+    square: { aspectRatio: 1 },
     face: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
     words: { alignSelf: 'stretch' },
 });

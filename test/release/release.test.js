@@ -5,7 +5,7 @@ import { npm, PLATFORMS, readBundle } from '../support/releaseBuild.js';
 
 for (const [name, value] of [
     ['API_URL', ''],
-    ['API_URL', 'api.example.com'],
+    ['API_URL', 'http://api.example.com'],
     ['SUPPORT_EMAIL', ' '],
     ['SUPPORT_EMAIL', 'help@example.com?bcc=other@example.com'],
 ]) {

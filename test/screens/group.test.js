@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import createFakeGroups from '../support/fakeGroups.js';
 import { hostingBody } from '../support/groupDeck.js';
 import { billingWith } from '../support/standIns.js';
-import { launch, press, tapCard, wait } from './phone.js';
+import { launch, press, startFirstGame, tapCard, wait } from './phone.js';
 
 /** A friend on another phone, who always votes for the second card. */
 function playAlong(groups, seat) {
@@ -50,4 +50,24 @@ test('an invite link opens Join with its code, and the game lands in History', a
     for (const step of ['reveal-next', 'reveal-next', 'back', 'open-history']) await press(step);
 
     expect(screen.getByTestId('history-row')).toHaveTextContent(/Fixture Diner 6/);
+});
+
+test('an invite accepted during a solo game leads to the lobby, and closing the app hangs up', async () => {
+    const groups = createFakeGroups();
+    const host = await groups.create(hostingBody());
+    const onEvent = jest.fn();
+    groups.listen(host, { onEvent });
+    const isGuestConnected = () => onEvent.mock.lastCall[0].players[1].connected;
+    await launch({ groups });
+    await startFirstGame();
+
+    await act(async () => Linking.addEventListener.mock.lastCall[1]({ url: `whimbout://join/${host.code}` }));
+    fireEvent.changeText(screen.getByTestId('nickname-input'), 'Guest');
+    await press('join-group');
+    expect(screen.getByText('Waiting for the host')).toBeTruthy();
+    expect(isGuestConnected()).toBe(true);
+
+    screen.unmount();
+    await wait();
+    expect(isGuestConnected()).toBe(false);
 });
