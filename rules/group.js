@@ -4,6 +4,7 @@ export const MIN_PLAYERS = 2;
 export const MAX_PLAYERS = 8;
 export const NICKNAME_MAX = 16;
 export const VOTE_WINDOW_MS = 6000;
+export const HEARTBEAT_MS = 1000;
 export const SESSION_MS = 30 * 60 * 1000;
 
 const INVITE_PREFIX = 'whimbout://join/';

@@ -62,6 +62,7 @@ export default function GroupScreen({ navigation }) {
             return (
                 <LobbyScreen
                     lobby={lobby}
+                    reopenedFrom={seat?.reopenedFrom}
                     isReconnecting={isReconnecting}
                     onStart={group.start}
                     onLeave={navigation.goBack}

@@ -26,6 +26,7 @@ export default function HomeScreen({ navigation }) {
     const { manualLocation } = useSettings();
     const { usage, streak, bestScore } = useStore(progress);
     const ending = useStore(group, (state) => state.ending);
+    const lostSeat = useStore(group, (state) => state.lostSeat);
     const isInGroup = useStore(group, (state) => Boolean(state.seat ?? state.outcome));
     const isFocused = useIsFocused();
     const isPro = useIsPro();
@@ -47,14 +48,35 @@ export default function HomeScreen({ navigation }) {
     );
     const footer = (
         <Columns>
-            <Button label="Host" icon={Users} look="quiet" onPress={() => startGame({ hosting: true })} testID="host" />
-            <Button label="Join" icon={LogIn} look="quiet" onPress={() => navigation.navigate('Join')} testID="join" />
+            <Button
+                label="Host"
+                icon={Users}
+                look="quiet"
+                guardsSpot
+                onPress={() => startGame({ hosting: true })}
+                testID="host"
+            />
+            <Button
+                label="Join"
+                icon={LogIn}
+                look="quiet"
+                guardsSpot
+                onPress={() => navigation.navigate('Join')}
+                testID="join"
+            />
         </Columns>
     );
 
     return (
         <Screen header={header} footer={footer}>
-            {ending && <GroupEnding cause={ending} onSupport={contactSupport} onDismiss={group.acknowledgeEnd} />}
+            {ending && (
+                <GroupEnding
+                    cause={ending}
+                    onRetry={lostSeat && (() => group.enter(lostSeat))}
+                    onSupport={contactSupport}
+                    onDismiss={group.acknowledgeEnd}
+                />
+            )}
             <OriginBar
                 town={manualLocation}
                 onChange={() => navigation.navigate('Location')}

@@ -18,7 +18,7 @@ import { CATEGORY_LOOKS } from '../styles/looks.js';
 
 const HOW_TO_VOTE = `You get ${VOTE_WINDOW_MS / 1000} seconds to pick from each pair.`;
 
-export default function LobbyScreen({ lobby, isReconnecting, onStart, onLeave }) {
+export default function LobbyScreen({ lobby, reopenedFrom, isReconnecting, onStart, onLeave }) {
     const { name, emoji } = CATEGORY_LOOKS[lobby.category];
     const handoff = useHandoff();
     const ad = useAdSlot();
@@ -51,6 +51,16 @@ export default function LobbyScreen({ lobby, isReconnecting, onStart, onLeave })
     return (
         <Screen header={<Header title={title} subtitle={`${emoji} ${name}`} onBack={onLeave} />} footer={footer}>
             {isReconnecting && <Notice icon={WifiOff} title="Reconnecting…" text="Your seat is being held." />}
+            {reopenedFrom && lobby.players.length === 1 && (
+                <Notice
+                    title="Your group is open again"
+                    text={
+                        reopenedFrom === lobby.code
+                            ? 'The code is the same. Friends who had joined need to join again.'
+                            : 'It has a new code, so send the invite again.'
+                    }
+                />
+            )}
             {isHost ? (
                 <InviteCard code={lobby.code} onCopy={handoff.copy} onShare={handoff.share} />
             ) : (

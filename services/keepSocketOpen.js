@@ -1,5 +1,7 @@
-const HEARTBEAT_MS = 1500;
-const SILENT_BEATS_BEFORE_REDIAL = 2;
+import { HEARTBEAT_MS } from '../rules/group.js';
+
+const SLOW_AFTER_BEATS = 3;
+const DEAD_AFTER_BEATS = 5;
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 2000;
 
@@ -13,6 +15,7 @@ const GIVE_UP_MS = 22000;
 export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
     let socket;
     let timer;
+    let silentBeats;
     let retryMs = FIRST_RETRY_MS;
     // A sum of our own waits and not a clock reading, so that time spent suspended uses up no patience.
     let waitedMs = 0;
@@ -36,28 +39,29 @@ export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
         onLink('reconnecting');
     }
 
-    function beat(silentBeats) {
+    function beat() {
+        silentBeats += 1;
         waitedMs += HEARTBEAT_MS;
-        if (silentBeats > 0) onLink('reconnecting');
-        if (silentBeats === SILENT_BEATS_BEFORE_REDIAL) return redial();
-        if (silentBeats === 0 && socket.readyState === socket.OPEN) socket.send('ping');
-        timer = setTimeout(beat, HEARTBEAT_MS, silentBeats + 1);
+        if (silentBeats === DEAD_AFTER_BEATS) return redial();
+        if (silentBeats === SLOW_AFTER_BEATS) onLink('reconnecting');
+        if (socket.readyState === socket.OPEN) socket.send('ping');
+        timer = setTimeout(beat, HEARTBEAT_MS);
     }
 
     function handleMessage({ data }) {
+        silentBeats = 0;
         waitedMs = 0;
         retryMs = FIRST_RETRY_MS;
-        clearTimeout(timer);
-        timer = setTimeout(beat, HEARTBEAT_MS, 0);
         onLink('live');
         onEvent(JSON.parse(data));
     }
 
     function dial() {
+        silentBeats = 0;
         socket = openSocket();
         socket.onmessage = handleMessage;
         socket.onclose = redial;
-        timer = setTimeout(beat, HEARTBEAT_MS, 0);
+        timer = setTimeout(beat, HEARTBEAT_MS);
     }
 
     dial();

@@ -14,6 +14,7 @@ const NO_GROUP = {
     outcome: null,
     ending: null,
     lastCode: '',
+    lostSeat: null,
 };
 
 const asSeat = checkedBy(({ code, playerId, gameId }) =>
@@ -22,7 +23,8 @@ const asSeat = checkedBy(({ code, playerId, gameId }) =>
 
 /**
  * This phone's place in a Group Session. The `seat` is stored, so a relaunch returns to it. A group ends with either
- * an `outcome` (the finished game) or an `ending` (why there is none). After an ending, `lastCode` waits in Join.
+ * an `outcome` (the finished game) or an `ending` (why there is none). After an ending, `lastCode` waits in Join,
+ * and a `lostSeat` that the server may still hold can be taken again.
  */
 export default function createGroupStore({ records, saves }, { gameLog, dealer, entitlement }, services) {
     const { groups, clock, network, newId } = services;
@@ -80,7 +82,9 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
         const admission = await groups.reopen(seat.code, table).catch((error) => logFailure('Reopening', error));
 
         if (store.getState().seat !== seat) return admission && giveUp(admission);
-        return admission ? sit({ ...seat, ...admission }) : end({ ending: 'not-found' });
+        return admission
+            ? sit({ ...seat, ...admission, reopenedFrom: seat.code })
+            : end({ ending: 'unreachable', lostSeat: seat });
     }
 
     const handlers = {
@@ -114,7 +118,7 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
         const keepsTrying = seat.table && (await network.isOffline());
         if (store.getState().seat !== seat) return;
         if (keepsTrying) listen(seat);
-        else end({ ending: 'unreachable' });
+        else end({ ending: 'unreachable', lostSeat: seat });
     }
 
     function listen(seat) {
@@ -135,7 +139,12 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
 
         /** `create` and `join` resolve to an admission, which the caller then takes with `enter` or gives up. */
         create: async (table) => ({ ...(await groups.create(withReceipt(table))), isHost: true, table }),
-        join: async (code, nickname) => ({ ...(await groups.join(code, nickname)), code, isHost: false }),
+
+        async join(code, nickname) {
+            const { lostSeat } = store.getState();
+            if (lostSeat?.code === code) return lostSeat;
+            return { ...(await groups.join(code, nickname)), code, isHost: false };
+        },
 
         enter(admission) {
             leave();

@@ -32,7 +32,9 @@ export async function castVote(store, send, { side, touchedAt }, now) {
         await send(vote).catch(() => send(vote));
     } catch {
         store.setState((state) =>
-            state.turn?.index === turn.index ? { turn: { ...state.turn, votedFor: null, voteLost: true } } : state,
+            state.turn?.index === turn.index
+                ? { turn: { ...state.turn, votedFor: null, voteLost: true }, lastPick: null }
+                : state,
         );
     }
 }

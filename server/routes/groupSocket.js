@@ -42,7 +42,7 @@ export function attachSocket(socket, tcp, connect) {
     const beatMs = isHost ? HOST_BEAT_MS : GUEST_BEAT_MS;
     const framesPerBeat = (FRAMES_PER_SECOND * beatMs) / 1000;
     let frames = 0;
-    let spokeUnasked = false;
+    let hasOwnHeartbeat = false;
     // Silence is counted in beats, not read from a clock, so that a pause of our own drops nobody.
     let unansweredBeats = 0;
     const silentMs = () => Math.max(0, unansweredBeats - 1) * beatMs;
@@ -51,8 +51,7 @@ export function attachSocket(socket, tcp, connect) {
         frames = 0;
         unansweredBeats += 1;
         if (silentMs() >= SILENCE_LIMIT_MS) socket.terminate();
-        else if (!spokeUnasked) socket.ping();
-        spokeUnasked = false;
+        else if (!hasOwnHeartbeat) socket.ping();
     }, beatMs);
 
     function handleFrame() {
@@ -64,9 +63,10 @@ export function attachSocket(socket, tcp, connect) {
     socket.on('ping', handleFrame).on('pong', handleFrame);
     socket.on('message', (data) => {
         handleFrame();
-        spokeUnasked = true;
-        // Apps and browsers cannot see protocol pings, so they have a heartbeat of their own.
-        if (String(data) === 'ping') link.send({ type: 'pong' });
+        if (String(data) !== 'ping') return;
+        // A phone answers protocol pings even while the app is away, so from now on only the app's own count.
+        hasOwnHeartbeat = true;
+        link.send({ type: 'pong' });
     });
     socket.on('close', () => {
         clearInterval(heartbeat);

@@ -150,3 +150,27 @@ test('a server that restarts, or cannot be reached, is named on Home', async ({ 
     await guests[0].press('join');
     await expect(guests[0].id('code-input')).toHaveValue(code);
 });
+
+test('a guest who is offline for long gets the same seat back', async ({ arrive }) => {
+    const { host, guests } = await gather(arrive, ['Sam']);
+    await guests[0].wait(1500);
+    await guests[0].context.setOffline(true);
+    await expect(host.id('start-group')).toBeDisabled();
+    await expect(guests[0].text("Can't reach the server")).toBeVisible(AFTER_PATIENCE);
+
+    await guests[0].context.setOffline(false);
+    await guests[0].button('Rejoin').click();
+    await expect(host.id('player')).toHaveText([/^Host/, 'Sam']);
+    await expect(guests[0].text('Waiting for the host')).toBeVisible();
+});
+
+test('a host who is offline for long is missed, and then gets the lobby again', async ({ arrive }) => {
+    const { host, code, guests } = await gather(arrive, ['Sam']);
+    await host.wait(1500);
+    await host.context.setOffline(true);
+    await expect(guests[0].text('Host left')).toBeVisible(AFTER_PATIENCE);
+
+    await host.context.setOffline(false);
+    await expect(host.text('The code is the same')).toBeVisible();
+    await expect(host.id('group-code')).toHaveText(code);
+});

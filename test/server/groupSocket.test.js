@@ -41,7 +41,7 @@ test('a silent guest is noticed within 6 s and returns to the current matchup, w
     assert.equal((await back.next({ type: 'matchup' })).index, 1);
 });
 
-test("the app's own pings keep its socket open, and spare it the server's", async (t) => {
+test("the app's own pings keep its socket open, and it is away once they stop", async (t) => {
     const { api, pass } = await startSlowBackend(t);
     const { host, guests } = await api.openLobby(2);
     const onPing = t.mock.fn();
@@ -51,6 +51,10 @@ test("the app's own pings keep its socket open, and spare it the server's", asyn
         await pass(2000);
     }
     assert.deepEqual([connectedIn(host), onPing.mock.callCount()], [[true, true], 0]);
+
+    await pass(4250);
+    await guests[0].closed;
+    assert.deepEqual(connectedIn(host), [true, false]);
 });
 
 test('a host whose socket is silent for 19 s keeps the seat', async (t) => {
