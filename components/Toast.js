@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../styles/palette.js';
-import { radius, space } from '../styles/spacing.js';
+import { radius, space, TOUCH_SIZE } from '../styles/spacing.js';
 import AppText from './AppText.js';
 import LiveRegion from './LiveRegion.js';
+
+const CLEAR_OF_BACK = space.side + TOUCH_SIZE + space.tight;
 
 export default function Toast({ text }) {
     const { top } = useSafeAreaInsets();
@@ -20,10 +22,12 @@ export default function Toast({ text }) {
 const styles = StyleSheet.create({
     toast: {
         position: 'absolute',
-        left: space.inset,
+        left: CLEAR_OF_BACK,
         right: space.inset,
+        minHeight: TOUCH_SIZE + space.tight,
+        justifyContent: 'center',
         marginTop: space.tight,
-        padding: 18,
+        padding: space.tight,
         borderRadius: radius.button,
         backgroundColor: palette.text,
         pointerEvents: 'none',

@@ -4,6 +4,7 @@ import { MAX_REPEATS } from './deck/choose.js';
 
 export const SEARCH_RADII_M = [3000, 8000, 20000];
 export const WIDEST_RADIUS_M = SEARCH_RADII_M[SEARCH_RADII_M.length - 1];
+export const TOWN_QUERY_MAX = 100;
 
 function isEnough(eligible, radius, previous) {
     const unseen = eligible.filter((place) => !previous?.placeIds.includes(place.id));

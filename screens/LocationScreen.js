@@ -18,6 +18,7 @@ import useStartGame from '../hooks/useStartGame.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import useTownSearch from '../hooks/useTownSearch.js';
+import { TOWN_QUERY_MAX } from '../rules/search.js';
 import { aboutFailure } from '../utils/supportMail.js';
 
 const PROBLEMS = {
@@ -81,9 +82,11 @@ export default function LocationScreen({ navigation, route }) {
                 icon={Search}
                 label="Town or city"
                 placeholder="Town or city"
-                enterKeyHint="search"
+                enterKeyHint="go"
                 value={text}
+                maxLength={TOWN_QUERY_MAX}
                 onChangeText={setText}
+                onSubmitEditing={() => !search.isSearching && search.towns[0] && handleTown(search.towns[0])}
                 testID="town-input"
             />
             <TownResults search={search} onChoose={handleTown} onSupport={contactSupport} />

@@ -28,7 +28,7 @@ export default function Overlays() {
                     <Notice
                         icon={TriangleAlert}
                         title="Couldn't save to this phone"
-                        text="Its storage may be full. Make room, then retry."
+                        text="Make room on it, or update Whimbout, then retry."
                         onDismiss={saves.dismiss}
                     >
                         <TextButton label="Retry" onPress={saves.retry} testID="retry-save" />

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
+import Delayed from '../components/Delayed.js';
 import BadgeLane from '../components/game/BadgeLane.js';
 import Confetti from '../components/reveal/Confetti.js';
 import ScratchCard from '../components/reveal/ScratchCard.js';
@@ -10,13 +11,16 @@ import useHaptics from '../hooks/useHaptics.js';
 import useOpenOverHome from '../hooks/useOpenOverHome.js';
 import { FINAL_INDEX } from '../rules/bracket.js';
 import { totalDecisionMs } from '../rules/score.js';
-import { space } from '../styles/spacing.js';
+import { space, TOUCH_SIZE } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
 import useRoom from '../styles/useRoom.js';
 import { seconds } from '../utils/format.js';
 import { clockChose, winnerOf } from '../utils/gameSummary.js';
 
 const CELEBRATION_MS = 2200;
+
+// The button lies where the lower card was, so it waits until the final pick's finger has gone.
+const SHORTCUT_AFTER_MS = 700;
 
 function headingOf(game) {
     if (game.mode === 'group') return { lead: 'The votes are in', title: 'The group has spoken' };
@@ -65,11 +69,16 @@ export default function RevealScreen({ route }) {
                     <AppText variant="small" centred maxFontSizeMultiplier={FIXED_BOX_SCALE}>
                         {isRevealed ? 'No take-backs' : "Scratch to see where you're going"}
                     </AppText>
-                    <TextButton
-                        label={isRevealed ? 'See the details' : 'Reveal it for me'}
-                        onPress={isRevealed ? handleDetails : handleCleared}
-                        testID="reveal-next"
-                    />
+                    <View style={styles.shortcut}>
+                        <Delayed ms={SHORTCUT_AFTER_MS}>
+                            <TextButton
+                                guardsSpot
+                                label={isRevealed ? 'See the details' : 'Reveal it for me'}
+                                onPress={isRevealed ? handleDetails : handleCleared}
+                                testID="reveal-next"
+                            />
+                        </Delayed>
+                    </View>
                 </View>
             </View>
             {isRevealed && <Confetti />}
@@ -79,6 +88,7 @@ export default function RevealScreen({ route }) {
 
 const styles = StyleSheet.create({
     headroom: { height: space.side },
+    shortcut: { minHeight: TOUCH_SIZE },
     stage: { flex: 1, justifyContent: 'center', gap: space.inset },
     heading: { gap: space.tight, marginBottom: space.hair },
 });

@@ -102,13 +102,7 @@ export default function SettingsScreen({ navigation }) {
             />
 
             <SectionLabel>Help</SectionLabel>
-            <Row
-                icon={LifeBuoy}
-                title="Support"
-                subtitle="Write to us"
-                onPress={() => contactSupport()}
-                testID="support"
-            />
+            <Row icon={LifeBuoy} title="Support" subtitle="Write to us" onPress={contactSupport} testID="support" />
             <Answers />
 
             <SectionLabel>Your data</SectionLabel>

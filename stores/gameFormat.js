@@ -3,7 +3,7 @@
 
 import { createMatchups, currentIndex, FINAL_INDEX, loserId, settleMatchup, winnerId } from '../rules/bracket.js';
 import { CATEGORY_IDS } from '../rules/categories.js';
-import { entrant } from '../utils/gameSummary.js';
+import { entrant, winnerOf } from '../utils/gameSummary.js';
 import { checkedBy } from './records.js';
 
 export const GAME_PREFIX = 'game:';
@@ -41,13 +41,17 @@ export function packGame(game) {
     return { ...facts, cards: cardRows, picks: pickRows };
 }
 
+const isListOrAbsent = (list) => Array.isArray(list ?? []);
+const isSoundPlace = ({ name, hoursText, openSpans }) =>
+    typeof name === 'string' && [hoursText, openSpans].every(isListOrAbsent);
+const hasResult = (game) => Number.isInteger(game.gutScore) && typeof winnerOf(game).place.providerId === 'string';
+
 const checkGame = checkedBy(
     (game) =>
         CATEGORY_IDS.includes(game.category) &&
         Number.isFinite(Date.parse(game.startedAt)) &&
-        game.places.every((place) => typeof place.name === 'string') &&
-        (game.state !== 'done' ||
-            (Number.isInteger(game.gutScore) && entrant(game, game.winnerPlaceId).place.providerId)),
+        game.places.every(isSoundPlace) &&
+        (game.state !== 'done' || hasResult(game)),
 );
 
 /** Throws on a damaged record. */

@@ -11,7 +11,9 @@ export default function createProgressStore(device) {
         // `openGame` names the record of a game that has begun and has not yet been closed here.
         initial: { usage: { localDate: null, gamesStarted: 0 }, streak: NO_STREAK, bestScore: null, openGame: null },
         isSound: ({ usage, streak, bestScore }) =>
-            [usage.gamesStarted, streak.current, streak.best, bestScore ?? 0].every(Number.isInteger),
+            [usage.gamesStarted, streak.current, streak.best, bestScore ?? 0].every(
+                (count) => Number.isInteger(count) && count >= 0,
+            ),
     });
 
     return {

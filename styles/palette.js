@@ -32,6 +32,7 @@ export const gradients = {
     button: [palette.violet, palette.violetDeep],
     rim: [palette.accent, palette.periwinkle, palette.accent],
     gold: [palette.lemon, palette.amber, palette.lemon],
+    voted: [palette.teal, palette.mint, palette.teal],
     bar: [palette.periwinkle, palette.accent],
     urgent: [palette.amber, palette.coral],
     foil: [palette.violet, palette.orchid, palette.periwinkle],

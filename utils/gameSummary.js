@@ -1,4 +1,5 @@
 import { FINAL_INDEX, loserId } from '../rules/bracket.js';
+import { fastestPickMs } from '../rules/score.js';
 import { fullName } from './format.js';
 import { mapLink } from './placeLinks.js';
 
@@ -27,7 +28,9 @@ export function clockChose(game) {
 }
 
 export function verdictOn(game) {
-    return clockChose(game) ? 'The clock had the last word.' : VERDICTS.find(([from]) => game.gutScore >= from)[1];
+    if (clockChose(game)) return 'The clock had the last word.';
+    if (fastestPickMs(game.matchups) === null) return 'You left this one to the group.';
+    return VERDICTS.find(([from]) => game.gutScore >= from)[1];
 }
 
 export function shareText(game) {

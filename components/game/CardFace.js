@@ -41,12 +41,13 @@ export default memo(function CardFace({
 }) {
     const { distance, price, setting, warning } = cardFacts(card, unit);
     const chipFit = { maxScale: Math.min(cardTextScale, FIXED_BOX_SCALE), style: isCompact && styles.chipCompact };
+    const roundRim = isFinal ? gradients.gold : gradients.rim;
     const isLong = card.teaser.length > LONG_TEASER;
     const teaserSize = [null, styles.teaserSmaller, styles.teaserSmallest][Number(isCompact) + Number(isLong)];
 
     return (
         <HeroCard
-            rim={isFinal ? gradients.gold : gradients.rim}
+            rim={isVoted ? gradients.voted : roundRim}
             style={styles.card}
             faceStyle={[styles.face, isCompact && styles.faceCompact]}
         >

@@ -18,7 +18,7 @@ export function shiftWeekdays(mask, days) {
 }
 
 /** DATES indexes a list of selectors such as "Apr-Sep" or "PH". The first of them is the empty one. */
-export const ANY_DATE = 0;
+const ANY_DATE = 0;
 
 export const CLEAR = 0;
 export const SHUT = 1;

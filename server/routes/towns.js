@@ -1,4 +1,4 @@
-const MAX_QUERY_LENGTH = 100;
+import { TOWN_QUERY_MAX } from '../../rules/search.js';
 
 const text = { type: 'string' };
 const number = { type: 'number' };
@@ -12,7 +12,7 @@ const schema = {
     querystring: {
         type: 'object',
         required: ['q'],
-        properties: { q: { type: 'string', minLength: 1, maxLength: MAX_QUERY_LENGTH } },
+        properties: { q: { type: 'string', minLength: 1, maxLength: TOWN_QUERY_MAX } },
     },
     response: { 200: { type: 'object', properties: { towns: { type: 'array', items: town } } } },
 };

@@ -132,3 +132,24 @@ test('the bar drains with the clock, and the last ten seconds turn urgent', asyn
     await expect(timer).toHaveCSS('color', 'rgb(255, 135, 135)');
     await expect.poll(player.vibrations).toHaveLength(1);
 });
+
+test('a double tap on a dialog, or on the final, never reaches what lies beneath', async ({ atFirstPair }) => {
+    const player = await atFirstPair();
+    const doubleTap = async ({ x, y }, landmark) => {
+        await player.page.touchscreen.tap(x, y);
+        await landmark();
+        await player.wait(120);
+        await player.page.touchscreen.tap(x, y);
+        await player.wait(50);
+    };
+    await player.wait(300);
+    await player.press('back');
+    await doubleTap(await player.centreOf('cancel'), () => expect(player.id('cancel')).toHaveCount(0));
+    await expectPicks(player, 0);
+
+    for (let pick = 0; pick < 6; pick += 1) await player.pick();
+    await player.wait(300);
+    await doubleTap({ x: 195, y: 695 }, () => player.id('scratch-layer').waitFor());
+    await player.wait(1000);
+    await expect(player.id('reveal-next')).toHaveText('Reveal it for me');
+});

@@ -57,6 +57,7 @@ test('reduced motion and the haptics switch are respected', async ({ arrive }) =
 
     await expect(player.id('winner-name')).toBeVisible();
     await expect(player.id('confetti')).toHaveCount(0);
+    await player.wait(700);
     await player.press('reveal-next');
     await expect(player.id('gut-score')).toHaveText('100');
     expect(await player.vibrations()).toEqual([]);

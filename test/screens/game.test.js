@@ -4,7 +4,7 @@ import * as Linking from 'expo-linking';
 import { AccessibilityInfo, Platform, Share } from 'react-native';
 import * as cardWords from '../../utils/cardWords.js';
 import PLACES from '../fixtures/places.json';
-import { launch, playToWinner, press, setAppState, startFirstGame, tapCard, touch, wait } from './phone.js';
+import { launch, playToWinner, press, setAppState, skipReveal, startFirstGame, tapCard, touch, wait } from './phone.js';
 
 const stage = () => screen.getByTestId('stage');
 const drag = (side, rise, velocityY) =>
@@ -63,8 +63,7 @@ test("Share uses the phone's sheet, and Play again leaves out the last winner", 
 
     await press('play-again');
     await wait(50000);
-    await press('reveal-next');
-    await press('reveal-next');
+    await skipReveal();
     expect(screen.getAllByTestId('bracket-name')).toHaveLength(14);
     expect(screen.queryByText(name)).toBeNull();
 });

@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import createFakeGroups from '../support/fakeGroups.js';
 import { hostingBody } from '../support/groupDeck.js';
 import { billingWith } from '../support/standIns.js';
-import { launch, press, startFirstGame, tapCard, wait } from './phone.js';
+import { launch, press, skipReveal, startFirstGame, tapCard, wait } from './phone.js';
 
 /** A friend on another phone, who always votes for the second card. */
 function playAlong(groups, seat) {
@@ -28,8 +28,7 @@ test('a host opens a lobby, starts, votes and sees the ranking', async () => {
     expect(screen.getByText('1/2 voted')).toBeTruthy();
     for (let vote = 0; vote < 6; vote += 1) await tapCard('b', 1500);
     await wait(6500);
-    await press('reveal-next');
-    await press('reveal-next');
+    await skipReveal();
 
     const [first, second] = screen.getAllByTestId('ranked-player');
     expect(first).toHaveTextContent(/Friend/);
@@ -47,7 +46,8 @@ test('an invite link opens Join with its code, and the game lands in History', a
     await press('join-group');
     await act(() => groups.start(host));
     for (let vote = 0; vote < 7; vote += 1) await tapCard('b', 500);
-    for (const step of ['reveal-next', 'reveal-next', 'back', 'open-history']) await press(step);
+    await skipReveal();
+    for (const step of ['back', 'open-history']) await press(step);
 
     expect(screen.getByTestId('history-row')).toHaveTextContent(/Fixture Diner 6/);
 });

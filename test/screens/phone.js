@@ -97,11 +97,16 @@ export async function tapCard(side, afterMs) {
     await touch(`card-${side}-press`, [{}]);
 }
 
+export async function skipReveal() {
+    await wait(700);
+    await press('reveal-next');
+    await press('reveal-next');
+}
+
 export async function playToWinner() {
     await startFirstGame();
     for (let pick = 0; pick < 7; pick += 1) await tapCard('a', 300);
-    await press('reveal-next');
-    await press('reveal-next');
+    await skipReveal();
 }
 
 export function setAppState(state) {
