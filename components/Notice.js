@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
@@ -17,7 +18,7 @@ export default function Notice({ icon: Icon = Info, title, text, onDismiss, styl
             <View style={styles.words}>
                 <AppText variant="strong">{title}</AppText>
                 <AppText variant="small">{text}</AppText>
-                {children && <View style={styles.actions}>{children}</View>}
+                {Children.toArray(children).length > 0 && <View style={styles.actions}>{children}</View>}
             </View>
             {onDismiss && <IconButton icon={X} label="Dismiss" bare onPress={onDismiss} />}
         </LiveRegion>

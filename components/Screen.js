@@ -4,7 +4,7 @@ import { palette } from '../styles/palette.js';
 import { space } from '../styles/spacing.js';
 
 /** A header and a footer that stay put, around a body that scrolls unless it is `fixed`. */
-export default function Screen({ header, footer, fixed = false, testID, children }) {
+export default function Screen({ header, footer, fixed = false, hasFooterRule = false, testID, children }) {
     return (
         <SafeAreaView style={styles.screen} testID={testID}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -19,7 +19,7 @@ export default function Screen({ header, footer, fixed = false, testID, children
                         {children}
                     </ScrollView>
                 )}
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {footer && <View style={[styles.footer, hasFooterRule && styles.ruled]}>{footer}</View>}
             </KeyboardAvoidingView>
         </SafeAreaView>
     );
@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.ground },
     fill: { flex: 1 },
     body: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.side, paddingBottom: space.gap },
+    ruled: { paddingTop: space.gap, borderTopWidth: 1, borderColor: palette.border },
     aboveFooter: { paddingBottom: space.hair },
     footer: { gap: space.gap, paddingTop: space.tight, paddingHorizontal: space.side, paddingBottom: space.inset },
 });

@@ -58,7 +58,7 @@ export default function SettingsScreen({ navigation }) {
             <Row
                 icon={CreditCard}
                 title="Manage plan"
-                subtitle="Change or cancel in the store"
+                subtitle="In your app store"
                 onPress={() => handoff.open(SUBSCRIPTIONS_URL)}
             />
 

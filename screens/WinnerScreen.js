@@ -3,16 +3,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { Platform } from 'react-native';
 import Button from '../components/Button.js';
-import ChipButton from '../components/ChipButton.js';
 import Columns from '../components/Columns.js';
 import Ranking from '../components/group/Ranking.js';
 import Header from '../components/Header.js';
-import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
-import SectionLabel from '../components/SectionLabel.js';
 import PlaceCard from '../components/winner/PlaceCard.js';
 import PlaceSource from '../components/winner/PlaceSource.js';
 import PlayedBracket from '../components/winner/PlayedBracket.js';
+import RunnerUp from '../components/winner/RunnerUp.js';
 import ScorePanel from '../components/winner/ScorePanel.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useNow from '../hooks/useNow.js';
@@ -21,7 +19,6 @@ import useSettings from '../hooks/useSettings.js';
 import useStartGame from '../hooks/useStartGame.js';
 import useSupport from '../hooks/useSupport.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
-import { distanceAway, fullName } from '../utils/format.js';
 import { runnerUpOf, shareText, winnerOf } from '../utils/gameSummary.js';
 import { directionsLink } from '../utils/placeLinks.js';
 import { aboutPlace } from '../utils/supportMail.js';
@@ -68,18 +65,9 @@ export default function WinnerScreen({ navigation, route }) {
             </Columns>
         </>
     );
-    const runnerUpDirections = (
-        <ChipButton
-            label="Directions"
-            icon={Navigation}
-            aria-label="Directions to the runner-up"
-            onPress={() => handleDirections(runnerUp)}
-            testID="runner-up-directions"
-        />
-    );
 
     return (
-        <Screen header={header} footer={footer}>
+        <Screen header={header} footer={footer} hasFooterRule>
             <PlaceCard
                 {...winner}
                 emoji={emoji}
@@ -91,12 +79,7 @@ export default function WinnerScreen({ navigation, route }) {
             {game.scores && <Ranking scores={game.scores} />}
             <ScorePanel game={game} isNewBest={isNewBest} />
             <PlaceSource place={winner.place} onReport={() => contactSupport(aboutPlace(winner.place))} />
-            <SectionLabel>Full or shut? Try the runner-up</SectionLabel>
-            <Row
-                title={fullName(runnerUp.place)}
-                subtitle={distanceAway(runnerUp.card.distanceM, unit)}
-                end={runnerUpDirections}
-            />
+            <RunnerUp {...runnerUp} unit={unit} onDirections={() => handleDirections(runnerUp)} />
             <PlayedBracket game={game} />
         </Screen>
     );
