@@ -22,13 +22,14 @@ export default function createSoloStore(deal, { gameLog, dealer }, { clock, newI
     function advance(step) {
         const before = store.getState().play;
         const play = step(before, clock.now());
-        if (play === before) return;
+        if (play === before) return false;
 
         const outcome = winnerId(play.matchups) === null ? null : gameLog.finish(asGame(play));
         if (outcome) dealer.remember(outcome.game);
 
         const index = currentIndex(before.matchups);
         store.setState({ play, outcome, lastPick: { index, reaction: play.matchups[index].reaction } });
+        return true;
     }
 
     function watchDeadline() {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { drain } from '../../styles/motion.js';
 import { gradients, palette } from '../../styles/palette.js';
@@ -10,10 +10,19 @@ import LiveRegion from '../LiveRegion.js';
 const msUntil = (deadline, now) => Math.max(0, deadline - now());
 const wholeSeconds = (ms) => Math.ceil(ms / 1000);
 
+const Bar = memo(function Bar({ share, isUrgent, warnsAloud }) {
+    return (
+        <LiveRegion text={isUrgent && warnsAloud && 'Time is nearly up'} style={styles.track}>
+            <Animated.View testID="time-bar" style={[styles.bar, { transform: [{ scaleX: share }] }]}>
+                <Gradient colors={isUrgent ? gradients.urgent : gradients.bar} borderRadius={radius.round} />
+            </Animated.View>
+        </LiveRegion>
+    );
+});
+
 /** The seconds left, beside its children, over a draining bar. Its ticks re-render nothing else. */
 export default function Countdown({ deadline, totalMs, urgentMs, now, onUrgent, children }) {
     const [share] = useState(() => new Animated.Value(1));
-    const [barStyle] = useState(() => [styles.bar, { transform: [{ scaleX: share }] }]);
     const [seconds, setSeconds] = useState(() => wholeSeconds(msUntil(deadline, now)));
     const isUrgent = seconds * 1000 <= urgentMs;
 
@@ -53,11 +62,7 @@ export default function Countdown({ deadline, totalMs, urgentMs, now, onUrgent, 
                     {seconds}
                 </AppText>
             </View>
-            <LiveRegion text={isUrgent && onUrgent && 'Time is nearly up'} style={styles.track}>
-                <Animated.View testID="time-bar" style={barStyle}>
-                    <Gradient colors={isUrgent ? gradients.urgent : gradients.bar} borderRadius={radius.round} />
-                </Animated.View>
-            </LiveRegion>
+            <Bar share={share} isUrgent={isUrgent} warnsAloud={Boolean(onUrgent)} />
         </View>
     );
 }

@@ -56,8 +56,8 @@ export default function createCardMotion() {
 
         handOver() {
             handover.setValue(heldAt);
+            if (heldAt !== ORIGIN) drag.setValue(ORIGIN);
             heldAt = ORIGIN;
-            drag.setValue(ORIGIN);
             exit.setValue(0);
             glide(exit, 1, EXIT_MS).start();
         },

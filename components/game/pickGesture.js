@@ -12,7 +12,10 @@ function isSwipeUp({ x, y }, velocityY) {
     return -y >= needed && -y > Math.abs(x);
 }
 
-/** A tap, a slow press or a swipe up calls `onPick` with the time at which the finger came down. */
+/**
+ * A tap, a slow press or a swipe up calls `onPick` with the time at which the finger came down. It returns whether that
+ * brought on the next pair.
+ */
 export default function createPickGesture({ name, motion, now, onPick }) {
     let down;
     // A pan's own translation starts from where it was recognised, which is not where the finger landed.
@@ -30,8 +33,8 @@ export default function createPickGesture({ name, motion, now, onPick }) {
         .onBegin(handleDown)
         .onUpdate((event) => motion.follow(offsetOf(event)))
         .onEnd((event, wasLifted) => {
-            motion.springBack();
-            if (wasLifted && isSwipeUp(offsetOf(event), event.velocityY)) onPick(down.at);
+            const fliesOff = wasLifted && isSwipeUp(offsetOf(event), event.velocityY) && onPick(down.at);
+            if (!fliesOff) motion.springBack();
         });
 
     const press = Gesture.Tap()
