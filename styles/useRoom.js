@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const ROOMY_HEIGHT = 720;
+const ROOMY_HEIGHT = 760;
 const TIGHTEST_HEIGHT = 600;
 
 /**

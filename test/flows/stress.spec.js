@@ -86,7 +86,10 @@ for (const [seed, tier] of [
             await act();
             await player.wait(250);
             await expect
-                .poll(() => player.page.evaluate(reachableControls), `a way on at step ${step}`)
+                .poll(
+                    () => player.wait(50).then(() => player.page.evaluate(reachableControls)),
+                    `a way on at step ${step}`,
+                )
                 .not.toEqual([]);
             await expect(player.text('Something broke')).toHaveCount(0);
 
