@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { MIN_DECK_SIZE } from '../rules/bracket.js';
+import { blurPoint } from '../rules/geo.js';
 import useServices from './useServices.js';
 import useStores from './useStores.js';
 
@@ -10,27 +11,28 @@ function findOrigin({ manualLocation, locationChosen }, location) {
     return locationChosen ? location.locate() : { problem: 'unasked' };
 }
 
-async function dealFor({ category, point }, { settings, dealer }, { location, places }, onRadius) {
+async function dealFor({ category, hosting, point }, { settings, dealer }, { location, places }, onRadius) {
     const { point: origin, problem } = point ? { point } : await findOrigin(settings.getState(), location);
     if (problem) return { step: 'lost', problem };
 
-    const deal = await dealer.deal({ origin, category, onRadius });
+    // A host's cards leave the phone, and eight exact distances would pinpoint it.
+    const deal = await dealer.deal({ origin: hosting ? blurPoint(origin) : origin, category, onRadius });
     if (deal.cards.length >= MIN_DECK_SIZE) return { step: 'dealt', deal, dealtAt: Date.now() };
 
     return { step: 'short', coverage: await places.coverage(origin, category).catch(() => NOTHING_TO_OFFER) };
 }
 
 /** Finds the player and deals. `step` passes 'locating' and 'searching' to 'dealt', 'short', 'lost' or 'failed'. */
-export default function useDeal(category, point) {
+export default function useDeal(wish, point) {
     const stores = useStores();
     const services = useServices();
     const [state, setState] = useState({ step: 'locating' });
 
     useEffect(() => {
-        dealFor({ category, point }, stores, services, (radius) => setState({ step: 'searching', radius }))
+        dealFor({ ...wish, point }, stores, services, (radius) => setState({ step: 'searching', radius }))
             .catch((error) => ({ step: 'failed', error }))
             .then(setState);
-    }, [category, point, stores, services]);
+    }, [wish, point, stores, services]);
 
     return state;
 }

@@ -32,7 +32,7 @@ export default function LoadingScreen({ navigation, route }) {
     const openOverHome = useOpenOverHome();
     const startGame = useStartGame();
     const contactSupport = useSupport();
-    const { step, problem, radius, coverage, error, ...dealt } = useDeal(wish.category, point);
+    const { step, problem, radius, coverage, error, ...dealt } = useDeal(wish, point);
     const { ad, lesson, refusal } = useRunUp(wish, { ...dealt, isRedeal });
 
     useEffect(() => {

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { metresBetween } from '../../rules/geo.js';
 import createFakeGroups from '../support/fakeGroups.js';
 import { hostingBody } from '../support/groupDeck.js';
 import { billingWith } from '../support/standIns.js';
@@ -70,4 +72,16 @@ test('an invite accepted during a solo game leads to the lobby, and closing the 
     screen.unmount();
     await wait();
     expect(isGuestConnected()).toBe(false);
+});
+
+test('the distances that a host sends do not give away their exact position', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 56.50043, longitude: 3.00041 } });
+    const groups = createFakeGroups();
+    const create = jest.spyOn(groups, 'create');
+    await launch({ groups, billing: billingWith('pro') });
+    for (const step of ['host', 'create-group', 'use-location']) await press(step);
+
+    const [{ cards, places }] = create.mock.lastCall;
+    const fromRoundedPoint = (place) => Math.round(metresBetween({ lat: 56.5, lng: 3 }, place));
+    expect(cards.map((card) => card.distanceM)).toEqual(places.map(fromRoundedPoint));
 });
