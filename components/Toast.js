@@ -5,8 +5,6 @@ import { radius, space, TOUCH_SIZE } from '../styles/spacing.js';
 import AppText from './AppText.js';
 import LiveRegion from './LiveRegion.js';
 
-const CLEAR_OF_BACK = space.side + TOUCH_SIZE + space.tight;
-
 export default function Toast({ text }) {
     const { top } = useSafeAreaInsets();
 
@@ -22,13 +20,15 @@ export default function Toast({ text }) {
 const styles = StyleSheet.create({
     toast: {
         position: 'absolute',
-        left: CLEAR_OF_BACK,
-        right: space.inset,
-        minHeight: TOUCH_SIZE + space.tight,
+        // Short of the Back button on the narrowest phone.
+        maxWidth: '70%',
+        right: space.side,
+        minHeight: TOUCH_SIZE,
         justifyContent: 'center',
-        marginTop: space.tight,
-        padding: space.tight,
-        borderRadius: radius.button,
+        marginTop: space.gap,
+        paddingHorizontal: space.side,
+        paddingVertical: space.tight,
+        borderRadius: radius.hero,
         backgroundColor: palette.text,
         pointerEvents: 'none',
     },

@@ -16,7 +16,7 @@ export default function createOverlayStore() {
             store.setState({ toast: text });
         },
 
-        setMidGame: (isMidGame) => store.setState({ isMidGame }),
+        setMidGame: (isMidGame) => store.setState(({ toast }) => ({ isMidGame, toast: isMidGame ? null : toast })),
         showSupport: (supportMail) => store.setState({ supportMail }),
         hideSupport: () => store.setState({ supportMail: null }),
     };
