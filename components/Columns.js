@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../styles/spacing.js';
 
 /** Its children side by side, in equal widths. */
-export default function Columns({ children, style }) {
+export default function Columns({ children }) {
     return (
-        <View style={[styles.row, style]}>
+        <View style={styles.row}>
             {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
         </View>
     );

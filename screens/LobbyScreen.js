@@ -3,7 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import FieldError from '../components/FieldError.js';
 import InviteCard from '../components/group/InviteCard.js';
 import Roster from '../components/group/Roster.js';
 import Header from '../components/Header.js';
@@ -11,16 +10,20 @@ import AdBreak from '../components/loading/AdBreak.js';
 import Notice from '../components/Notice.js';
 import Screen from '../components/Screen.js';
 import StateView from '../components/StateView.js';
+import SupportLink from '../components/support/SupportLink.js';
 import useAdSlot from '../hooks/useAdSlot.js';
 import useHandoff from '../hooks/useHandoff.js';
+import useSupport from '../hooks/useSupport.js';
 import { MIN_PLAYERS, VOTE_WINDOW_MS } from '../rules/group.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
+import { aboutFailure } from '../utils/supportMail.js';
 
 const HOW_TO_VOTE = `You get ${VOTE_WINDOW_MS / 1000} seconds to pick from each pair.`;
 
 export default function LobbyScreen({ lobby, reopenedFrom, isReconnecting, onStart, onLeave }) {
     const { name, emoji } = CATEGORY_LOOKS[lobby.category];
     const handoff = useHandoff();
+    const contactSupport = useSupport();
     const ad = useAdSlot();
     const [start, setStart] = useState({ isBusy: false });
     const isHost = lobby.players.some((player) => player.host && player.seat === lobby.seat);
@@ -33,7 +36,11 @@ export default function LobbyScreen({ lobby, reopenedFrom, isReconnecting, onSta
 
     const footer = isHost && (
         <>
-            <FieldError text={start.error} />
+            {start.error && (
+                <Notice title="The game didn't start" text={start.error}>
+                    <SupportLink onPress={() => contactSupport(aboutFailure('Starting a group', start.error))} />
+                </Notice>
+            )}
             <AppText variant="small" centred>
                 {hasCompany ? HOW_TO_VOTE : 'You can start once a friend joins.'}
             </AppText>

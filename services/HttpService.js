@@ -24,7 +24,7 @@ export default function createHttpService(baseURL) {
             const sentence = refusal?.data?.error;
             throw typeof sentence === 'string' ? new BackendError(sentence, refusal.status) : new BackendError();
         });
-        if (!response.data && response.status !== 204) throw new BackendError();
+        if (!response.data) throw new BackendError();
         return response.data;
     }
 

@@ -7,7 +7,7 @@ import { metresBetween } from '../../rules/geo.js';
 import createFakeGroups from '../support/fakeGroups.js';
 import { hostingBody } from '../support/groupDeck.js';
 import { billingWith } from '../support/standIns.js';
-import { launch, press, skipReveal, startFirstGame, tapCard, wait } from './phone.js';
+import { lastOpenedLink, launch, press, skipReveal, startFirstGame, tapCard, wait } from './phone.js';
 
 /** A friend on another phone, who always votes for the second card. */
 function playAlong(groups, seat) {
@@ -84,4 +84,18 @@ test('the distances that a host sends do not give away their exact position', as
     const [{ cards, places }] = create.mock.lastCall;
     const fromRoundedPoint = (place) => Math.round(metresBetween({ lat: 56.5, lng: 3 }, place));
     expect(cards.map((card) => card.distanceM)).toEqual(places.map(fromRoundedPoint));
+});
+
+test('a Start that fails names the cause, offers Support and can be tried again', async () => {
+    const groups = createFakeGroups();
+    jest.spyOn(groups, 'start').mockRejectedValueOnce(new Error('No signal.'));
+    await launch({ groups, billing: billingWith('pro') });
+    for (const step of ['host', 'create-group', 'use-location']) await press(step);
+    const code = screen.getByTestId('group-code').props.children;
+    await act(async () => playAlong(groups, { code, ...(await groups.join(code, 'Friend')) }));
+
+    for (const step of ['start-group', 'contact-support']) await press(step);
+    expect(lastOpenedLink().searchParams.get('body')).toContain('Starting a group. No signal.');
+    for (const step of [/Done/, 'start-group']) await press(step);
+    expect(screen.getByTestId('card-a')).toBeTruthy();
 });
