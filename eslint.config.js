@@ -21,6 +21,7 @@ const MAY_IMPORT = {
     server: ['rules'],
 };
 
+const PURE_LIBRARIES = ['suncalc', 'valibot'];
 const ONLY_IN_SERVICES = ['axios', '@react-native-async-storage/async-storage', 'expo-location', 'expo-haptics'];
 
 function importLine(owner, allowed) {
@@ -28,7 +29,7 @@ function importLine(owner, allowed) {
     const message = `${owner} may import only: ${allowed.join(', ') || 'itself'}.`;
     const patterns = [{ regex: `^(\\.\\.?/)+((${barred.join('|')})/)`, message }];
     if (barred.includes('config')) patterns.push({ regex: '^(\\.\\./)+config\\.js$', message });
-    if (owner === 'rules') patterns.push({ regex: '^[^.]', message });
+    if (owner === 'rules') patterns.push({ regex: `^(?!\\.|(${PURE_LIBRARIES.join('|')})$)`, message });
     return { 'no-restricted-imports': ['error', { patterns, paths: owner === 'services' ? [] : ONLY_IN_SERVICES }] };
 }
 

@@ -3,7 +3,7 @@ import { chooseCandidates } from './deck/choose.js';
 import { metresBetween } from './geo.js';
 import { canBeDealt } from './hours.js';
 import { writeTeasers } from './teasers/write.js';
-import { isUsuallyShut } from './usualHours.js';
+import { isLikelyShut } from './usualHours.js';
 
 const PRICE_BANDS = ['free', '$', '$$', '$$$', '$$$'];
 
@@ -24,7 +24,7 @@ function toCandidate(branches, { origin, nowMs, previous }) {
             distanceM: Math.round(metresBetween(origin, place)),
             priceBand: PRICE_BANDS[place.priceLevel] ?? null,
             setting: place.setting ?? null,
-            usuallyShut: isUsuallyShut(place, nowMs),
+            usuallyShut: isLikelyShut(place, nowMs),
         }))
         .sort((a, b) => a.usuallyShut - b.usuallyShut || a.distanceM - b.distanceM);
     return {

@@ -1,6 +1,6 @@
 import { withoutByes } from './bracket.js';
 
-const REACTION_IDS = ['LIGHTNING', 'GUT_INSTINCT', 'ZERO_HESITATION'];
+export const REACTION_IDS = ['LIGHTNING', 'GUT_INSTINCT', 'ZERO_HESITATION'];
 
 const LIGHTNING_UNDER_MS = 1000;
 const RUN_UNDER_MS = 1500;

@@ -47,7 +47,7 @@ export default function createDealer({ records }, { places, network, random }) {
         },
 
         /** Keeps a game's cards out of the next deal. */
-        remember({ category, cards, winnerPlaceId }) {
+        noteDealt({ category, cards, winnerPlaceId }) {
             keep(`dealt:${category}`, { placeIds: cards.map((card) => card.placeId), winnerPlaceId });
         },
     };

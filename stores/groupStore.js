@@ -72,7 +72,7 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
             hosted: seat.isHost,
             scores: scores.map(({ nickname, gutScore, seat: at }) => ({ nickname, gutScore, you: at === lobby.seat })),
         });
-        dealer.remember(outcome.game);
+        dealer.noteDealt(outcome.game);
         end({ outcome });
     }
 

@@ -25,7 +25,7 @@ export default function createSoloStore(deal, { gameLog, dealer }, { clock, newI
         if (play === before) return false;
 
         const outcome = winnerId(play.matchups) === null ? null : gameLog.finish(asGame(play));
-        if (outcome) dealer.remember(outcome.game);
+        if (outcome) dealer.noteDealt(outcome.game);
 
         const index = currentIndex(before.matchups);
         store.setState({ play, outcome, lastPick: { index, reaction: play.matchups[index].reaction } });
@@ -49,7 +49,7 @@ export default function createSoloStore(deal, { gameLog, dealer }, { clock, newI
             const play = startPlay(deal.cards, clock.now());
             store.setState({ play });
             gameLog.begin(asGame(play));
-            dealer.remember(facts);
+            dealer.noteDealt(facts);
             watchDeadline();
             // Android pauses timers in the background.
             const stopListening = clock.onResume(watchDeadline);

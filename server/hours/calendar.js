@@ -1,7 +1,7 @@
 // The two jobs left to opening_hours: mending spellings, and calendars such as "Nov Th[4]", "easter" or "PH".
 import { Script, createContext } from 'node:vm';
 import OpeningHours from 'opening_hours';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 
 const CACHED_SELECTORS = 50000;
 // Reading a selector is slow and asking it is quick, so each reading answers for a run of days.
@@ -37,7 +37,7 @@ export function respell(text) {
     return tryLibrary(() => new OpeningHours(text, IN_ENGLISH).prettifyValue()) ?? '';
 }
 
-export const isDateSelector = remember(CACHED_SELECTORS, (selector) => respell(selector.replace('SH', 'PH')) !== '');
+export const isDateSelector = memoize(CACHED_SELECTORS, (selector) => respell(selector.replace('SH', 'PH')) !== '');
 
 function matchesOn(dates, selector, address) {
     const matches = tryLibrary(() => {
@@ -57,7 +57,7 @@ function readRun(selector, country, run) {
     return first.map((matches, day) => (others.every((other) => other[day] === matches) ? matches : null));
 }
 
-const cachedRun = remember(CACHED_SELECTORS, readRun, (selector, country, run) => `${run}${country} ${selector}`);
+const cachedRun = memoize(CACHED_SELECTORS, readRun, (selector, country, run) => `${run}${country} ${selector}`);
 
 /** `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays. */
 export function isDateIn(selector, dayNumber, country) {

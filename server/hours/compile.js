@@ -1,7 +1,7 @@
 import { isDateSelector, respell } from './calendar.js';
 import { describeSchedule } from './describe.js';
 import { parseRules } from './parse.js';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { CLEAR, DAY_MINUTES, OPEN_END, SHUT, UNSURE, isSunTime, shiftWeekdays } from './steps.js';
 
 // OpenStreetMap's own limit for a tag.
@@ -67,7 +67,7 @@ function compile(text) {
 }
 
 /** `{ steps, dates, lines, isNeverOpen }` for an opening_hours string, or null when it tells nothing for sure. */
-export const compileHours = remember(CACHED_STRINGS, compile);
+export const compileHours = memoize(CACHED_STRINGS, compile);
 
 /** True for "Closed", "off", "Mo-Su off" and the like. Hours that cannot be read are not among them. */
 export function isNeverOpen(text) {

@@ -2,7 +2,7 @@ import { getCountryForTimezone } from 'countries-and-timezones';
 import { getTimes } from 'suncalc';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
 import { isDateIn } from './calendar.js';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { DAY_MINUTES, MINUTE_MS, unpackSunTime } from './steps.js';
 
 const CACHED_ZONES = 1000;
@@ -11,7 +11,7 @@ const COVER_MINUTES = SPANS_COVER_MS / MINUTE_MS;
 // Day 0, 1 January 1970, was a Thursday.
 const WEEKDAY_OF_DAY_ZERO = 3;
 
-const formatIn = remember(
+const formatIn = memoize(
     CACHED_ZONES,
     (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
 );
@@ -33,7 +33,7 @@ function findClockChange(zone, utcDay) {
     return { before, after, changeAt: late, country: getCountryForTimezone(zone)?.id.toLowerCase() };
 }
 
-const clockChangeNear = remember(CACHED_ZONES, findClockChange, (zone, utcDay) => `${utcDay}${zone}`);
+const clockChangeNear = memoize(CACHED_ZONES, findClockChange, (zone, utcDay) => `${utcDay}${zone}`);
 
 /** UTC minutes of each event, or null for one that does not happen that day. */
 function findSunEvents(utcNoon, lat, lng) {
@@ -42,7 +42,7 @@ function findSunEvents(utcNoon, lat, lng) {
     return { dawn: minute(dawn), sunrise: minute(sunrise), sunset: minute(sunset), dusk: minute(dusk) };
 }
 
-const sunEvents = remember(CACHED_SUN_DAYS, findSunEvents, (utcNoon, lat, lng) => `${utcNoon} ${lat} ${lng}`);
+const sunEvents = memoize(CACHED_SUN_DAYS, findSunEvents, (utcNoon, lat, lng) => `${utcNoon} ${lat} ${lng}`);
 
 // Neighbours share their sun times: a tenth of a degree moves them by well under a minute.
 const toTenth = (degrees) => Math.round(degrees * 10) / 10;

@@ -1,5 +1,5 @@
 import { metresBetween } from '../../rules/geo.js';
-import { KINDS } from '../places/kindTable.js';
+import { KINDS } from '../../rules/kinds.js';
 import { nameWords, ownWords } from '../places/twins.js';
 import { isKnownBrand } from './brands/knownBrands.js';
 

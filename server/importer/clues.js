@@ -1,5 +1,5 @@
 import { fold } from '../../rules/text.js';
-import { CUISINES, TELLING_IN_A_NAME } from '../places/traitTable.js';
+import { CUISINE_BY_SPELLING, TELLING_IN_A_NAME } from './traitSelectors.js';
 import { matcherFor, valuesOf } from './selectors.js';
 import { anyOf, topicsIn } from './wording.js';
 
@@ -38,7 +38,7 @@ function hasOwnLink(tags) {
 /** From the cuisine tag, or else from a dish in the name of a place that serves food. */
 export function cuisinesOf(tags) {
     const named = !tags.cuisine && servesFood(tags) ? fold(tags.name).match(NAMED_CUISINE)?.join(';') : undefined;
-    return valuesOf(named ?? tags.cuisine).flatMap((spelling) => CUISINES.get(spelling) ?? []);
+    return valuesOf(named ?? tags.cuisine).flatMap((spelling) => CUISINE_BY_SPELLING.get(spelling) ?? []);
 }
 
 /** The clues that follow from a place's own tags, for the tables' selectors. */

@@ -1,6 +1,7 @@
 import { fold } from '../../rules/text.js';
-import { KINDS, LEFT_OUT, SETTING_SELECTORS } from '../places/kindTable.js';
-import { TRAIT_SELECTORS } from '../places/traitTable.js';
+import { KINDS } from '../../rules/kinds.js';
+import { KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
+import { TRAIT_SELECTORS } from './traitSelectors.js';
 import { addressOf } from './address.js';
 import { declaredChain } from './chains.js';
 import { cuisinesOf } from './clues.js';
@@ -11,9 +12,8 @@ const COORDINATE_DECIMALS = 6;
 const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
 
 const isLeftOut = matcherFor(LEFT_OUT);
-const KIND_MATCHERS = Object.entries(KINDS).map(([kind, { selectors }]) => [kind, matcherFor(selectors)]);
-const [TRAIT_MATCHERS, SETTING_MATCHERS] = [TRAIT_SELECTORS, SETTING_SELECTORS].map((table) =>
-    Object.entries(table).map(([name, selectors]) => [name, matcherFor(selectors)]),
+const [KIND_MATCHERS, TRAIT_MATCHERS, SETTING_MATCHERS] = [KIND_SELECTORS, TRAIT_SELECTORS, SETTING_SELECTORS].map(
+    (table) => Object.entries(table).map(([name, selectors]) => [name, matcherFor(selectors)]),
 );
 
 const firstMatch = (matchers, tags) => matchers.find(([, matches]) => matches(tags))?.[0];

@@ -1,4 +1,4 @@
-import { KINDS } from '../places/kindTable.js';
+import { KIND_SELECTORS } from './kindSelectors.js';
 import { markChains } from './chains.js';
 import { cluesIn } from './clues.js';
 import { describePlace, kindOf } from './describe.js';
@@ -9,7 +9,7 @@ import { shapeOf } from './shape.js';
 import { isPrivate, isShut } from './shut.js';
 import { isGrounds, siteOf, surveySurroundings } from './surroundings.js';
 
-const passesSieve = sieveFor(Object.values(KINDS).flatMap(({ selectors }) => selectors));
+const passesSieve = sieveFor(Object.values(KIND_SELECTORS).flat());
 const isCandidate = (tags) => tags.name.trim() && passesSieve(tags);
 const isWanted = (tags) => isCandidate(tags) || isGrounds(tags);
 

@@ -1,10 +1,10 @@
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 
 const CACHED_VALUES = 5000;
 const TERM = /^(!?)([^=!]+)(?:(!?)=(.+))?$/;
 
 /** A tag's values as the tables spell them: "Fish and Chips; Tex-Mex" gives fish_and_chips and tex_mex. */
-export const valuesOf = remember(CACHED_VALUES, (text = '') => {
+export const valuesOf = memoize(CACHED_VALUES, (text = '') => {
     const values = text.toLowerCase().split(/[;,]/);
     return values.map((value) => value.replace(/^[\s_]+|\s+$/g, '').replace(/[\s-]+/g, '_')).filter(Boolean);
 });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { WIDEST_RADIUS_M } from '../../rules/search.js';
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { answerJson } from './answerJson.js';
 import { hideDoubles } from './doubles.js';
 import { PLACE_FILE_EXTENSION, readPlaceFile, regionOf } from './placeFile.js';
@@ -69,7 +69,7 @@ export async function loadPlaces(placesDir) {
         /** Whether the widest search from here finds any place at all. */
         hasPlacesNear: (point) => someCategoryHas(1, point),
         /** Whether it finds enough for a game in some category, hours aside. */
-        isCovered: remember(
+        isCovered: memoize(
             CACHED_TOWNS,
             (point) => someCategoryHas(MIN_DECK_SIZE, point),
             ({ lat, lng }) => `${lat} ${lng}`,

@@ -1,4 +1,4 @@
-import { remember } from '../remember.js';
+import { memoize } from '../memoize.js';
 import { areWithin, circleAround } from './sphere.js';
 import { TWIN_RADIUS_M, areTwins } from './twins.js';
 
@@ -31,7 +31,7 @@ function hideRepeatedIds(regions) {
 
 /** Calls `found(slot, otherSlot)` for each place of `region` that has a twin in `other`. */
 function findTwins(region, other, found) {
-    const otherAt = remember(CACHED_PLACES, (slot) => other.placeAt(slot));
+    const otherAt = memoize(CACHED_PLACES, (slot) => other.placeAt(slot));
     const near = (point, radiusM) => other.slotsWithin(circleAround(point, radiusM));
 
     // Slots run from neighbour to neighbour, so one wide search that finds nothing clears a long run of them.

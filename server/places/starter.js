@@ -5,8 +5,8 @@ import { parse } from 'csv-parse/sync';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
-import { KINDS } from './kindTable.js';
-import { TRAITS } from './traitTable.js';
+import { KINDS } from '../../rules/kinds.js';
+import { TRAITS } from '../../rules/traits.js';
 
 const STARTER_DIRECTORY = fileURLToPath(new URL('../data/starter', import.meta.url));
 const REQUIRED_COLUMNS = ['name', 'lat', 'lng', 'kind'];
@@ -49,12 +49,12 @@ function toRecord(row, city) {
     if (!row.name || !slug) throw new Error('The place has no name.');
     const point = { lat: readDegrees(row, 'lat', 90), lng: readDegrees(row, 'lng', 180) };
     const kind = (row.kind ?? '').toLowerCase();
-    if (!Object.hasOwn(KINDS, kind)) throw new Error(`"${kind}" is not a kind in kindTable.js.`);
+    if (!Object.hasOwn(KINDS, kind)) throw new Error(`"${kind}" is not a kind in rules/kinds/.`);
     const tags = [...new Set(row.tags?.toLowerCase().match(/\S+/g))];
     const unknown = tags.find((tag) => !isKnownTag(tag));
     if (unknown) {
         const others = [...FIELD_TAGS.keys()].join(' ');
-        throw new Error(`"${unknown}" is not a category, a trait in traitTable.js, or one of: ${others}.`);
+        throw new Error(`"${unknown}" is not a category, a trait in rules/traits.js, or one of: ${others}.`);
     }
 
     const { categories, setting, priceLevel } = KINDS[kind];

@@ -1,6 +1,6 @@
 import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
-import { KINDS } from './kindTable.js';
+import { kindOf } from '../../rules/kinds.js';
 
 const SAME_DOOR_M = 30;
 const VENUE_REACH_M = 100;
@@ -10,11 +10,6 @@ const STARTER_REACH_M = 600;
 /** No twins lie further apart than this. It is the reach of kinds so large that two maps put their middle far apart. */
 export const TWIN_RADIUS_M = 1500;
 
-const SPRAWLING_KINDS = new Set(
-    'park nature_reserve forest beach lake trail promenade cemetery botanical_garden zoo theme_park'.split(' '),
-);
-const VENUE_KINDS = new Set(Object.keys(KINDS).filter((kind) => KINDS[kind].isVenue));
-const VENUES_AND_SIGHTS = new Set(['market', 'music_venue', 'comedy_club', 'cabaret']);
 const FILLER_WORDS = new Set('the a and of at le la les l el il de du des del della di da do d der die das'.split(' '));
 const KIND_WORDS = new Set(
     `restaurant ristorante restaurante trattoria cafe caffe coffee bakery bar pub tavern saloon lounge club grill kitchen
@@ -35,11 +30,11 @@ export function nameWords(name) {
 export const ownWords = (name) => nameWords(name).filter((word) => !KIND_WORDS.has(word));
 
 const isStarter = (place) => place.providerId.startsWith('starter:');
-const isVenue = (place) => VENUE_KINDS.has(place.types[0]);
+const isVenue = (place) => kindOf(place).isVenue;
 
 /** How far from an imported place another import of it can lie. */
 export function twinReachM(place) {
-    if (SPRAWLING_KINDS.has(place.types[0])) return TWIN_RADIUS_M;
+    if (kindOf(place).isSprawling) return TWIN_RADIUS_M;
     return isVenue(place) ? VENUE_REACH_M : SIGHT_REACH_M;
 }
 
@@ -51,7 +46,7 @@ function reachM(a, b) {
 
 // A pub can be named after the park that it faces.
 function areAlike(a, b) {
-    return isVenue(a) === isVenue(b) || VENUES_AND_SIGHTS.has(a.types[0]) || VENUES_AND_SIGHTS.has(b.types[0]);
+    return isVenue(a) === isVenue(b) || kindOf(a).isAlsoSight || kindOf(b).isAlsoSight;
 }
 
 /** "Tartine" for "Tartine Bakery". Against the starter set, also "Dickens Museum" for "Charles Dickens Museum". */

@@ -5,8 +5,8 @@ import { findFaults } from '../../bench/decks/faults.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { dealCards } from '../../rules/deck.js';
 import { sourceTiers } from '../../rules/teasers/sources.js';
-import { KINDS } from '../../server/places/kindTable.js';
-import { TRAITS } from '../../server/places/traitTable.js';
+import { KINDS } from '../../rules/kinds.js';
+import { TRAITS } from '../../rules/traits.js';
 import { barePlace, dealOf, hoursAfterNoon } from '../support/deckPool.js';
 
 const mostly = (usual, other) =>

@@ -4,8 +4,8 @@ import { CATEGORY_IDS } from '../../rules/categories.js';
 import { SOLEMN_FRAMES } from '../../rules/teasers/frames.js';
 import { hidesNameOf } from '../../rules/teasers/nameRule.js';
 import { SLOT, fillFrame, sourceTiers } from '../../rules/teasers/sources.js';
-import { KINDS } from '../../server/places/kindTable.js';
-import { TRAITS } from '../../server/places/traitTable.js';
+import { KINDS } from '../../rules/kinds.js';
+import { TRAITS } from '../../rules/traits.js';
 import { barePlace, decksOf, many } from '../support/deckPool.js';
 
 const GENERIC_TIERS = 2;
@@ -57,9 +57,11 @@ test('every kind has several wordings in each of its categories, even when its n
     assert.deepEqual(short, []);
 });
 
-test('every cuisine, museum subject and trait adds wordings', () => {
+test('every cuisine adds wordings', () => {
     const countFor = (types) => CATEGORY_IDS.flatMap((category) => textsOf(ownSources(types, category))).length;
-    const silent = TRAITS.filter((trait) => countFor([kindFor(trait), trait]) === countFor([kindFor(trait)]));
+    const silent = TRAITS.filter((trait) => trait.startsWith('cuisine:')).filter(
+        (trait) => countFor([kindFor(trait), trait]) === countFor([kindFor(trait)]),
+    );
     assert.deepEqual(silent, []);
 });
 

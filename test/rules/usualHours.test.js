@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isUsuallyShut } from '../../rules/usualHours.js';
-import { KINDS } from '../../server/places/kindTable.js';
+import { isLikelyShut } from '../../rules/usualHours.js';
+import { KINDS } from '../../rules/kinds.js';
 import { barePlace, hoursAfterNoon } from '../support/deckPool.js';
 
 function isShutAt(utcHour, kind, fields) {
-    return isUsuallyShut(barePlace('a', { types: [kind], ...fields }), hoursAfterNoon(utcHour - 12));
+    return isLikelyShut(barePlace('a', { types: [kind], ...fields }), hoursAfterNoon(utcHour - 12));
 }
 
 test('a museum is usually shut at 23:00, a bar at 09:00, and a park never', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { KINDS } from '../../server/places/kindTable.js';
+import { KINDS } from '../../rules/kinds.js';
 import { createMap, importTags, square, tagsOf } from '../support/osmMap.js';
 
 const importOne = async (text) => (await importTags([tagsOf(text)]))[0];

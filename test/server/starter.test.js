@@ -68,7 +68,7 @@ const MISTAKES = {
     'Elm,56.5,183,park': 'lng must be a number from -180 to 180, not "183"',
     'Elm,56.5,3,prak': '"prak" is not a kind',
     'Elm,56.5,3,constructor': '"constructor" is not a kind',
-    'Elm,56.5,3,park,famous': '"famous" is not a category',
+    'Elm,56.5,3,park,fabled': '"fabled" is not a category',
     'Elm,56.5,-3,park': '"Elm" is 368 km from "Fée Park"',
     'FEE PARK,56.5,3,park': 'listed twice',
     'Elm,56.5,3,park,,1 Elm Row,Dock,East': 'Record Length',

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { readStarterRecords } from '../../server/places/starter.js';
-import { CUISINES } from '../../server/places/traitTable.js';
+import { CUISINES } from '../../rules/kinds.js';
 import { areTwins } from '../../server/places/twins.js';
 import { loadTowns } from '../../server/towns/gazetteer.js';
 
@@ -40,7 +40,7 @@ for (const city of CITIES) {
 
 test('Date Night holds no fast or casual food', () => {
     const isCasual = (type) =>
-        ['fast_food', 'food_truck', 'casual_restaurant'].includes(type) || CUISINES.get(type.split(':')[1])?.isCasual;
+        ['fast_food', 'food_truck', 'casual_restaurant'].includes(type) || CUISINES[type.split(':')[1]]?.isCasual;
     const dates = records.filter((place) => place.categories.includes('date_night'));
     assert.deepEqual(namesOf(dates.filter((place) => place.types.some(isCasual))), []);
 });

@@ -1,7 +1,7 @@
 import { FifoMap } from 'toad-cache';
 
 /** `compute`, keeping its latest `size` results. */
-export function remember(size, compute, keyOf = (first) => first) {
+export function memoize(size, compute, keyOf = (first) => first) {
     const cache = new FifoMap(size);
     return (...args) => {
         const key = keyOf(...args);

@@ -1,0 +1,79 @@
+// The catalogue: all that is true of a kind of place or a cuisine, whichever map it came from.
+import cuisines from './kinds/cuisines.js';
+import dishes from './kinds/dishes.js';
+import eating from './kinds/eating.js';
+import goingOut from './kinds/goingOut.js';
+import learning from './kinds/learning.js';
+import oddities from './kinds/oddities.js';
+import openAir from './kinds/openAir.js';
+import sights from './kinds/sights.js';
+
+/** Every field of a kind, with its default. It also stands for a kind that a later server sends. */
+const ANY_KIND = {
+    /** What a place's page calls it. */
+    label: 'Place',
+    /** Its pictures. Later ones stand in when another card has the first. */
+    emoji: ['📍'],
+    /** What a card calls it, in up to three words. Later ones stand in when the name has the word. */
+    leads: [],
+    /** Where it is dealt. It is most at home in the first. */
+    categories: [],
+    /** 'indoor' or 'outdoor'. */
+    setting: null,
+    /** The price level, where the kind settles it. */
+    priceLevel: null,
+    /** [opens, closes] by the local clock, where 26 is 02:00. Null when it has no door to shut. */
+    usualHours: null,
+    /** The parts of the day in which people want it. */
+    suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
+    /** How well it repays setting off, against 1 for most kinds. */
+    worth: 1,
+    /** 'cuisine' or 'subject', where that trait says more than the kind does. */
+    knownBy: null,
+    /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
+    afterDark: null,
+    /** It reliably feeds vegetarians. */
+    isVeggie: false,
+    /** It is only worth going with a ticket, when there is a show. */
+    needsTicket: false,
+    /** It mainly sells things. */
+    isShop: false,
+    /** It gets no jokes. */
+    isSolemn: false,
+    /** It is so large that two maps put its middle far apart. */
+    isSprawling: false,
+    /** It is a venue that another map may list as a sight. */
+    isAlsoSight: false,
+};
+
+/** A cuisine has a kind's `label`, `emoji`, `leads` and `isVeggie`, and these. */
+const ANY_CUISINE = {
+    /** The parts of the day in which people want it. Null leaves that to the kind. */
+    suits: null,
+    /** It is too casual for Date Night. */
+    isCasual: false,
+};
+
+function catalogue(entries, complete) {
+    return Object.fromEntries(Object.entries(entries).map(([id, entry]) => [id, { id, ...complete(entry) }]));
+}
+
+export const KINDS = catalogue({ ...eating, ...goingOut, ...learning, ...oddities, ...openAir, ...sights }, (kind) => ({
+    ...ANY_KIND,
+    ...kind,
+    isVenue: kind.categories.includes('feed_me') || kind.categories.includes('night_moves'),
+}));
+
+export const CUISINES = catalogue({ ...cuisines, ...dishes }, (cuisine) => ({ ...ANY_CUISINE, ...cuisine }));
+
+const KIND_BY_TYPE = new Map(Object.entries(KINDS));
+const CUISINE_BY_TYPE = new Map(Object.values(CUISINES).map((cuisine) => [`cuisine:${cuisine.id}`, cuisine]));
+
+export function kindOf({ types }) {
+    return KIND_BY_TYPE.get(types[0]) ?? ANY_KIND;
+}
+
+/** The main one first. */
+export function cuisinesOf({ types }) {
+    return types.flatMap((type) => CUISINE_BY_TYPE.get(type) ?? []);
+}

@@ -1,0 +1,35 @@
+import { getPosition } from 'suncalc';
+
+const MINUTE_MS = 60 * 1000;
+const SOLAR_MINUTES_PER_DEGREE = 4;
+// A player needs time to get there, so the light is judged a little ahead.
+const ARRIVAL_MS = 20 * MINUTE_MS;
+const DUSK_DEGREES = -4;
+
+// Each part of the day, with the hour at which it ends.
+const PARTS = [
+    ['late', 5],
+    ['morning', 11],
+    ['lunch', 14.5],
+    ['afternoon', 17.5],
+    ['evening', 22],
+    ['late', 24],
+];
+
+/** `hour` counts from midnight, so 19:30 is 19.5. */
+export function partOfDay(hour) {
+    return PARTS.find(([, endsAt]) => hour < endsAt)[0];
+}
+
+/** The hour on a place's own clock. */
+export function localHour({ lng, utcOffsetMinutes }, atMs) {
+    const local = new Date(atMs + (utcOffsetMinutes ?? lng * SOLAR_MINUTES_PER_DEGREE) * MINUTE_MS);
+    return local.getUTCHours() + local.getUTCMinutes() / 60;
+}
+
+/** The time as it is lived at `{ lat, lng, utcOffsetMinutes }`. */
+export function momentAt(spot, nowMs) {
+    const hour = localHour(spot, nowMs);
+    const { altitude } = getPosition(new Date(nowMs + ARRIVAL_MS), spot.lat, spot.lng);
+    return { hour, part: partOfDay(hour), isDark: altitude < DUSK_DEGREES };
+}
