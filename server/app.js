@@ -10,6 +10,7 @@ import { SOCKET_OPTIONS } from './routes/groupSocket.js';
 import placesRoutes from './routes/places.js';
 import townsRoutes from './routes/towns.js';
 import { blameSetting } from './settings.js';
+import { validatorCompiler } from './validation.js';
 
 const BODY_LIMIT_BYTES = 4 * 1024;
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -40,6 +41,7 @@ export async function buildApp({ settings, places, towns, verifyReceipt }) {
     const app = await blameSetting('TRUST_PROXY', () => createServer(settings));
     const authority = createAuthority({ verifyReceipt, firstCharacters: settings.CODE_FIRST_CHARACTERS });
 
+    app.setValidatorCompiler(validatorCompiler);
     app.setErrorHandler(sendError);
     app.removeContentTypeParser('text/plain');
     // Added before the socket plugin's own hook, which hangs up on everyone.

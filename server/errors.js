@@ -1,5 +1,6 @@
 import { logFailure } from './log.js';
 import { Refusal } from './refusal.js';
+import { validationSentence } from './validation.js';
 
 export const REFUSAL_STATUS = { invalid: 400, forbidden: 403, 'not-found': 404, conflict: 409, 'too-many': 429 };
 
@@ -11,38 +12,6 @@ const FRAMEWORK_SENTENCES = {
     FST_ERR_BAD_URL: 'The address is not a valid URL.',
     FST_ERR_MAX_PARAM_LENGTH: 'The address is too long.',
 };
-
-const TYPE_NAMES = {
-    string: 'text',
-    number: 'a number',
-    integer: 'a whole number',
-    boolean: 'true or false',
-    array: 'a list',
-    object: 'an object',
-    null: 'null',
-};
-
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-const typeNames = (types) => [types].flat().map((type) => TYPE_NAMES[type]);
-
-const COMPLAINTS = {
-    required: () => 'is missing',
-    type: ({ type }) => `must be ${typeNames(type).join(' or ')}`,
-    enum: ({ allowedValues }) => `must be one of ${allowedValues.map(String).join(', ')}`,
-    minimum: ({ limit }) => `must be at least ${limit}`,
-    maximum: ({ limit }) => `must be at most ${limit}`,
-    minLength: ({ limit }) => `must have at least ${counted(limit, 'character')}`,
-    maxLength: ({ limit }) => `must have at most ${counted(limit, 'character')}`,
-    minItems: ({ limit }) => `must have at least ${counted(limit, 'item')}`,
-    maxItems: ({ limit }) => `must have at most ${counted(limit, 'item')}`,
-    pattern: () => 'is not in the expected form',
-};
-
-function validationSentence({ instancePath, keyword, params, message }) {
-    const name = [...instancePath.split('/'), params.missingProperty].filter(Boolean).join('.');
-    const subject = name ? `The parameter ${name}` : 'The request body';
-    return `${subject} ${COMPLAINTS[keyword]?.(params) ?? message}.`;
-}
 
 /** Every error leaves as `{ error }`, a sentence for people. */
 export function sendError(error, request, reply) {

@@ -1,17 +1,12 @@
-import Ajv from 'ajv';
 import { cleanCode } from '../../rules/group.js';
 import { Refusal } from '../refusal.js';
 import { createGroupLimits } from './groupLimits.js';
-import { CREATE_BODY, JOIN_BODY, PLAYER_ONLY, REOPEN_BODY, VOTE_BODY } from './groupSchemas.js';
+import { CreateBody, JoinBody, PlayerBody, ReopenBody, VoteBody } from './groupShapes.js';
 import { attachSocket } from './groupSocket.js';
 
 const DECK_BODY_LIMIT_BYTES = 64 * 1024;
 
 export default async function groupsRoutes(app, { authority }) {
-    // Fastify's own validator coerces, which suits query strings but would let a wrong type through in JSON.
-    const ajv = new Ajv({ removeAdditional: true, useDefaults: true });
-    app.setValidatorCompiler(({ schema }) => ajv.compile(schema));
-
     app.addHook('onRequest', ({ params }, _reply, done) => {
         params.code &&= cleanCode(params.code);
         done();
@@ -25,12 +20,12 @@ export default async function groupsRoutes(app, { authority }) {
             authority[name](request.params.code, request.body),
         );
 
-    app.post('/sessions', { ...withDeck, schema: { body: CREATE_BODY } }, ({ body }) => authority.create(body));
-    groupCall('reopen', REOPEN_BODY, { ...forAnyone, ...withDeck });
-    groupCall('join', JOIN_BODY, forAnyone);
-    groupCall('start', PLAYER_ONLY, forPlayers);
-    groupCall('vote', VOTE_BODY, forPlayers);
-    groupCall('leave', PLAYER_ONLY, forPlayers);
+    app.post('/sessions', { ...withDeck, schema: { body: CreateBody } }, ({ body }) => authority.create(body));
+    groupCall('reopen', ReopenBody, { ...forAnyone, ...withDeck });
+    groupCall('join', JoinBody, forAnyone);
+    groupCall('start', PlayerBody, forPlayers);
+    groupCall('vote', VoteBody, forPlayers);
+    groupCall('leave', PlayerBody, forPlayers);
 
     app.get('/sessions/:code/events', {
         ...forPlayers,

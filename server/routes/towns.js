@@ -1,24 +1,11 @@
+import * as v from 'valibot';
 import { TOWN_QUERY_MAX } from '../../rules/search.js';
+import { filledText } from '../../rules/shapes.js';
 
-const text = { type: 'string' };
-const number = { type: 'number' };
-
-const town = {
-    type: 'object',
-    properties: { label: text, name: text, area: text, lat: number, lng: number, covered: { type: 'boolean' } },
-};
-
-const schema = {
-    querystring: {
-        type: 'object',
-        required: ['q'],
-        properties: { q: { type: 'string', minLength: 1, maxLength: TOWN_QUERY_MAX } },
-    },
-    response: { 200: { type: 'object', properties: { towns: { type: 'array', items: town } } } },
-};
+const TownQuery = v.object({ q: filledText(TOWN_QUERY_MAX) });
 
 export default async function townsRoutes(app, { places, towns }) {
-    app.get('/geocode', { schema }, (request) => ({
+    app.get('/geocode', { schema: { querystring: TownQuery } }, (request) => ({
         towns: towns.suggest(request.query.q).map((found) => ({ ...found, covered: places.isCovered(found) })),
     }));
 }
