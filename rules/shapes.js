@@ -154,4 +154,10 @@ export const Game = v.object({
     gutScore: orNull(integer(0, 100)),
     /** The code of the group that played it. */
     sessionCode: orNull(text(16)),
+    /** Whether this player hosted that group. */
+    hosted: v.optional(v.boolean()),
+    /** The group's Gut Scores, best first. */
+    scores: v.optional(
+        v.array(v.object({ nickname: v.string(), gutScore: integer(0, 100), you: v.optional(v.boolean(), false) })),
+    ),
 });

@@ -16,23 +16,23 @@ import { aboutFailure } from '../utils/supportMail.js';
 /** What can show along with any screen. A storage failure waits until the game in hand is over. */
 export default function Overlays() {
     const { handoff } = useServices();
-    const { overlay, saves } = useStores();
+    const { overlay, writes } = useStores();
     const { toast, supportMail, isMidGame } = useStore(overlay);
-    const { failure } = useStore(saves);
+    const { failure, isDismissed } = useStore(writes);
     const contactSupport = useSupport();
 
     return (
         <>
-            {failure && !isMidGame && (
+            {failure && !isDismissed && !isMidGame && (
                 <SafeAreaView edges={['bottom']} style={styles.failure}>
                     <Notice
                         icon={TriangleAlert}
                         title="Couldn't save to this phone"
                         text="Make room on it, or update Whimbout, then retry."
-                        onDismiss={saves.dismiss}
+                        onDismiss={writes.dismiss}
                     >
-                        <TextButton label="Retry" onPress={saves.retry} testID="retry-save" />
-                        <SupportLink onPress={() => contactSupport(aboutFailure('Saving', failure))} />
+                        <TextButton label="Retry" onPress={writes.retry} testID="retry-save" />
+                        <SupportLink onPress={() => contactSupport(aboutFailure('Saving', failure.message))} />
                     </Notice>
                 </SafeAreaView>
             )}

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { v4 } from 'uuid';
+import { setUses24HourClock } from '../utils/time.js';
 import createClockService from './ClockService.js';
 import createGroupService from './GroupService.js';
 import HandoffService from './HandoffService.js';
@@ -14,6 +15,7 @@ import createPlacesService from './PlacesService.js';
 /** The services that every entry point shares. Each entry adds the four in `interfaces.js`. */
 export default function createDeviceServices(apiUrl) {
     const http = createHttpService(apiUrl);
+    setUses24HourClock(getCalendars()[0].uses24hourClock);
 
     return {
         places: createPlacesService(http),

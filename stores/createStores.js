@@ -3,61 +3,66 @@ import createDealer from './dealer.js';
 import createEntitlementStore from './entitlementStore.js';
 import createGameLog from './gameLog.js';
 import createGroupStore from './groupStore.js';
+import createHiddenStore from './hiddenStore.js';
 import createHistoryStore from './historyStore.js';
 import createOverlayStore from './overlayStore.js';
 import createProgressStore from './progressStore.js';
 import createRecords from './records.js';
-import createSavesStore from './savesStore.js';
 import createSettingsStore from './settingsStore.js';
+import createWriteQueue from './writeQueue.js';
 
 export default function createStores(services) {
     const records = createRecords(services.storage);
-    const saves = createSavesStore();
-    const device = { records, saves };
+    const writes = createWriteQueue();
+    const device = { records, writes };
 
     const settings = createSettingsStore(device, services);
     const progress = createProgressStore(device);
     const entitlement = createEntitlementStore(device, services);
-    const savedStores = [settings, progress, entitlement];
+    const hidden = createHiddenStore(device);
+    const persistedStores = [settings, progress, entitlement, hidden];
 
     const gameLog = createGameLog(device, progress);
     const dealer = createDealer(device, services);
     const group = createGroupStore(device, { gameLog, dealer, entitlement }, services);
-    let stopVerifying;
+    let stopListening;
 
     return {
-        saves,
+        writes,
         settings,
         progress,
         entitlement,
+        hidden,
         gameLog,
         dealer,
         group,
-        history: createHistoryStore(device),
+        history: createHistoryStore(gameLog),
         overlay: createOverlayStore(),
 
         /** Resolves when Home can show. The store's answer about the plan is not waited for. */
         async launch() {
-            await Promise.all(savedStores.map((store) => store.load()));
+            await Promise.all(persistedStores.map((store) => store.load()));
             entitlement.verify();
-            // A phone can keep the app alive for longer than a plan is held, or a receipt is good.
-            stopVerifying = services.clock.onResume(entitlement.verify);
+            stopListening = services.clock.onResume(() => {
+                // A phone can keep the app alive for longer than a plan is held, or a receipt is good.
+                entitlement.verify();
+                writes.retry();
+            });
             await Promise.all([gameLog.recover(), group.resume()]);
         },
 
         /** Android can remount the app while its JavaScript lives on, and two sets of stores would fight over a seat. */
         close() {
-            stopVerifying?.();
+            stopListening?.();
             group.suspend();
         },
 
         /** Leaves the app as a fresh install. It is never retried later, when there could be new games to lose. */
         async eraseAll() {
-            await saves.settled();
+            await writes.settled();
             await records.remove(await records.names());
-            saves.forget();
-            saves.dismiss();
-            savedStores.forEach((store) => store.reset());
+            writes.forget();
+            persistedStores.forEach((store) => store.reset());
             entitlement.verify();
             await services.notifier.cancel().catch((error) => logFailure('Cancelling the reminder', error));
         },

@@ -1,20 +1,37 @@
+import * as v from 'valibot';
 import { dealCards } from '../rules/deck.js';
 import { canReuseFetch } from '../rules/offline.js';
 import { widenSearch } from '../rules/search.js';
+import { Instant, orNull, Place, PlaceId, Point } from '../rules/shapes.js';
 import { logFailure } from '../utils/logger.js';
-import { checkedBy } from './records.js';
 
-const asFetch = checkedBy(
-    ({ origin, places }) =>
-        Number.isFinite(origin.lat) &&
-        places.every((place) => typeof place.name === 'string' && Array.isArray(place.types)),
-);
-const asLastDeal = checkedBy(({ placeIds }) => Array.isArray(placeIds));
+const fetchRecord = (category) => ({
+    name: `places:${category}`,
+    shape: v.object({
+        /** Where the search was made. */
+        origin: Point,
+        /** When. */
+        savedAt: Instant,
+        /** What it found. */
+        places: v.array(Place),
+    }),
+    migrations: [],
+});
+const lastDealRecord = (category) => ({
+    name: `dealt:${category}`,
+    shape: v.object({
+        /** The cards of the category's last game. */
+        placeIds: v.optional(v.array(PlaceId), []),
+        /** Its winner. */
+        winnerPlaceId: orNull(PlaceId),
+    }),
+    migrations: [],
+});
 
 /** Turns a position into a deck. What it stores only makes later deals better, so a failure there stops nothing. */
 export default function createDealer({ records }, { places, network, random }) {
-    const recall = (name, decode) => records.read(name, decode).catch(() => null);
-    const keep = (name, data) => records.write(name, data).catch((error) => logFailure('Keeping places', error));
+    const recall = (record) => records.read(record).catch(() => null);
+    const keep = (record, data) => records.write(record, data).catch((error) => logFailure('Keeping places', error));
 
     async function findPlaces({ origin, category, onRadius }, previous) {
         function fetchWithin(radius) {
@@ -27,10 +44,10 @@ export default function createDealer({ records }, { places, network, random }) {
             const found = await widenSearch(fetchWithin, Date.now(), previous);
 
             const fetched = { origin, savedAt: new Date().toISOString(), places: found };
-            if (canReuseFetch(fetched, origin, Date.now())) keep(`places:${category}`, fetched);
+            if (canReuseFetch(fetched, origin, Date.now())) keep(fetchRecord(category), fetched);
             return found;
         } catch (error) {
-            const earlier = await recall(`places:${category}`, asFetch);
+            const earlier = await recall(fetchRecord(category));
             if (earlier && canReuseFetch(earlier, origin, Date.now())) return earlier.places;
             throw error;
         }
@@ -40,7 +57,7 @@ export default function createDealer({ records }, { places, network, random }) {
         /** Resolves to `{ category, cards, places }`, with fewer than four cards when the area has too few places. */
         async deal(search) {
             const { origin, category } = search;
-            const previous = await recall(`dealt:${category}`, asLastDeal);
+            const previous = await recall(lastDealRecord(category));
             const pool = await findPlaces(search, previous);
             const cards = dealCards({ places: pool, origin, category, nowMs: Date.now(), random, previous });
             return { category, cards, places: cards.map((card) => pool.find((place) => place.id === card.placeId)) };
@@ -48,7 +65,7 @@ export default function createDealer({ records }, { places, network, random }) {
 
         /** Keeps a game's cards out of the next deal. */
         noteDealt({ category, cards, winnerPlaceId }) {
-            keep(`dealt:${category}`, { placeIds: cards.map((card) => card.placeId), winnerPlaceId });
+            keep(lastDealRecord(category), { placeIds: cards.map((card) => card.placeId), winnerPlaceId });
         },
     };
 }

@@ -1,12 +1,27 @@
+import * as v from 'valibot';
+import { Instant, orNull } from '../rules/shapes.js';
 import { logFailure } from '../utils/logger.js';
-import createSavedStore from './savedStore.js';
+import createPersistedStore from './persistedStore.js';
+
+const ENTITLEMENT = {
+    name: 'entitlement',
+    shape: v.object({
+        /** What the store last said. */
+        tier: v.optional(v.picklist(['free', 'pro']), 'free'),
+        /** The plan that was bought. */
+        productId: orNull(v.string()),
+        /** When the paid period ends. */
+        expiresAt: orNull(Instant),
+        /** The store's proof of purchase, which a host shows the server. */
+        receipt: orNull(v.string()),
+        /** When the store last answered. */
+        lastVerifiedAt: orNull(Instant),
+    }),
+    migrations: [],
+};
 
 export default function createEntitlementStore(device, { billing }) {
-    const store = createSavedStore(device, {
-        name: 'entitlement',
-        initial: { tier: 'free', productId: null, expiresAt: null, receipt: null, lastVerifiedAt: null },
-        isSound: ({ tier }) => ['free', 'pro'].includes(tier),
-    });
+    const store = createPersistedStore(device, ENTITLEMENT);
     let answers = 0;
 
     function accept({ tier, productId, expiresAt, receipt }) {

@@ -1,13 +1,39 @@
 import { winnerId } from '../rules/bracket.js';
 import { gutScore } from '../rules/score.js';
 import { logFailure } from '../utils/logger.js';
-import { packGame, recordNameOf, unpackGame } from './gameFormat.js';
+import { GAME_PREFIX, gameRecord, recordNameOf } from './gameRecord.js';
 
-/** Writes each game to its own record, and only then to the progress, so a kill in between can be put right. */
-export default function createGameLog({ records, saves }, progress) {
+/**
+ * Every game played, each in a record of its own. That is written before the progress, so a kill in between can be put
+ * right. When the write of a finished game fails, the progress holds the game until a retry works.
+ */
+export default function createGameLog({ records, writes }, progress) {
+    const unsaved = (name) => progress.getState().unsavedGames.find((game) => recordNameOf(game) === name);
+    const except = (games, name) => games.filter((game) => recordNameOf(game) !== name);
+    const changeUnsaved = (change) => progress.update((state) => ({ unsavedGames: change(state.unsavedGames) }));
+    const markRevealed = () => progress.update(() => ({ unrevealedGame: null }));
+
     function save(game) {
         const name = recordNameOf(game);
-        saves.run(name, () => records.write(name, packGame(game)));
+        writes.run(name, async () => {
+            try {
+                await records.write(gameRecord(name), game);
+                if (unsaved(name)) changeUnsaved((games) => except(games, name));
+            } catch (error) {
+                if (game.state === 'done' && !unsaved(name)) changeUnsaved((games) => [...games, game]);
+                throw error;
+            }
+        });
+    }
+
+    /** Resolves to null when the game cannot be read. */
+    async function read(name) {
+        try {
+            return unsaved(name) ?? (await records.read(gameRecord(name)));
+        } catch (error) {
+            logFailure('Reading a game', error);
+            return null;
+        }
     }
 
     function abandon(game) {
@@ -17,35 +43,67 @@ export default function createGameLog({ records, saves }, progress) {
 
     return {
         abandon,
+        markRevealed,
+        read,
 
         begin(game) {
             progress.open(game);
             save(game);
         },
 
-        /** Returns what Reveal and Winner Detail show. */
-        finish(played) {
+        /** Returns the outcome that Reveal and Winner Detail show. The player's `position` passes through unstored. */
+        finish({ position = null, ...played }) {
             const game = {
                 ...played,
                 state: 'done',
-                endedAt: new Date().toISOString(),
+                endedAt: played.endedAt ?? new Date().toISOString(),
                 winnerPlaceId: winnerId(played.matchups),
                 gutScore: gutScore(played.matchups),
             };
-            const isNewBest = game.gutScore > (progress.getState().bestScore ?? 0);
             save(game);
             progress.closeFinished(game);
-            return { game, isNewBest };
+            return { game, isNewBest: progress.getState().unrevealedGame.isNewBest, position };
         },
 
-        /** Closes the game that was open when the app was killed. */
-        async recover() {
-            const { openGame } = progress.getState();
-            if (!openGame) return;
+        /** Resolves to the outcome whose winner has not been scratched off, or to null. */
+        async waitingOutcome() {
+            const { unrevealedGame } = progress.getState();
+            if (!unrevealedGame) return null;
 
-            const game = await records.read(openGame, unpackGame).catch((error) => logFailure('Recovery', error));
+            await writes.settled();
+            const game = await read(unrevealedGame.name);
+            if (game?.state === 'done') return { game, isNewBest: unrevealedGame.isNewBest, position: null };
+            markRevealed();
+            return null;
+        },
+
+        /** Saves what the last launch could not, and closes the game that was open when the app was killed. */
+        async recover() {
+            const { openGame, unsavedGames } = progress.getState();
+            unsavedGames.forEach(save);
+
+            const game = openGame && (await read(openGame));
             if (game?.state === 'done') progress.closeFinished(game);
             else if (game) abandon(game);
         },
+
+        /** Resolves to the record name of every game, newest first. */
+        async names() {
+            await writes.retry();
+            const stored = await records.names(GAME_PREFIX);
+            return [...new Set([...stored, ...progress.getState().unsavedGames.map(recordNameOf)])].sort().reverse();
+        },
+
+        /** Deletes games by their record names, then calls `onDeleted`. A failure is retried like any write's. */
+        remove: (names, onDeleted) =>
+            writes.run(`deleting ${names[0]} and ${names.length - 1} more`, async () => {
+                await records.remove(names);
+                names.forEach((name) => writes.forget(name));
+                progress.update(({ unsavedGames, unrevealedGame }) => ({
+                    unsavedGames: names.reduce(except, unsavedGames),
+                    unrevealedGame: names.includes(unrevealedGame?.name) ? null : unrevealedGame,
+                }));
+                onDeleted();
+            }),
     };
 }

@@ -1,10 +1,14 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { SESSION_MS } from '../rules/group.js';
 import { logFailure } from '../utils/logger.js';
 import { castVote, turnFrom } from './groupVoting.js';
-import { checkedBy } from './records.js';
 
-const SEAT_RECORD = 'seat';
+const SEAT = {
+    name: 'seat',
+    shape: v.looseObject({ code: v.string(), playerId: v.string(), gameId: v.string() }),
+    migrations: [],
+};
 const NO_GROUP = {
     seat: null,
     link: 'live',
@@ -17,16 +21,12 @@ const NO_GROUP = {
     lostSeat: null,
 };
 
-const asSeat = checkedBy(({ code, playerId, gameId }) =>
-    [code, playerId, gameId].every((id) => typeof id === 'string'),
-);
-
 /**
  * This phone's place in a Group Session. The `seat` is stored, so a relaunch returns to it. A group ends with either
  * an `outcome` (the finished game) or an `ending` (why there is none). After an ending, `lastCode` waits in Join,
  * and a `lostSeat` that the server may still hold can be taken again.
  */
-export default function createGroupStore({ records, saves }, { gameLog, dealer, entitlement }, services) {
+export default function createGroupStore({ records, writes }, { gameLog, dealer, entitlement }, services) {
     const { groups, clock, network, newId } = services;
     const store = createStore(() => NO_GROUP);
     const withReceipt = (table) => ({ ...table, receipt: entitlement.getState().receipt });
@@ -34,7 +34,7 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
 
     function keepSeat(seat) {
         store.setState({ seat });
-        saves.run(SEAT_RECORD, () => records.write(SEAT_RECORD, seat));
+        writes.run(SEAT.name, () => records.write(SEAT, seat));
     }
 
     function end(result) {
@@ -44,7 +44,7 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
             lastCode: result.ending && !seat.isHost ? seat.code : '',
             ...result,
         }));
-        saves.run(SEAT_RECORD, () => records.remove([SEAT_RECORD]));
+        writes.run(SEAT.name, () => records.remove([SEAT.name]));
     }
 
     function giveUp(seat) {
@@ -152,7 +152,7 @@ export default function createGroupStore({ records, saves }, { gameLog, dealer, 
         },
 
         async resume() {
-            const seat = await records.read(SEAT_RECORD, asSeat).catch(() => null);
+            const seat = await records.read(SEAT).catch(() => null);
             if (!seat) return;
             if (Date.now() - Date.parse(seat.takenAt) > SESSION_MS) return end(NO_GROUP);
             store.setState({ seat });

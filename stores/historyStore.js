@@ -1,33 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 import { logFailure } from '../utils/logger.js';
-import { GAME_PREFIX, unpackGame } from './gameFormat.js';
 
 const PAGE_SIZE = 40;
-const UNOPENED = { status: 'loading', rows: [], unread: [] };
+const UNOPENED = { status: 'loading', rows: [], unread: [], error: null };
 
 /** Past games, newest first, read a page at a time. A row's `game` is null when its record cannot be read. */
-export default function createHistoryStore({ records, saves }) {
+export default function createHistoryStore(gameLog) {
     const store = createStore(() => UNOPENED);
 
     async function readPage(names) {
-        const readRow = async (name) => ({ name, game: await records.read(name, unpackGame).catch(() => null) });
+        const readRow = async (name) => ({ name, game: await gameLog.read(name) });
         return { rows: await Promise.all(names.slice(0, PAGE_SIZE).map(readRow)), unread: names.slice(PAGE_SIZE) };
     }
 
-    /** Deletes every game whose record name starts with `prefix`. */
-    function removeAll(prefix) {
-        const { rows, unread } = store.getState();
-        const names = [...rows.map((row) => row.name), ...unread].filter((name) => name.startsWith(prefix));
+    function removeAll(names) {
         const gone = new Set(names);
-
-        return saves.run(`deleting ${prefix}`, async () => {
-            await records.remove(names);
-            saves.forget(prefix);
-            store.setState((state) => ({
-                rows: state.rows.filter((row) => !gone.has(row.name)),
-                unread: state.unread.filter((name) => !gone.has(name)),
-            }));
-        });
+        return gameLog.remove(names, () =>
+            store.setState(({ rows, unread }) => ({
+                rows: rows.filter((row) => !gone.has(row.name)),
+                unread: unread.filter((name) => !gone.has(name)),
+            })),
+        );
     }
 
     return {
@@ -36,12 +29,10 @@ export default function createHistoryStore({ records, saves }) {
         async open() {
             store.setState(UNOPENED);
             try {
-                await saves.settled();
-                const names = await records.names(GAME_PREFIX);
-                store.setState({ status: 'ready', ...(await readPage(names.sort().reverse())) });
+                store.setState({ status: 'ready', ...(await readPage(await gameLog.names())) });
             } catch (error) {
                 logFailure('Reading History', error);
-                store.setState({ status: 'failed' });
+                store.setState({ status: 'failed', error });
             }
         },
 
@@ -56,7 +47,11 @@ export default function createHistoryStore({ records, saves }) {
             );
         },
 
-        remove: (row) => removeAll(row.name),
-        clear: () => removeAll(GAME_PREFIX),
+        remove: (row) => removeAll([row.name]),
+
+        clear() {
+            const { rows, unread } = store.getState();
+            return removeAll([...rows.map((row) => row.name), ...unread]);
+        },
     };
 }

@@ -1,38 +1,53 @@
+import salvage from '../rules/salvage.js';
 import { logFailure } from '../utils/logger.js';
 
 const KEY_PREFIX = 'whimbout:';
-const FORMAT_VERSION = 1;
 
-function parse(text) {
-    try {
-        return JSON.parse(text) ?? {};
-    } catch {
-        return {};
-    }
+class NewerVersionError extends Error {
+    message = 'It was saved by a newer version of Whimbout.';
 }
 
-/** Named, versioned records on the device, one storage row each. */
+const versionOf = ({ migrations }) => migrations.length + 1;
+
+function decode(record, text) {
+    const { version, data } = JSON.parse(text);
+    if (version > versionOf(record)) throw new NewerVersionError();
+
+    const pending = version >= 1 ? record.migrations.slice(version - 1) : [];
+    return salvage(
+        record.shape,
+        pending.reduce((older, migrate) => migrate(older), data),
+    );
+}
+
+/**
+ * Versioned records on the device, one storage row each. A record is declared as `{ name, shape, migrations }`, where
+ * `migrations[0]` turns the data of version 1 into that of version 2, and so on. A new field with a default needs none.
+ */
 export default function createRecords(storage) {
     return {
         /**
-         * Resolves to `decode(data)`, or to null when the record is absent or damaged; `decode` throws on damage.
+         * Resolves to null when the record is absent, or nothing of it can be salvaged.
          * Rejects when the storage fails or a later release wrote the record: good data may be there.
          */
-        async read(name, decode) {
-            const text = await storage.getItem(KEY_PREFIX + name);
-            if (text === null) return null;
-
-            const { version, data } = parse(text);
-            if (version > FORMAT_VERSION) throw new Error('It was saved by a newer version of Whimbout.');
+        async read(record) {
+            const text = await storage.getItem(KEY_PREFIX + record.name);
             try {
-                return decode(data);
+                return text === null ? null : decode(record, text);
             } catch (error) {
-                logFailure('A stored record is damaged', error);
+                if (error instanceof NewerVersionError) throw error;
+                // A parser's message quotes the text, which can hold a position.
+                logFailure('A stored record is damaged', error.name);
                 return null;
             }
         },
 
-        write: (name, data) => storage.setItem(KEY_PREFIX + name, JSON.stringify({ version: FORMAT_VERSION, data })),
+        /** Only what the shape declares reaches the disk. */
+        async write(record, data) {
+            const row = { version: versionOf(record), data: salvage(record.shape, data) };
+            if (row.data === null) throw new Error('The data does not fit its record.');
+            await storage.setItem(KEY_PREFIX + record.name, JSON.stringify(row));
+        },
 
         async remove(names) {
             if (names.length > 0) await storage.multiRemove(names.map((name) => KEY_PREFIX + name));
@@ -44,13 +59,5 @@ export default function createRecords(storage) {
                 .filter((key) => key.startsWith(KEY_PREFIX + startingWith))
                 .map((key) => key.slice(KEY_PREFIX.length));
         },
-    };
-}
-
-/** A `decode` for a record that is stored just as it is used. */
-export function checkedBy(isSound) {
-    return (data) => {
-        if (!isSound(data)) throw new Error('It does not have the expected fields.');
-        return data;
     };
 }

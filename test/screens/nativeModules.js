@@ -10,7 +10,10 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({
     getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'IE' }] }));
+jest.mock('expo-localization', () => ({
+    getLocales: () => [{ regionCode: 'IE' }],
+    getCalendars: () => [{ uses24hourClock: false }],
+}));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({

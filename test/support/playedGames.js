@@ -1,7 +1,7 @@
 import { winnerId } from '../../rules/bracket.js';
 import { gutScore } from '../../rules/score.js';
 import { applyPick, startPlay } from '../../rules/soloPlay.js';
-import { packGame, recordNameOf } from '../../stores/gameFormat.js';
+import { recordNameOf } from '../../stores/gameRecord.js';
 import { hostingBody } from './groupDeck.js';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -41,9 +41,10 @@ export function finishedGame(number, { cards, matchups } = playPicks([800, 1200,
     };
 }
 
-export const storedRow = (name, data) => ({ [`whimbout:${name}`]: JSON.stringify({ version: 1, data }) });
+export const storedRow = (name, data, version = 1) => ({ [`whimbout:${name}`]: JSON.stringify({ version, data }) });
+export const storedGame = (game) => storedRow(recordNameOf(game), game, 2);
 
 export function storedGames(length) {
     const games = Array.from({ length }, (_, number) => finishedGame(number));
-    return Object.assign({}, ...games.map((game) => storedRow(recordNameOf(game), packGame(game))));
+    return Object.assign({}, ...games.map(storedGame));
 }

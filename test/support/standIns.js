@@ -29,6 +29,6 @@ export async function launchStores(overrides) {
     };
     const stores = createStores(services);
     await stores.launch();
-    await stores.saves.settled();
+    await stores.writes.settled();
     return { ...stores, services };
 }
