@@ -1,4 +1,4 @@
-// The catalogue: all that is true of a kind of place or a cuisine, whichever map it came from.
+// The catalogue: all that is true of a kind of place, a cuisine or a museum's subject, whatever the map.
 import cuisines from './kinds/cuisines.js';
 import dishes from './kinds/dishes.js';
 import eating from './kinds/eating.js';
@@ -7,6 +7,7 @@ import learning from './kinds/learning.js';
 import oddities from './kinds/oddities.js';
 import openAir from './kinds/openAir.js';
 import sights from './kinds/sights.js';
+import subjects from './kinds/subjects.js';
 
 /** Every field of a kind, with its default. It also stands for a kind that a later server sends. */
 const ANY_KIND = {
@@ -16,6 +17,12 @@ const ANY_KIND = {
     emoji: ['📍'],
     /** What a card calls it, in up to three words. Later ones stand in when the name has the word. */
     leads: [],
+    /** What a card calls it after a fact's modifier, as in "Rooftop bar". */
+    nouns: [],
+    /** What goes on there while it is open, as in "slurped until midnight". */
+    verb: 'open',
+    /** The traits that go without saying. */
+    implies: [],
     /** Where it is dealt. It is most at home in the first. */
     categories: [],
     /** 'indoor' or 'outdoor'. */
@@ -38,6 +45,8 @@ const ANY_KIND = {
     needsTicket: false,
     /** It mainly sells things. */
     isShop: false,
+    /** It is a single work of art. */
+    isArtwork: false,
     /** It gets no jokes. */
     isSolemn: false,
     /** It is so large that two maps put its middle far apart. */
@@ -46,7 +55,7 @@ const ANY_KIND = {
     isAlsoSight: false,
 };
 
-/** A cuisine has a kind's `label`, `emoji`, `leads` and `isVeggie`, and these. */
+/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb` and `isVeggie`, and these. */
 const ANY_CUISINE = {
     /** The parts of the day in which people want it. Null leaves that to the kind. */
     suits: null,
@@ -64,10 +73,17 @@ export const KINDS = catalogue({ ...eating, ...goingOut, ...learning, ...odditie
     isVenue: kind.categories.includes('feed_me') || kind.categories.includes('night_moves'),
 }));
 
-export const CUISINES = catalogue({ ...cuisines, ...dishes }, (cuisine) => ({ ...ANY_CUISINE, ...cuisine }));
+export const CUISINES = {
+    ...catalogue(cuisines, (cuisine) => ({ ...ANY_CUISINE, ...cuisine })),
+    ...catalogue(dishes, (dish) => ({ ...ANY_CUISINE, ...dish, isDish: true })),
+};
 
-const KIND_BY_TYPE = new Map(Object.entries(KINDS));
-const CUISINE_BY_TYPE = new Map(Object.values(CUISINES).map((cuisine) => [`cuisine:${cuisine.id}`, cuisine]));
+/** A subject has a kind's `label`, `emoji` and `leads`. */
+export const SUBJECTS = catalogue(subjects, (subject) => subject);
+
+const byType = (prefix, entries) => new Map(Object.values(entries).map((entry) => [prefix + entry.id, entry]));
+const KIND_BY_TYPE = byType('', KINDS);
+const SPECIALITIES = { cuisine: byType('cuisine:', CUISINES), subject: byType('subject:', SUBJECTS) };
 
 export function kindOf({ types }) {
     return KIND_BY_TYPE.get(types[0]) ?? ANY_KIND;
@@ -75,5 +91,11 @@ export function kindOf({ types }) {
 
 /** The main one first. */
 export function cuisinesOf({ types }) {
-    return types.flatMap((type) => CUISINE_BY_TYPE.get(type) ?? []);
+    return types.flatMap((type) => SPECIALITIES.cuisine.get(type) ?? []);
+}
+
+/** The cuisines or subjects that a place is known by, the main one first. */
+export function specialitiesOf(place) {
+    const known = SPECIALITIES[kindOf(place).knownBy];
+    return place.types.flatMap((type) => known?.get(type) ?? []);
 }

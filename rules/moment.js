@@ -1,6 +1,6 @@
 import { getPosition } from 'suncalc';
+import { MINUTE_MS } from './calendar.js';
 
-const MINUTE_MS = 60 * 1000;
 const SOLAR_MINUTES_PER_DEGREE = 4;
 // A player needs time to get there, so the light is judged a little ahead.
 const ARRIVAL_MS = 20 * MINUTE_MS;

@@ -1,10 +1,11 @@
 // The one score of how well a place suits the moment: its merit, times its timeliness, times its nearness.
 // The server's sample and the phone's deal both draw by it. Each factor is 1 for a place that lacks nothing.
-import { cuisinesOf, kindOf } from './kinds.js';
+import { kindOf, specialitiesOf } from './kinds.js';
 import { isUsuallyShut } from './usualHours.js';
 
 const AWAY_FROM_HOME = 0.6;
-const WORLD_CHAIN = 0.01;
+const NEEDS_TICKET = 0.04;
+const WORLD_CHAIN = 1e-6;
 const LOCAL_CHAIN = 0.5;
 const WELL_KNOWN = 1.8;
 const NO_CUISINE = 0.35;
@@ -13,6 +14,7 @@ const STILL_TRADING = [0.12, 0.6, 0.85, 1];
 const KEPT_EACH_YEAR = 0.88;
 const ASSUMED_AGE_YEARS = 3;
 
+const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
 const WRONG_TIME_OF_DAY = 0.02;
 const USUALLY_SHUT = 0.001;
 const UNSURE_OPEN = { morning: 0.4, lunch: 0.6, afternoon: 0.5, evening: 0.5, late: 0.1 };
@@ -26,13 +28,19 @@ export function meritOf(place, category, year) {
     const signsOfLife = [place.hoursText, place.website, place.phone].filter(Boolean).length;
     return (
         kind.worth *
+        (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
         (place.types.includes('world_chain') ? WORLD_CHAIN : place.chain ? LOCAL_CHAIN : 1) *
         (place.notable ? WELL_KNOWN : 1) *
-        (kind.knownBy === 'cuisine' && cuisinesOf(place).length === 0 ? NO_CUISINE : 1) *
+        (kind.knownBy === 'cuisine' && specialitiesOf(place).length === 0 ? NO_CUISINE : 1) *
         (kind.usualHours ? STILL_TRADING[signsOfLife] : 1) *
         KEPT_EACH_YEAR ** (place.updatedYear ? year - place.updatedYear : ASSUMED_AGE_YEARS)
     );
+}
+
+function suits(place, part) {
+    if (ALSO_SUITS[part]?.some((trait) => place.types.includes(trait))) return true;
+    return (specialitiesOf(place)[0]?.suits ?? kindOf(place).suits).includes(part);
 }
 
 /** How well it suits a moment (moment.js), given that it is not known to be closed. 0 rules it out. */
@@ -40,9 +48,8 @@ export function timeliness(place, category, moment, isKnownOpen) {
     const kind = kindOf(place);
     const afterDark = moment.isDark && !place.types.includes('lit') ? kind.afterDark : null;
     if (afterDark === 'unlit' && category === 'date_night') return 0;
-    const suits = cuisinesOf(place)[0]?.suits ?? kind.suits;
     return (
-        (suits.includes(moment.part) ? 1 : WRONG_TIME_OF_DAY) *
+        (suits(place, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[afterDark] ?? 1) *
         (isKnownOpen || !kind.usualHours ? 1 : isUsuallyShut(place, moment) ? USUALLY_SHUT : UNSURE_OPEN[moment.part])
     );
@@ -54,12 +61,14 @@ export function nearness(distanceM) {
     return 1 / (1 + steps * steps * steps);
 }
 
-/** Places with one key have the same `timeliness`, `varietyOf` and must-haves, so a server judges them once. */
-export function profileKey({ types, setting, priceLevel }) {
-    return `${types} ${setting} ${priceLevel}`;
+/** What a sample and a deck vary: the kind, with its main cuisine or subject. */
+export function varietyOf(place) {
+    return `${place.types[0]} ${specialitiesOf(place)[0]?.id ?? ''}`;
 }
 
-/** What a sample and a deck vary: the kind, with its main cuisine. */
-export function varietyOf(place) {
-    return `${place.types[0]} ${cuisinesOf(place)[0]?.id ?? ''}`;
+const TIMELY_TRAITS = ['lit', ...Object.values(ALSO_SUITS).flat()];
+
+/** Places with one key have the same `timeliness` and `varietyOf`, so a server judges them once. */
+export function profileKey(place) {
+    return `${varietyOf(place)} ${TIMELY_TRAITS.filter((trait) => place.types.includes(trait))}`;
 }

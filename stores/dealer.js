@@ -1,71 +1,78 @@
-import * as v from 'valibot';
-import { dealCards } from '../rules/deck.js';
-import { canReuseFetch } from '../rules/offline.js';
-import { widenSearch } from '../rules/search.js';
-import { Instant, orNull, Place, PlaceId, Point } from '../rules/shapes.js';
+import { MIN_DECK_SIZE } from '../rules/bracket.js';
+import { CATEGORY_IDS } from '../rules/categories.js';
+import { withGame } from '../rules/memory.js';
+import { mustHavesIn } from '../rules/mustHaves.js';
+import { savedPlaces, withSearch } from '../rules/offline.js';
+import { searchAndDeal } from '../rules/search.js';
 import { logFailure } from '../utils/logger.js';
+import { within } from '../utils/time.js';
+import { memoryRecord, searchesRecord } from './dealerRecords.js';
 
-const fetchRecord = (category) => ({
-    name: `places:${category}`,
-    shape: v.object({
-        /** Where the search was made. */
-        origin: Point,
-        /** When. */
-        savedAt: Instant,
-        /** What it found. */
-        places: v.array(Place),
-    }),
-    migrations: [],
-});
-const lastDealRecord = (category) => ({
-    name: `dealt:${category}`,
-    shape: v.object({
-        /** The cards of the category's last game. */
-        placeIds: v.optional(v.array(PlaceId), []),
-        /** Its winner. */
-        winnerPlaceId: orNull(PlaceId),
-    }),
-    migrations: [],
-});
+// On a weak signal, a saved search stands in after this long. With none, the wait goes on.
+const PATIENCE_MS = 3000;
+
+// A search is saved after the first pair has been drawn, and before anyone could pick from it.
+const SAVE_AFTER_MS = 250;
+
+const isPlayable = ({ deck }) => deck.cards.length >= MIN_DECK_SIZE;
 
 /** Turns a position into a deck. What it stores only makes later deals better, so a failure there stops nothing. */
-export default function createDealer({ records }, { places, network, random }) {
-    const recall = (record) => records.read(record).catch(() => null);
-    const keep = (record, data) => records.write(record, data).catch((error) => logFailure('Keeping places', error));
+export default function createDealer({ records }, { places, random }) {
+    let lastUpdate = Promise.resolve();
 
-    async function findPlaces({ origin, category, onRadius }, previous) {
-        function fetchWithin(radius) {
+    async function read(record) {
+        await lastUpdate;
+        return (await records.read(record).catch(() => null)) ?? [];
+    }
+
+    function update(record, change) {
+        lastUpdate = lastUpdate
+            .then(async () => records.write(record, change((await records.read(record)) ?? [])))
+            .catch((error) => logFailure('Keeping places', error));
+    }
+
+    async function dealLive(request, onRadius) {
+        const { origin, category, mustHaves } = request;
+        const dealt = await searchAndDeal((radius, asked) => {
             onRadius(radius);
-            return places.nearby(origin, category, radius);
-        }
+            return places.nearby(origin, category, radius, asked);
+        }, request);
 
-        try {
-            if (await network.isOffline()) throw new Error('This phone has no connection.');
-            const found = await widenSearch(fetchWithin, Date.now(), previous);
+        const search = { origin, mustHaves, savedAt: new Date().toISOString(), places: dealt.found };
+        const save = () => update(searchesRecord(category), (searches) => withSearch(searches, search));
+        if (isPlayable(dealt)) setTimeout(save, SAVE_AFTER_MS);
+        return dealt;
+    }
 
-            const fetched = { origin, savedAt: new Date().toISOString(), places: found };
-            if (canReuseFetch(fetched, origin, Date.now())) keep(fetchRecord(category), fetched);
-            return found;
-        } catch (error) {
-            const earlier = await recall(fetchRecord(category));
-            if (earlier && canReuseFetch(earlier, origin, Date.now())) return earlier.places;
-            throw error;
-        }
+    /** A saved search's deal if it can stand in for the `live` one, which has failed or is slow. Otherwise, that one. */
+    async function dealSaved(request, live) {
+        const saved = savedPlaces(await read(searchesRecord(request.category)), request.origin, request.nowMs);
+        const dealt = await searchAndDeal(() => saved, request);
+        if (isPlayable(dealt)) return dealt;
+        return dealt.shortfall.cause === 'mustHave' ? live.catch(() => dealt) : live;
     }
 
     return {
-        /** Resolves to `{ category, cards, places }`, with fewer than four cards when the area has too few places. */
-        async deal(search) {
-            const { origin, category } = search;
-            const previous = await recall(lastDealRecord(category));
-            const pool = await findPlaces(search, previous);
-            const cards = dealCards({ places: pool, origin, category, nowMs: Date.now(), random, previous });
-            return { category, cards, places: cards.map((card) => pool.find((place) => place.id === card.placeId)) };
+        /** Resolves to a Deck with its `shortfall` (rules/search.js). Rejects when no search can be made or reused. */
+        async deal({ origin, category, mustHaves = [], hiddenIds = [], onRadius }) {
+            const request = {
+                origin,
+                category,
+                mustHaves: mustHavesIn(category, mustHaves),
+                hiddenIds,
+                memory: (await Promise.all(CATEGORY_IDS.map(memoryRecord).map(read))).flat(),
+                nowMs: Date.now(),
+                random,
+            };
+            const live = dealLive(request, onRadius);
+            const inTime = await within(PATIENCE_MS, live).catch(() => null);
+            const { deck, shortfall } = inTime ?? (await dealSaved(request, live));
+            return { ...deck, shortfall };
         },
 
-        /** Keeps a game's cards out of the next deal. */
-        noteDealt({ category, cards, winnerPlaceId }) {
-            keep(lastDealRecord(category), { placeIds: cards.map((card) => card.placeId), winnerPlaceId });
+        /** Rests a game's cards, and its winner once it has one. */
+        noteDealt(game) {
+            update(memoryRecord(game.category), (memory) => withGame(memory, game));
         },
     };
 }

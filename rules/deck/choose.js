@@ -1,66 +1,64 @@
-import { DECK_SIZE } from '../bracket.js';
-import { bandIndex } from '../distance.js';
-import { lowest, pickWeighted } from './draw.js';
+import { kindOf } from '../kinds.js';
+import { nearness, varietyOf } from '../suitability.js';
+import { meaningOf, subjectOf } from '../teasers/leads.js';
+import { isResting } from './candidates.js';
+import { pickWeighted } from './draw.js';
 
-export const MAX_REPEATS = 2;
-const WELL_KNOWN_WANTED = 1;
-const LESSER_KNOWN_WANTED = 3;
+const MAX_OF_A_VARIETY = 2;
+// A place with less than this share of the best appeal left is not in the running, however near it lies.
+const CONTENDS_FROM = 1 / 40;
+// The longest rested keep this share of their appeal, the next longest this share of that, and so on.
+const RESTING = 0.004;
 
-const flavourOf = ({ place }) => place.types.find((type) => type.startsWith('cuisine:')) ?? place.types[0];
+function familyOf(place) {
+    const { isShop, needsTicket, isArtwork } = kindOf(place);
+    return (isShop && 'shop') || (needsTicket && 'show') || (isArtwork && 'artwork') || null;
+}
 
 // Each chosen card that shares a candidate's value multiplies the candidate's chance by `echo`.
-// Four facets that must mix, and four cards wanted for their fame, can never need more than eight cards.
-const FACETS = [
-    { mustMix: true, echo: 0.5, of: ({ place }) => place.types[0] },
-    { mustMix: true, echo: 0.7, of: ({ distanceM }) => bandIndex(distanceM, 'km') },
-    { mustMix: true, echo: 0.85, of: ({ priceBand }) => priceBand },
-    { mustMix: true, echo: 0.85, of: ({ setting }) => setting },
-    { mustMix: false, echo: 0.15, of: flavourOf },
+const LIKENESSES = [
+    { echo: 0.12, of: (place) => meaningOf(subjectOf(place)) },
+    { echo: 0.3, of: familyOf },
+    { echo: 0.6, of: (place) => subjectOf(place).emoji[0] },
+    { echo: 0.85, of: ({ notable }) => Boolean(notable) },
 ];
 
-/** A tier is dealt only when those before it have run out. */
-function tierOf({ wonLast, isRepeat, usuallyShut }, mayRepeat) {
-    if (wonLast) return 5;
-    if (!isRepeat) return usuallyShut ? 2 : 0;
-    if (usuallyShut) return 4;
-    return mayRepeat ? 1 : 3;
-}
-
-/** A test for entries that the deck lacks: a level of fame it is short of, or a change where its cards all agree. */
-function gapTest(chosen) {
-    const wellKnown = chosen.filter(({ candidate }) => candidate.place.notable).length;
-    const wantsWellKnown = wellKnown < WELL_KNOWN_WANTED;
-    const wantsLesserKnown = chosen.length - wellKnown < LESSER_KNOWN_WANTED;
-    const firstValues = chosen[0]?.values ?? [];
-    const unmixed = [...FACETS.keys()].filter(
-        (facet) => FACETS[facet].mustMix && chosen.every(({ values }) => values[facet] === firstValues[facet]),
-    );
-    return ({ candidate, values }) =>
-        (candidate.place.notable ? wantsWellKnown : wantsLesserKnown) ||
-        unmixed.some((facet) => values[facet] !== firstValues[facet]);
-}
-
-function dampenEchoes(entries, pick) {
-    FACETS.forEach(({ echo }, facet) => {
-        for (const entry of entries) if (entry.values[facet] === pick.values[facet]) entry.chance *= echo;
-    });
-}
-
-/** Draws one card at a time: from the best tier left, among those that fill a gap, favouring the least alike. */
-export function chooseCandidates(candidates, random) {
-    const chosen = [];
-    const left = candidates.map((candidate) => ({
+function entriesOf(candidates) {
+    const restingSince = ({ wonAt, dealtAt }) => wonAt || dealtAt;
+    const queue = [...new Set(candidates.filter(isResting).map(restingSince))].sort((a, b) => a - b);
+    return candidates.map((candidate) => ({
         candidate,
-        values: FACETS.map(({ of }) => of(candidate)),
-        chance: 1,
+        appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
+        variety: varietyOf(candidate.place),
+        values: LIKENESSES.map(({ of }) => of(candidate.place)),
     }));
-    while (chosen.length < DECK_SIZE && left.length > 0) {
-        const mayRepeat = chosen.filter(({ candidate }) => candidate.isRepeat).length < MAX_REPEATS;
-        const tier = lowest(left, ({ candidate }) => tierOf(candidate, mayRepeat));
-        const gapFillers = tier.filter(gapTest(chosen));
-        const pick = pickWeighted(gapFillers.length > 0 ? gapFillers : tier, ({ chance }) => chance, random);
-        chosen.push(...left.splice(left.indexOf(pick), 1));
-        dampenEchoes(left, pick);
+}
+
+function chanceOf({ candidate, appeal, values }, chosen) {
+    return LIKENESSES.reduce(
+        (chance, { echo }, at) => {
+            const alike = chosen.filter((other) => values[at] !== null && other.values[at] === values[at]);
+            return chance * echo ** alike.length;
+        },
+        appeal * nearness(candidate.distanceM),
+    );
+}
+
+function drawOne(left, chosen, random) {
+    const best = Math.max(...left.map(({ appeal }) => appeal));
+    const contenders = left.filter(({ appeal }) => appeal >= best * CONTENDS_FROM);
+    const hasRoom = ({ variety }) => chosen.filter((other) => other.variety === variety).length < MAX_OF_A_VARIETY;
+    const varied = contenders.filter(hasRoom);
+    return pickWeighted(varied.length > 0 ? varied : contenders, (entry) => chanceOf(entry, chosen), random);
+}
+
+/** Draws `size` candidates by their score, favouring the least alike. A later pool only fills what the earlier leave. */
+export function chooseCandidates(pools, size, random) {
+    const chosen = [];
+    for (const left of pools.map(entriesOf)) {
+        while (chosen.length < size && left.length > 0) {
+            chosen.push(...left.splice(left.indexOf(drawOne(left, chosen, random)), 1));
+        }
     }
     return chosen.map(({ candidate }) => candidate);
 }

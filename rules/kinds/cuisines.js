@@ -1,3 +1,4 @@
+// The cooking of a country or a region.
 export default {
     african: {
         label: 'African',
@@ -7,7 +8,6 @@ export default {
     american: { label: 'American', emoji: ['🍔', '🥧'], leads: ['American food', 'US classics', 'Stateside plates'] },
     argentinian: { label: 'Argentinian', emoji: ['🥩', '🧉'], leads: ['Argentinian food', 'Asado', 'Pampas cooking'] },
     asian: { label: 'Asian', emoji: ['🥢', '🥡'], leads: ['Asian food', 'Wok dishes', 'Chopstick fare'] },
-    barbecue: { label: 'Barbecue', emoji: ['🍖', '🔥'], leads: ['Barbecue', 'Flame-cooked meat', 'BBQ'] },
     belgian: { label: 'Belgian', emoji: ['🧇', '🍟'], leads: ['Belgian food', 'Brussels cooking', 'Flemish plates'] },
     brazilian: { label: 'Brazilian', emoji: ['🍖', '🥥'], leads: ['Brazilian food', 'Rio flavours', 'South American'] },
     british: { label: 'British', emoji: ['🥧', '🍽️'], leads: ['British food', 'UK classics', 'English plates'] },
@@ -17,9 +17,6 @@ export default {
         leads: ['Caribbean food', 'Island cooking', 'Tropical plates'],
     },
     chinese: { label: 'Chinese', emoji: ['🥡', '🥢'], leads: ['Chinese food', 'Wok dishes', 'Stir-fries'] },
-    curry: { label: 'Curry', emoji: ['🍛'], leads: ['Curry', 'Spiced sauces', 'Rice and spice'] },
-    dim_sum: { label: 'Dim sum', emoji: ['🥟', '🥢'], leads: ['Dim sum', 'Steamed baskets', 'Cantonese bites'] },
-    dumplings: { label: 'Dumpling', emoji: ['🥟'], leads: ['Dumplings', 'Filled parcels', 'Folded bites'] },
     ethiopian: {
         label: 'Ethiopian',
         emoji: ['🍲', '🌶️'],
@@ -41,9 +38,7 @@ export default {
         leads: ['Greek food', 'Aegean cooking', 'Taverna plates'],
         isVeggie: true,
     },
-    grill: { label: 'Grill', emoji: ['🔥', '🍖'], leads: ['Grill', 'Flame-cooked food', 'Charred plates'] },
     hawaiian: { label: 'Hawaiian', emoji: ['🍍', '🌺'], leads: ['Hawaiian food', 'Island plates', 'Pacific cooking'] },
-    hotpot: { label: 'Hot pot', emoji: ['🍲'], leads: ['Hot pot', 'Simmering broth', 'Cook-your-own'] },
     indian: { label: 'Indian', emoji: ['🍛', '🌶️'], leads: ['Indian food', 'Curry', 'South Asian'], isVeggie: true },
     indonesian: {
         label: 'Indonesian',
@@ -70,7 +65,6 @@ export default {
         leads: ['Lebanese food', 'Mezze', 'Levantine plates'],
         isVeggie: true,
     },
-    local: { label: 'Regional', emoji: ['🍲', '🥘'], leads: ['Local dishes', 'Regional food', 'Home cooking'] },
     malaysian: {
         label: 'Malaysian',
         emoji: ['🍜', '🥥'],
@@ -100,7 +94,6 @@ export default {
     pakistani: { label: 'Pakistani', emoji: ['🍛', '🍢'], leads: ['Pakistani food', 'Curry', 'South Asian'] },
     persian: { label: 'Persian', emoji: ['🍢', '🍚'], leads: ['Persian food', 'Iranian cooking', 'Saffron rice'] },
     peruvian: { label: 'Peruvian', emoji: ['🐟', '🌽'], leads: ['Peruvian food', 'Lima cooking', 'South American'] },
-    pizza: { label: 'Pizza', emoji: ['🍕'], leads: ['Pizza', 'Hot slices', 'Cheesy crusts'], isVeggie: true },
     polish: { label: 'Polish', emoji: ['🥟', '🥔'], leads: ['Polish food', 'Pierogi', 'Central European'] },
     portuguese: {
         label: 'Portuguese',
@@ -108,11 +101,7 @@ export default {
         leads: ['Portuguese food', 'Lisbon cooking', 'Iberian plates'],
     },
     russian: { label: 'Russian', emoji: ['🥣', '🥞'], leads: ['Russian food', 'Slavic cooking', 'Hearty plates'] },
-    seafood: { label: 'Seafood', emoji: ['🦐', '🦪'], leads: ['Seafood', 'Fish', 'Ocean catch'] },
     spanish: { label: 'Spanish', emoji: ['🥘', '🍤'], leads: ['Spanish food', 'Iberian cooking', 'Madrid plates'] },
-    steak: { label: 'Steak', emoji: ['🥩'], leads: ['Steak', 'Seared beef', 'Prime cuts'] },
-    sushi: { label: 'Sushi', emoji: ['🍣', '🍱'], leads: ['Sushi', 'Nigiri', 'Maki rolls'] },
-    tapas: { label: 'Tapas', emoji: ['🍤', '🍢'], leads: ['Tapas', 'Small plates', 'Spanish bites'] },
     thai: {
         label: 'Thai',
         emoji: ['🌶️', '🥥'],

@@ -1,51 +1,60 @@
-import { lowest, pickWeighted } from '../deck/draw.js';
+import { teaserOf } from '../card.js';
+import { factsOf } from '../facts.js';
+import { kindOf } from '../kinds.js';
+import { localHour, partOfDay } from '../moment.js';
+import { isMemorial, isSolemn } from '../solemn.js';
+import { closingFacts } from './closingTime.js';
+import { CATEGORY_HOOKS, QUIET_HOOKS, TICKET_HOOKS } from './fallbacks.js';
+import { chooseHooks } from './hooks.js';
+import { chooseLeads } from './leads.js';
 import { hidesNameOf } from './nameRule.js';
-import { SLOT, fillFrame, sourceTiers } from './sources.js';
 
-const QUICK_READ_LENGTH = 44;
-const SLOW_READ_CHANCE = 0.25;
-const STEM_LENGTH = 5;
-const GLUE_WORDS = new Set(['the', 'and', 'for', 'you', 'your', 'with', 'food']);
+const MEMORIAL_PICTURES = ['🕊️', '🕯️', '🥀'];
 
-/** Cut short, so that "loiter" echoes "loitering". */
-function keyWords(text) {
-    const words = text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
-    return words.filter((word) => !GLUE_WORDS.has(word)).map((word) => word.slice(0, STEM_LENGTH));
+/** The hooks that state no fact. A show's is all that its card says, since the ticket matters more than any fact. */
+function plainHooksOf(place, category) {
+    if (kindOf(place).needsTicket) return TICKET_HOOKS;
+    return isSolemn(place) ? QUIET_HOOKS : CATEGORY_HOOKS[category];
 }
 
-function fromRandomStart(items, random) {
-    const start = Math.floor(random() * items.length);
-    return [...items.slice(start), ...items.slice(0, start)];
+function draftOf(place, category, nowMs) {
+    const part = partOfDay(localHour(place, nowMs));
+    const facts = kindOf(place).needsTicket ? [] : [...factsOf(place), ...closingFacts(place, nowMs)];
+    return {
+        place,
+        facts: facts.filter(({ suits }) => !suits || suits.includes(part)),
+        plainHooks: plainHooksOf(place, category),
+        isSolemn: isSolemn(place),
+        hidesName: hidesNameOf(place),
+    };
 }
 
-/** One teaser from a source, or null when the name or the deck so far rules all of them out. */
-function draft({ frames, nouns, weight }, { written, hidesName, echoes, random }) {
-    const firstUsable = (texts) => texts.find((text) => !echoes(text) && hidesName(text)) ?? texts.find(hidesName);
-    const unused = frames.filter((frame) => !written.some((other) => other.frame === frame));
-    const frame = firstUsable(fromRandomStart(unused, random));
-    const noun = frame?.includes(SLOT) ? firstUsable(nouns) : '';
-    if (frame === undefined || noun === undefined) return null;
-
-    const text = fillFrame(frame, noun);
-    if (written.some((other) => other.text === text)) return null;
-    return { text, frame, chance: text.length > QUICK_READ_LENGTH ? weight * SLOW_READ_CHANCE : weight };
+/** The pictures that show what a card says, the best first. */
+function picturesOf({ place, isSolemn: isQuiet }, angle, { fact }) {
+    const { emoji } = kindOf(place);
+    if (isQuiet) return isMemorial(place) ? MEMORIAL_PICTURES : emoji;
+    return [...angle.emoji, ...(angle.fact || angle.emoji.length === 0 ? emoji : []), fact?.emoji].filter(Boolean);
 }
 
-function nextTeaser(place, { category, written, random }) {
-    const usedWords = new Set(written.flatMap(({ text }) => keyWords(text)));
-    const echoes = (text) => keyWords(text).some((word) => usedWords.has(word));
-    const context = { written, hidesName: hidesNameOf(place), echoes, random };
-    // The last tier passes any name and holds a whole deck, so this always returns.
-    for (const sources of sourceTiers(place, category)) {
-        const drafts = sources.map((source) => draft(source, context)).filter(Boolean);
-        const freshest = lowest(drafts, ({ text }) => (echoes(text) ? 1 : 0));
-        if (freshest.length > 0) return pickWeighted(freshest, ({ chance }) => chance, random);
+/** One picture from each list. Those with the least choice choose first, so that few cards share one. */
+function choosePictures(lists) {
+    const chosen = [];
+    for (const [at, pictures] of [...lists.entries()].sort(([, a], [, b]) => a.length - b.length)) {
+        chosen[at] = pictures.find((picture) => !chosen.includes(picture)) ?? pictures[0];
     }
+    return chosen;
 }
 
-/** One teaser for each of a deck's places, in order. No two share a frame, and few share a word. */
-export function writeTeasers({ places, category, random }) {
-    const written = [];
-    for (const place of places) written.push(nextTeaser(place, { category, written, random }));
-    return written.map(({ text }) => text);
+/** The `{ teaser, lead, emoji, fact }` of each of a deck's places, in order. */
+export function writeTeasers({ places, category, nowMs, random }) {
+    const drafts = places.map((place) => draftOf(place, category, nowMs));
+    const angles = chooseLeads(drafts, category);
+    const hooks = chooseHooks(drafts, angles, random);
+    const pictures = choosePictures(drafts.map((draft, at) => picturesOf(draft, angles[at], hooks[at])));
+    return angles.map(({ lead }, at) => ({
+        teaser: teaserOf(lead, hooks[at].hook),
+        lead,
+        emoji: pictures[at],
+        fact: hooks[at].fact?.id ?? null,
+    }));
 }

@@ -17,8 +17,8 @@ const withNeighbours = (point, fields) => [placeRecord({ ...point, ...fields }),
 
 export const WORLD = [
     ...FIXTURE_PLACES,
-    ...withNeighbours(HARBOR, { name: 'Blue Harbor Cafe', types: ['harbor'] }),
-    ...withNeighbours(QUIET_HARBOR, { name: 'Blue Door', types: ['harbor'] }),
+    ...withNeighbours(HARBOR, { name: 'Blue Harbor Cafe', types: ['restaurant', 'beside:harbor'] }),
+    ...withNeighbours(QUIET_HARBOR, { name: 'Blue Door', types: ['restaurant', 'beside:harbor'] }),
     ...withNeighbours(ODD_NAMES, { name: ODD_NAME, providerId: 'osm:way/77', hours: '24/7' }),
     ...withNeighbours(LONG_NAMES, {
         name: LONG_NAME,

@@ -105,7 +105,7 @@ test('an ad that never ends can be skipped, and a deck left waiting behind it is
 test('everything that release 1.0.0 stored still opens', async () => {
     await AsyncStorage.multiSet(Object.entries(RELEASE_1).map(([key, record]) => [key, JSON.stringify(record)]));
     jest.setSystemTime(Date.parse(RELEASE_1['whimbout:places:feed_me'].data.savedAt));
-    await launch({ network: { isOffline: async () => true } });
+    await launch({ places: { nearby: () => Promise.reject(new Error('No signal')) } });
     expect(screen.getByTestId('games-left')).toHaveTextContent('Unlimited');
     expect(screen.getByTestId('streak')).toHaveTextContent(/1 day/);
     expect(screen.getByTestId('origin')).toHaveTextContent('Fableton');

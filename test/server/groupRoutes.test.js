@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { dealCards } from '../../rules/deck.js';
 import { LONDON_FOOD, startBackend } from '../support/backend.js';
 import { playSecondCards, SECOND_CARDS_WINNER } from '../support/backendClient.js';
+import { deal } from '../support/deckPool.js';
 import { hostingBody } from '../support/groupDeck.js';
-import seededRandom from '../support/seededRandom.js';
 
 const refusal = ({ status, body }) => [status, body.error];
 
@@ -92,8 +91,7 @@ test('a deck dealt from /places comes back to the guests whole, in every categor
     const api = await startBackend(t);
     for (const category of CATEGORY_IDS) {
         const pool = (await api.get(LONDON_FOOD.replace('feed_me', category))).body.places;
-        const deal = { origin: pool[0], category, nowMs: Date.now(), random: seededRandom(6), previous: null };
-        const cards = dealCards({ ...deal, places: pool });
+        const cards = deal(pool, { origin: pool[0], category });
         const places = cards.map(({ placeId }) => pool.find(({ id }) => id === placeId));
         const lobby = await api.openLobby(2, { category, cards, places });
 

@@ -1,0 +1,40 @@
+import { metresBetween } from '../geo.js';
+import { isHidden } from '../hiding.js';
+import { isDealable, openStatus } from '../hours.js';
+import { recall } from '../memory.js';
+import { momentAt } from '../moment.js';
+import { hasAll, reachOf } from '../mustHaves.js';
+import { meritOf, timeliness } from '../suitability.js';
+import { isLikelyShut } from '../usualHours.js';
+import { groupByChain } from './chains.js';
+
+/**
+ * The places of a pool that may be dealt, each with its `appeal`: its score, distance aside.
+ * A chain is one candidate, which stands for its nearest branch that is likely to be open, and rests if any branch does.
+ */
+export function candidatesIn(places, { origin, category, nowMs, mustHaves, hiddenIds, memory }) {
+    if (places.length === 0) return [];
+    const moment = momentAt({ ...places[0], ...origin }, nowMs);
+    const year = new Date(nowMs).getUTCFullYear();
+    const restOf = recall(memory, nowMs);
+
+    function judge(place) {
+        const status = openStatus(place, nowMs);
+        const distanceM = Math.round(metresBetween(origin, place));
+        const isWanted = hasAll(place, mustHaves) && distanceM <= reachOf(mustHaves);
+        if (!isDealable(status) || !isWanted || isHidden(place, hiddenIds)) return [];
+        const appeal = meritOf(place, category, year) * timeliness(place, category, moment, status === 'open');
+        return appeal > 0 ? { place, distanceM, appeal, usuallyShut: isLikelyShut(place, nowMs) } : [];
+    }
+
+    return groupByChain(places).flatMap((branches) => {
+        const [best] = branches
+            .flatMap(judge)
+            .sort((a, b) => a.usuallyShut - b.usuallyShut || a.distanceM - b.distanceM);
+        return best ? { ...best, ...restOf(branches) } : [];
+    });
+}
+
+export const likelyOpen = (candidates) => candidates.filter(({ usuallyShut }) => !usuallyShut);
+
+export const isResting = ({ wonAt, dealtAt }) => wonAt > 0 || dealtAt > 0;

@@ -1,0 +1,122 @@
+// What a place's record says of it, in words for a card and for its page.
+import { cuisinesOf, kindOf, specialitiesOf } from './kinds.js';
+import { TRAIT_FACTS } from './traits.js';
+
+/** Every field of a fact, with its default. */
+const ANY_FACT = {
+    /** Facts that say the same sort of thing share an id, and a deck states each id at most three times. */
+    id: null,
+    /** How a place's page lists it. */
+    label: null,
+    /** How much it tells, from 1 to 10. */
+    interest: 1,
+    /** Plain ways for a card to say it, in up to five words. */
+    hooks: [],
+    /** Playful ways, which a solemn place never gets. */
+    quips: [],
+    /** Words that put it in the lead, before one of the kind's `nouns`. */
+    modifiers: [],
+    /** A picture of it. */
+    emoji: null,
+    /** Its name in a list of what lies in a park. */
+    item: null,
+    /** The parts of the day in which it holds. Null for all of them. */
+    suits: null,
+};
+
+export const fact = (fields) => ({ ...ANY_FACT, ...fields });
+
+const HECTARE_M2 = 10000;
+const PITCH_M2 = 7140;
+const POCKET_UNDER_M2 = 4000;
+const BIG_FROM_M2 = 5 * HECTARE_M2;
+const OLD_BEFORE_YEAR = 1990;
+const TALL_FROM_M = 4;
+const HIGH_FROM_M = 40;
+const MAKER_MAX = 26;
+
+const rounded = (number) => Number(number.toPrecision(2)).toLocaleString('en');
+
+function size({ areaM2 }, kind) {
+    if (!areaM2 || kind.setting !== 'outdoor') return null;
+    const label = areaM2 < 2 * HECTARE_M2 ? `${rounded(areaM2)} m²` : `${rounded(areaM2 / HECTARE_M2)} hectares`;
+    const sized = { id: 'size', label, interest: 4 };
+    if (areaM2 < POCKET_UNDER_M2) {
+        const hooks = ['pocket-sized', 'a small one'];
+        return { ...sized, hooks, quips: ['too small to get lost'], modifiers: ['Pocket', 'Tiny'], emoji: '🍀' };
+    }
+    const pitches = rounded(Math.round(areaM2 / PITCH_M2));
+    if (pitches === '1') return { ...sized, hooks: ['about one football pitch big'] };
+    const hooks = [`${pitches} football pitches big`, `room for ${pitches} football pitches`];
+    return { ...sized, hooks, ...(areaM2 >= BIG_FROM_M2 && { interest: 7, modifiers: ['Big', 'Large'], emoji: '🏞️' }) };
+}
+
+function founding({ foundedYear: year }, kind) {
+    if (!year) return null;
+    const isBusiness = kind.isVenue || kind.isShop;
+    return {
+        id: 'founded',
+        label: `${isBusiness ? 'Since' : 'From'} ${year}`,
+        interest: year < OLD_BEFORE_YEAR ? 9 : 3,
+        hooks: [isBusiness ? `going since ${year}` : `dating from ${year}`, `since ${year}`],
+        quips: [`class of ${year}`],
+    };
+}
+
+function height({ heightM }) {
+    if (!(heightM >= TALL_FROM_M)) return null;
+    const tall = `${Math.round(heightM)} m tall`;
+    return { id: 'height', label: tall, interest: 7, hooks: [tall, `standing ${tall}`], modifiers: ['Tall'] };
+}
+
+function elevation({ elevationM }) {
+    if (!(elevationM >= HIGH_FROM_M)) return null;
+    const metres = `${Math.round(elevationM).toLocaleString('en')} m`;
+    return { id: 'height', label: `${metres} up`, interest: 7, hooks: [`${metres} above sea level`, `${metres} up`] };
+}
+
+function authorship({ maker }, kind) {
+    if (!maker) return null;
+    const hooks = maker.length > MAKER_MAX ? [] : [`${kind.isArtwork ? 'made' : 'designed'} by ${maker}`];
+    return { id: 'maker', label: `By ${maker}`, interest: 8, hooks };
+}
+
+function renown({ notable, types }) {
+    if (!notable || types.includes('famous')) return null;
+    return {
+        id: 'fame',
+        label: 'Well known',
+        interest: 2,
+        hooks: ['a well-known one', 'of some renown', 'a noted spot'],
+    };
+}
+
+/** Each cuisine is a fact for a card that leads with something else. */
+function menu(cuisine) {
+    const food = cuisine.isDish ? cuisine.leads[0].toLowerCase() : `${cuisine.label} food`;
+    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `plus ${food}`], emoji: cuisine.emoji[0] };
+}
+
+/** The facts that hold at any hour, the most telling first. */
+export function factsOf(place) {
+    const kind = kindOf(place);
+    const traits = place.types.filter((type) => TRAIT_FACTS.has(type) && !kind.implies.includes(type));
+    return [
+        ...traits.map((id) => ({ id, ...TRAIT_FACTS.get(id) })),
+        ...[size, founding, height, elevation, authorship, renown].flatMap((read) => read(place, kind) ?? []),
+        ...cuisinesOf(place).map(menu),
+    ]
+        .map(fact)
+        .sort((a, b) => b.interest - a.interest);
+}
+
+export function factLabels(place) {
+    return factsOf(place).flatMap(({ label }) => label ?? []);
+}
+
+/** What a place is, for its page: "Ramen restaurant". */
+export function labelOf(place) {
+    const { label } = kindOf(place);
+    const [speciality] = specialitiesOf(place);
+    return speciality ? `${speciality.label} ${label.split(' ').pop().toLowerCase()}` : label;
+}

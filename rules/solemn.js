@@ -1,0 +1,20 @@
+import { kindOf } from './kinds.js';
+import { fold } from './text.js';
+
+const SOLEMN_WORDS = [
+    /memori|rememb|holocaust|shoah|genocid|slave|victim|terror|massacre|martyr|resistance|liberation|\bwar\b/,
+    /cemeter|burial|churchyard|graveyard|\b(grave|tomb|crypt)s?\b|mausole|catacomb|ossuar|jewish|judisch|ebraic/,
+    /gedenk|mahnmal|opfer|\bstasi|liberazione|deporta|internment|мемориал|памят|блокад|жертв|кладбищ|慰霊|墓/,
+    /9\/11|\bsept\w*\.? 11|\b11\w*\.? (of |de )?se[pt]t/,
+];
+
+/** A museum, park or sculpture can be a memorial with no tag to say so. This is tried on its folded name. */
+export const SOLEMN_NAME = new RegExp(SOLEMN_WORDS.map(({ source }) => source).join('|'));
+
+/** Whether a place remembers the dead or a wrong, though places of its kind mostly do not. */
+export function isMemorial(place) {
+    if (place.types.includes('solemn')) return true;
+    return !kindOf(place).isVenue && SOLEMN_NAME.test(fold(`${place.name} ${place.nameEn ?? ''}`));
+}
+
+export const isSolemn = (place) => kindOf(place).isSolemn || isMemorial(place);

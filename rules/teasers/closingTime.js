@@ -1,0 +1,32 @@
+import { HOUR_MS } from '../calendar.js';
+import { fact } from '../facts.js';
+import { closesAt } from '../hours.js';
+import { kindOf, specialitiesOf } from '../kinds.js';
+import { localHour } from '../moment.js';
+
+const [NOON, EVENING, LATE, MIDNIGHT, DAWN] = [12, 17, 22, 24, 29];
+// Words read the same on every phone in a group, whatever its time format.
+const HOUR_WORDS = 'midnight one two three four five six seven eight nine ten eleven'.split(' ');
+
+/** `hour` counts on past midnight, so 26 is 02:00. */
+function untilWords(hour) {
+    if (hour >= DAWN) return ['all night', 'right through tonight'];
+    const word = HOUR_WORDS[Math.floor(hour) % NOON];
+    const time = hour >= MIDNIGHT + 1 ? `${word} tonight` : word;
+    return (Number.isInteger(hour) ? ['until', 'till'] : ['past', 'till gone']).map((until) => `${until} ${time}`);
+}
+
+/** How late a place stays open, as a list of no fact or one. */
+export function closingFacts(place, nowMs) {
+    const closesMs = closesAt(place, nowMs);
+    if (closesMs === null) return [];
+    const now = localHour(place, nowMs);
+    const closes = Math.round((now + (closesMs - nowMs) / HOUR_MS) * 12) / 12 + (now < DAWN - MIDNIGHT ? MIDNIGHT : 0);
+    if (closes < NOON + 1) return [];
+
+    const verb = specialitiesOf(place)[0]?.verb ?? kindOf(place).verb;
+    const ends = untilWords(closes);
+    const matters = closes >= LATE && (now >= EVENING || now < DAWN - MIDNIGHT);
+    const [hooks, quips] = ['open', verb].map((doing) => ends.map((end) => `${doing} ${end}`));
+    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips })];
+}

@@ -1,0 +1,52 @@
+// What a card says about why this one.
+import { teaserOf } from '../card.js';
+import { lowest, pickWeighted } from '../deck/draw.js';
+import { TEASER_MAX } from '../shapes.js';
+import { LAST_HOOK } from './fallbacks.js';
+import { meaningOf } from './leads.js';
+
+const MAX_WORDS = 8;
+const MAX_USES = 3;
+// Each card that states a kind of fact makes it this much less telling on the next.
+const ECHO = 0.5;
+
+/** "with a lake and a café" */
+function pairedHooks(fact, facts) {
+    const other = fact.item && facts.find(({ item }) => item && item !== fact.item);
+    return other ? [`with ${fact.item} and ${other.item}`] : [];
+}
+
+/** The facts that a card can state beside its lead, each with the `texts` that fit. */
+function statable({ facts, isSolemn }, angle, fits) {
+    const unsaid = facts.filter((fact) => fact !== angle.fact && fact.cuisine?.leads[0] !== meaningOf(angle));
+    return unsaid
+        .map((fact) => {
+            const texts = [...pairedHooks(fact, unsaid), ...(isSolemn ? [] : fact.quips), ...fact.hooks];
+            return { ...fact, texts: texts.filter(fits) };
+        })
+        .filter(({ texts }) => texts.length > 0);
+}
+
+/** A `{ hook, fact }` for each draft and its angle. Places with the fewest facts choose first. */
+export function chooseHooks(drafts, angles, random) {
+    const options = drafts.map((draft, at) => {
+        function fits(hook) {
+            const teaser = teaserOf(angles[at].lead, hook);
+            return teaser.split(' ').length <= MAX_WORDS && teaser.length <= TEASER_MAX && draft.hidesName(hook);
+        }
+        return { at, fits, facts: statable(draft, angles[at], fits) };
+    });
+
+    const chosen = [];
+    const usesOf = ({ id }) => chosen.filter(({ fact }) => fact?.id === id).length;
+    for (const { at, fits, facts } of options.sort((a, b) => a.facts.length - b.facts.length)) {
+        const allowed = facts.filter((fact) => usesOf(fact) < MAX_USES);
+        const [fact] = lowest(allowed, (each) => -each.interest * ECHO ** usesOf(each));
+        const texts = fact?.texts ?? drafts[at].plainHooks.filter(fits);
+        const freshest = lowest(texts, (text) => chosen.filter(({ hook }) => hook === text).length);
+        // A fact's wordings come best first.
+        const weightOf = (text) => (fact ? ECHO ** freshest.indexOf(text) : 1);
+        chosen[at] = { fact, hook: pickWeighted(freshest, weightOf, random) ?? LAST_HOOK };
+    }
+    return chosen;
+}

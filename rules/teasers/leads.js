@@ -1,0 +1,44 @@
+// What a card says that its place is.
+import { kindOf, specialitiesOf } from '../kinds.js';
+import { GENERIC_LEADS, LAST_LEAD } from './fallbacks.js';
+
+/** The most telling entry of the catalogue that fits a place. */
+export const subjectOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
+
+/** The `leads` of one angle are synonyms, so the first stands for what they all mean. */
+export const meaningOf = ({ leads }) => leads[0];
+
+/** "Rooftop bar", "Pocket park": the angles that tell two places of one kind apart. */
+function factAngles({ place, facts }) {
+    const { nouns } = kindOf(place);
+    return facts.map((fact) => ({
+        fact,
+        leads: fact.modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`)),
+        emoji: fact.emoji ? [fact.emoji] : [],
+    }));
+}
+
+/** Every true way to lead, the best first. A fact comes first only when it has a rival, and a hook to spare. */
+function anglesOf(draft, hasRival) {
+    const kind = kindOf(draft.place);
+    const byKind = hasRival && draft.facts.length > 1 ? [...factAngles(draft), kind] : [kind, ...factAngles(draft)];
+    return [...specialitiesOf(draft.place), ...byKind].filter(({ leads }) => leads.some(draft.hidesName));
+}
+
+/** An angle for each draft, with the `lead` that words it. No two mean the same while a place has another to take. */
+export function chooseLeads(drafts, category) {
+    const meanings = drafts.map(({ place }) => meaningOf(subjectOf(place)));
+    const hasRival = (at) => meanings.some((meaning, other) => other !== at && meaning === meanings[at]);
+    const options = drafts.map((draft, at) => ({ at, angles: anglesOf(draft, hasRival(at)) }));
+    const generic = { leads: [...GENERIC_LEADS[category], LAST_LEAD], emoji: [] };
+
+    const chosen = [];
+    for (const { at, angles } of options.sort((a, b) => a.angles.length - b.angles.length)) {
+        const isFree = (angle) => !chosen.some((other) => meaningOf(other) === meaningOf(angle));
+        const isFresh = (angle) => !angle.fact || !chosen.some(({ fact }) => fact?.id === angle.fact.id);
+        const free = angles.filter(isFree);
+        const angle = free.find(isFresh) ?? free[0] ?? angles[0] ?? generic;
+        chosen[at] = { ...angle, lead: angle.leads.find(drafts[at].hidesName) };
+    }
+    return chosen;
+}

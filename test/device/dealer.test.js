@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import FakeTimers from '@sinonjs/fake-timers';
+import { countOf, hoursAfterNoon, many, NOON_MS } from '../support/deckPool.js';
+import seededRandom from '../support/seededRandom.js';
+import { launchStores, memoryStorage } from '../support/standIns.js';
+
+const RELEASE_1 = JSON.parse(readFileSync(new URL('../fixtures/stored-1.0.0.json', import.meta.url)));
+const NO_SIGNAL = new Error('No signal');
+const failing = () => Promise.reject(NO_SIGNAL);
+
+/** `deal(answer, fields)` deals from whatever `answer` gives, and lets a minute pass. */
+async function openPhone(t, rows = {}, now = NOON_MS) {
+    const clock = FakeTimers.install({ now, toFake: ['Date', 'setTimeout', 'clearTimeout'] });
+    t.after(() => clock.uninstall());
+    const places = {};
+    const { dealer } = await launchStores({ storage: memoryStorage(rows), places, random: seededRandom(1) });
+
+    async function deal(answer, fields) {
+        places.nearby = answer;
+        const dealing = dealer.deal({ origin: { lat: 0, lng: 0 }, category: 'feed_me', onRadius() {}, ...fields });
+        const [deck] = await Promise.all([dealing, clock.tickAsync('01:00')]);
+        return deck;
+    }
+    return { clock, dealer, deal };
+}
+
+test('cards rest across categories, those of an abandoned game too', async (t) => {
+    const { dealer, deal } = await openPhone(t);
+    const abandoned = await deal(() => many(8, 'old'));
+    dealer.noteDealt({ ...abandoned, startedAt: new Date().toISOString(), winnerPlaceId: null });
+
+    const { cards } = await deal(() => [...many(8, 'old'), ...many(8, 'new')], { category: 'date_night' });
+    assert.equal(countOf('new', cards), 8);
+});
+
+test('on a weak signal a saved search stands in early, and with none the wait goes on', async (t) => {
+    const { deal } = await openPhone(t);
+    const slowly = (prefix) => () => new Promise((resolve) => setTimeout(resolve, 12000, many(8, prefix)));
+    assert.equal(countOf('first', (await deal(slowly('first'))).cards), 8);
+    assert.equal(countOf('first', (await deal(slowly('second'))).cards), 8);
+});
+
+test('offline, the search for home outlives a game across town', async (t) => {
+    const { deal } = await openPhone(t);
+    await deal(() => many(8, 'home'));
+    await deal(() => many(8, 'away'), { origin: { lat: 0.02, lng: 0 } });
+
+    assert.equal(countOf('home', (await deal(failing)).cards), 8);
+    assert.deepEqual((await deal(failing, { mustHaves: ['cheap'] })).shortfall, {
+        cause: 'mustHave',
+        mustHave: 'cheap',
+    });
+    await assert.rejects(deal(failing, { origin: { lat: 0.5, lng: 0 } }), NO_SIGNAL);
+});
+
+test('a saved search has its hours judged again, whatever `openNow` said', async (t) => {
+    const { clock, deal } = await openPhone(t);
+    const between = (from, to) => ({ openNow: from < 0, openSpans: [[from, to].map(hoursAfterNoon)] });
+    await deal(() => [...many(8, 'lunch', between(-1, 3)), ...many(8, 'dinner', between(6, 10))]);
+    await clock.tickAsync('07:00:00');
+    assert.equal(countOf('dinner', (await deal(failing)).cards), 8);
+});
+
+test("release 1's saved search plays offline, and its last winner still rests", async (t) => {
+    const { origin, savedAt } = RELEASE_1['whimbout:places:feed_me'].data;
+    const rows = Object.fromEntries(Object.entries(RELEASE_1).map(([key, row]) => [key, JSON.stringify(row)]));
+    const { deal } = await openPhone(t, rows, Date.parse(savedAt));
+    const { winnerPlaceId } = RELEASE_1['whimbout:dealt:feed_me'].data;
+
+    const { places } = await deal(failing, { origin });
+    assert.ok(places.length >= 4);
+    const winner = { ...many(1, 'won', { metres: 1 })[0], providerId: winnerPlaceId };
+    assert.equal(countOf('new', (await deal(() => [winner, ...many(8, 'new', { metres: 2900 })])).cards), 8);
+});

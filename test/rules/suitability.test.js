@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { momentAt } from '../../rules/moment.js';
+import { countsOf, decksOf, hoursAfterNoon, many, openUntil, shareOf } from '../support/deckPool.js';
+
+const CUISINES = 'thai greek sushi ramen tapas french indian steak'.split(' ');
+const at = (hour, category = 'feed_me') => ({ category, nowMs: hoursAfterNoon(hour - 12) });
+const ofKinds = (prefix, kinds, ...traits) =>
+    kinds.split(' ').flatMap((kind) => many(4, prefix + kind, { types: [kind, ...traits] }));
+
+function meals(prefix, fields, ...traits) {
+    return CUISINES.flatMap((id) =>
+        many(3, prefix + id, { types: ['restaurant', `cuisine:${id}`, ...traits], ...fields }),
+    );
+}
+
+test('cafés lead at breakfast and meals at dinner, though all are open', () => {
+    const places = [...meals('meal'), ...ofKinds('light', 'cafe coffee_shop bakery dessert_shop tea_house juice_bar')];
+    const open = places.map((place) => ({ ...place, ...openUntil(24) }));
+    assert.ok(shareOf('light', decksOf(open, at(32.5))) > 0.8);
+    assert.ok(shareOf('light', decksOf(open, at(19.5))) < 0.1);
+});
+
+const RIVALS = [
+    ['near places', { metres: 400 }, { metres: 1800 }],
+    ['places with a website', { website: 'https://example.com' }, {}],
+    ['places that were mapped lately', { updatedYear: 2026 }, { updatedYear: 2011 }],
+    ['places known to be open late', openUntil(13), {}, 22.2],
+];
+
+for (const [better, fields, otherFields, hour = 12] of RIVALS) {
+    test(`${better} take most of the cards`, () => {
+        assert.ok(
+            shareOf('better', decksOf([...meals('better', fields), ...meals('other', otherFields)], at(hour))) > 0.75,
+        );
+    });
+}
+
+test('well-known and obscure places mix', () => {
+    const share = shareOf('known', decksOf([...meals('known', { notable: true }), ...meals('obscure')]));
+    assert.ok(share > 0.4 && share < 0.75);
+});
+
+test('world chains only fill a deck', () => {
+    const chains = meals('chain', { metres: 50, website: 'https://example.com' }, 'world_chain');
+    assert.deepEqual(countsOf('chain', decksOf([...chains, ...many(8, 'own', { metres: 2500 })])), [0]);
+    assert.deepEqual(countsOf('chain', decksOf([...chains, ...many(5, 'own')])), [3]);
+});
+
+test('Big Brain deals museums before bookshops', () => {
+    const museums = ['art', 'history', 'science', 'music'].flatMap((id) => ofKinds(id, 'museum', `subject:${id}`));
+    const decks = decksOf([...museums, ...many(16, 'shop', { types: ['bookshop'] })], at(14, 'big_brain'));
+    assert.ok(shareOf('shop', decks) <= 1 / 8);
+});
+
+test('after dark, Date Night has no unlit garden, even to fill the deck', () => {
+    const places = [...ofKinds('dark', 'garden'), ...ofKinds('lit', 'garden', 'lit')];
+    assert.deepEqual(countsOf('dark', decksOf(places, at(15, 'date_night'))), [4]);
+    assert.deepEqual(countsOf('dark', decksOf(places, at(20, 'date_night'))), [0]);
+    assert.deepEqual(countsOf('lit', decksOf(places, at(20, 'date_night'))), [4]);
+});
+
+test('after dark, Touch Grass leads with viewpoints, promenades and squares', () => {
+    const places = [...ofKinds('bright', 'viewpoint promenade square'), ...ofKinds('green', 'park garden forest lake')];
+    assert.deepEqual(
+        countsOf('bright', decksOf(places, at(21, 'touch_grass'))).filter((count) => count < 6),
+        [],
+    );
+    assert.ok(shareOf('bright', decksOf(places, at(14, 'touch_grass'))) < 0.55);
+});
+
+test('a show is rare, and says that it needs a ticket', () => {
+    const decks = decksOf(
+        [...meals('meal'), ...ofKinds('show', 'theatre concert_hall', 'historic')],
+        at(19, 'date_night'),
+    );
+    const shows = decks.flat().filter(({ placeId }) => placeId.startsWith('show'));
+    assert.ok(shows.length > 0 && shareOf('show', decks) < 0.08);
+    for (const { teaser } of shows) assert.match(teaser, /ticket|book a seat/);
+});
+
+test('dark follows the sun, not the clock', () => {
+    const isDarkAtTen = (month) =>
+        momentAt({ lat: 60, lng: 30, utcOffsetMinutes: 180 }, Date.UTC(2026, month, 21, 19)).isDark;
+    assert.deepEqual([isDarkAtTen(5), isDarkAtTen(11)], [false, true]);
+});
