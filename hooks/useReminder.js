@@ -5,7 +5,7 @@ import useServices from './useServices.js';
 import useSettings from './useSettings.js';
 import useStores from './useStores.js';
 
-/** The reminder is on only while the system still allows it. `problem` is null, 'refused' or 'failed'. */
+/** The reminder is on only while the system still allows it. `problem` is null, 'refused' or an error. */
 export default function useReminder() {
     const { notifier, clock } = useServices();
     const { settings } = useStores();
@@ -28,7 +28,7 @@ export default function useReminder() {
             setProblem(isWanted && !isScheduled ? 'refused' : null);
         } catch (error) {
             logFailure('Setting the reminder', error);
-            setProblem('failed');
+            setProblem(error);
         }
     }
 

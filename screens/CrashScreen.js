@@ -11,7 +11,7 @@ export default function CrashScreen({ error, onRetry }) {
                 topic="The app crashed"
                 title="Something broke"
                 text="That one is on us. Your saved games are safe."
-                cause={String(error)}
+                error={error}
                 onRetry={onRetry}
                 onSupport={useSupport()}
             />

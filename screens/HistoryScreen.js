@@ -17,7 +17,7 @@ import { counted } from '../utils/format.js';
 
 export default function HistoryScreen({ navigation }) {
     const { history } = useStores();
-    const { status, rows, unread } = useStore(history);
+    const { status, rows, unread, error } = useStore(history);
     const contactSupport = useSupport();
     const [deletion, setDeletion] = useState(null);
     const count = rows.length + unread.length;
@@ -77,7 +77,8 @@ export default function HistoryScreen({ navigation }) {
                     icon={TriangleAlert}
                     topic="History"
                     title="History didn't open"
-                    cause="This phone's storage could not be read. Nothing was deleted."
+                    error={error}
+                    text="This phone's storage could not be read. Nothing was deleted."
                     onRetry={history.open}
                     onSupport={contactSupport}
                 />

@@ -32,7 +32,7 @@ export default function Overlays() {
                         onDismiss={writes.dismiss}
                     >
                         <TextButton label="Retry" onPress={writes.retry} testID="retry-save" />
-                        <SupportLink onPress={() => contactSupport(aboutFailure('Saving', failure.message))} />
+                        <SupportLink onPress={() => contactSupport(aboutFailure('Saving', failure))} />
                     </Notice>
                 </SafeAreaView>
             )}

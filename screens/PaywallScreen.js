@@ -39,12 +39,13 @@ function pitchFor(wish, isPro) {
 export default function PaywallScreen({ navigation, route }) {
     const { wish } = route.params ?? {};
     const { entitlement } = useStores();
-    const { status, plans, retry } = usePlans();
+    const { status, plans, error: plansError, retry } = usePlans();
     const isPro = useIsPro();
     const startGame = useStartGame();
     const handoff = useHandoff();
     const contactSupport = useSupport();
     const [attempt, setAttempt] = useState(null);
+    const [storeError, setStoreError] = useState(null);
     const isBusy = attempt === 'busy';
     const message = isPro ? null : (MESSAGES[attempt] ?? MESSAGES[status]);
     const { title, subtitle } = pitchFor(wish, isPro);
@@ -56,10 +57,12 @@ export default function PaywallScreen({ navigation, route }) {
     async function askStore(request, outcomeOf, failure) {
         if (status === 'unavailable') return;
         setAttempt('busy');
+        setStoreError(null);
         try {
             setAttempt(outcomeOf(await request()));
         } catch (error) {
             logFailure('The store', error);
+            setStoreError(error);
             setAttempt(failure);
         }
     }
@@ -77,7 +80,11 @@ export default function PaywallScreen({ navigation, route }) {
             {message && (
                 <Notice {...message}>
                     {status === 'failed' && <TextButton label="Retry" onPress={retry} />}
-                    <SupportLink onPress={() => contactSupport(aboutFailure('Whimbout Pro', message.title))} />
+                    <SupportLink
+                        onPress={() =>
+                            contactSupport(aboutFailure('Whimbout Pro', message.title, storeError ?? plansError))
+                        }
+                    />
                 </Notice>
             )}
             <Columns>

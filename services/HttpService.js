@@ -2,11 +2,14 @@ import axios from 'axios';
 
 const TIMEOUT_MS = 4000;
 
-/** `message` is a sentence for the player. `status` is null when our server gave no answer. */
+/** `message` is a sentence for the player, and `detail` is for Support. `status` is null unless our server refused. */
 class BackendError extends Error {
-    constructor(message = "Whimbout's server can't be reached.", status = null) {
-        super(message);
-        this.status = status;
+    constructor({ response, code }) {
+        const sentence = response?.data?.error;
+        const isRefusal = typeof sentence === 'string';
+        super(isRefusal ? sentence : "Whimbout's server can't be reached.");
+        this.status = isRefusal ? response.status : null;
+        this.detail = `${response ? `HTTP ${response.status}` : 'No answer'} (${code})`;
     }
 }
 
@@ -20,11 +23,10 @@ export default function createHttpService(baseURL) {
     });
 
     async function send(request) {
-        const response = await client.request(request).catch(({ response: refusal }) => {
-            const sentence = refusal?.data?.error;
-            throw typeof sentence === 'string' ? new BackendError(sentence, refusal.status) : new BackendError();
+        const response = await client.request(request).catch((error) => {
+            throw new BackendError(error);
         });
-        if (!response.data) throw new BackendError();
+        if (!response.data) throw new BackendError({ response, code: 'empty reply' });
         return response.data;
     }
 

@@ -1,20 +1,44 @@
 import encodeText from './encodeText.js';
 
 const ROOM_TO_WRITE = '\n\n\n';
+const CAUSE_MAX = 400;
+// An error's own words can quote a request or a stored record.
+const DEGREES = /-?\b\d{1,3}\.\d{3,}/g;
 
-/** `facts` are lines about what went wrong. They join the footer, which never holds a position or past games. */
-export function supportMail({ topic = 'Support', facts = [] }, { address, version, platform, plan }) {
-    const details = [...facts, `App: Whimbout ${version}`, `Platform: ${platform}`, `Plan: ${plan}`].join('\n');
-    const subject = `Whimbout: ${topic}`.replace(/\s+/g, ' ');
+// A name with a line break in it must not pass for another fact.
+const oneLine = (text) => text.replace(/\s+/g, ' ');
+
+function causeLines(cause) {
+    const status = cause.detail ?? cause.code;
+    return [`Cause: ${String(cause).replace(DEGREES, '…').slice(0, CAUSE_MAX)}`, status && `Status: ${status}`];
+}
+
+/** `facts` are lines about what went wrong, and join the footer. `opening` is the first line, above room to write. */
+export function supportMail({ topic = 'Support', opening = '', facts = [] }, { address, version, platform, plan }) {
+    const details = [...facts, `App: Whimbout ${version}`, `Platform: ${platform}`, `Plan: ${plan}`]
+        .filter(Boolean)
+        .map(oneLine)
+        .join('\n');
     // RFC 6068 wants every line break in a body as CRLF.
-    const body = `${ROOM_TO_WRITE}---\n${details}`.replace(/\r\n?|\n/g, '\r\n');
+    const body = `${oneLine(opening)}${ROOM_TO_WRITE}---\n${details}`.replaceAll('\n', '\r\n');
+    const subject = oneLine(`Whimbout: ${topic}`);
     const recipient = encodeText(address).replace('%40', '@');
 
     return { address, details, url: `mailto:${recipient}?subject=${encodeText(subject)}&body=${encodeText(body)}` };
 }
 
-export function aboutFailure(topic, detail) {
-    return { topic, facts: [`What failed: ${[topic, detail].filter(Boolean).join('. ')}`] };
+/** Each cause is an error, a sentence, or nothing. */
+export function aboutFailure(topic, ...causes) {
+    return { topic, facts: [`What failed: ${topic}`, ...causes.filter(Boolean).flatMap(causeLines)] };
+}
+
+/** `town` is the label of the town nearest the player, who has seen it on the button. */
+export function aboutMissingTown(town, categoryName) {
+    return {
+        topic: `Places near ${town}`,
+        opening: `Please add more places near ${town}.`,
+        facts: [`Town: ${town}`, `Category: ${categoryName}`],
+    };
 }
 
 export function aboutPlace({ name, providerId }) {

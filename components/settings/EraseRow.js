@@ -8,18 +8,20 @@ import Row from '../Row.js';
 import SupportLink from '../support/SupportLink.js';
 
 export default function EraseRow({ onErase, onSupport }) {
-    const [step, setStep] = useState('idle');
+    const [isAsking, setAsking] = useState(false);
+    const [error, setError] = useState(null);
 
     function handleConfirm() {
-        setStep('idle');
-        onErase().catch(() => setStep('failed'));
+        setAsking(false);
+        setError(null);
+        onErase().catch(setError);
     }
 
     return (
         <>
-            {step === 'failed' && (
+            {error && (
                 <Notice title="Your data wasn't deleted" text="This phone's storage refused. Try again.">
-                    <SupportLink onPress={() => onSupport(aboutFailure('Deleting local data'))} />
+                    <SupportLink onPress={() => onSupport(aboutFailure('Deleting local data', error))} />
                 </Notice>
             )}
             <Row
@@ -27,16 +29,16 @@ export default function EraseRow({ onErase, onSupport }) {
                 title="Delete all local data"
                 hue={palette.coral}
                 end={null}
-                onPress={() => setStep('asking')}
+                onPress={() => setAsking(true)}
                 testID="erase"
             />
-            {step === 'asking' && (
+            {isAsking && (
                 <ConfirmDialog
                     title="Delete everything?"
-                    text="Your games, streak, best score and settings go for good. A subscription is not cancelled."
+                    text="Your games, streak, best score, hidden places and settings go for good. A subscription is not cancelled."
                     confirmLabel="Delete"
                     onConfirm={handleConfirm}
-                    onCancel={() => setStep('idle')}
+                    onCancel={() => setAsking(false)}
                 />
             )}
         </>

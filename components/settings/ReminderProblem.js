@@ -13,10 +13,15 @@ const PROBLEMS = {
 
 export default function ReminderProblem({ problem, onOpenSettings, onSupport }) {
     if (!problem) return null;
+    const isRefused = problem === 'refused';
+    const notice = isRefused ? PROBLEMS.refused : PROBLEMS.failed;
+
     return (
-        <Notice {...PROBLEMS[problem]}>
-            {problem === 'refused' && <TextButton label="Open settings" onPress={onOpenSettings} />}
-            <SupportLink onPress={() => onSupport(aboutFailure('Streak reminder', PROBLEMS[problem].title))} />
+        <Notice {...notice}>
+            {isRefused && <TextButton label="Open settings" onPress={onOpenSettings} />}
+            <SupportLink
+                onPress={() => onSupport(aboutFailure('Streak reminder', isRefused ? notice.title : problem))}
+            />
         </Notice>
     );
 }
