@@ -1,67 +1,70 @@
-// The two jobs left to opening_hours: mending spellings, and calendars such as "Nov Th[4]", "easter" or "PH".
-import { Script, createContext } from 'node:vm';
-import OpeningHours from 'opening_hours';
-import { memoize } from '../memoize.js';
+// Says whether a date falls in a selector such as "Apr-Sep", "Nov Th[4]" or "PH". The libraries that know would stall
+// every request and group, so they run in calendarThread.js, and their answers are kept here.
+import { Worker } from 'node:worker_threads';
+import { FifoMap } from 'toad-cache';
+import { logFailure } from '../log.js';
 
-const CACHED_SELECTORS = 50000;
-// Reading a selector is slow and asking it is quick, so each reading answers for a run of days.
-const DAYS_PER_READING = 32;
+const CACHED_ANSWERS = 50000;
+// Reading a selector is slow and asking it is quick, so each answer is for a run of days.
+const DAYS_PER_ANSWER = 32;
 
-// The library refuses "PH" without a country, and guesses at day names in that country's language.
-const IN_ENGLISH = { address: { country_code: 'us' } };
-// The United Kingdom has no common list, so a day there is certain only where its nations agree.
-const NATIONS = { gb: ['England', 'Scotland', 'Northern Ireland'] };
+const answers = new FifoMap(CACHED_ANSWERS);
+const questions = new Map();
+let thread = null;
+let awaited = null;
 
-// A few typos, such as "24/7::2027", send the library into an endless loop. Only a script's timeout can break one.
-const PATIENCE_MS = 2000;
-const sandbox = createContext({});
-const runJob = new Script('job()');
+function settle({ key, days }) {
+    answers.set(key, days);
+    questions.get(key).resolve();
+    questions.delete(key);
+    if (questions.size === 0) thread.unref();
+}
 
-/** What `job` gives, or null when the library refuses. */
-function tryLibrary(job) {
-    // It prints a request for a patch whenever it lacks a country's holidays, and has no option against that.
-    const { error } = console;
-    console.error = () => {};
+function startThread() {
+    return new Worker(new URL('calendarThread.js', import.meta.url), { execArgv: [] })
+        .on('message', settle)
+        .on('error', (error) => {
+            logFailure('The calendar', error);
+            for (const key of questions.keys()) settle({ key, days: [] });
+            thread = null;
+        });
+}
+
+function ask(question) {
+    const asked = {};
+    asked.answered = new Promise((resolve) => (asked.resolve = resolve));
+    questions.set(question.key, asked);
+    thread ??= startThread();
+    thread.ref();
+    thread.postMessage(question);
+    return asked;
+}
+
+/**
+ * `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays. Undefined means that the
+ * question has only now been put, and `withCalendar` waits for its answer.
+ */
+export function isDateIn(selector, dayNumber, zone) {
+    const firstDay = dayNumber - (dayNumber % DAYS_PER_ANSWER);
+    const key = `${firstDay} ${selector} ${selector.includes('PH') ? zone : ''}`;
+    const days = answers.get(key);
+    if (days) return days[dayNumber - firstDay] ?? null;
+
+    const { answered } = questions.get(key) ?? ask({ key, selector, zone, firstDay, dayCount: DAYS_PER_ANSWER });
+    awaited?.push(answered);
+    return undefined;
+}
+
+/**
+ * The result of `work`, which is synchronous and reads hours. If it met dates that the calendar had not answered, this is
+ * a promise of running it again once they are.
+ */
+export function withCalendar(work) {
+    awaited = [];
     try {
-        sandbox.job = job;
-        return runJob.runInContext(sandbox, { timeout: PATIENCE_MS });
-    } catch {
-        return null;
+        const result = work();
+        return awaited.length ? Promise.all(awaited).then(() => withCalendar(work)) : result;
     } finally {
-        console.error = error;
+        awaited = null;
     }
-}
-
-/** "Mon-Fri 9am - 5pm" as "Mo-Fr 09:00-17:00", or '' when it makes no sense. It costs half a millisecond. */
-export function respell(text) {
-    return tryLibrary(() => new OpeningHours(text, IN_ENGLISH).prettifyValue()) ?? '';
-}
-
-export const isDateSelector = memoize(CACHED_SELECTORS, (selector) => respell(selector.replace('SH', 'PH')) !== '');
-
-function matchesOn(dates, selector, address) {
-    const matches = tryLibrary(() => {
-        const reading = new OpeningHours(selector, { address });
-        return dates.map((date) => reading.getState(date));
-    });
-    return matches ?? dates.map(() => false);
-}
-
-function readRun(selector, country, run) {
-    // The library reads dates in the process's zone, so it is handed that zone's noon on each calendar date.
-    const firstDay = run * DAYS_PER_READING;
-    const noons = Array.from({ length: DAYS_PER_READING }, (_, day) => new Date(1970, 0, 1 + firstDay + day, 12));
-    const [first, ...others] = (NATIONS[country] ?? [undefined]).map((state) =>
-        matchesOn(noons, selector, { country_code: country, state }),
-    );
-    return first.map((matches, day) => (others.every((other) => other[day] === matches) ? matches : null));
-}
-
-const cachedRun = memoize(CACHED_SELECTORS, readRun, (selector, country, run) => `${run}${country} ${selector}`);
-
-/** `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays. */
-export function isDateIn(selector, dayNumber, country) {
-    if (selector.includes('SH')) return null;
-    const run = Math.floor(dayNumber / DAYS_PER_READING);
-    return cachedRun(selector, selector.includes('PH') ? country : '', run)[dayNumber % DAYS_PER_READING];
 }

@@ -1,20 +1,33 @@
-import { isDateSelector, respell } from './calendar.js';
-import { describeSchedule } from './describe.js';
-import { parseRules } from './parse.js';
 import { memoize } from '../memoize.js';
-import { CLEAR, DAY_MINUTES, OPEN_END, SHUT, UNSURE, isSunTime, shiftWeekdays } from './steps.js';
+import { withCommentsHeeded } from './comments.js';
+import { describeSchedule } from './describe.js';
+import { toLayers } from './layers.js';
+import { WEEKDAY_CODES, parseRules } from './parse.js';
+import { CLEAR, DAY_MINUTES, HOUR, OPEN_END, SHUT, UNSURE, isSunTime, shiftWeekdays, stretchesWhen } from './steps.js';
+import { withTimesAsMeant } from './twelveHour.js';
 
-// OpenStreetMap's own limit for a tag.
-const MAX_LENGTH = 255;
-// After "18:00+" nobody knows when the doors shut, but it is before this.
-const OPEN_END_UNTIL = DAY_MINUTES + 5 * 60;
+// After "23:00+" nobody knows when the doors shut, but it is before this.
+const OPEN_END_UNTIL = DAY_MINUTES + 5 * HOUR;
 const CACHED_STRINGS = 20000;
 
 const [ALWAYS_UNSURE] = parseRules('unknown');
 
-function replacesEarlierHours(rule, previous) {
-    if (rule.state === SHUT) return !rule.hasTimes;
-    return rule.separator === ';' && (rule.namesDays || !previous?.namesDays);
+class Schedule {
+    #lines = null;
+
+    constructor(steps, dates) {
+        Object.assign(this, { steps, start: 0, end: steps.length, dates });
+    }
+
+    /** A Place's `hoursText`. It costs more than all the rest, and most schedules are never shown. */
+    get lines() {
+        return (this.#lines ??= describeSchedule(this));
+    }
+
+    get isNeverOpen() {
+        const opensIn = (selector) => WEEKDAY_CODES.some((_, day) => stretchesWhen(this, day, [selector]).length > 0);
+        return !this.dates.some(opensIn);
+    }
 }
 
 /** `[weekdays, action, from, to]` for each step that one of a rule's time ranges needs. */
@@ -26,22 +39,18 @@ function actionsOf(weekdays, state, { from, to, endsNextDay, isOpenEnded }) {
     return actions;
 }
 
-function toSchedule(rules) {
+function toSchedule(layers) {
     const steps = [];
     const dates = [''];
     let weekdaysSet = 0;
-    rules.forEach((rule, index) => {
-        const ranges = rule.state === SHUT && !rule.hasTimes ? [] : rule.ranges;
-        for (const { weekdays, selector } of rule.occasions) {
-            if (!dates.includes(selector)) dates.push(selector);
-            const clears = weekdays & weekdaysSet && replacesEarlierHours(rule, rules[index - 1]);
-            const actions = clears ? [[weekdays, CLEAR, 0, 0]] : [];
-            for (const range of ranges) actions.push(...actionsOf(weekdays, rule.state, range));
-            for (const [days, action, from, to] of actions) steps.push(days, dates.indexOf(selector), action, from, to);
-            weekdaysSet |= weekdays;
-        }
-    });
-    return { steps, start: 0, end: steps.length, dates };
+    for (const { weekdays, selector, replaces, state, ranges } of layers) {
+        if (!dates.includes(selector)) dates.push(selector);
+        const actions = replaces && weekdays & weekdaysSet ? [[weekdays, CLEAR, 0, 0]] : [];
+        for (const range of ranges) actions.push(...actionsOf(weekdays, state, range));
+        for (const [days, action, from, to] of actions) steps.push(days, dates.indexOf(selector), action, from, to);
+        weekdaysSet |= weekdays;
+    }
+    return new Schedule(steps, dates);
 }
 
 /** "sunset-sunrise off" cannot be put into lines that hold all year. */
@@ -49,27 +58,21 @@ function isBreakBySun({ state, ranges }) {
     return state === SHUT && ranges.some(({ from, to }) => isSunTime(from) || isSunTime(to));
 }
 
-function saysNothing({ state, namesDays, hasTimes }) {
-    return state === UNSURE && !namesDays && !hasTimes;
+function saysNothing({ state, namesDays, hasTimes, ranges }) {
+    return state === UNSURE && !namesDays && !hasTimes && ranges.length > 0;
 }
 
 function compile(text) {
-    const parsed = text.length <= MAX_LENGTH && (parseRules(text) ?? parseRules(respell(text)));
-    if (!parsed || parsed.every(saysNothing) || parsed.some(isBreakBySun)) return null;
-
     // "|| closed" only repeats what goes without saying.
-    const rules = parsed.filter((rule) => !(rule.separator === '||' && rule.state === SHUT));
+    const parsed = parseRules(text)?.filter((rule) => !(rule.separator === '||' && rule.state === SHUT));
+    const rules = withTimesAsMeant(withCommentsHeeded(parsed ?? []));
+    if (rules.every(saysNothing) || rules.some(isBreakBySun)) return null;
+
     // "Su off" on its own says nothing about the other six days.
-    const schedule = toSchedule(rules.every((rule) => rule.state === SHUT) ? [ALWAYS_UNSURE, ...rules] : rules);
-    return schedule.dates.slice(1).every((selector) => isDateSelector(selector))
-        ? { ...schedule, ...describeSchedule(schedule) }
-        : null;
+    return toSchedule(toLayers(rules.every(({ state }) => state === SHUT) ? [ALWAYS_UNSURE, ...rules] : rules));
 }
 
-/** `{ steps, dates, lines, isNeverOpen }` for an opening_hours string, or null when it tells nothing for sure. */
+/** The Schedule of hours in standard spelling, as `readHours` gives them, or null when they tell nothing for sure. */
 export const compileHours = memoize(CACHED_STRINGS, compile);
 
-/** True for "Closed", "off", "Mo-Su off" and the like. Hours that cannot be read are not among them. */
-export function isNeverOpen(text) {
-    return compileHours(text)?.isNeverOpen ?? false;
-}
+export const isNeverOpen = (text) => Boolean((compileHours(text) ?? compileHours(text.toLowerCase()))?.isNeverOpen);

@@ -1,11 +1,14 @@
 // Puts a schedule into words. The lines hold for any date, so they stay true in a place file and in a player's history.
-import { WEEKDAY_CODES } from './parse.js';
+import { DAY_MS } from '../../rules/calendar.js';
+import { MONTH, MONTH_CODES, WEEKDAY_CODES } from './parse.js';
 import { DATES, DAY_MINUTES, OPEN, OPEN_END, STEP_SIZE, UNSURE, WEEKDAYS } from './steps.js';
-import { isSunTime, stretchesOn, unpackSunTime } from './steps.js';
+import { isSunTime, joinOverlaps, stretchesWhen, unpackSunTime } from './steps.js';
 
 const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const ORDINALS = { 1: '1st', 2: '2nd', 3: '3rd', 4: '4th', 5: '5th', '-1': 'last', '-2': '2nd last' };
 const CLOSED = 'Closed';
+const DATE_RANGE = new RegExp(`^(${MONTH})(?: (\\d+))?(?:-(${MONTH})(?: (\\d+))?)?$`);
+const YEAR_DAYS = 365;
 
 const capitalise = (text) => text[0].toUpperCase() + text.slice(1);
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -31,17 +34,6 @@ function stretchText({ from, to, state }) {
     return state === UNSURE ? `${range} (check ahead)` : range;
 }
 
-function joinOverlaps(stretches) {
-    const joined = [];
-    for (const stretch of stretches.sort((a, b) => a.from - b.from)) {
-        const last = joined.at(-1);
-        const continues = last?.state === stretch.state && stretch.from <= last.to;
-        if (continues && (last.to === stretch.to || !isSunTime(last.to))) last.to = Math.max(last.to, stretch.to);
-        else joined.push(stretch);
-    }
-    return joined;
-}
-
 function dayText(stretches) {
     const isVague = ({ from, to, state }) => state === UNSURE && from === 0 && to === DAY_MINUTES;
     const stated = stretches.filter((stretch) => !isVague(stretch));
@@ -52,11 +44,9 @@ function dayText(stretches) {
     return text ? capitalise(text) : CLOSED;
 }
 
-/** Monday to Sunday, in a week where `selector` holds and no other does. */
-function weekTexts(schedule, selector) {
-    const isIn = (other) => other === selector;
-    const minuteOf = (sunTime) => sunTime;
-    return DAY_NAMES.map((_, day) => dayText(stretchesOn(schedule, { weekdayBit: 1 << day, isIn, minuteOf })));
+/** Monday to Sunday, in a week where `selectors` hold and no others do. */
+function weekTexts(schedule, ...selectors) {
+    return DAY_NAMES.map((_, weekday) => dayText(stretchesWhen(schedule, weekday, selectors)));
 }
 
 function selectorText(selector) {
@@ -98,21 +88,42 @@ function weekdaysNamedWith({ steps }, datesIndex) {
     return weekdays;
 }
 
-/** The usual week first, then each season, holiday or date that differs from it. */
+/** The days of the year in a selector such as "Oct-Mar" or "Apr 15-Jun 30,Sep". Other kinds give none. */
+function daysOfYearIn(selector) {
+    const dayOfYear = (month, day) => Date.UTC(1970, month, day) / DAY_MS;
+    return selector.split(/, ?/).flatMap((range) => {
+        const [, firstMonth, firstDay, lastMonth, lastDay] = DATE_RANGE.exec(range) ?? [];
+        if (!firstMonth) return [];
+        const [endMonth, endDay] = [MONTH_CODES.indexOf(lastMonth ?? firstMonth), lastMonth ? lastDay : firstDay];
+        const first = dayOfYear(MONTH_CODES.indexOf(firstMonth), firstDay ?? 1);
+        const last = endDay ? dayOfYear(endMonth, endDay) : dayOfYear(endMonth + 1, 0);
+        const length = ((last - first + YEAR_DAYS) % YEAR_DAYS) + 1;
+        return Array.from({ length }, (_, day) => (first + day) % YEAR_DAYS);
+    });
+}
+
+/** The usual week first, then each season, holiday or date that differs from it or from a season that it falls in. */
 export function describeSchedule(schedule) {
-    const [usual, ...special] = schedule.dates.map((selector) => weekTexts(schedule, selector));
-    const exceptions = special.flatMap((texts, index) => {
-        if (texts.every((text, day) => text === usual[day])) return [];
-        const named = weekdaysNamedWith(schedule, index + 1);
-        const namedTexts = texts.map((text, day) => (named & (1 << day) ? text : null));
-        return toLines(namedTexts, selectorText(schedule.dates[index + 1]));
+    const { dates } = schedule;
+    const weeks = dates.map((selector) => weekTexts(schedule, selector));
+    const changesAWeek = (selector) =>
+        dates.some((other, at) => weekTexts(schedule, selector, other).some((text, day) => text !== weeks[at][day]));
+    const exceptions = dates.flatMap((selector, at) => {
+        if (!selector || !changesAWeek(selector)) return [];
+        const named = weekdaysNamedWith(schedule, at);
+        const namedTexts = weeks[at].map((text, day) => (named & (1 << day) ? text : null));
+        return toLines(namedTexts, selectorText(selector));
     });
 
+    const [usual] = weeks;
     // "Mon–Fri: Closed" would mislead above a season that opens those days.
-    const opensSpecially = usual.some((text, day) => text === CLOSED && special.some((texts) => texts[day] !== CLOSED));
-    if (opensSpecially) {
-        const openDays = toLines(usual.map((text) => (text === CLOSED ? null : text)));
-        return { lines: [...openDays, ...exceptions, `Other days: ${CLOSED}`], isNeverOpen: false };
-    }
-    return { lines: [...toLines(usual), ...exceptions], isNeverOpen: usual.every((text) => text === CLOSED) };
+    const opensSpecially = usual.some((text, day) => text === CLOSED && weeks.some((texts) => texts[day] !== CLOSED));
+    if (!opensSpecially) return [...toLines(usual), ...exceptions];
+    const isToldAllYear = (day) => {
+        const told = dates.filter((selector, at) => weekdaysNamedWith(schedule, at) & (1 << day));
+        return new Set(told.flatMap(daysOfYearIn)).size === YEAR_DAYS;
+    };
+    const hasOtherDays = usual.some((text, day) => text === CLOSED && !isToldAllYear(day));
+    const openDays = toLines(usual.map((text) => (text === CLOSED ? null : text)));
+    return [...openDays, ...exceptions, ...(hasOtherDays ? [`Other days: ${CLOSED}`] : [])];
 }

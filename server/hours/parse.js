@@ -2,27 +2,31 @@
 import { DAY_MINUTES, EVERY_WEEKDAY, OPEN, SHUT, SUN_EVENTS, UNSURE, packSunTime, shiftWeekdays } from './steps.js';
 
 export const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+export const MONTH_CODES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-const WEEKDAY = `(?:${WEEKDAY_CODES.join('|')})`;
+export const WEEKDAY = `(?:${WEEKDAY_CODES.join('|')})`;
+export const MONTH = `(?:${MONTH_CODES.join('|')})`;
 const DAY_SHIFT = '(?: [+-]\\d+ days?)?';
 const DAY = `(?:${WEEKDAY}(?:-${WEEKDAY}|\\[[-\\d,]+\\]${DAY_SHIFT})?|[PS]H${DAY_SHIFT})`;
-const DATE_WORD = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|easter|week|\\d{4})';
+const DATE_WORD = `(?:${MONTH}|easter|week|\\d{4})`;
 const SUN = `(?:${SUN_EVENTS.join('|')})`;
-const CLOCK = '\\d\\d?:[0-5]\\d';
+const CLOCK = '\\d\\d:[0-5]\\d';
 const TIME = `(?:${CLOCK}|${SUN}|\\(${SUN}[+-]${CLOCK}\\))`;
 const RANGE = `${TIME}(?:-${TIME}\\+?|\\+)`;
 
 const RULE = new RegExp(
     `^(?:(?<dates>${DATE_WORD}(?:${DATE_WORD}|${WEEKDAY}\\[-?\\d\\]|days?|[-+,/ ]|\\d\\d?(?!\\d))*?)(?:: ?| |$))?` +
         `(?:(?<holiday>[PS]H) (?=${WEEKDAY}))?(?<days>${DAY}(?:, ?${DAY})*)?:? ?` +
-        `(?<ranges>${RANGE}(?:(?:, ?| )${RANGE})*|24/7)? ?(?<word>open|off|closed|unknown)? ?(?<comment>")?$`,
+        `(?<ranges>${RANGE}(?:(?:, ?| )${RANGE})*|24/7)? ?(?<word>open|off|closed|unknown)? ?(?:"(?<comment>[^"]*)")?$`,
 );
 const RANGE_PARTS = new RegExp(`(${TIME})(?:-(${TIME}))?(\\+)?`, 'g');
 const TIME_PARTS = new RegExp(`^\\(?(${SUN})?([+-])?(?:(\\d+):(\\d+))?`);
 const DAYS = new RegExp(DAY, 'g');
 const PLAIN_DAYS = new RegExp(`^(${WEEKDAY})(?:-(${WEEKDAY}))?$`);
-// A comma starts a new rule where it follows the end of one and no time comes next.
-const SEPARATOR = new RegExp(`(;|\\|\\||(?<=:\\d\\d|[+)"]|${SUN}|open|off|closed|unknown),(?! ?${TIME}))`);
+const HOLIDAY = /([PS]H)(?: ([+-]\d+) days?)?/;
+// A comma starts a new rule where it follows the end of one and no more of its times come next.
+const RULE_COMMA = `(?<=:\\d\\d|[+)]|${SUN}),(?! ?${TIME})|(?<="|open|off|closed|unknown),`;
+const SEPARATOR = new RegExp(`(;|\\|\\||${RULE_COMMA})(?=(?:[^"]*"[^"]*")*[^"]*$)`);
 
 const STATE_OF_WORD = { open: OPEN, off: SHUT, closed: SHUT, unknown: UNSURE };
 const USUAL_SUN_MINUTE = { dawn: 330, sunrise: 360, sunset: 1080, dusk: 1110 };
@@ -56,7 +60,7 @@ function weekdayMask(first, last = first) {
 
 /** "May-Oct Sa,PH" applies on two occasions: Saturdays in "May-Oct", and any weekday in "May-Oct PH". */
 function readOccasions({ dates, holiday, days }) {
-    const selector = (special) => [dates, holiday, special].filter(Boolean).join(' ');
+    const selector = (special) => [dates !== 'Jan-Dec' && dates, holiday, special].filter(Boolean).join(' ');
     const occasions = [{ weekdays: days ? 0 : EVERY_WEEKDAY, selector: selector() }];
     for (const day of days?.match(DAYS) ?? []) {
         const plain = PLAIN_DAYS.exec(day);
@@ -73,18 +77,25 @@ function readRule(text, separator) {
     const ranges = hasTimes ? [...parts.ranges.matchAll(RANGE_PARTS)].map(readRange) : WHOLE_DAY;
     if (ranges.includes(null)) return null;
     // A bare "Jun-Sep" or "Sa" says on which days a place opens, not that it stays open all night.
-    const state = STATE_OF_WORD[parts.word] ?? (parts.comment || !parts.ranges ? UNSURE : OPEN);
+    const { word, comment } = parts;
+    const state = STATE_OF_WORD[word] ?? (comment || !parts.ranges ? UNSURE : OPEN);
     const namesDays = Boolean(parts.dates || parts.days);
-    return { separator, occasions: readOccasions(parts), namesDays, hasTimes, ranges, state };
+    return { separator, occasions: readOccasions(parts), namesDays, hasTimes, ranges, state, word, comment };
 }
 
 /** The rules of an hours string, or null when any part of it is not in the standard spelling. */
 export function parseRules(text) {
-    const pieces = [';', ...text.replace(/"[^"]*"/g, '"').split(SEPARATOR)];
+    const pieces = [';', ...text.split(SEPARATOR)];
     const rules = [];
     for (let at = 0; at < pieces.length; at += 2) {
         const ruleText = pieces[at + 1].trim();
         if (ruleText) rules.push(readRule(ruleText, pieces[at]));
     }
     return rules.length && !rules.includes(null) ? rules : null;
+}
+
+/** "Dec PH -1 day" as `{ dates: 'Dec', holiday: 'PH', daysAfter: -1 }`. */
+export function splitSelector(selector) {
+    const [text = '', holiday, daysAfter = 0] = HOLIDAY.exec(selector) ?? [];
+    return { dates: selector.replace(text, '').trim(), holiday, daysAfter: Number(daysAfter) };
 }

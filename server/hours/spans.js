@@ -29,25 +29,30 @@ function addSpan(spans, opens, closes) {
     }
 }
 
+const isWithin = (spans, from, to) => spans.some((span) => span[0] <= from && to <= span[1]);
+
+export const isOpenAt = ({ openSpans }, atMs) => isWithin(openSpans, atMs, atMs + 1);
+
 /**
- * `[[opensMs, closesMs], …]` from now to the clock's horizon. It is null while the hours do not say whether the place
- * is open. Later doubtful stretches are left out, so that a cached answer never calls them open.
+ * A Place's `{ openSpans, unknownSpans }`, from now to the clock's horizon. Each is sorted and merged. Where they overlap
+ * the place is open, and outside both it is closed.
  */
-export function openSpans(schedule, clock) {
-    const spans = [];
-    let isOpen = false;
-    let isInDoubt = false;
+export function spansOf(schedule, clock) {
+    const openSpans = [];
+    const doubts = [];
     for (const day of clock.days) {
         for (const { from, to, state } of stretchesOn(schedule, day)) {
             const opens = clock.toUtc(day.midnight + from);
             const closes = clock.toUtc(day.midnight + to);
             if (closes <= clock.utcMinute || closes <= opens || day.midnight + from > clock.horizon) continue;
-
-            if (state === OPEN) addSpan(spans, opens * MINUTE_MS, closes * MINUTE_MS);
-            if (opens > clock.utcMinute) continue;
-            if (state === OPEN) isOpen = true;
-            else isInDoubt = true;
+            addSpan(state === OPEN ? openSpans : doubts, opens * MINUTE_MS, closes * MINUTE_MS);
         }
     }
-    return isInDoubt && !isOpen ? null : spans;
+    return { openSpans, unknownSpans: doubts.filter(([from, to]) => !isWithin(openSpans, from, to)) };
+}
+
+export function openSpans(schedule, clock) {
+    const spans = spansOf(schedule, clock);
+    const nowMs = clock.utcMinute * MINUTE_MS;
+    return !isOpenAt(spans, nowMs) && isWithin(spans.unknownSpans, nowMs, nowMs) ? null : spans.openSpans;
 }

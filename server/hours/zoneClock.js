@@ -1,4 +1,3 @@
-import { getCountryForTimezone } from 'countries-and-timezones';
 import { getTimes } from 'suncalc';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
 import { isDateIn } from './calendar.js';
@@ -16,24 +15,25 @@ const formatIn = memoize(
     (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
 );
 
-function offsetAt(zone, utcMinute) {
-    const [, sign, hours, minutes] = /GMT([+-])(\d+):(\d+)/.exec(formatIn(zone).format(utcMinute * MINUTE_MS)) ?? [];
+function offsetAt(timeZone, utcMinute) {
+    const [, sign, hours, minutes] =
+        /GMT([+-])(\d+):(\d+)/.exec(formatIn(timeZone).format(utcMinute * MINUTE_MS)) ?? [];
     return sign ? Number(`${sign}${hours * 60 + Number(minutes)}`) : 0;
 }
 
 /** The zone's offsets some days before and after a UTC day, and the minute at which one gives way to the other. */
-function findClockChange(zone, utcDay) {
+function findClockChange(timeZone, utcDay) {
     let [early, late] = [(utcDay - 3) * DAY_MINUTES, (utcDay + 5) * DAY_MINUTES];
-    const [before, after] = [offsetAt(zone, early), offsetAt(zone, late)];
+    const [before, after] = [offsetAt(timeZone, early), offsetAt(timeZone, late)];
     while (before !== after && late - early > 1) {
         const middle = Math.floor((early + late) / 2);
-        if (offsetAt(zone, middle) === before) early = middle;
+        if (offsetAt(timeZone, middle) === before) early = middle;
         else late = middle;
     }
-    return { before, after, changeAt: late, country: getCountryForTimezone(zone)?.id.toLowerCase() };
+    return { before, after, changeAt: late };
 }
 
-const clockChangeNear = memoize(CACHED_ZONES, findClockChange, (zone, utcDay) => `${utcDay}${zone}`);
+const clockChangeNear = memoize(CACHED_ZONES, findClockChange, (timeZone, utcDay) => `${utcDay}${timeZone}`);
 
 /** UTC minutes of each event, or null for one that does not happen that day. */
 function findSunEvents(utcNoon, lat, lng) {
@@ -48,7 +48,8 @@ const sunEvents = memoize(CACHED_SUN_DAYS, findSunEvents, (utcNoon, lat, lng) =>
 const toTenth = (degrees) => Math.round(degrees * 10) / 10;
 
 function readClock(zone, utcMinute) {
-    const { before, after, changeAt, country } = clockChangeNear(zone, Math.floor(utcMinute / DAY_MINUTES));
+    const [timeZone] = zone.split(' ');
+    const { before, after, changeAt } = clockChangeNear(timeZone, Math.floor(utcMinute / DAY_MINUTES));
     const toLocal = (utc) => utc + (utc < changeAt ? before : after);
     // A time that the clocks skip counts as the moment they jump, and one that they repeat counts the first time.
     const toUtc = (local) => (local < changeAt + before ? local - before : Math.max(changeAt, local - after));
@@ -58,7 +59,12 @@ function readClock(zone, utcMinute) {
         return {
             midnight,
             weekdayBit: 1 << ((dayNumber + WEEKDAY_OF_DAY_ZERO) % 7),
-            isIn: (selector) => isDateIn(selector, dayNumber, country),
+            isIn(selector) {
+                const isIn = isDateIn(selector, dayNumber, zone);
+                // Callers keep what they work out for as long as its clock lasts, and the calendar has yet to answer.
+                if (isIn === undefined) latestClocks.delete(zone);
+                return isIn ?? null;
+            },
             minuteOf(sunTime, { point }) {
                 const { event, offset } = unpackSunTime(sunTime);
                 const utc = sunEvents(toUtc(midnight + DAY_MINUTES / 2), toTenth(point.lat), toTenth(point.lng))[event];
@@ -79,7 +85,7 @@ const latestClocks = new Map();
 
 /**
  * A zone's wall clock, whatever zone the process is in. `now` and `horizon` are local minutes since 1970, and `days`
- * runs from yesterday to the horizon.
+ * runs from yesterday to the horizon. It is the same object for as long as its answers hold. `zone` comes from `zoneOf`.
  */
 export function zoneClock(zone, nowMs) {
     const utcMinute = Math.floor(nowMs / MINUTE_MS);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
-import { SPOTS, spansAt, stateAt } from '../support/hoursAt.js';
+import { SPOTS, fetchedAt, stateAt, statesAt } from '../support/hoursAt.js';
 
 const { london, newYork, tokyo, andorra, kiritimati, kathmandu, svalbard, reykjavik } = SPOTS;
 
@@ -19,7 +19,7 @@ const CASES = [
     ['Mo-Fr 09:00-18:00; 13:00-14:00 off', london, { '2027-01-08T13:30Z': 'closed', '2027-01-08T14:00Z': 'open' }],
     ['24/7; 22:00-06:00 off', london, { '2027-01-08T03:00Z': 'closed', '2027-01-08T07:00Z': 'open' }],
     ['Mo-Fr 09:00-12:00, Fr 18:00-20:00', london, { '2027-01-08T10:00Z': 'open', '2027-01-08T19:00Z': 'open' }],
-    ['Mo-Fr 09:00-12:00; Fr 18:00-20:00', london, { '2027-01-08T10:00Z': 'closed', '2027-01-08T19:00Z': 'open' }],
+    ['Mo-Fr 09:00-17:00; Fr 12:00-20:00', london, { '2027-01-08T10:00Z': 'closed', '2027-01-08T19:00Z': 'open' }],
     ['mon–fri 9am - 5pm', london, { '2027-01-08T16:00Z': 'open', '2027-01-09T16:00Z': 'closed' }],
 
     ['09:00-18:00; Su,PH off', andorra, { '2027-01-10T12:00+01:00': 'closed', '2027-01-11T12:00+01:00': 'open' }],
@@ -44,42 +44,41 @@ const CASES = [
     ['11:00-22:00+', london, { '2027-01-08T12:00Z': 'open', '2027-01-08T22:30Z': 'unknown' }],
     ['12:00-15:00 "if dry"', london, { '2027-01-08T13:00Z': 'unknown', '2027-01-08T16:00Z': 'closed' }],
     ['12:00-15:00 open "lunch; no dogs"', london, { '2027-01-08T13:00Z': 'open' }],
-    ['12:00-15:00 || "ring the bell"', london, { '2027-01-08T13:00Z': 'open', '2027-01-08T16:00Z': 'unknown' }],
+    ['12:00-15:00 || unknown', london, { '2027-01-08T13:00Z': 'open', '2027-01-08T16:00Z': 'unknown' }],
 ];
 
 for (const processZone of ['UTC', 'America/Los_Angeles', 'Pacific/Chatham']) {
     describe(`hours, with the process in ${processZone}`, () => {
         for (const [hours, spot, states] of CASES) {
-            test(`${hours} at ${spot.lat}, ${spot.lng}`, () => {
+            test(`${hours} at ${spot.lat}, ${spot.lng}`, async () => {
                 process.env.TZ = processZone;
-                const found = Object.keys(states).map((time) => [time, stateAt(hours, spot, Date.parse(time))]);
-                assert.deepEqual(Object.fromEntries(found), states);
+                assert.deepEqual(await statesAt(hours, spot, states), states);
             });
         }
     });
 }
 
-test('a night is an hour shorter or longer when the clocks change', () => {
-    const firstSpan = (hours, time) => spansAt(hours, newYork, Date.parse(time))[0];
+test('a night is an hour shorter or longer when the clocks change', async () => {
+    const firstSpan = async (hours, time) => (await fetchedAt(hours, newYork, Date.parse(time))).openSpans[0];
     const span = (...times) => times.map((time) => Date.parse(time));
 
     const [spring, autumn] = ['2027-03-13T20:00-05:00', '2027-11-06T20:00-04:00'];
-    assert.deepEqual(firstSpan('22:00-04:00', spring), span('2027-03-13T22:00-05:00', '2027-03-14T04:00-04:00'));
-    assert.deepEqual(firstSpan('22:00-02:30', spring), span('2027-03-13T22:00-05:00', '2027-03-14T03:00-04:00'));
-    assert.deepEqual(firstSpan('22:00-04:00', autumn), span('2027-11-06T22:00-04:00', '2027-11-07T04:00-05:00'));
-    assert.deepEqual(firstSpan('09:00-17:00', autumn), span('2027-11-07T09:00-05:00', '2027-11-07T17:00-05:00'));
+    assert.deepEqual(await firstSpan('22:00-04:00', spring), span('2027-03-13T22:00-05:00', '2027-03-14T04:00-04:00'));
+    assert.deepEqual(await firstSpan('22:00-02:30', spring), span('2027-03-13T22:00-05:00', '2027-03-14T03:00-04:00'));
+    assert.deepEqual(await firstSpan('22:00-04:00', autumn), span('2027-11-06T22:00-04:00', '2027-11-07T04:00-05:00'));
+    assert.deepEqual(await firstSpan('09:00-17:00', autumn), span('2027-11-07T09:00-05:00', '2027-11-07T17:00-05:00'));
 });
 
-test('a place that never shuts has one span, which outlasts a cached answer', () => {
+test('a place that never shuts has one span, which outlasts a cached answer', async () => {
     const nowMs = Date.parse('2027-01-08T22:59:59Z');
-    const spans = spansAt('24/7', london, nowMs);
+    const { openSpans: spans } = await fetchedAt('24/7', london, nowMs);
     assert.equal(spans.length, 1);
     assert.ok(spans[0][0] <= nowMs && spans[0][1] > nowMs + SPANS_COVER_MS);
 });
 
-test('what cannot be read is unknown', () => {
-    const unreadable = ['', ' ', 'ask Bob', '"by appointment"', 'Mo-Fr 25:00-26:00', 'Feb 45 10:00-12:00', 'unknown'];
+test('what cannot be read is unknown', async () => {
+    const unreadable = ['', ' ', 'ask Bob', '"see website"', 'Mo-Fr 25:00-26:00', 'Feb 45 10:00-12:00', 'unknown'];
     for (const hours of [...unreadable, '24/7::2027', 'Mo-Fr 09:00-17:00; whenever', 'Mo 10:00-12:00; '.repeat(1000)]) {
-        assert.equal(stateAt(hours, london, Date.parse('2027-01-08T12:00Z')), 'unknown', hours);
+        assert.equal(await stateAt(hours, london, Date.parse('2027-01-08T12:00Z')), 'unknown', hours);
     }
 });

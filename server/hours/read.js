@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { Place } from '../../rules/shapes.js';
+import { memoize } from '../memoize.js';
+import { compileHours } from './compile.js';
+import { askLibrary } from './library.js';
+import { parseRules, splitSelector } from './parse.js';
+import { codeEnglishNames, codeForeignNames } from './spelling/dayNames.js';
+import { quoteRemarks, respell } from './spelling/respell.js';
+
+// OpenStreetMap's own limit for a tag.
+const MAX_LENGTH = 255;
+const CACHED_STRINGS = 20000;
+const FEW_SEASONS = 3;
+const UNREADABLE = { hours: null, isNeverOpen: false };
+
+const areDates = memoize(CACHED_STRINGS, (dates) => !dates || askLibrary(dates, () => true));
+
+/** Ever slower and bolder tries at the standard spelling. */
+function* spellingsOf(text) {
+    yield text;
+    yield respell(text, codeEnglishNames);
+    const translated = respell(text, codeForeignNames);
+    yield translated;
+    yield respell(askLibrary(translated, (reading) => reading.prettifyValue()) ?? '', codeEnglishNames);
+    yield quoteRemarks(translated);
+}
+
+function standardSpelling(text) {
+    for (const spelling of spellingsOf(text)) if (compileHours(spelling) || parseRules(spelling)) return spelling;
+    return '';
+}
+
+/** Its dates exist, and its seasons fit in the lines that a Place has room for. */
+function hasSoundDates(schedule) {
+    const [, ...selectors] = schedule.dates;
+    const exists = (selector) => areDates(splitSelector(selector).dates);
+    return selectors.every(exists) && (selectors.length < FEW_SEASONS || v.is(Place.entries.hoursText, schedule.lines));
+}
+
+function read(text) {
+    if (!text || text.length > MAX_LENGTH) return UNREADABLE;
+    const hours = standardSpelling(text);
+    const schedule = compileHours(hours);
+    return schedule && hasSoundDates(schedule) ? { hours, isNeverOpen: schedule.isNeverOpen } : UNREADABLE;
+}
+
+/**
+ * Reads an opening_hours string as a mapper typed it. `hours` is its standard spelling, or null when it tells nothing for
+ * sure. `isNeverOpen` is true for "Closed", "by appointment only" and the like.
+ */
+export const readHours = memoize(CACHED_STRINGS, read);

@@ -1,0 +1,81 @@
+// Hours as people type them, brought closer to the standard's spelling. Each table is applied from top to bottom.
+import { MONTH, WEEKDAY } from '../parse.js';
+import { respellTimes } from './clockTimes.js';
+
+const words = (list) => `(?<!\\p{L})(?:${list.replaceAll(' ', '|').replaceAll('_', ' ')})(?!\\p{L})`;
+const toRewrites = (flags, rows) => rows.map(([source, result]) => [new RegExp(source, flags), result]);
+const rewrite = (text, rewrites) => rewrites.reduce((sofar, [pattern, result]) => sofar.replace(pattern, result), text);
+
+const UNTIL = words('to til till until thru through bis a à às au al alle a_las hasta até tot t/m до по');
+const FROM = words('from von ab de du des dès das dal dalle desde van vanaf с');
+const AND = `(?:[&/・]|${words('and und u\\. et y e en и')})`;
+const DAY = `\\b(?:${WEEKDAY}|PH)\\b`;
+const DAYS = `${DAY}(?:[-,] ?${DAY})*`;
+const CLOCK = '\\d\\d:\\d\\d';
+const TIMES = `${CLOCK}[-+](?:[-+,\\d:]|(?<=,) )*(?<![ ,])`;
+
+const MARKS = toRewrites('gu', [
+    ['[“”„«»]', '"'],
+    ['[\\p{Pd}−~]', '-'],
+    ['、', ','],
+    ['\\s*\\n\\s*', '; '],
+    ['\\s+', ' '],
+    ['[\\p{Cf}\\p{Cc}]', ''],
+]);
+
+const WORDS = toRewrites('giu', [
+    [words('(?:12_?)?noon midday'), '12pm'],
+    [words('(?:12_?)?midnight'), '12am'],
+    [words('daily every_?day 7_days(?:_a_week)? täglich tgl\\.? tous_les_jours todos_los_d[ií]as ежедневно'), 'Mo-Su'],
+    [words('off closed geschlossen ruhetag fermé cerrado chiuso fechado gesloten выходной'), 'off'],
+    [words('ph (?:public_|bank_)holidays?'), 'PH'],
+    [`^(?:open )?(?:24 ?(?:h|hrs?|hours|x7)|круглосуточно|24時間(?:営業)?)$`, '24/7'],
+    [`(?<=\\d ?(?:[ap]\\.?m\\.?|h|uhr)?) ?${UNTIL} ?(?=\\d)`, '-'],
+    [` ?(?:-|${UNTIL}) ?${words('late close closing open_end unknown')}`, '+'],
+    [' ?- ?翌?', '-'],
+    ['^open:? (?=[\\p{L}\\d])', ''],
+]);
+
+const LAYOUT = toRewrites('gu', [
+    [`(?<=\\b(?:${WEEKDAY}|PH|${MONTH}))[.:]* ?(?=\\d|off)`, ' '],
+    [`(?<=${DAY}|${MONTH})\\.`, ''],
+    [`(?<=${DAY}|${MONTH}) ${UNTIL} (?=${DAY}|${MONTH})`, '-'],
+    [`(?<=${DAY})(?: ?(?:[+,]|${AND}) ?| )(?=${DAY})(?<!PH )`, ','],
+    [`(?<=${CLOCK}) ?(?:[,.]|${AND}|\\+(?= )) ?(?:${FROM} )?(?=${CLOCK})`, ','],
+    [`${FROM} (${CLOCK})(?![-+])`, '$1+'],
+    [`(?:${FROM}|${words('on le From Von De Du Dal')}) (?=${DAY}|${CLOCK})`, ''],
+    [`(?<=${DAY})[-,] ?(?=${CLOCK})`, ' '],
+    // "15 Jun-15 Sep"
+    [`(?<![\\d:]|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|th)? (${MONTH})`, '$2 $1'],
+    // "10:00-18:00, closed Mo"
+    [`(?<!${DAY} )\\(?${words('off except außer sauf excepto кроме')}:? (${DAYS})\\)?(?=$|[;.])`, '$1 off'],
+    // "09:00-17:00 Mo-Fr, 10:00-14:00 Sa"
+    [`(?<=^(?:${CLOCK}.*)?)(${TIMES}),? \\(?(${DAYS})\\)?(?=(?:[,;. ].*${DAY}\\)?)?(?:[,;. ]+${DAYS} off)?$)`, '$2 $1'],
+    // "Tu-Sa 10:00-19:00: Su 10:00-14:00"
+    [`(?<=${CLOCK}\\+?|off) ?(?:[-:.|]|${AND})? ?(?=(?:${WEEKDAY}|PH|${MONTH})\\b)`, '; '],
+    [' ?([,;])[,; ]*', '$1 '],
+    ['[ ,;.]+$', ''],
+]);
+
+// Words that trail a rule, as in "Su by appointment" and "10:00-17:00 (last entry 16:30)".
+const AS_COMMENTS = toRewrites('gu', [
+    [` ?\\((?!sun|dawn|dusk)((?:(?!${DAY}|-\\d)[^()"])+)\\)(?=$|[;,])`, ' "$1"'],
+    [
+        `(?<=^|; |(?:${DAY}|${CLOCK}\\+?),? )(?!(?:off|open|unknown)(?:$|;)|sun|dawn|dusk)(?=\\p{L})((?:(?!${DAY}|${MONTH})[^\\d;])+)(?=$|;)`,
+        '"$1"',
+    ],
+]);
+
+/** Applies `change` to all but the comments, each of which it sees as one null character. */
+function outsideComments(text, change) {
+    const comments = text.match(/"[^"]*"/g);
+    return change(text.replace(/"[^"]*"/g, '\0')).replaceAll('\0', () => comments.shift());
+}
+
+/** `codeNames` turns the names of days and months into codes. */
+export function respell(text, codeNames) {
+    const tidy = (rules) => rewrite(respellTimes(codeNames(rewrite(rules, WORDS))), LAYOUT);
+    return outsideComments(rewrite(text.normalize('NFKC'), MARKS).trim(), tidy);
+}
+
+export const quoteRemarks = (text) => outsideComments(text, (rules) => rewrite(rules, AS_COMMENTS));
