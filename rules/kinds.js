@@ -1,11 +1,13 @@
 // The catalogue: all that is true of a kind of place, a cuisine or a museum's subject, whatever the map.
 import cuisines from './kinds/cuisines.js';
+import curios from './kinds/curios.js';
 import dishes from './kinds/dishes.js';
 import eating from './kinds/eating.js';
 import goingOut from './kinds/goingOut.js';
 import learning from './kinds/learning.js';
 import oddities from './kinds/oddities.js';
 import openAir from './kinds/openAir.js';
+import pastimes from './kinds/pastimes.js';
 import sights from './kinds/sights.js';
 import subjects from './kinds/subjects.js';
 
@@ -53,6 +55,8 @@ const ANY_KIND = {
     isSprawling: false,
     /** It is a venue that another map may list as a sight. */
     isAlsoSight: false,
+    /** It says only that a place is worth a look, so another record of that place may give any kind. */
+    isVague: false,
 };
 
 /** A cuisine has a kind's `label`, `emoji`, `leads`, `verb` and `isVeggie`, and these. */
@@ -67,7 +71,9 @@ function catalogue(entries, complete) {
     return Object.fromEntries(Object.entries(entries).map(([id, entry]) => [id, { id, ...complete(entry) }]));
 }
 
-export const KINDS = catalogue({ ...eating, ...goingOut, ...learning, ...oddities, ...openAir, ...sights }, (kind) => ({
+const ENTRIES = { ...eating, ...goingOut, ...learning, ...oddities, ...pastimes, ...curios, ...openAir, ...sights };
+
+export const KINDS = catalogue(ENTRIES, (kind) => ({
     ...ANY_KIND,
     ...kind,
     isVenue: kind.categories.includes('feed_me') || kind.categories.includes('night_moves'),

@@ -5,6 +5,7 @@ import { CATEGORY_IDS } from './categories.js';
 import { REACTION_IDS } from './reactions.js';
 
 export const TEASER_MAX = 70;
+export const FORMER_IDS_MAX = 16;
 const HALF_THE_EQUATOR_M = 20_040_000;
 const LAST_EPOCH_MS = 8.64e15;
 const DAY_MINUTES = 24 * 60;
@@ -30,7 +31,7 @@ export const Place = v.object({
     /** Where the record came from: `osm:node/1`, `osm:way/1`, `osm:relation/1` or `starter:city/name`. */
     providerId: PlaceId,
     /** The `providerId` of each twin that it is served in place of. */
-    formerIds: v.nullish(list(PlaceId, 0, 16)),
+    formerIds: v.nullish(list(PlaceId, 0, FORMER_IDS_MAX)),
     /** Its name, as written where it is. */
     name: filledText(300),
     /** The name in Latin letters, when `name` is in another script. */

@@ -13,6 +13,8 @@ export const TRAITS = [
     ...TRAIT_FACTS.keys(),
     'solemn',
     'world_chain',
+    // It charges for entry, so it has a gate that shuts.
+    'ticketed',
     // These overrule the kind's usual hours: open by 08:00, and until midnight or later.
     'opens_early',
     'open_late',

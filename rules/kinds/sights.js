@@ -30,6 +30,19 @@ export default {
         worth: 0.8,
         afterDark: 'shines',
     },
+    marina: {
+        label: 'Marina',
+        emoji: ['⛵', '⚓'],
+        leads: ['Marina', 'Moored boats', 'Quayside stroll'],
+        nouns: ['marina', 'moorings'],
+        implies: ['beside:harbor'],
+        categories: ['touch_grass'],
+        setting: 'outdoor',
+        priceLevel: 0,
+        worth: 0.8,
+        afterDark: 'shines',
+        isSprawling: true,
+    },
     monument: {
         label: 'Monument',
         emoji: ['🏛️', '🕊️'],
@@ -50,6 +63,7 @@ export default {
         categories: ['big_brain'],
         setting: 'outdoor',
         worth: 0.4,
+        isVague: true,
     },
     curiosity: {
         label: 'Local attraction',
@@ -59,5 +73,6 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         worth: 0.5,
+        isVague: true,
     },
 };
