@@ -1,6 +1,7 @@
 import { metresBetween } from '../../rules/geo.js';
-import { fold } from '../../rules/text.js';
 import { kindOf } from '../../rules/kinds.js';
+import { FORMER_IDS_MAX } from '../../rules/shapes.js';
+import { fold } from '../../rules/text.js';
 
 const SAME_DOOR_M = 30;
 const VENUE_REACH_M = 100;
@@ -26,11 +27,17 @@ export function nameWords(name) {
     return telling.map((word) => SPELLINGS.get(word) ?? word.replace(/(?<=..)['’]?s$/, ''));
 }
 
+export const withoutKindWords = (words) => words.filter((word) => !KIND_WORDS.has(word));
+
 /** The words of a name that do more than say what kind of place it is. */
-export const ownWords = (name) => nameWords(name).filter((word) => !KIND_WORDS.has(word));
+export const ownWords = (name) => withoutKindWords(nameWords(name));
 
 const isStarter = (place) => place.providerId.startsWith('starter:');
 const isVenue = (place) => kindOf(place).isVenue;
+const union = (...lists) => [...new Set(lists.flatMap((list) => list ?? []))];
+
+/** Whether its address is its own, and not a nearby street or town. */
+export const hasStreet = ({ address }) => !address.startsWith('Near ');
 
 /** How far from an imported place another import of it can lie. */
 export function twinReachM(place) {
@@ -44,18 +51,23 @@ function reachM(a, b) {
     return a.chain && b.chain ? SAME_DOOR_M : shared;
 }
 
-// A pub can be named after the park that it faces.
-function areAlike(a, b) {
-    return isVenue(a) === isVenue(b) || kindOf(a).isAlsoSight || kindOf(b).isAlsoSight;
+/** A café and a gallery of one name are two outings, and a pub can be named after the park that it faces. */
+function areAlike(a, b, apartM) {
+    const [one, other] = [kindOf(a), kindOf(b)];
+    if (one.isAlsoSight || other.isAlsoSight) return true;
+    const isVague = one.isVague || other.isVague;
+    if (one.isVenue !== other.isVenue) return isVague && apartM <= SAME_DOOR_M;
+    if (one.isVenue || isVague || isStarter(a) !== isStarter(b)) return true;
+    return one.categories.some((category) => other.categories.includes(category));
 }
 
 /** "Tartine" for "Tartine Bakery". Against the starter set, also "Dickens Museum" for "Charles Dickens Museum". */
 function isShortFor(short, long, isLoose) {
-    if (!short.every((word) => long.includes(word)) || short.every((word) => KIND_WORDS.has(word))) return false;
-    return (isLoose && short.length > 1) || long.every((word) => short.includes(word) || KIND_WORDS.has(word));
+    if (!short.every((word) => long.includes(word)) || withoutKindWords(short).length === 0) return false;
+    return (isLoose && short.length > 1) || withoutKindWords(long).every((word) => short.includes(word));
 }
 
-// Each place meets all its neighbours, so its names are split once.
+// Each place meets many neighbours, so its names are split once.
 const splitNames = new WeakMap();
 function namesOf(place) {
     if (!splitNames.has(place)) splitNames.set(place, [place.name, place.nameEn].filter(Boolean).map(nameWords));
@@ -73,7 +85,7 @@ function shareName(a, b) {
 
 /** "Gelateria Fassi" and "Palazzo del Freddo Giovanni Fassi": enough for a starter place at the very same door. */
 function shareMostWords(a, b) {
-    const [one, other] = [a, b].map(({ name, nameEn }) => ownWords(nameEn ?? name));
+    const [one, other] = [a, b].map((place) => withoutKindWords(namesOf(place).at(-1)));
     const shared = one.filter((word) => other.includes(word)).length;
     return shared > 0 && 2 * shared >= Math.min(one.length, other.length);
 }
@@ -82,6 +94,43 @@ function shareMostWords(a, b) {
 export function areTwins(a, b) {
     if (a.providerId === b.providerId) return true;
     const apartM = metresBetween(a, b);
-    if (apartM > SAME_DOOR_M) return apartM <= reachM(a, b) && areAlike(a, b) && shareName(a, b);
-    return shareName(a, b) || (isStarter(a) !== isStarter(b) && areAlike(a, b) && shareMostWords(a, b));
+    if (apartM > reachM(a, b) || !areAlike(a, b, apartM)) return false;
+    return shareName(a, b) || (apartM <= SAME_DOOR_M && isStarter(a) !== isStarter(b) && shareMostWords(a, b));
+}
+
+/** Two imported places whose names make them twins have one of these in common. */
+export function twinKeys(place) {
+    return namesOf(place).flatMap((words) => [
+        words.join(''),
+        withoutKindWords(words).sort().join('') || words.join(''),
+    ]);
+}
+
+/** A kind can only suggest that a place is free, so any word of a price outweighs it. */
+function priceLevelOf(twins, types) {
+    const level = Math.max(...twins.map(({ priceLevel }) => priceLevel ?? -1));
+    return level < (types.includes('ticketed') ? 1 : 0) ? null : level;
+}
+
+/** The record that serves for both twins: `kept`, with whatever only `twin` knows. */
+export function withFactsOf(kept, twin) {
+    const known = Object.entries(kept).filter(([, value]) => value != null);
+    const { hours, rawHours, zone } = twin.hours && !kept.hours ? twin : kept;
+    const types = union(kept.types, twin.types.slice(1));
+    return {
+        ...twin,
+        // The date of a landmark is not that of the pub inside it.
+        ...(isVenue(kept) !== isVenue(twin) && { foundedYear: undefined, heightM: undefined, maker: undefined }),
+        ...Object.fromEntries(known),
+        address: hasStreet(twin) && !hasStreet(kept) ? twin.address : kept.address,
+        categories: union(kept.categories, twin.categories),
+        types,
+        priceLevel: priceLevelOf([kept, twin], types),
+        hours,
+        rawHours,
+        zone,
+        formerIds: union([twin.providerId], kept.formerIds, twin.formerIds)
+            .filter((id) => id !== kept.providerId)
+            .slice(0, FORMER_IDS_MAX),
+    };
 }
