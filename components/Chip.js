@@ -5,7 +5,7 @@ import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
 import AppText from './AppText.js';
 
-export default memo(function Chip({ label, icon: Icon, hue, maxScale = FIXED_BOX_SCALE, style }) {
+export default memo(function Chip({ label, icon: Icon, hue, lines = 1, maxScale = FIXED_BOX_SCALE, style }) {
     const color = hue ?? palette.text;
 
     return (
@@ -14,7 +14,7 @@ export default memo(function Chip({ label, icon: Icon, hue, maxScale = FIXED_BOX
             <AppText
                 variant="chip"
                 color={color}
-                numberOfLines={1}
+                numberOfLines={lines}
                 maxFontSizeMultiplier={maxScale}
                 style={styles.label}
             >

@@ -7,16 +7,23 @@ export function distanceBand(metres, unit) {
     return above === 0 ? `under ${edges[0]} ${unit}` : `${edges[above - 1]}–${edges[above]} ${unit}`;
 }
 
-export function distanceAway(metres, unit) {
-    if (unit === 'km' && metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m away`;
+export function distanceText(metres, unit) {
+    if (unit === 'km' && metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m`;
     const distance = Math.max(0.1, metres / METRES_IN[unit]);
-    return `${distance.toLocaleString('en', { maximumFractionDigits: distance < 10 ? 1 : 0 })} ${unit} away`;
+    return `${distance.toLocaleString('en', { maximumFractionDigits: distance < 10 ? 1 : 0 })} ${unit}`;
 }
+
+export const distanceAway = (metres, unit) => `${distanceText(metres, unit)} away`;
 
 /** Rounds down, so that a LIGHTNING pick of 999 ms never reads as a whole second. */
 export function seconds(ms, decimals) {
     return (Math.floor(ms / 10 ** (3 - decimals)) / 10 ** decimals).toFixed(decimals);
 }
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Those of `parts` that there are, on one line. */
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');
 
 export function counted(count, noun) {
     return `${count} ${noun}${count === 1 ? '' : 's'}`;
