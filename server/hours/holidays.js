@@ -16,7 +16,9 @@ const COUNTRIES = directory.getCountries();
 function statesKeeping(timeZone, country) {
     const states = Object.keys(directory.getStates(country) ?? {});
     const keeping = states.filter((state) => new Holidays(country, state).getTimezones().includes(timeZone));
-    return [undefined, ...(keeping.length ? keeping : states)];
+    if (keeping.length === 0) return [undefined, ...states];
+    const [mainZone] = new Holidays(country).getTimezones();
+    return timeZone === mainZone ? [undefined, ...keeping] : keeping;
 }
 
 /** The list of each area that lies within an ISO 3166 code: its states, and their cities and districts. */

@@ -36,13 +36,13 @@ const readerOf = memoize(LANGUAGES.length + 1, (language) => {
 
 function readAs(language, text) {
     const codeOf = readerOf(language);
-    const understood = (text.match(WORD) ?? []).filter((word) => codeOf(word)).length;
+    const understood = (text.match(WORD) ?? []).filter((word) => codeOf(word)).join('').length;
     return { understood, coded: text.replace(WORD, (word) => codeOf(word) ?? word) };
 }
 
 export const codeEnglishNames = (text) => readAs('en', text).coded;
 
-/** The language that understands the most words decides. "Sa-Do" ends on Thursday or on Sunday, so it is left alone. */
+/** The language that understands the most of it decides. "Sa-Do" ends on Thursday or on Sunday, so it is left alone. */
 export function codeForeignNames(text) {
     const readings = ['en', ...LANGUAGES].map((language) => readAs(language, text));
     const most = Math.max(...readings.map(({ understood }) => understood));

@@ -36,6 +36,9 @@ const WORDS = toRewrites('giu', [
     ['^open:? (?=[\\p{L}\\d])', ''],
 ]);
 
+// "15 Jun-15 Sep"
+const DAY_FIRST = new RegExp(`(?<![\\d:]|\\d-|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|th)? (${MONTH})`, 'g');
+
 const LAYOUT = toRewrites('gu', [
     [`(?<=\\b(?:${WEEKDAY}|PH|${MONTH}))[.:]* ?(?=\\d|off)`, ' '],
     [`(?<=${DAY}|${MONTH})\\.`, ''],
@@ -45,12 +48,12 @@ const LAYOUT = toRewrites('gu', [
     [`${FROM} (${CLOCK})(?![-+])`, '$1+'],
     [`(?:${FROM}|${words('on le From Von De Du Dal')}) (?=${DAY}|${CLOCK})`, ''],
     [`(?<=${DAY})[-,] ?(?=${CLOCK})`, ' '],
-    // "15 Jun-15 Sep"
-    [`(?<![\\d:]|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|th)? (${MONTH})`, '$2 $1'],
     // "10:00-18:00, closed Mo"
     [`(?<!${DAY} )\\(?${words('off except außer sauf excepto кроме')}:? (${DAYS})\\)?(?=$|[;.])`, '$1 off'],
     // "09:00-17:00 Mo-Fr, 10:00-14:00 Sa"
     [`(?<=^(?:${CLOCK}.*)?)(${TIMES}),? \\(?(${DAYS})\\)?(?=(?:[,;. ].*${DAY}\\)?)?(?:[,;. ]+${DAYS} off)?$)`, '$2 $1'],
+    // "11:00-22:00 (Su 11:00-20:00)"
+    [` ?\\((${DAY}[^()]*)\\)`, '; $1'],
     // "Tu-Sa 10:00-19:00: Su 10:00-14:00"
     [`(?<=${CLOCK}\\+?|off) ?(?:[-:.|]|${AND})? ?(?=(?:${WEEKDAY}|PH|${MONTH})\\b)`, '; '],
     [' ?([,;])[,; ]*', '$1 '],
@@ -74,7 +77,10 @@ function outsideComments(text, change) {
 
 /** `codeNames` turns the names of days and months into codes. */
 export function respell(text, codeNames) {
-    const tidy = (rules) => rewrite(respellTimes(codeNames(rewrite(rules, WORDS))), LAYOUT);
+    function tidy(rules) {
+        const coded = codeNames(rewrite(rules, WORDS)).replace(DAY_FIRST, '$2 $1');
+        return rewrite(respellTimes(coded), LAYOUT);
+    }
     return outsideComments(rewrite(text.normalize('NFKC'), MARKS).trim(), tidy);
 }
 
