@@ -37,7 +37,7 @@ const WORDS = toRewrites('giu', [
 ]);
 
 // "15 Jun-15 Sep"
-const DAY_FIRST = new RegExp(`(?<![\\d:]|\\d-|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|th)? (${MONTH})`, 'g');
+const DAY_FIRST = new RegExp(`(?<![\\d:]|\\d-|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|[Tt]h)? (${MONTH})`, 'g');
 
 const LAYOUT = toRewrites('gu', [
     [`(?<=\\b(?:${WEEKDAY}|PH|${MONTH}))[.:]* ?(?=\\d|off)`, ' '],
