@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { sendError } from './errors.js';
 import { createAuthority } from './groups/authority.js';
+import { countsOf } from './places/watch.js';
 import { Refusal } from './refusal.js';
 import groupsRoutes from './routes/groups.js';
 import { SOCKET_OPTIONS } from './routes/groupSocket.js';
@@ -36,8 +37,18 @@ function createServer(settings) {
     });
 }
 
-/** The whole backend, not yet listening. `verifyReceipt` resolves to a subscriber's stable id, or throws a Refusal. */
-export async function buildApp({ settings, places, towns, verifyReceipt }) {
+/**
+ * The whole backend, not yet listening. `verifyReceipt` resolves to a subscriber's stable id, or throws a Refusal.
+ * Places are judged at `now()`, and sampled with `random()`.
+ */
+export async function buildApp({
+    settings,
+    places,
+    towns,
+    verifyReceipt,
+    now = () => Date.now(),
+    random = Math.random,
+}) {
     const app = await blameSetting('TRUST_PROXY', () => createServer(settings));
     const authority = createAuthority({ verifyReceipt, firstCharacters: settings.CODE_FIRST_CHARACTERS });
 
@@ -62,8 +73,8 @@ export async function buildApp({ settings, places, towns, verifyReceipt }) {
     app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
         throw new Refusal('not-found', 'There is nothing at this address.');
     });
-    app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));
-    app.register(placesRoutes, { places, towns });
+    app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok', ...countsOf(places.summary()) }));
+    app.register(placesRoutes, { places, towns, now, random });
     app.register(townsRoutes, { places, towns });
     app.register(groupsRoutes, { authority });
     return app;

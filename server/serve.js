@@ -1,7 +1,9 @@
+import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.js';
 import { logFailure } from './log.js';
 import { loadPlaces } from './places/catalog.js';
+import { watchPlaces } from './places/watch.js';
 import { blameSetting, readSettings, SettingError } from './settings.js';
 import { loadTowns } from './towns/gazetteer.js';
 
@@ -25,6 +27,7 @@ async function start(createVerifier) {
         if (err) logFailure('The server', err);
         await app.close();
     });
+    watchPlaces(places, resolve(settings.PLACES_DIR));
     console.log(`Whimbout backend listening at ${address}`);
 }
 

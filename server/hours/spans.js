@@ -50,9 +50,3 @@ export function spansOf(schedule, clock) {
     }
     return { openSpans, unknownSpans: doubts.filter(([from, to]) => !isWithin(openSpans, from, to)) };
 }
-
-export function openSpans(schedule, clock) {
-    const spans = spansOf(schedule, clock);
-    const nowMs = clock.utcMinute * MINUTE_MS;
-    return !isOpenAt(spans, nowMs) && isWithin(spans.unknownSpans, nowMs, nowMs) ? null : spans.openSpans;
-}

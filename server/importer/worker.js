@@ -1,5 +1,10 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { parentPort, workerData } from 'node:worker_threads';
-import { writePlaceFile } from '../places/placeFile.js';
+import { readHours } from '../hours/read.js';
+import { zoneOf } from '../hours/zones.js';
+import { encodePlaces } from '../places/batch.js';
+import { createRegionWriter } from '../places/regionWriter.js';
 import { loadTowns } from '../towns/gazetteer.js';
 import { importPlaces } from './importPlaces.js';
 import { nearestTownIn } from './nearestTown.js';
@@ -7,6 +12,23 @@ import { progressTo, summaryOf } from './report.js';
 
 const nearestTown = nearestTownIn(loadTowns());
 const print = (text) => parentPort.postMessage({ text });
+
+function save(name, records) {
+    mkdirSync(workerData.placesDir, { recursive: true });
+    const scratchDir = mkdtempSync(join(workerData.placesDir, '.import-'));
+    const withHours = (record) => ({
+        ...record,
+        hours: record.hours && readHours(record.hours).hours,
+        zone: zoneOf(record, () => []),
+    });
+    try {
+        const writer = createRegionWriter(workerData.placesDir, scratchDir);
+        writer.add(encodePlaces(records.map(withHours)));
+        writer.finish({ name });
+    } finally {
+        rmSync(scratchDir, { recursive: true });
+    }
+}
 
 async function importRegion({ file, path, region }) {
     print(`Reading ${file}\n`);
@@ -17,7 +39,7 @@ async function importRegion({ file, path, region }) {
         onProgress: progressTo(print, workerData.isTerminal),
     });
     if (result.records.length === 0) throw new Error('It holds no places that Whimbout can deal.');
-    await writePlaceFile(workerData.placesDir, region, result.records);
+    save(region, result.records);
     print(`${summaryOf(region, result)}\n`);
 }
 

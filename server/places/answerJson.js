@@ -1,12 +1,18 @@
+import { isOpenAt } from '../hours/spans.js';
+
 const [HEAD, FOOT] = ['{"places":[', ']}'];
 
 // Spans fall on whole minutes, and a small integer turns into text several times faster than a 13-digit one.
 const epochJson = (ms) => `${(ms / 10000) | 0}0000`;
 
-function spansJson(openSpans) {
+function listJson(spans) {
     let json = '';
-    for (const [opens, closes] of openSpans) json += `${json && ','}[${epochJson(opens)},${epochJson(closes)}]`;
+    for (const span of spans) json += `${json && ','}[${epochJson(span[0])},${epochJson(span[1])}]`;
     return json;
+}
+
+function spansJson({ openSpans, unknownSpans }) {
+    return `${listJson(openSpans)}${unknownSpans.length ? `],"unknownSpans":[${listJson(unknownSpans)}` : ''}]},`;
 }
 
 /** What follows a place's stored JSON, up to its spans. Places in one zone share these bytes. */
@@ -14,10 +20,17 @@ function timeFields(offset, fetchedAt) {
     const start = `,"utcOffsetMinutes":${offset},"fetchedAt":"${fetchedAt}","openNow":`;
     return {
         offset,
-        unknown: Buffer.from(`${start}null,"openSpans":null},`),
+        noHours: Buffer.from(`${start}null,"openSpans":null},`),
         open: Buffer.from(`${start}true,"openSpans":[`),
-        shut: Buffer.from(`${start}false,"openSpans":[`),
+        closed: Buffer.from(`${start}false,"openSpans":[`),
+        unknown: Buffer.from(`${start}null,"openSpans":[`),
     };
+}
+
+function fieldsFor(spans, fields, nowMs) {
+    if (!spans) return fields.noHours;
+    if (isOpenAt(spans, nowMs)) return fields.open;
+    return spans.unknownSpans[0]?.[0] <= nowMs ? fields.unknown : fields.closed;
 }
 
 /** The body of GET /places: each pick's stored JSON, closed with the fields that depend on the time. */
@@ -27,24 +40,23 @@ export function answerJson(picks, nowMs) {
     let fields = null;
     let size = HEAD.length + FOOT.length - ','.length;
 
-    const pieces = picks.map(({ source, slot, openSpans }) => {
-        const { offset } = source.clockAt(slot, nowMs);
+    const pieces = picks.map(({ tile, row, spans }) => {
+        const { offset } = tile.clockAt(row, nowMs);
         if (fields?.offset !== offset) fields = timeFields(offset, fetchedAt);
-        const stored = source.jsonAt(slot);
-        const isOpen = openSpans?.length > 0 && openSpans[0][0] <= nowMs;
-        const shared = openSpans ? (isOpen ? fields.open : fields.shut) : fields.unknown;
-        const spans = openSpans ? `${spansJson(openSpans)}]},` : '';
-        size += stored.length + shared.length + spans.length;
-        return { stored, shared, spans };
+        const stored = tile.jsonAt(row);
+        const shared = fieldsFor(spans, fields, nowMs);
+        const ending = spans ? spansJson(spans) : '';
+        size += stored.length + shared.length + ending.length;
+        return { stored, shared, ending };
     });
 
     const body = Buffer.allocUnsafe(size);
     let at = body.write(HEAD);
-    for (const { stored, shared, spans } of pieces) {
+    for (const { stored, shared, ending } of pieces) {
         body.set(stored, at);
         body.set(shared, at + stored.length);
         at += stored.length + shared.length;
-        if (spans) at += body.write(spans, at, 'latin1');
+        if (ending) at += body.write(ending, at, 'latin1');
     }
     body.write(FOOT, at - ','.length);
     return body;

@@ -1,82 +1,80 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { Piscina } from 'piscina';
 import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
+import { mustHavesIn, reachOf } from '../../rules/mustHaves.js';
 import { WIDEST_RADIUS_M } from '../../rules/search.js';
-import { memoize } from '../memoize.js';
+import { withCalendar } from '../hours/calendar.js';
 import { answerJson } from './answerJson.js';
-import { hideDoubles } from './doubles.js';
-import { PLACE_FILE_EXTENSION, readPlaceFile, regionOf } from './placeFile.js';
-import { drawVaried } from './sample.js';
-import { circleAround } from './sphere.js';
-import { readStarterRecords } from './starter.js';
+import { areaAround } from './area.js';
+import { categoriesIn, cellsIn } from './census.js';
+import { countDistinct, findMatches } from './matches.js';
+import { drawSample } from './sample.js';
+import { createTileCache } from './tileCache.js';
 
-// A city settles a count within its first few streets, so the widest search is made only where places are sparse.
-const COUNTING_RADII_M = [300, 3000, WIDEST_RADIUS_M];
-const CACHED_TOWNS = 20000;
+const CACHE_BYTES = 700e6;
+// Every cell that the area of this radius touches lies inside the widest search.
+const WELL_INSIDE_M = 8000;
 
-/** Newest first, since the newest import of a place is the one to serve. */
-function placeFilesIn(directory) {
-    return (existsSync(directory) ? readdirSync(directory) : [])
-        .filter((name) => name.endsWith(PLACE_FILE_EXTENSION))
-        .map((name) => join(directory, name))
-        .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs);
-}
+/** What the routes ask of the places in a folder and the starter set. Each cell is read when it is first needed. */
+export async function loadPlaces(directory, { cacheBytes = CACHE_BYTES } = {}) {
+    // One thread answers in order, so a tile from before a change always arrives before the news of that change.
+    const thread = new Piscina({
+        filename: new URL('storeThread.js', import.meta.url).href,
+        workerData: { directory },
+        minThreads: 1,
+        maxThreads: 1,
+        concurrentTasksPerWorker: Infinity,
+        atomics: 'disabled',
+        recordTiming: false,
+    });
+    const tiles = createTileCache((task) => thread.run(task), cacheBytes);
+    let census;
+    let summary;
+    let revision = 0;
 
-/** Every imported region in `placesDir`, which may be missing or empty, and the starter set. */
-export async function loadPlaces(placesDir) {
-    const imported = await Promise.all(placeFilesIn(placesDir).map(readPlaceFile));
-    const starter = regionOf(readStarterRecords());
-    hideDoubles(imported, starter);
-    const regions = [...imported, starter];
-
-    function groupsWithin(circle, category) {
-        const groups = [];
-        for (const region of regions) groups.push(...region.groupsWithin(circle, category));
-        return groups;
+    async function refresh() {
+        const news = await thread.run(null, { name: 'refresh' });
+        summary = news.summary;
+        if (!news.changedArea) return;
+        census = news.census;
+        revision += 1;
+        tiles.drop(news.changedArea);
     }
 
-    /** The body of GET /places, as bytes. */
-    function answer({ lat, lng, radius, category }, nowMs, random) {
-        const groups = groupsWithin(circleAround({ lat, lng }, radius), category);
-        return answerJson(drawVaried(groups, nowMs, random), nowMs);
+    /** Resolves to what `judge` makes of a search's matches (matches.js). */
+    async function search({ lat, lng, radius, category, need = [] }, nowMs, judge) {
+        const mustHaves = mustHavesIn(category, need);
+        const query = { lat, lng, radius: Math.min(radius, reachOf(mustHaves)), category, mustHaves };
+        const found = await tiles.get(cellsIn(census, areaAround(query, query.radius)), nowMs);
+        return withCalendar(() => judge(findMatches(found, query, nowMs)));
     }
 
-    /** Whether a circle holds `count` places of a category. A chain counts once, as it does in a deck. */
-    function holds(count, circle, category) {
-        const chains = new Set();
-        let independents = 0;
-        return groupsWithin(circle, category).some(({ source, slots }) =>
-            slots.some((slot) => {
-                if (source.chainAt(slot)) chains.add(source.chainAt(slot));
-                else independents += 1;
-                return independents + chains.size >= count;
-            }),
-        );
+    const stockedNear = (point, radius) => categoriesIn(census, areaAround(point, radius), MIN_DECK_SIZE);
+
+    async function isCovered({ lat, lng }) {
+        if (stockedNear({ lat, lng }, WELL_INSIDE_M).length > 0) return true;
+        const count = (category) => search({ lat, lng, radius: WIDEST_RADIUS_M, category }, Date.now(), countDistinct);
+        return Math.max(...(await Promise.all(CATEGORY_IDS.map(count)))) >= MIN_DECK_SIZE;
     }
 
-    function someCategoryHas(count, point) {
-        return COUNTING_RADII_M.some((radius) => {
-            const circle = circleAround(point, radius);
-            return CATEGORY_IDS.some((category) => holds(count, circle, category));
-        });
-    }
-
+    await refresh();
     return {
-        answer,
-        /** Whether a category has enough for a game within a radius, hours aside. */
-        hasDeck: (point, radius, category) => holds(MIN_DECK_SIZE, circleAround(point, radius), category),
-        /** Whether the widest search from here finds any place at all. */
-        hasPlacesNear: (point) => someCategoryHas(1, point),
-        /** Whether it finds enough for a game in some category, hours aside. */
-        isCovered: memoize(
-            CACHED_TOWNS,
-            (point) => someCategoryHas(MIN_DECK_SIZE, point),
-            ({ lat, lng }) => `${lat} ${lng}`,
-        ),
-        /** Every served place of a category, with its stored fields. */
-        *walk(category) {
-            for (const region of regions) yield* region.walk(category);
-        },
+        search,
+        /** Resolves to the body of GET /places, as bytes. */
+        answer: (query, nowMs, random) =>
+            search(query, nowMs, (matches) => answerJson(drawSample(matches, nowMs, random), nowMs)),
+        /** The categories with enough for a game around a point, hours aside. It reads no place, so it is a cell out. */
+        stockedNear,
+        /** A quick guess at `isCovered`. */
+        hasPlacesNear: (point) => stockedNear(point, WIDEST_RADIUS_M).length > 0,
+        /** Resolves to whether the widest search finds enough for a game in some category, hours aside. */
+        isCovered,
+        /** It goes up whenever the places change. */
+        revision: () => revision,
+        /** What was found in the folder (store.js). */
+        summary: () => summary,
+        /** Catches up with the folder. */
+        refresh,
+        close: () => thread.destroy(),
     };
 }

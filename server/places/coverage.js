@@ -1,63 +1,97 @@
+import { setImmediate } from 'node:timers/promises';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { eligiblePlaces } from '../../rules/deck.js';
 import { metresBetween } from '../../rules/geo.js';
-import { WIDEST_RADIUS_M } from '../../rules/search.js';
+import { localHour } from '../../rules/moment.js';
+import { SEARCH_RADII_M } from '../../rules/search.js';
+import { isUsuallyShut } from '../../rules/usualHours.js';
+import { isOpenAt } from '../hours/spans.js';
+import { memoize } from '../memoize.js';
+import { holdsDeck } from './sample.js';
 
 const TOWNS_OFFERED = 5;
 const TOWNS_TRIED = 15;
 // A town is offered for places of its own, and not for those of a neighbour at the edge of the widest search.
-const IN_TOWN_M = 8000;
+const IN_TOWN_M = 3000;
 // A town this close to a larger one with places counts as its suburb.
-const SUBURB_KM = 25;
+const SUBURB_M = 25_000;
+const NEAREST_TOWN_M = 100_000;
+const TOWNS_BETWEEN_PAUSES = 4000;
 
-function indexOf(points) {
-    const index = new KDBush(points.length);
-    for (const { lat, lng } of points) index.add(lng, lat);
-    return index.finish();
+const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
+
+function isLikelyOpen({ tile, row, spans }, nowMs) {
+    const hour = localHour({ utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
+    return (spans && isOpenAt(spans, nowMs)) || !isUsuallyShut(tile.profileAt(row).example, { hour });
 }
 
-/** The towns worth offering for a category, hours aside. The gazetteer runs from the largest town to the smallest. */
-function findHubs(places, towns, category) {
-    const stocked = [];
-    for (let id = 0; id < towns.count; id += 1) {
-        const point = towns.pointAt(id);
-        if (places.hasDeck(point, IN_TOWN_M, category)) stocked.push({ id, ...point });
+/** For each town, a bit for every category of which it has enough for a game, hours aside. */
+async function takeStock(places, towns) {
+    const stock = new Uint8Array(towns.count);
+    for (let town = 0; town < towns.count; town += 1) {
+        if (town % TOWNS_BETWEEN_PAUSES === 0) await setImmediate();
+        for (const category of places.stockedNear(towns.pointAt(town), IN_TOWN_M)) stock[town] |= bitOf(category);
     }
-    const index = indexOf(stocked);
-    const hubs = stocked.filter(
-        ({ lat, lng }, rank) => around(index, lng, lat, 1, SUBURB_KM, (other) => other < rank).length === 0,
-    );
-    return { townIds: hubs.map(({ id }) => id), index: indexOf(hubs) };
+    return stock;
 }
 
 /** Returns the function behind GET /coverage: what can be played at a point, and where else a category can. */
 export function createCoverage(places, towns) {
-    const hubsByCategory = {};
+    const stockAt = memoize(1, (_revision) => takeStock(places, towns));
 
-    function canDeal({ lat, lng }, category, nowMs) {
-        const body = places.answer({ lat, lng, radius: WIDEST_RADIUS_M, category }, nowMs, Math.random);
-        return eligiblePlaces(JSON.parse(body).places, nowMs).length >= MIN_DECK_SIZE;
+    let index;
+    function townsAround({ lat, lng }, { count = 1, withinM = Infinity, accepts }) {
+        if (!index) {
+            index = new KDBush(towns.count);
+            for (let town = 0; town < towns.count; town += 1)
+                index.add(towns.pointAt(town).lng, towns.pointAt(town).lat);
+            index.finish();
+        }
+        return around(index, lng, lat, count, withinM / 1000, accepts);
     }
 
-    function nearestTowns(point, category, nowMs) {
-        hubsByCategory[category] ??= findHubs(places, towns, category);
-        const { townIds, index } = hubsByCategory[category];
+    /** Widens as the app does, so that a city is judged by its middle and its outskirts are never read. */
+    async function finds(query, categories, nowMs, judge) {
+        for (const radius of SEARCH_RADII_M) {
+            for (const category of categories) {
+                if (await places.search({ ...query, radius, category }, nowMs, judge)) return true;
+            }
+        }
+        return false;
+    }
+
+    async function townsToOffer(point, category, nowMs) {
+        const [stock, bit] = [await stockAt(places.revision()), bitOf(category)];
+        // The gazetteer runs from the largest town to the smallest.
+        const largerThan = (town) => (other) => other < town && stock[other] & bit;
+        const isHub = (town) =>
+            stock[town] & bit &&
+            townsAround(towns.pointAt(town), { withinM: SUBURB_M, accepts: largerThan(town) }).length === 0;
+
         const offered = [];
-        for (const hub of around(index, point.lng, point.lat, TOWNS_TRIED)) {
-            const town = towns.townAt(townIds[hub]);
-            if (canDeal(town, category, nowMs))
-                offered.push({ ...town, distanceM: Math.round(metresBetween(point, town)) });
+        for (const town of townsAround(point, { count: TOWNS_TRIED, accepts: isHub }).map(towns.townAt)) {
+            const distanceM = Math.round(metresBetween(point, town));
+            const hasGame = await finds(town, [category], nowMs, (matches) => holdsDeck(matches, nowMs));
+            if (hasGame) offered.push({ ...town, distanceM });
             if (offered.length === TOWNS_OFFERED) break;
         }
         return offered;
     }
 
-    return ({ category, ...point }, nowMs) => ({
-        covered: places.hasPlacesNear(point),
-        playable: CATEGORY_IDS.filter((id) => canDeal(point, id, nowMs)),
-        towns: nearestTowns(point, category, nowMs),
-    });
+    return async (query, nowMs) => {
+        const holdsOpenDeck = (matches) => holdsDeck(matches, nowMs, (pick) => isLikelyOpen(pick, nowMs));
+        const [covered, offered, ...isPlayable] = await Promise.all([
+            finds({ ...query, need: [] }, CATEGORY_IDS, nowMs, ({ count }) => count > 0),
+            townsToOffer(query, query.category, nowMs),
+            ...CATEGORY_IDS.map((category) => finds(query, [category], nowMs, holdsOpenDeck)),
+        ]);
+        const [nearest] = townsAround(query, { withinM: NEAREST_TOWN_M }).map(towns.townAt);
+        return {
+            covered,
+            playable: CATEGORY_IDS.filter((_, at) => isPlayable[at]),
+            towns: offered,
+            nearestTown: nearest ? { label: nearest.label } : null,
+        };
+    };
 }

@@ -1,97 +1,99 @@
-// A place file is a header, the tables in V8's serialisation, and then every place's JSON.
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { Deserializer, Serializer } from 'node:v8';
+// A place file is "WHIMBOUT", the format's version, and then sections, each behind its size and CRC-32:
+//   the header, as JSON; the census's cells and counts; the size of each cell's block; the id table;
+//   and a block for each cell, with a line of JSON for each record.
+// All numbers are little-endian. Opening a file reads it only as far as the id table.
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { basename } from 'node:path';
 import { crc32 } from 'node:zlib';
+import { readVersion1 } from './placeFileV1.js';
 import Region from './Region.js';
-import { buildRegion } from './regionTables.js';
 
 export const PLACE_FILE_EXTENSION = '.places';
 
 const MAGIC = 'WHIMBOUT';
-const VERSION = 1;
-const [VERSION_AT, CHECKSUM_AT, TABLES_SIZE_AT, HEADER_SIZE] = [8, 12, 16, 20];
-// One read call brings in little more than this.
-const MAX_FILE_BYTES = 2e9;
+const VERSION = 2;
+const SECTIONS_AT = MAGIC.length + 4;
+const SECTION_HEAD_SIZE = 8;
+const DAMAGED = 'It is damaged or cut short.';
 
-const checksumOf = (chunks) => chunks.reduce((sum, chunk) => (chunk.length ? crc32(chunk, sum) : sum), 0);
+const bytesOf = ({ buffer, byteOffset, byteLength }) => Buffer.from(buffer, byteOffset, byteLength);
+const numbers = (...values) => bytesOf(Uint32Array.from(values));
+const section = (bytes) => [numbers(bytes.length, crc32(bytes)), bytes];
 
-// Unlike v8.serialize, these classes give each table memory of its own, so the bytes that were read can be freed.
-function packTables(tables) {
-    const serializer = new Serializer();
-    serializer.writeHeader();
-    serializer.writeValue(tables);
-    return serializer.releaseBuffer();
+/** A file's bytes, piece by piece. */
+export function* encodePlaceFile({ header, census, blockSizes, idTable, blocks }) {
+    yield* [Buffer.from(MAGIC), numbers(VERSION), ...section(Buffer.from(JSON.stringify(header)))];
+    for (const table of [census.cells, census.counts, blockSizes, idTable]) yield* section(bytesOf(table));
+    for (const block of blocks) yield* section(block);
 }
 
-function unpackTables(bytes) {
-    const deserializer = new Deserializer(bytes);
-    deserializer.readHeader();
-    return deserializer.readValue();
+/** Reads `size` bytes at a position into memory of their own, so that any typed array can view them. */
+function readAt(descriptor, position, size) {
+    if (position + size > fstatSync(descriptor).size) throw new Error(DAMAGED);
+    const bytes = Buffer.allocUnsafeSlow(size);
+    readSync(descriptor, bytes, { position });
+    return bytes;
 }
 
-function encode(records) {
-    const { tables, jsonChunks } = buildRegion(records);
-    const body = [packTables(tables), ...jsonChunks];
-    const header = Buffer.alloc(HEADER_SIZE);
-    header.write(MAGIC);
-    header.writeUInt32LE(VERSION, VERSION_AT);
-    header.writeUInt32LE(checksumOf(body), CHECKSUM_AT);
-    header.writeUInt32LE(body[0].length, TABLES_SIZE_AT);
-    return [header, ...body];
+function check(bytes, checksum) {
+    if (crc32(bytes) !== checksum) throw new Error(DAMAGED);
+    return bytes;
 }
 
-async function decode(file) {
-    const { size } = await file.stat();
-    async function bytesBetween(start, end) {
-        const buffer = Buffer.allocUnsafeSlow(Math.min(end, size) - Math.min(start, size));
-        const { bytesRead } = await file.read({ buffer, position: start });
-        return buffer.subarray(0, bytesRead);
+function readVersion2(read, fileSize) {
+    function sectionAt(position) {
+        const head = read(position, SECTION_HEAD_SIZE);
+        return check(read(position + SECTION_HEAD_SIZE, head.readUInt32LE(0)), head.readUInt32LE(4));
     }
 
-    const header = await bytesBetween(0, HEADER_SIZE);
-    if (header.length < HEADER_SIZE || header.toString('latin1', 0, MAGIC.length) !== MAGIC) {
-        throw new Error('it is not a place file');
+    let next = SECTIONS_AT;
+    function pass(size = read(next, SECTION_HEAD_SIZE).readUInt32LE(0)) {
+        const start = next;
+        next += SECTION_HEAD_SIZE + size;
+        return start;
     }
-    const version = header.readUInt32LE(VERSION_AT);
-    if (version !== VERSION) throw new Error(`it is in format ${version}, and this server reads format ${VERSION}`);
 
-    const jsonStart = HEADER_SIZE + header.readUInt32LE(TABLES_SIZE_AT);
-    const [tables, json] = await Promise.all([bytesBetween(HEADER_SIZE, jsonStart), bytesBetween(jsonStart, size)]);
-    if (checksumOf([tables, json]) !== header.readUInt32LE(CHECKSUM_AT)) throw new Error('it is damaged or cut short');
-    return new Region(unpackTables(tables), json);
+    const header = JSON.parse(sectionAt(pass()));
+    const cells = new Uint32Array(sectionAt(pass()).buffer);
+    const counts = new Uint8ClampedArray(sectionAt(pass()).buffer);
+    const blockSizes = new Uint32Array(sectionAt(pass()).buffer);
+    const idTableStart = pass();
+    const blockStarts = new Float64Array(blockSizes).map(pass);
+    if (next !== fileSize) throw new Error(DAMAGED);
+
+    const linesAt = (position) => sectionAt(position).toString().trimEnd().split('\n');
+    return {
+        header,
+        census: { cells, counts },
+        readIdTable: () => new BigUint64Array(sectionAt(idTableStart).buffer),
+        readBlock: (index) => linesAt(blockStarts[index]).map((line) => JSON.parse(line)),
+    };
 }
 
-/** Stores a region, or replaces the one of that name. A failure leaves the folder as it was. */
-export async function writePlaceFile(directory, regionName, records) {
-    const chunks = encode(records);
-    if (chunks.reduce((size, chunk) => size + chunk.length, 0) > MAX_FILE_BYTES) {
-        throw new Error(`${regionName} needs a place file of over 2 GB. Import it as several smaller extracts.`);
-    }
-    const path = join(directory, regionName + PLACE_FILE_EXTENSION);
-    const draft = `${path}.${process.pid}.tmp`;
-    await mkdir(directory, { recursive: true });
+function readContents(descriptor, name) {
+    const { size } = fstatSync(descriptor);
+    const read = (position, length) => readAt(descriptor, position, length);
+    if (size < SECTIONS_AT || read(0, MAGIC.length).toString() !== MAGIC) throw new Error('It is not a place file.');
+
+    const version = read(MAGIC.length, 4).readUInt32LE();
+    if (version === VERSION) return readVersion2(read, size);
+    if (version !== 1) throw new Error(`It is in format ${version}, and this release reads up to format ${VERSION}.`);
+
+    // Version 1 has one CRC-32 of all that follows the size of its tables.
+    const head = read(SECTIONS_AT, SECTION_HEAD_SIZE);
+    const bodyAt = SECTIONS_AT + head.length;
+    return readVersion1(name, check(read(bodyAt, size - bodyAt), head.readUInt32LE(0)), head.readUInt32LE(4));
+}
+
+/** The file stays open, so the region can still be read after it has been replaced or deleted. */
+export function openPlaceFile(path) {
+    const descriptor = openSync(path);
+    const close = () => closeSync(descriptor);
     try {
-        await writeFile(draft, chunks, { flush: true });
-        await rename(draft, path);
-    } finally {
-        await rm(draft, { force: true });
+        const contents = readContents(descriptor, basename(path, PLACE_FILE_EXTENSION));
+        return new Region({ ...contents, header: { file: basename(path), ...contents.header }, close });
+    } catch (error) {
+        close();
+        throw error;
     }
-}
-
-export async function readPlaceFile(path) {
-    const file = await open(path);
-    try {
-        return await decode(file);
-    } catch (cause) {
-        throw new Error(`Cannot load ${path}: ${cause.message}. Import its extract again, or delete it.`, { cause });
-    } finally {
-        await file.close();
-    }
-}
-
-/** The region that a file of these records would hold, without the disk. */
-export function regionOf(records) {
-    const { tables, jsonChunks } = buildRegion(records);
-    return new Region(tables, Buffer.concat(jsonChunks));
 }

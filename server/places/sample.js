@@ -1,98 +1,74 @@
-import { CLOSING_SOON_MS } from '../../rules/hours.js';
+import { MIN_DECK_SIZE } from '../../rules/bracket.js';
+import { isDealable, statusAt } from '../../rules/hours.js';
+import Urn from './Urn.js';
 
-const ANSWER_SIZE = 60;
-/** A place within this share of the radius is near, and is drawn apart from far places of its sort. */
-export const NEAR_SHARE = 1 / 3;
-const KNOWN_HOURS_WEIGHT = 2;
+export const SAMPLE_SIZE = 60;
+// Once this many of one variety are drawn, another is half as likely as it was.
+const PLENTY_OF_ONE_VARIETY = 4;
 
-// A deck wants one of each of these however scarce they are, so they are seated first.
-const WANTED_IN_EVERY_DECK = [
-    ({ notable }) => notable,
-    ({ setting }) => setting === 'outdoor',
-    ({ setting }) => setting === 'indoor',
-];
-const RESERVED_SEATS = 2;
+const urn = new Urn();
 
-/** Places of one sort are alike for the purpose of a varied answer. */
-export function sortOf({ types, setting, priceLevel, notable }, hours) {
-    return `${types[0]} ${setting} ${priceLevel} ${Boolean(notable)} ${Boolean(hours)}`;
+function pickOf({ tiles, tileIndexes, rows }, match, nowMs) {
+    const tile = tiles[tileIndexes[match]];
+    return { match, tile, row: rows[match], spans: tile.spansAt(rows[match], nowMs) };
 }
 
-// An abundant sort leads without crowding out the rest: 100 times the places get 10 times the seats.
-function weightOf({ source, slots }) {
-    return Math.sqrt(slots.length) * (source.hasHours(slots[0]) ? KNOWN_HOURS_WEIGHT : 1);
+/** A test that passes the picks which a phone could deal together: none shut or closing, and one branch of a chain. */
+function dealableTogether(nowMs) {
+    const chains = new Set();
+    return ({ tile, row, spans }) => {
+        if (spans && !isDealable(statusAt(spans, nowMs))) return false;
+        return !tile.chains[row] || (!chains.has(tile.chains[row]) && Boolean(chains.add(tile.chains[row])));
+    };
 }
 
-/** Offers a group's untried places in random order until one is accepted. Refused ones stay, behind the untried. */
-function drawOne(pool, random, accept) {
-    const { source, slots } = pool.group;
-    while (pool.untried > 0) {
-        const at = Math.floor(random() * pool.untried);
-        const slot = slots[at];
-        pool.untried -= 1;
-        slots[at] = slots[pool.untried];
-        if (accept(source, slot)) {
-            slots[pool.untried] = slots[slots.length - 1];
-            slots.pop();
-            return true;
-        }
-        slots[pool.untried] = slot;
+function drawDealable(matches, nowMs, random) {
+    const { count, tiles, tileIndexes, rows, scores } = matches;
+    // The phone draws by the score again, so the root is enough here, and leaves it fresh cards for game after game.
+    urn.refill(count, (match) => Math.sqrt(scores[match]));
+
+    const picks = [];
+    const canJoin = dealableTogether(nowMs);
+    const drawnOf = new Map();
+    while (picks.length < SAMPLE_SIZE && !urn.isEmpty) {
+        const match = urn.draw(random);
+        const { variety } = tiles[tileIndexes[match]].profileAt(rows[match]);
+        const drawn = drawnOf.get(variety) ?? 0;
+        if (random() * (1 + drawn / PLENTY_OF_ONE_VARIETY) >= 1) continue;
+
+        urn.remove(match);
+        const pick = pickOf(matches, match, nowMs);
+        if (!canJoin(pick)) continue;
+        picks.push(pick);
+        drawnOf.set(variety, drawn + 1);
     }
-    return false;
-}
-
-/** Shares `wanted` seats among the groups by weight, and shares out again any that a group cannot fill. */
-function drawSeats(groups, wanted, random, accept) {
-    let pools = groups
-        .filter(({ slots }) => slots.length)
-        .map((group) => ({ group, weight: weightOf(group), untried: group.slots.length }));
-    let left = wanted;
-    while (left > 0 && pools.length) {
-        const seatsPerWeight = left / pools.reduce((sum, { weight }) => sum + weight, 0);
-        // Fractions of a seat carry over from a random start, so that small groups take turns.
-        let seats = random();
-        for (const pool of pools) {
-            for (seats += pool.weight * seatsPerWeight; seats >= 1; seats -= 1) {
-                if (left > 0 && drawOne(pool, random, accept)) left -= 1;
-            }
-        }
-        pools = pools.filter(({ untried }) => untried > 0);
-    }
-}
-
-function staysOpen(spans, nowMs) {
-    return spans.length > 0 && spans[0][0] <= nowMs && spans[0][1] - nowMs > CLOSING_SOON_MS;
+    return picks;
 }
 
 /**
- * Up to 60 `{ source, slot, openSpans }`, taken out of `groups`: a `{ source, slots, example }` for each sort found.
- * Places that a phone can deal come first. Shut places and further branches of a chain only fill the seats left over.
+ * Up to 60 of the matches (matches.js), each as `{ tile, row, spans }`. Those that a phone can deal come first. Shut
+ * places and further branches of a chain only make up the number.
  */
-export function drawVaried(groups, nowMs, random) {
-    const picks = [];
-    const chains = new Set();
+export function drawSample(matches, nowMs, random) {
+    const picks = matches.count > SAMPLE_SIZE ? drawDealable(matches, nowMs, random) : [];
+    if (picks.length === SAMPLE_SIZE) return picks;
 
-    function acceptDealable(source, slot) {
-        if (!source.couldBeOpen(slot, nowMs)) return false;
-        const chain = source.chainAt(slot);
-        if (chain && chains.has(chain)) return false;
-        const openSpans = source.openSpansAt(slot, nowMs);
-        if (openSpans && !staysOpen(openSpans, nowMs)) return false;
-        if (chain) chains.add(chain);
-        picks.push({ source, slot, openSpans });
-        return true;
+    const drawn = new Set(picks.map(({ match }) => match));
+    const first = Math.floor(random() * matches.count);
+    for (let step = 0; step < matches.count && picks.length < SAMPLE_SIZE; step += 1) {
+        const match = (first + step) % matches.count;
+        if (!drawn.has(match)) picks.push(pickOf(matches, match, nowMs));
     }
-
-    function acceptAny(source, slot) {
-        picks.push({ source, slot, openSpans: source.openSpansAt(slot, nowMs) });
-        return true;
-    }
-
-    for (const isWanted of WANTED_IN_EVERY_DECK) {
-        const wanted = groups.filter(({ example }) => isWanted(example));
-        drawSeats(wanted, RESERVED_SEATS, random, acceptDealable);
-    }
-    drawSeats(groups, ANSWER_SIZE - picks.length, random, acceptDealable);
-    if (picks.length < ANSWER_SIZE) drawSeats(groups, ANSWER_SIZE - picks.length, random, acceptAny);
     return picks;
+}
+
+/** Whether a phone could deal a game from those of the matches that `counts(pick)` passes. */
+export function holdsDeck(matches, nowMs, counts = () => true) {
+    const canJoin = dealableTogether(nowMs);
+    let found = 0;
+    for (let match = 0; match < matches.count && found < MIN_DECK_SIZE; match += 1) {
+        const pick = matches.scores[match] > 0 && pickOf(matches, match, nowMs);
+        if (pick && counts(pick) && canJoin(pick)) found += 1;
+    }
+    return found === MIN_DECK_SIZE;
 }

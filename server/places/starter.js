@@ -1,6 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import zoneAt from '@photostructure/tz-lookup';
 import { parse } from 'csv-parse/sync';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
@@ -66,6 +67,7 @@ function toRecord(row, city) {
         ...point,
         address: row.address ? `${row.address}, ${town}` : `Near ${town}`,
         town,
+        zone: zoneAt(point.lat, point.lng),
         categories: CATEGORY_IDS.filter((id) => categories.includes(id) || tags.includes(id)),
         types: [kind, ...tags.filter((tag) => TRAITS.includes(tag))],
         setting,

@@ -5,7 +5,8 @@ import { filledText } from '../../rules/shapes.js';
 const TownQuery = v.object({ q: filledText(TOWN_QUERY_MAX) });
 
 export default async function townsRoutes(app, { places, towns }) {
-    app.get('/geocode', { schema: { querystring: TownQuery } }, (request) => ({
-        towns: towns.suggest(request.query.q).map((found) => ({ ...found, covered: places.isCovered(found) })),
+    const withCovered = async (found) => ({ ...found, covered: await places.isCovered(found) });
+    app.get('/geocode', { schema: { querystring: TownQuery } }, async (request) => ({
+        towns: await Promise.all(towns.suggest(request.query.q).map(withCovered)),
     }));
 }

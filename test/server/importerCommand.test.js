@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { importPlaces } from '../../server/importer/importPlaces.js';
-import { loadPlaces } from '../../server/places/catalog.js';
+import { importedIn } from '../support/placesAt.js';
 import { createMap, square } from '../support/osmMap.js';
 import { encodeOsmPbf } from '../support/osmPbf.js';
 
@@ -26,7 +26,7 @@ async function workspace(t) {
     const spawn = (command, args) =>
         spawnSync(command, args, { cwd, encoding: 'utf8', env: { ...process.env, PLACES_DIR: at('places') } });
     const served = async () =>
-        [...(await loadPlaces(at('places'))).walk('feed_me')].filter(({ providerId }) => providerId.startsWith('osm:'));
+        (await importedIn(at('places'))).filter(({ categories }) => categories.includes('feed_me'));
     return {
         at,
         spawn,

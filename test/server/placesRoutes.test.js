@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { eligiblePlaces } from '../../rules/deck.js';
+import { canBeDealt } from '../../rules/hours.js';
 import { buildApp } from '../../server/app.js';
 import { readSettings } from '../../server/settings.js';
 import { loadTowns } from '../../server/towns/gazetteer.js';
@@ -15,8 +15,12 @@ const SEARCH = { ...FIXTURE_POINT, radius: 3000, category: 'feed_me' };
 const pointOf = (query) => towns.suggest(query).map(({ lat, lng }) => ({ lat, lng }))[0];
 
 async function serve(t, records) {
-    t.mock.timers.enable({ apis: ['Date'], now: NOON_MS });
-    const app = await buildApp({ settings: readSettings({}), places: await catalogOf(records), towns });
+    const app = await buildApp({
+        settings: readSettings({}),
+        places: await catalogOf(records),
+        towns,
+        now: () => NOON_MS,
+    });
     t.after(() => app.close());
     return (url, query) => app.inject({ url, query });
 }
@@ -27,7 +31,7 @@ test('the fixture town has a full deck in every category', async (t) => {
         const response = await get('/places', { ...SEARCH, category });
         assert.match(response.headers['content-type'], /^application\/json/);
         assert.equal(response.headers['cache-control'], 'no-store');
-        assert.ok(eligiblePlaces(response.json().places, NOON_MS).length >= DECK_SIZE, category);
+        assert.ok(response.json().places.filter((place) => canBeDealt(place, NOON_MS)).length >= DECK_SIZE, category);
     }
     assert.deepEqual((await get('/places', { ...SEARCH, lat: 0, lng: 0 })).json(), { places: [] });
 });
@@ -53,6 +57,21 @@ test('a bad parameter gets a 400 that names it', async (t) => {
     }
 });
 
+test('must-haves are read as people type them, and an unknown one is refused', async (t) => {
+    const get = await serve(t, [
+        ...placeRecords(2, { priceLevel: 1 }),
+        ...placeRecords(3),
+        ...placeRecords(4, northBy(2000)),
+    ]);
+    const COUNTS = { '': 9, walkable: 5, 'walkable,cheap': 2, ' Cheap , WALKABLE,': 2, 'cheap walkable cheap': 2 };
+    for (const [need, count] of Object.entries(COUNTS)) {
+        assert.equal((await get('/places', { ...SEARCH, need })).json().places.length, count, need);
+    }
+    const refused = await get('/places', { ...SEARCH, need: 'cheap,spicy' });
+    assert.equal(refused.statusCode, 400);
+    assert.match(refused.json().error, /need.* must be one of walkable, indoors, cheap, veggie\.$/);
+});
+
 test('coverage names only the categories that can be dealt now', async (t) => {
     const get = await serve(t, [
         ...placeRecords(3),
@@ -63,6 +82,18 @@ test('coverage names only the categories that can be dealt now', async (t) => {
     ]);
     const { covered, playable } = (await get('/coverage', SEARCH)).json();
     assert.deepEqual({ covered, playable }, { covered: true, playable: ['touch_grass'] });
+});
+
+test('coverage offers no category that is usually shut now, or that lacks a must-have', async (t) => {
+    const get = await serve(t, [
+        ...placeRecords(4),
+        ...placeRecords(4, { types: ['park'], categories: ['touch_grass'], priceLevel: 0, setting: 'outdoor' }),
+        ...placeRecords(9, { types: ['nightclub'], categories: ['night_moves'] }),
+        ...placeRecords(4, { types: ['nightclub'], categories: ['get_weird'], hours: '24/7' }),
+    ]);
+    const playableWith = async (need) => (await get('/coverage', { ...SEARCH, need })).json().playable;
+    assert.deepEqual(await playableWith(''), ['feed_me', 'get_weird', 'touch_grass']);
+    assert.deepEqual(await playableWith('cheap,indoors'), ['touch_grass']);
 });
 
 test('an uncovered point is offered the nearest cities with a game, and not their suburbs', async (t) => {
@@ -82,6 +113,13 @@ test('an uncovered point is offered the nearest cities with a game, and not thei
     assert.ok(third.distanceM > 600000);
 });
 
+test('coverage names the nearest town, covered or not, unless that is far away', async (t) => {
+    const get = await serve(t, []);
+    const townAt = async (point) => (await get('/coverage', { ...point, category: 'feed_me' })).json().nearestTown;
+    assert.match((await townAt(pointOf('Ulaanbaatar'))).label, /Mongolia$/);
+    assert.equal(await townAt({ lat: 10, lng: -30 }), null);
+});
+
 test('between islands on both sides of longitude 180, only those with enough for a game are covered', async () => {
     const [west, east, islet] = [
         { lat: 1.4, lng: 173 },
@@ -95,5 +133,6 @@ test('between islands on both sides of longitude 180, only those with enough for
         ...placeRecords(5, { ...islet, chain: 'one' }),
     ]);
     const points = [west, east, islet, { lat: 1.5, lng: 180 }, { lat: 1.5, lng: 30 }, { lat: 1.4, lng: 173.2 }];
-    assert.deepEqual(points.filter(catalog.isCovered), [west, east]);
+    assert.deepEqual(await Promise.all(points.map(catalog.isCovered)), [true, true, false, false, false, false]);
+    assert.equal(await catalog.isCovered({ lat: 1.4, lng: 173.17 }), true);
 });

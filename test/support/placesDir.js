@@ -1,7 +1,9 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { writePlaceFile } from '../../server/places/placeFile.js';
+import { zoneOf } from '../../server/hours/zones.js';
+import { encodePlaces } from '../../server/places/batch.js';
+import { createRegionWriter } from '../../server/places/regionWriter.js';
 
 /** The middle of the made-up town of Fableton, in the North Sea: far from real places, and on UTC all year. */
 export const FIXTURE_POINT = { lat: 56.5, lng: 3 };
@@ -33,10 +35,22 @@ export const placeRecords = (length, fields) => Array.from({ length }, () => pla
 const directories = [];
 process.on('exit', () => directories.forEach((directory) => rmSync(directory, { recursive: true, force: true })));
 
-/** A new PLACES_DIR that holds these records as the region "fixture". It is deleted when the process ends. */
+/** A new, empty folder, which is deleted when the process ends. */
+export function createFolder() {
+    directories.push(mkdtempSync(join(tmpdir(), 'whimbout-places-')));
+    return directories.at(-1);
+}
+
+/** Saves records as an import would. `about` has the region's `name`, and may have its `dataDate` and source. */
+export function saveRegion(directory, about, records) {
+    const writer = createRegionWriter(directory, createFolder());
+    writer.add(encodePlaces(records.map((record) => ({ ...record, zone: record.zone ?? zoneOf(record, () => []) }))));
+    return writer.finish(about);
+}
+
+/** A new PLACES_DIR that holds these records as the region "fixture". */
 export async function createPlacesDir(records = FIXTURE_PLACES) {
-    const directory = mkdtempSync(join(tmpdir(), 'whimbout-places-'));
-    directories.push(directory);
-    await writePlaceFile(directory, 'fixture', records);
+    const directory = createFolder();
+    saveRegion(directory, { name: 'fixture' }, records);
     return directory;
 }
