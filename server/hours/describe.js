@@ -36,7 +36,9 @@ function stretchText({ from, to, state }) {
 
 function dayText(stretches) {
     const isVague = ({ from, to, state }) => state === UNSURE && from === 0 && to === DAY_MINUTES;
-    const stated = stretches.filter((stretch) => !isVague(stretch));
+    const isOverruled = ({ from, to, state }) =>
+        state === UNSURE && stretches.some((other) => other.state === OPEN && other.from <= from && to <= other.to);
+    const stated = stretches.filter((stretch) => !isVague(stretch) && !isOverruled(stretch));
     const text = joinOverlaps(stated.length ? stated : stretches).reduce((words, stretch, index, all) => {
         if (stretch.state === OPEN_END && all[index - 1]?.to === stretch.from) return `${words} or later`;
         return words ? `${words}, ${stretchText(stretch)}` : stretchText(stretch);
@@ -120,10 +122,12 @@ export function describeSchedule(schedule) {
     const opensSpecially = usual.some((text, day) => text === CLOSED && weeks.some((texts) => texts[day] !== CLOSED));
     if (!opensSpecially) return [...toLines(usual), ...exceptions];
     const isToldAllYear = (day) => {
-        const told = dates.filter((selector, at) => weekdaysNamedWith(schedule, at) & (1 << day));
+        const told = dates.filter(
+            (selector, at) => weekdaysNamedWith(schedule, at) & (1 << day) && changesAWeek(selector),
+        );
         return new Set(told.flatMap(daysOfYearIn)).size === YEAR_DAYS;
     };
-    const hasOtherDays = usual.some((text, day) => text === CLOSED && !isToldAllYear(day));
-    const openDays = toLines(usual.map((text) => (text === CLOSED ? null : text)));
-    return [...openDays, ...exceptions, ...(hasOtherDays ? [`Other days: ${CLOSED}`] : [])];
+    const untold = usual.map((text, day) => (isToldAllYear(day) ? null : text));
+    const openDays = toLines(untold.map((text) => (text === CLOSED ? null : text)));
+    return [...openDays, ...exceptions, ...(untold.includes(CLOSED) ? [`Other days: ${CLOSED}`] : [])];
 }

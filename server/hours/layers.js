@@ -13,7 +13,8 @@ const hasClockTimes = ({ hasTimes, state, ranges }) =>
 
 /** Like lunch and dinner, their times never meet. */
 function areSittings(a, b) {
-    const isApart = (one, other) => one.from !== other.from && (one.to <= other.from || other.to <= one.from);
+    const endsBefore = (one, other) => one.from < one.to && one.to <= other.from;
+    const isApart = (one, other) => endsBefore(one, other) || endsBefore(other, one);
     return (
         hasClockTimes(a) && hasClockTimes(b) && a.ranges.every((one) => b.ranges.every((other) => isApart(one, other)))
     );
@@ -75,12 +76,14 @@ function isExceptionTo(later, earlier) {
 }
 
 /** What is left standing of an earlier layer once a later one has replaced it, if anything. */
-function remainsOf(earlier, later) {
+function remainsOf(earlier, later, standing) {
     const weekdays = earlier.weekdays & later.weekdays;
     if (!weekdays || later.state === SHUT) return [];
     if (earlier.selector === later.selector && areSittings(earlier, later)) {
-        // In "Mo-Su 18:00-23:00; Su 12:00-16:00", Sunday's lunch may be in place of dinner.
-        const state = isFewer(later.weekdays, earlier.weekdays) ? UNSURE : earlier.state;
+        // One that picks out a few days, or changes another sitting, may be all that those days have.
+        const changes = (other) =>
+            other.selector === later.selector && other.weekdays & weekdays && !areSittings(other, later);
+        const state = isFewer(later.weekdays, earlier.weekdays) || standing.some(changes) ? UNSURE : earlier.state;
         return [{ ...earlier, weekdays, state, replaces: false }];
     }
     return isExceptionTo(later, earlier) ? [{ ...earlier, weekdays }] : [];
@@ -90,7 +93,7 @@ function withRemains(layers) {
     const played = [];
     let standing = [];
     for (const layer of layers) {
-        const remains = layer.replaces ? standing.flatMap((earlier) => remainsOf(earlier, layer)) : [];
+        const remains = layer.replaces ? standing.flatMap((earlier) => remainsOf(earlier, layer, standing)) : [];
         const isCovered = (earlier) => layer.replaces && (!layer.selector || earlier.selector === layer.selector);
         const uncovered = (earlier) => ({ ...earlier, weekdays: earlier.weekdays & ~layer.weekdays });
         standing = [...standing.map((earlier) => (isCovered(earlier) ? uncovered(earlier) : earlier)), layer];

@@ -12,7 +12,6 @@ const runJob = new Script('job()');
 
 /** What `ask` makes of the library's reading of `text`, or null when the library refuses it. */
 export function askLibrary(text, ask) {
-    if (/\bSH\b|school|ferien/i.test(text)) return null;
     try {
         sandbox.job = () => ask(new OpeningHours(text, ANYWHERE));
         return runJob.runInContext(sandbox, { timeout: PATIENCE_MS });

@@ -11,6 +11,8 @@ import { quoteRemarks, respell } from './spelling/respell.js';
 const MAX_LENGTH = 255;
 const CACHED_STRINGS = 20000;
 const FEW_SEASONS = 3;
+// It guesses a day from one letter in any language, and prints a complaint about school holidays.
+const MISLEADS_LIBRARY = /(?<!\p{L})(?![mtwf])\p{sc=Latin}(?!\p{L})|\bSH\b|school|ferien/iu;
 const UNREADABLE = { hours: null, isNeverOpen: false };
 
 const areDates = memoize(CACHED_STRINGS, (dates) => !dates || askLibrary(dates, () => true));
@@ -21,7 +23,9 @@ function* spellingsOf(text) {
     yield respell(text, codeEnglishNames);
     const translated = respell(text, codeForeignNames);
     yield translated;
-    yield respell(askLibrary(translated, (reading) => reading.prettifyValue()) ?? '', codeEnglishNames);
+    const prettified =
+        !MISLEADS_LIBRARY.test(translated) && askLibrary(translated, (reading) => reading.prettifyValue());
+    if (prettified) yield respell(prettified, codeEnglishNames);
     yield quoteRemarks(translated);
 }
 

@@ -45,7 +45,10 @@ function rangesAsMeant(ranges, reading, earliestOpening) {
         const [previous, next] = [meant.at(-1), ranges[index + 1]];
         const isBeforeNoon = range.from >= HOUR && range.to < 13 * HOUR;
         // Lunch and then dinner: "11:30-02:30,05:00-10:00".
-        const isSecondSitting = range.from < previous?.from && range.from + HALF_DAY >= previous.to;
+        const isSecondSitting =
+            previous?.from < 13 * HOUR &&
+            range.from < Math.min(previous.from, 8 * HOUR) &&
+            allPm(range).from >= previous.to;
         const hasSecondSitting = next?.from % HALF_DAY > range.to % DAY_MINUTES;
         if (couldEndPm(range) && (reading === 'pm' || mustEndPm(range) || hasSecondSitting))
             meant.push(endingPm(range));

@@ -23,6 +23,7 @@ const KINDS = {
     },
     'a 12-hour clock with neither': {
         'Mo-Fr 9-5': { closed: 'Fr 23:00, Fr 04:00', open: 'Fr 16:00' },
+        'Mo 12:30-9pm, Fr 9:30-5:30': { open: 'Fr 17:00', closed: 'Fr 23:00' },
         'Sa 10-2': { closed: 'Sa 20:00', open: 'Sa 13:00' },
         'Tu-Sa 5:30-10:30': { closed: 'Fr 08:00', open: 'Fr 19:00' },
         'Mo-Sa 11:00-09:30': { closed: 'Fr 04:00, Fr 22:00', open: 'Fr 21:00' },
@@ -43,6 +44,7 @@ const KINDS = {
         '23:00-08:00': { open: 'Fr 07:00' },
         '12:00-23:00; Fr-Sa 12:00-06:00': { open: 'Sa 05:00' },
         '18:00-24:00,00:00-02:00': { open: 'Fr 01:00', closed: 'Fr 13:00' },
+        '14:30-18:00,08:30-12:00': { open: 'Fr 09:00', closed: 'Fr 21:00' },
         'Sa,Su 01:00-06:00': { open: 'Sa 02:00' },
         'Mo-Fr 5-18; Sa 5-12': { open: 'Sa 06:00', closed: 'Sa 18:00' },
         'Mo-Fr 05:00-11:00': { open: 'Fr 06:00' },
@@ -52,6 +54,8 @@ const KINDS = {
         'Mo-Fr 12:00-14:00; Tu-Sa 18:00-22:00': { open: 'Fr 12:30', closed: 'Sa 12:30, Mo 19:00' },
         '09:00-12:30; 14:30-19:00; Su off': { open: 'Fr 10:00', closed: 'Su 10:00' },
         'Mo-Su 18:00-23:00; Su 12:00-16:00': { open: 'Su 13:00', unknown: 'Su 19:00' },
+        'Mo-Fr 09:00-12:30; 14:30-18:30; We,Sa 09:00-12:30': { open: 'Tu 15:00', unknown: 'We 15:00' },
+        '12:00+; Fr 18:00+': { closed: 'Fr 13:00' },
         'Mo-Fr 09:00-17:00; Mo-Fr 10:00-18:00': { closed: 'Fr 09:30' },
     },
     'times that name no days': {

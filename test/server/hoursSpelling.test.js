@@ -16,6 +16,8 @@ const SPELLINGS = {
         'M-F 0900-1700',
         '9.00-17.00 Mo-Fr',
         '9am-5pm weekdays',
+        '9am-5pm (Mon-Fri), Closed (Sat,Sun)',
+        'L - V: 09:00 - 17:00',
         'Mo.-Fr.: 9-17 Uhr',
         'Montag bis Freitag von 9 bis 17 Uhr',
         'du lundi au vendredi de 9h à 17h00',
@@ -59,6 +61,9 @@ const SPELLINGS = {
     'Su,PH 10:00-12:00': ['Sun & bank holidays 10:00-12:00', 'su, ph 10:00-12:00'],
     '18:00-02:00': ['18:00~翌2:00', '6pm-2am', '18-2'],
     '24/7': ['24h', '24 Hours', 'Круглосуточно'],
+    'sunrise-sunset': ['Sunrise to sunset'],
+    '10:00-18:30; Tu[1,3],We off': ['10:00-18:30; Tu[1,3],We OFF'],
+    'Apr 01-Sep 15 09:00-19:30': ['Apr 01 - Sep 15: 9:00-19:30'],
     'dawn-dusk': ['Dawn til dusk'],
 };
 

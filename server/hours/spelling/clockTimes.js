@@ -7,11 +7,11 @@ const HALF_DAY = 12 * HOUR;
 const SHORTEST_OPENING = 2 * HOUR;
 
 const MERIDIEM = '(?: ?([ap])\\.?(?: ?m\\.?)?(?!\\p{L}))';
-const UNIT = '(?: ?(?:h|hs|hrs?|uhr|uur|時)(?!\\p{L}))';
+const UNIT = '(?: ?(?:h|hs|hrs?|horas|heures?|uhr|uur|時)(?!\\p{L}))';
 const TIME = `(\\d\\d?)(?:(?:[:.hu時]|(?<=\\d\\d))([0-5]\\d|0)(?::00|分)?)?(?!\\d)${UNIT}?${MERIDIEM}?`;
-const NOT_A_DATE = `(?<![\\d:[/]|\\d\\.|(?:${MONTH}|week)\\.? (?:[-\\d]+, ?)*(?=\\d\\d?-\\d\\d?(?![\\d:.h]| ?[ap]m)))`;
+const NOT_A_DATE = `(?<![\\d[/]|\\d[.:]|(?:${MONTH}|week)\\.? (?:[-\\d]+, ?)*(?=\\d\\d?-\\d\\d?(?![:.h]?\\d| ?[ap]m)))`;
 const RANGE = new RegExp(`${NOT_A_DATE}(?!20[1-4]\\d-20\\d\\d)${TIME}-${TIME}(?!\\.? ${MONTH})`, 'giu');
-const LONE_TIME = new RegExp(`(?<![\\d:.])(?=\\d\\d?(?:[:h]|\\.\\d\\d(?!\\.)|\\+| ?[ap]\\.?m| ?uhr))${TIME}`, 'giu');
+const LONE_TIME = new RegExp(`(?<!\\d[:.]?)(?=\\d\\d?(?:h|[:.]\\d\\d(?!\\.)|\\+| ?[ap]\\.?m| ?uhr))${TIME}`, 'giu');
 
 function readTime([hours, minutes, meridiem]) {
     const written = hours * HOUR + Number(minutes ?? 0);
@@ -29,7 +29,7 @@ function lengthOnDial(from, to) {
 }
 
 /** The minutes at which it opens and closes. A closing time past 24:00 is one that leaves no doubt. */
-function minutesOf([from, to], isTwelveHour) {
+function minutesOf([from, to], { isTwelveHour, namesMeridiem }) {
     const lasting = (opens, length) => [opens, opens + length];
     const length = lengthOnDial(from, to);
     if (to.meridiem && from.couldBePm) return lasting((to.minute - length + DAY_MINUTES) % DAY_MINUTES, length);
@@ -38,7 +38,8 @@ function minutesOf([from, to], isTwelveHour) {
 
     if (isTwelveHour && !from.isPadded && !to.isPadded) {
         if (from.minute < 6 * HOUR && from.minute < to.minute) return [from.minute + HALF_DAY, to.minute + HALF_DAY];
-        if ((from.isBare || to.isBare) && to.minute <= from.minute) return [from.minute, to.minute + HALF_DAY];
+        if ((namesMeridiem || from.isBare || to.isBare) && to.minute <= from.minute)
+            return [from.minute, to.minute + HALF_DAY];
     }
     return [from.minute, to.minute];
 }
@@ -48,8 +49,11 @@ const clockText = (minute) =>
 
 export function respellTimes(text) {
     const times = [...text.matchAll(RANGE)].flatMap(readRange);
-    const isTwelveHour = times.every(({ couldBePm, meridiem }) => couldBePm || meridiem);
+    const style = {
+        isTwelveHour: times.every(({ couldBePm, meridiem }) => couldBePm || meridiem),
+        namesMeridiem: times.some(({ meridiem }) => meridiem),
+    };
     return text
-        .replace(RANGE, (...match) => minutesOf(readRange(match), isTwelveHour).map(clockText).join('-'))
+        .replace(RANGE, (...match) => minutesOf(readRange(match), style).map(clockText).join('-'))
         .replace(LONE_TIME, (_, ...parts) => clockText(readTime(parts).minute));
 }

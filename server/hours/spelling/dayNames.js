@@ -5,6 +5,8 @@ import { MONTH_CODES, WEEKDAY_CODES } from '../parse.js';
 
 const LANGUAGES = 'de fr es it pt nl ca ru uk pl cs sk hr hu ro sv da nb fi el tr id ja ko zh'.split(' ');
 const WORD = /[\p{L}\p{M}]+/gu;
+// More than a lone "to", which is Thursday in Danish.
+const ENOUGH_TO_TELL = 4;
 const CACHED_WORDS = 2000;
 
 function namesIn(language, field, codes, dateAt) {
@@ -36,7 +38,9 @@ const readerOf = memoize(LANGUAGES.length + 1, (language) => {
 
 function readAs(language, text) {
     const codeOf = readerOf(language);
-    const understood = (text.match(WORD) ?? []).filter((word) => codeOf(word)).join('').length;
+    const names = (text.match(WORD) ?? []).filter((word) => codeOf(word));
+    // "Mar" is likelier to be Tuesday than March.
+    const understood = names.join('').length + names.filter((name) => WEEKDAY_CODES.includes(codeOf(name))).length;
     return { understood, coded: text.replace(WORD, (word) => codeOf(word) ?? word) };
 }
 
@@ -47,5 +51,5 @@ export function codeForeignNames(text) {
     const readings = ['en', ...LANGUAGES].map((language) => readAs(language, text));
     const most = Math.max(...readings.map(({ understood }) => understood));
     const best = new Set(readings.filter(({ understood }) => understood === most).map(({ coded }) => coded));
-    return best.size === 1 ? [...best][0] : readings[0].coded;
+    return best.size === 1 && most >= ENOUGH_TO_TELL ? [...best][0] : readings[0].coded;
 }

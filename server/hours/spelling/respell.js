@@ -8,11 +8,12 @@ const rewrite = (text, rewrites) => rewrites.reduce((sofar, [pattern, result]) =
 
 const UNTIL = words('to til till until thru through bis a à às au al alle a_las hasta até tot t/m до по');
 const FROM = words('from von ab de du des dès das dal dalle desde van vanaf с');
+const CLOSED = words('off closed geschlossen ruhetag fermé cerrado chiuso fechado gesloten nieczynne выходной 定休日?');
 const AND = `(?:[&/・]|${words('and und u\\. et y e en и')})`;
 const DAY = `\\b(?:${WEEKDAY}|PH)\\b`;
 const DAYS = `${DAY}(?:[-,] ?${DAY})*`;
 const CLOCK = '\\d\\d:\\d\\d';
-const TIMES = `${CLOCK}[-+](?:[-+,\\d:]|(?<=,) )*(?<![ ,])`;
+const TIMES = `${CLOCK}[-+][-+,\\d:]*(?<!,)`;
 
 const MARKS = toRewrites('gu', [
     ['[“”„«»]', '"'],
@@ -26,13 +27,17 @@ const MARKS = toRewrites('gu', [
 const WORDS = toRewrites('giu', [
     [words('(?:12_?)?noon midday'), '12pm'],
     [words('(?:12_?)?midnight'), '12am'],
-    [words('daily every_?day 7_days(?:_a_week)? täglich tgl\\.? tous_les_jours todos_los_d[ií]as ежедневно'), 'Mo-Su'],
-    [words('off closed geschlossen ruhetag fermé cerrado chiuso fechado gesloten выходной'), 'off'],
+    [
+        words('daily every_?day 7_days(?:_a_week)? täglich tgl\\.? tous_les_jours 7j?/7 todos_los_d[ií]as ежедневно'),
+        'Mo-Su',
+    ],
+    [CLOSED, 'off'],
     [words('ph (?:public_|bank_)holidays?'), 'PH'],
-    [`^(?:open )?(?:24 ?(?:h|hrs?|hours|x7)|круглосуточно|24時間(?:営業)?)$`, '24/7'],
-    [`(?<=\\d ?(?:[ap]\\.?m\\.?|h|uhr)?) ?${UNTIL} ?(?=\\d)`, '-'],
+    [`^(?:open )?(?:24 ?(?:h|hrs?|hours|h?/24|x7)|круглосуточно|24時間(?:営業)?)$`, '24/7'],
+    [`(?<=\\d ?(?:[ap]\\.?m\\.?|h|hrs?|uhr)?) ?${UNTIL} ?(?=\\d)`, '-'],
     [` ?(?:-|${UNTIL}) ?${words('late close closing open_end unknown')}`, '+'],
-    [' ?- ?翌?', '-'],
+    [' ?-+ ?翌?', '-'],
+    [words('l-v'), 'Mo-Fr'],
     ['^open:? (?=[\\p{L}\\d])', ''],
 ]);
 
@@ -49,15 +54,15 @@ const LAYOUT = toRewrites('gu', [
     [`(?:${FROM}|${words('on le From Von De Du Dal')}) (?=${DAY}|${CLOCK})`, ''],
     [`(?<=${DAY})[-,] ?(?=${CLOCK})`, ' '],
     // "10:00-18:00, closed Mo"
-    [`(?<!${DAY} )\\(?${words('off except außer sauf excepto кроме')}:? (${DAYS})\\)?(?=$|[;.])`, '$1 off'],
+    [`(?<!${DAY} )\\(?${words('off except außer sauf excepto кроме')}:? \\(?(${DAYS})\\)?(?=$|[;.])`, '$1 off'],
     // "09:00-17:00 Mo-Fr, 10:00-14:00 Sa"
     [`(?<=^(?:${CLOCK}.*)?)(${TIMES}),? \\(?(${DAYS})\\)?(?=(?:[,;. ].*${DAY}\\)?)?(?:[,;. ]+${DAYS} off)?$)`, '$2 $1'],
     // "11:00-22:00 (Su 11:00-20:00)"
     [` ?\\((${DAY}[^()]*)\\)`, '; $1'],
     // "Tu-Sa 10:00-19:00: Su 10:00-14:00"
-    [`(?<=${CLOCK}\\+?|off) ?(?:[-:.|]|${AND})? ?(?=(?:${WEEKDAY}|PH|${MONTH})\\b)`, '; '],
-    [' ?([,;])[,; ]*', '$1 '],
-    ['[ ,;.]+$', ''],
+    [`(?<=${CLOCK}\\+?|off) ?(?:[-:.|]|(?<= )\\+|${AND})? ?(?=(?:${WEEKDAY}|PH|${MONTH})\\b)`, '; '],
+    [' ?([,;])(?: ?[,;])*', '$1'],
+    ['[- ,;.]+$', ''],
 ]);
 
 // Words that trail a rule, as in "Su by appointment" and "10:00-17:00 (last entry 16:30)".
