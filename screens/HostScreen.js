@@ -12,7 +12,7 @@ import { CATEGORY_IDS } from '../rules/categories.js';
 
 export default function HostScreen({ navigation }) {
     const [category, setCategory] = useState(CATEGORY_IDS[0]);
-    const { field, accept } = useNickname('Host');
+    const { field, accept } = useNickname({ isHost: true });
     const now = useNow();
     const startGame = useStartGame();
 
