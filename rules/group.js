@@ -6,6 +6,9 @@ export const NICKNAME_MAX = 16;
 export const VOTE_WINDOW_MS = 6000;
 export const HEARTBEAT_MS = 1000;
 export const SESSION_MS = 30 * 60 * 1000;
+export const CODE_HELD_MS = 5 * 60 * 1000;
+// Normalizing a run of accents takes quadratic time, so no longer text is worked on. Sixteen of any emoji fit.
+export const TYPED_MAX = 400;
 
 const INVITE_PREFIX = 'whimbout://join/';
 const CODE_IN_INVITE = new RegExp(`${INVITE_PREFIX}([a-z0-9]*)`, 'i');
@@ -16,7 +19,7 @@ export function inviteLink(code) {
 
 /** The code in whatever was typed or pasted. Wrong characters stay, so that `codeProblem` can name them. */
 export function cleanCode(text) {
-    const plain = text.normalize('NFKC');
+    const plain = text.slice(0, TYPED_MAX).normalize('NFKC');
     const code = CODE_IN_INVITE.exec(plain)?.[1] ?? plain;
     return code.replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
 }
@@ -48,9 +51,12 @@ export function cleanNickname(text) {
 
 /** Null, or a sentence that says why a nickname is refused. */
 export function nicknameProblem(nickname) {
+    const tooLong = `A nickname has at most ${NICKNAME_MAX} characters.`;
+    if (nickname.length > TYPED_MAX) return tooLong;
+
     const clean = cleanNickname(nickname);
     if (!VISIBLE.test(clean)) return 'Enter a nickname with at least one letter, digit or emoji.';
-    return charactersOf(clean).length > NICKNAME_MAX ? `A nickname has at most ${NICKNAME_MAX} characters.` : null;
+    return charactersOf(clean).length > NICKNAME_MAX ? tooLong : null;
 }
 
 /** A clean nickname, numbered ("Sam 2") when it reads like one in `taken`, and still within the limit. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CODE_LENGTH } from '../../rules/group.js';
+import { CODE_LENGTH, TYPED_MAX } from '../../rules/group.js';
 import { palette, surfaces, tint } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../../styles/type.js';
@@ -35,6 +35,7 @@ export default function CodeBoxes({ value, error, ...input }) {
                 <TextInput
                     aria-label="Group code"
                     value={value}
+                    maxLength={TYPED_MAX}
                     autoCapitalize="characters"
                     autoComplete="off"
                     autoCorrect={false}

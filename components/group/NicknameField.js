@@ -1,5 +1,5 @@
 import User from 'lucide-react-native/icons/user';
-import { NICKNAME_MAX } from '../../rules/group.js';
+import { NICKNAME_MAX, TYPED_MAX } from '../../rules/group.js';
 import SectionLabel from '../SectionLabel.js';
 import TextField from '../TextField.js';
 
@@ -11,6 +11,7 @@ export default function NicknameField(field) {
                 icon={User}
                 label="Nickname"
                 placeholder={`Up to ${NICKNAME_MAX} characters`}
+                maxLength={TYPED_MAX}
                 autoCapitalize="words"
                 enterKeyHint="go"
                 testID="nickname-input"

@@ -114,3 +114,12 @@ test('any accepted nickname can be taken by eight players, who are all told apar
     });
     fc.assert(property, { seed: 6, numRuns: 300 });
 });
+
+test('sixteen of the longest emoji make a nickname, and a flood of accents is never worked through', (t) => {
+    const flood = `a${'\u0301'.repeat(15000)}${'\u0316'.repeat(15000)}`;
+    const normalize = t.mock.method(String.prototype, 'normalize');
+    assert.equal(nicknameProblem('👩🏽‍❤️‍💋‍👨🏿'.repeat(16)), null);
+    assert.match(nicknameProblem(flood), /at most 16/);
+    assert.match(codeProblem(cleanCode(flood)), /only the letters/);
+    assert.ok(normalize.mock.calls.every((call) => call.this.length < 1000));
+});
