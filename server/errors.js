@@ -2,7 +2,14 @@ import { logFailure } from './log.js';
 import { Refusal } from './refusal.js';
 import { validationSentence } from './validation.js';
 
-export const REFUSAL_STATUS = { invalid: 400, forbidden: 403, 'not-found': 404, conflict: 409, 'too-many': 429 };
+export const REFUSAL_STATUS = {
+    invalid: 400,
+    forbidden: 403,
+    'not-found': 404,
+    conflict: 409,
+    locked: 423,
+    'too-many': 429,
+};
 
 const FRAMEWORK_SENTENCES = {
     FST_ERR_CTP_BODY_TOO_LARGE: 'The request body is too large.',

@@ -1,6 +1,6 @@
 /**
- * A "no" whose message is written for the player. `kind` is 'invalid', 'forbidden', 'not-found', 'conflict' or
- * 'too-many', which each transport expresses in its own way.
+ * A "no" whose message is written for the player. `kind` is 'invalid', 'forbidden', 'not-found', 'conflict',
+ * 'locked' or 'too-many', which each transport expresses in its own way.
  */
 export class Refusal extends Error {
     constructor(kind, message) {

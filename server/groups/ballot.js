@@ -26,24 +26,24 @@ export class Ballot {
         return this.votesByMatchup[this.index];
     }
 
-    cast(seat, cardId, decisionMs) {
+    cast(seat, votedId, decisionMs) {
         const reaction = reactionFor(decisionMs, this.matchupsFor(seat).slice(0, this.index));
-        this.votes.set(seat, { cardId, decisionMs, reaction });
+        this.votes.set(seat, { votedId, decisionMs, reaction });
     }
 
     settle() {
         const { aId, bId } = this.pair;
-        const leadOfA = [...this.votes.values()].reduce((lead, { cardId }) => lead + (cardId === aId ? 1 : -1), 0);
+        const leadOfA = [...this.votes.values()].reduce((lead, { votedId }) => lead + (votedId === aId ? 1 : -1), 0);
         const favourite = leadOfA > 0 ? aId : bId;
         const pickedId = leadOfA === 0 ? lowerSeedId(this.cards, this.pair) : favourite;
         this.matchups = settleMatchup(this.matchups, this.index, { pickedId });
     }
 
-    /** The group's picks, with one player's own times and reactions. */
+    /** The group's picks, with one player's own votes, times and reactions. */
     matchupsFor(seat) {
         return this.matchups.map((matchup, index) => {
             const vote = this.votesByMatchup[index].get(seat);
-            if (vote) return { ...matchup, decisionMs: vote.decisionMs, reaction: vote.reaction };
+            if (vote) return { ...matchup, ...vote };
             return matchup.pickedId === null || matchup.bye ? matchup : { ...matchup, ...MISSED_VOTE };
         });
     }

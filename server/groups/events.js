@@ -1,5 +1,6 @@
 import { winnerId } from '../../rules/bracket.js';
 import { VOTE_WINDOW_MS } from '../../rules/group.js';
+import { msSince } from './timers.js';
 
 // Everything that a player is ever told is built here, so this is the one file to read for what could leak.
 
@@ -16,6 +17,7 @@ export function lobbyEvent({ code, state, deck, players }, receiver) {
         code,
         state,
         category: deck.category,
+        measuredFrom: deck.measuredFrom,
         seat: receiver.seat,
         players: players.map(({ seat, nickname, link, host }) => ({ seat, nickname, connected: link !== null, host })),
         cards: deck.cards,
@@ -29,9 +31,10 @@ export function matchupEvent(group, receiver) {
         index: ballot.index,
         aId: ballot.pair.aId,
         bId: ballot.pair.bId,
-        remainingMs: VOTE_WINDOW_MS - group.matchupAgeMs,
+        remainingMs: Math.max(0, VOTE_WINDOW_MS - msSince(group.changedAt)),
+        seenMs: msSince(receiver.pairSentAt),
         ...group.turnout,
-        votedFor: ballot.votes.get(receiver.seat)?.cardId ?? null,
+        votedFor: ballot.votes.get(receiver.seat)?.votedId ?? null,
         matchups: ballot.matchupsFor(receiver.seat),
     };
 }
@@ -40,13 +43,14 @@ export function voteCountEvent({ ballot, turnout }) {
     return { type: 'vote-count', index: ballot.index, ...turnout };
 }
 
-export function resultEvent({ ballot, deck, scores }, receiver) {
+export function resultEvent({ ballot, deck, scores, changedAt }, receiver) {
     return {
         type: 'result',
         winnerPlaceId: winnerId(ballot.matchups),
         places: deck.places,
         matchups: ballot.matchupsFor(receiver.seat),
         scores,
+        ageMs: msSince(changedAt),
     };
 }
 

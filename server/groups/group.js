@@ -1,16 +1,23 @@
-import { MIN_PLAYERS, SESSION_MS, VOTE_WINDOW_MS } from '../../rules/group.js';
+import { CODE_HELD_MS, MIN_PLAYERS, SESSION_MS, VOTE_WINDOW_MS } from '../../rules/group.js';
 import { Refusal } from '../refusal.js';
 import { Ballot } from './ballot.js';
 import { closedEvent, lobbyEvent, matchupEvent, resultEvent, voteCountEvent } from './events.js';
-import { createPlayer, hangUp } from './player.js';
+import { createPlayer, hangUp, nicknameAmong, withSeatFree } from './player.js';
+import { msSince, Timers } from './timers.js';
 
 const HOST_GRACE_MS = 20_000;
-const RESULT_KEPT_MS = 3 * 60_000;
 // How much quicker than the server saw it a phone may say that a pick was: the trip there and back on a poor link.
 const TRAVEL_ALLOWANCE_MS = 1500;
 
+/** The phone's time for a pick, held to what the server saw. */
+function believableMs(player, claimedMs, openedAt) {
+    const seenMs = Math.min(VOTE_WINDOW_MS, msSince(player.pairSentAt ?? openedAt));
+    return Math.round(Math.min(seenMs, Math.max(seenMs - TRAVEL_ALLOWANCE_MS, claimedMs ?? seenMs)));
+}
+
 /** One Group Session, from lobby to result. Players are reached through links, `{ send(event), close() }`. */
 export class Group {
+    /** `onClosed` is told for how many milliseconds the code is to be held for the host. */
     constructor({ code, deck, host, onClosed }) {
         this.code = code;
         this.deck = deck;
@@ -18,15 +25,13 @@ export class Group {
         this.state = 'lobby';
         this.players = [host];
         this.ballot = null;
-        this.matchupOpenedAtMs = 0;
         this.scores = null;
-        this.timers = {};
-        this.closeAfter(SESSION_MS, 'expired');
-        this.closeAfter(HOST_GRACE_MS, 'host-left');
-    }
-
-    get matchupAgeMs() {
-        return Math.min(VOTE_WINDOW_MS, Math.round(performance.now() - this.matchupOpenedAtMs));
+        this.createdAt = performance.now();
+        // When the current matchup opened, or the last one ended.
+        this.changedAt = null;
+        this.timers = new Timers();
+        this.timers.set('session', SESSION_MS, () => this.close('expired'));
+        this.awaitHost(0);
     }
 
     /** A vote already cast counts whatever became of its voter, and only connected players are waited for. */
@@ -40,10 +45,22 @@ export class Group {
         return this.players.find((player) => player.id === playerId);
     }
 
-    join(nickname) {
-        if (this.state !== 'lobby') throw new Refusal('conflict', 'Game already started');
-        const player = createPlayer(nickname, this.players);
-        this.players = [...this.players, player].sort((a, b) => a.seat - b.seat);
+    othersThan(player) {
+        return this.players.filter((other) => other !== player);
+    }
+
+    join(request) {
+        if (this.state === 'done') throw new Refusal('conflict', 'That game has finished');
+        let player = this.findPlayer(request.playerId);
+        if (player) {
+            player.nickname = nicknameAmong(this.othersThan(player), request.nickname);
+            player.awaySince = performance.now();
+        } else {
+            if (this.state === 'playing') throw new Refusal('conflict', 'Game already started');
+            const others = withSeatFree(this.players);
+            player = createPlayer(request, others);
+            this.players = [...others, player].sort((a, b) => a.seat - b.seat);
+        }
         this.tellEach(lobbyEvent);
         return player;
     }
@@ -52,26 +69,29 @@ export class Group {
         const wasAway = player.link === null;
         hangUp(player);
         player.link = link;
-        player.connectedAtMs = performance.now();
-        if (player.host) clearTimeout(this.timers['host-left']);
+        if (player.host) this.timers.clear('host');
 
         this.tellEach(lobbyEvent, wasAway ? this.players : [player]);
         if (this.state === 'done') this.tellEach(resultEvent, [player]);
-        if (this.state === 'playing') this.tellEach(matchupEvent, [player]);
+        if (this.state === 'playing') {
+            player.pairSentAt ??= performance.now();
+            this.tellEach(matchupEvent, [player]);
+        }
         if (wasAway) this.countVotes();
     }
 
     disconnect(player, link, silentMs) {
         if (player.link !== link) return;
         player.link = null;
-        if (player.host && this.state !== 'done') this.closeAfter(HOST_GRACE_MS - silentMs, 'host-left');
+        player.awaySince = performance.now() - silentMs;
+        if (player.host && this.state !== 'done') this.awaitHost(silentMs);
         this.tellEach(lobbyEvent);
         this.countVotes();
     }
 
     leave(player) {
         hangUp(player);
-        this.players = this.players.filter((other) => other !== player);
+        this.players = this.othersThan(player);
         if (player.host && this.state !== 'done') return this.close('host-left');
         if (this.players.length === 0) return this.close('expired');
         this.tellEach(lobbyEvent);
@@ -86,7 +106,7 @@ export class Group {
         }
         this.state = 'playing';
         this.ballot = new Ballot(this.deck.cards);
-        this.openMatchup();
+        this.advance();
     }
 
     vote(player, { cardId, matchup, decisionMs }) {
@@ -100,29 +120,24 @@ export class Group {
         }
         if (votes.has(player.seat)) return;
 
-        this.ballot.cast(player.seat, cardId, this.believableMs(player, decisionMs));
+        this.ballot.cast(player.seat, cardId, believableMs(player, decisionMs, this.changedAt));
         this.countVotes();
     }
 
-    close(cause) {
+    close(cause, holdMs = 0) {
         this.state = 'closed';
-        this.stopTimers();
-        this.onClosed();
+        this.timers.clearAll();
+        this.onClosed(holdMs);
         this.tellEach(() => closedEvent(cause));
         this.players.forEach(hangUp);
     }
 
-    /** The phone's time for a pick, held to what the server saw. Someone who reconnected saw the pair late. */
-    believableMs(player, claimedMs) {
-        const longestMs = this.matchupAgeMs;
-        const shortestMs = Math.min(longestMs, performance.now() - player.connectedAtMs) - TRAVEL_ALLOWANCE_MS;
-        return Math.round(Math.min(longestMs, Math.max(shortestMs, claimedMs ?? longestMs)));
-    }
-
-    openMatchup() {
-        this.matchupOpenedAtMs = performance.now();
-        this.setTimer('matchup', VOTE_WINDOW_MS, () => this.settleMatchup());
-        this.tellEach(matchupEvent);
+    /** A host who goes missing from the lobby is often only sending the invite, so its code outlasts the closing. */
+    awaitHost(awayMs) {
+        this.timers.set('host', HOST_GRACE_MS - awayMs, () => {
+            const holdMs = Math.min(CODE_HELD_MS, SESSION_MS - msSince(this.createdAt));
+            this.close('host-left', this.state === 'lobby' ? holdMs : 0);
+        });
     }
 
     countVotes() {
@@ -135,29 +150,31 @@ export class Group {
 
     settleMatchup() {
         this.ballot.settle();
-        if (this.ballot.pair) return this.openMatchup();
+        this.advance();
+    }
 
+    advance() {
+        this.changedAt = performance.now();
+        if (this.ballot.pair) this.openMatchup();
+        else this.finish();
+    }
+
+    openMatchup() {
+        for (const player of this.players) player.pairSentAt = player.link ? this.changedAt : null;
+        this.timers.set('matchup', VOTE_WINDOW_MS, () => this.settleMatchup());
+        this.tellEach(matchupEvent);
+    }
+
+    /** The result waits for absent players until the session expires. */
+    finish() {
         this.state = 'done';
         this.scores = this.ballot.scores(this.players);
-        this.stopTimers();
-        this.closeAfter(RESULT_KEPT_MS, 'expired');
+        this.timers.clear('matchup');
+        this.timers.clear('host');
         this.tellEach(resultEvent);
     }
 
     tellEach(eventFor, players = this.players) {
         for (const player of players) player.link?.send(eventFor(this, player));
-    }
-
-    closeAfter(delayMs, cause) {
-        this.setTimer(cause, delayMs, () => this.close(cause));
-    }
-
-    setTimer(name, delayMs, action) {
-        clearTimeout(this.timers[name]);
-        this.timers[name] = setTimeout(action, delayMs);
-    }
-
-    stopTimers() {
-        for (const timer of Object.values(this.timers)) clearTimeout(timer);
     }
 }

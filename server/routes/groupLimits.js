@@ -29,7 +29,7 @@ export function createGroupLimits(app, authority) {
     }
 
     const forAnyone = {
-        preHandler: (request, reply) => limitGuesses(request, reply, !authority.isOpen(request.params.code)),
+        preHandler: (request, reply) => limitGuesses(request, reply, !authority.isInUse(request.params.code)),
     };
 
     const forPlayers = {

@@ -1,7 +1,7 @@
 import { cleanCode } from '../../rules/group.js';
 import { Refusal } from '../refusal.js';
 import { createGroupLimits } from './groupLimits.js';
-import { CreateBody, JoinBody, PlayerBody, ReopenBody, VoteBody } from './groupShapes.js';
+import { CreateBody, JoinBody, PlayerBody, ReopenBody, VoteBody } from './groupBodies.js';
 import { attachSocket } from './groupSocket.js';
 
 const DECK_BODY_LIMIT_BYTES = 64 * 1024;

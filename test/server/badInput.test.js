@@ -27,6 +27,7 @@ test('a malformed, mistyped or huge body gets a sentence that names the fault', 
     assertRefused(await api.post(join, { nickname: ['Sam'] }), 400, /nickname must be text/);
     assertRefused(await api.post(join, { nickname: 'a'.repeat(17) }), 400, /at most 16/);
     assertRefused(await api.post(join, { nickname: 'a'.repeat(1000) }), 400, /at most 16/);
+    assertRefused(await api.post(join, { nickname: 'Sam', playerId: '1' }), 400, /playerId must have at least 22/);
     assertRefused(await api.post(join, { nickname: 'a'.repeat(5000) }), 413, /too large/);
     assertRefused(await api.post('/sessions', hostingBody({ padding: 'a'.repeat(70_000) })), 413, /too large/);
     assertRefused(await api.send('POST', join, 'Sam', { 'content-type': 'text/plain' }), 415, /application\/json/);
@@ -60,6 +61,24 @@ test("a deck that could break a guest's phone is refused by field", async (t) =>
     const twice = [...hostingBody().cards, ...hostingBody().cards];
     assertRefused(await api.post('/sessions', hostingBody({ cards: twice })), 400, /cards must have at most 8/);
     assertRefused(await api.post('/sessions', hostingBody({ category: 'x' })), 400, /category must be one of feed_me/);
+});
+
+test('a long text is refused before any of it is normalized, wherever it is sent', async (t) => {
+    const api = await startBackend(t);
+    const { code } = await api.openLobby(1);
+    const accents = (count) => `a${'\u0301'.repeat(count)}${'\u0316'.repeat(count)}`;
+    const inAddress = encodeURIComponent(accents(900));
+    const normalize = t.mock.method(String.prototype, 'normalize');
+
+    assertRefused(await api.post('/sessions', hostingBody({ nickname: accents(15_000) })), 400, /at most 16/);
+    assertRefused(await api.post('/sessions', hostingBody({ receipt: accents(15_000) })), 400, /receipt must have/);
+    assertRefused(await api.post(`/sessions/${code}/join`, { nickname: accents(900) }), 400, /at most 16/);
+    assertRefused(await api.post(`/sessions/${code}/start`, { playerId: accents(900) }), 400, /playerId must have/);
+    assertRefused(await api.post(`/sessions/${inAddress}/join`, { nickname: 'Sam' }), 414, /too long/);
+    assertRefused(await api.get(`/geocode?q=${inAddress}`), 400, /q must have at most/);
+    assertRefused(await api.get(`/coverage?lat=${inAddress}`), 400, /lat must have at most/);
+    assert.equal((await (await api.connect(code, inAddress)).next({ type: 'closed' })).cause, 'not-found');
+    assert.ok(normalize.mock.calls.every((call) => call.this.length < 900));
 });
 
 test('a wrong address gets a sentence too', async (t) => {

@@ -94,7 +94,7 @@ test('random joins, votes, drops and delays end in one agreed winner or a clean 
 
         clock.tick(30 * 60_000);
         for (const player of players) assert.deepEqual([player.events.at(-1).type, player.isLinked], ['closed', false]);
-        assert.deepEqual([authority.isOpen(code), clock.countTimers()], [false, 0]);
+        assert.deepEqual([authority.isInUse(code), clock.countTimers()], [false, 0]);
     });
 
     await fc.assert(property.afterEach(authority.shutdown), { seed: 6, numRuns: 400 });

@@ -18,7 +18,7 @@ test('eight players finish a game on real sockets, and nobody else gets in', asy
     for (const { winnerPlaceId, scores } of await playSecondCards(lobby)) {
         assert.deepEqual([winnerPlaceId, scores.length], [SECOND_CARDS_WINNER, 8]);
     }
-    assert.deepEqual(await join(lobby.code), [409, 'Game already started']);
+    assert.deepEqual(await join(lobby.code), [409, 'That game has finished']);
 });
 
 test('a code in an address may be untidy', async (t) => {

@@ -11,7 +11,7 @@ test('votes of A, A and B advance A, even when A is the higher seed', async (t) 
     guests[0].vote('p8');
     assert.deepEqual(guests[1].last('vote-count'), { type: 'vote-count', index: 0, voted: 2, total: 3 });
     guests[1].vote('p1');
-    assert.equal(slot(host, 0).pickedId, 'p8');
+    assert.deepEqual([slot(guests[1], 0).pickedId, slot(guests[1], 0).votedId], ['p8', 'p1']);
     assert.equal(host.last('matchup').index, 1);
 });
 
@@ -105,15 +105,27 @@ test('each player gets their own times and reactions, and scores are ranked', as
 
 test("a phone's time is held to what the server saw", async (t) => {
     const { clock, startGame } = setTable(t);
-    const { players } = await startGame(5);
-    clock.tick(3500);
-    players[4].connect();
-    clock.tick(500);
-    [3700, 60_000, 0, undefined, 400].forEach((decisionMs, at) => players[at].vote('p1', { decisionMs }));
+    const { players } = await startGame(4);
+    clock.tick(4000);
+    [3700, 60_000, 0, undefined].forEach((decisionMs, at) => players[at].vote('p1', { decisionMs }));
     assert.deepEqual(
         players.map((player) => slot(player, 0).decisionMs),
-        [3700, 4000, 2500, 4000, 400],
+        [3700, 4000, 2500, 4000],
     );
+});
+
+test('a pick is timed from when its pair first reached the player, so reconnecting betters nothing', async (t) => {
+    const { clock, startGame } = setTable(t);
+    const { guests } = await startGame(3);
+    const [sawIt, wasAway] = guests;
+    wasAway.disconnect();
+    clock.tick(6000 + 3500);
+    sawIt.disconnect();
+    guests.forEach((guest) => guest.connect());
+    clock.tick(500);
+    guests.forEach((guest) => guest.vote('p2', { decisionMs: 400 }));
+    clock.tick(2000);
+    assert.deepEqual([slot(sawIt, 1).decisionMs, slot(wasAway, 1).decisionMs], [2500, 400]);
 });
 
 test('four places play three matchups, and picks of 2,000 ms score 67', async (t) => {

@@ -37,7 +37,8 @@ export function setTable(t, options) {
 
     async function openLobby(playerCount, overrides) {
         const { code, playerId, reopenToken } = await authority.create(hostingBody(overrides));
-        const join = (nickname) => seatPlayer(authority, code, authority.join(code, { nickname }).playerId);
+        const join = (nickname, ownId) =>
+            seatPlayer(authority, code, authority.join(code, { nickname, playerId: ownId }).playerId);
         const host = seatPlayer(authority, code, playerId).connect();
         const guests = Array.from({ length: playerCount - 1 }, (_, at) => join(`Guest ${at + 1}`).connect());
         return { code, reopenToken, join, host, guests, players: [host, ...guests] };
