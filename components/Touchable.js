@@ -1,20 +1,25 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../styles/spacing.js';
-import isStrayTap from '../utils/isStrayTap.js';
+import acceptTap from '../utils/acceptTap.js';
 
-/**
- * Anything that can be pressed: thumb-sized, and visibly so while it is held. Set `guardsSpot` where a press uncovers
- * another control that a double tap must not reach.
- */
-export default function Touchable({ style, guardsSpot, onPress, ...rest }) {
+/** Anything that can be pressed: thumb-sized, visibly so while it is held, and deaf to a double tap's second half. */
+export default function Touchable({ style, onPress, ...rest }) {
+    const downAt = useRef(0);
+
+    function handlePressIn() {
+        downAt.current = performance.now();
+    }
+
     function handlePress(event) {
         const { pageX, pageY } = event?.nativeEvent ?? {};
-        if (!isStrayTap({ x: pageX, y: pageY }, guardsSpot)) onPress();
+        if (acceptTap({ x: pageX, y: pageY, heldMs: performance.now() - downAt.current })) onPress();
     }
 
     return (
         <Pressable
             role="button"
+            onPressIn={handlePressIn}
             onPress={handlePress}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
             {...rest}

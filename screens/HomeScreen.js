@@ -48,22 +48,8 @@ export default function HomeScreen({ navigation }) {
     );
     const footer = (
         <Columns>
-            <Button
-                label="Host"
-                icon={Users}
-                look="quiet"
-                guardsSpot
-                onPress={() => startGame({ hosting: true })}
-                testID="host"
-            />
-            <Button
-                label="Join"
-                icon={LogIn}
-                look="quiet"
-                guardsSpot
-                onPress={() => navigation.navigate('Join')}
-                testID="join"
-            />
+            <Button label="Host" icon={Users} look="quiet" onPress={() => startGame({ hosting: true })} testID="host" />
+            <Button label="Join" icon={LogIn} look="quiet" onPress={() => navigation.navigate('Join')} testID="join" />
         </Columns>
     );
 

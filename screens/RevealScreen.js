@@ -72,7 +72,6 @@ export default function RevealScreen({ route }) {
                     <View style={styles.shortcut}>
                         <Delayed ms={SHORTCUT_AFTER_MS}>
                             <TextButton
-                                guardsSpot
                                 label={isRevealed ? 'See the details' : 'Reveal it for me'}
                                 onPress={isRevealed ? handleDetails : handleCleared}
                                 testID="reveal-next"

@@ -1,5 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
-import isStrayTap from '../../utils/isStrayTap.js';
+import acceptTap from '../../utils/acceptTap.js';
 
 const TAP_SLOP = 12;
 const LONGEST_PRESS_MS = 60000;
@@ -43,7 +43,7 @@ export default function createPickGesture({ name, motion, now, onPick }) {
         .maxDistance(TAP_SLOP)
         .maxDuration(LONGEST_PRESS_MS)
         .onBegin(handleDown)
-        .onEnd((_event, wasLifted) => wasLifted && !isStrayTap(down) && onPick(down.at));
+        .onEnd((_event, wasLifted) => wasLifted && acceptTap({ ...down, heldMs: now() - down.at }) && onPick(down.at));
 
     return Gesture.Race(swipe, press);
 }

@@ -40,7 +40,7 @@ export default function SupportDialog({ mail, onCopy, onClose }) {
                     </AppText>
                 </Panel>
             ))}
-            <Button label="Done" look="quiet" guardsSpot onPress={onClose} />
+            <Button label="Done" look="quiet" onPress={onClose} />
         </Dialog>
     );
 }

@@ -1,7 +1,8 @@
+import { DOUBLE_TAP_MS, DOUBLE_TAP_POINTS } from '../../utils/acceptTap.js';
 import { PHONE } from './chromium.js';
 import { FIXTURE_POINT } from './placesDir.js';
 
-const DELIBERATE_MS = 260;
+const DELIBERATE_MS = DOUBLE_TAP_MS + 20;
 const HOUR_MS = 60 * 60 * 1000;
 
 /** Someone playing the app in a browser. After `open({ frozenAt })`, time passes only through `wait`. */
@@ -16,6 +17,8 @@ export default class Player {
         await context.addInitScript(() => {
             globalThis.vibrations = [];
             globalThis.navigator.vibrate = (pattern) => globalThis.vibrations.push(String(pattern));
+            const noteTap = ({ x, y }) => (globalThis.lastTap = { x, y, at: performance.now() });
+            globalThis.addEventListener('pointerup', noteTap, true);
         });
         return new Player(await context.newPage(), urls);
     }
@@ -29,7 +32,7 @@ export default class Player {
     id = (testId) => this.page.getByTestId(testId);
     text = (text) => this.page.getByText(text).filter({ visible: true });
     button = (name) => this.page.getByRole('button', { name, exact: true });
-    press = (testId) => this.id(testId).filter({ visible: true }).first().click();
+    press = (testId) => this.tap(this.id(testId).filter({ visible: true }).first());
     teasers = () => this.id('teaser').allTextContents();
     vibrations = () => this.page.evaluate(() => globalThis.vibrations);
     clipboard = () => this.page.evaluate(() => globalThis.navigator.clipboard.readText());
@@ -44,6 +47,21 @@ export default class Player {
         return this;
     }
 
+    /** Taps on purpose: on the spot of the last tap, it first lets the time for a double tap pass. */
+    async tap(locator) {
+        await locator.hover();
+        const { points, ms } = await locator.evaluate((node) => {
+            const { x, y, width, height } = node.getBoundingClientRect();
+            const last = globalThis.lastTap ?? {};
+            return {
+                points: Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y),
+                ms: performance.now() - last.at,
+            };
+        });
+        if (points <= DOUBLE_TAP_POINTS + 1 && ms < DELIBERATE_MS) await this.wait(DELIBERATE_MS);
+        await locator.click();
+    }
+
     /** Taps through whichever of Location, the ad and the first-game lesson show before `goal`. */
     async carryOnTo(goal = this.id('card-a')) {
         const steps = ['use-location', 'ad-continue', 'intro-start'].map(this.id);
@@ -54,7 +72,7 @@ export default class Player {
                 .waitFor();
             const step = steps.shift();
             // The lesson may move on by itself first.
-            if (await step.isVisible()) await Promise.any([step.click(), goal.waitFor()]);
+            if (await step.isVisible()) await Promise.any([this.tap(step), goal.waitFor()]);
         }
         await goal.waitFor();
     }
