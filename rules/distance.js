@@ -1,8 +1,18 @@
 export const METRES_IN = { km: 1000, mi: 1609.344 };
 export const UNITS = Object.keys(METRES_IN);
-export const BAND_EDGES = { km: [1, 3, 8], mi: [0.5, 2, 5] };
 
-/** How many of a unit's band edges a distance has reached. */
-export function bandIndex(metres, unit) {
-    return BAND_EDGES[unit].filter((edge) => metres / METRES_IN[unit] >= edge).length;
+/**
+ * Both units name the same bands, so `typicalM` can stand for any distance in its band and read the same to everyone.
+ * A `fine` band is narrower than an approximate position can vouch for.
+ */
+export const DISTANCE_BANDS = [
+    { underM: 500, typicalM: 300, km: 'under 500 m', mi: 'under ⅓ mi', fine: true },
+    { underM: 1000, typicalM: 750, km: 'under 1 km', mi: 'under ⅔ mi', fine: true },
+    { underM: 3000, typicalM: 2000, km: '1–3 km', mi: 'under 2 mi', fine: true },
+    { underM: 8000, typicalM: 5500, km: '3–8 km', mi: '2–5 mi', fine: false },
+    { underM: Infinity, typicalM: 14000, km: '8+ km', mi: '5+ mi', fine: false },
+];
+
+export function bandOf(metres) {
+    return DISTANCE_BANDS.find(({ underM }) => metres < underM);
 }

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { currentIndex, winnerId } from '../rules/bracket.js';
+import { judgePick } from '../rules/reactions.js';
 import { applyPick, enforceDeadline, startPlay } from '../rules/soloPlay.js';
 
 /** One solo game, from its first pair to its `outcome`. */
-export default function createSoloStore(deal, { gameLog, dealer }, { clock, newId }) {
+export default function createSoloStore({ position, ...deal }, { gameLog, dealer }, { clock, newId }) {
     const store = createStore(() => ({ play: startPlay(deal.cards, clock.now()), lastPick: null, outcome: null }));
     const facts = {
         ...deal,
@@ -19,16 +20,25 @@ export default function createSoloStore(deal, { gameLog, dealer }, { clock, newI
     const asGame = ({ matchups }) => ({ ...facts, matchups });
     let timer;
 
+    function finish(play) {
+        const overdueMs = Math.max(0, clock.now() - play.deadline);
+        const endedAt = new Date(Date.now() - overdueMs).toISOString();
+        const outcome = gameLog.finish({ ...asGame(play), endedAt, position });
+        dealer.noteDealt(outcome.game);
+        return outcome;
+    }
+
     function advance(step) {
         const before = store.getState().play;
         const play = step(before, clock.now());
         if (play === before) return false;
 
-        const outcome = winnerId(play.matchups) === null ? null : gameLog.finish(asGame(play));
-        if (outcome) dealer.noteDealt(outcome.game);
-
         const index = currentIndex(before.matchups);
-        store.setState({ play, outcome, lastPick: { index, reaction: play.matchups[index].reaction } });
+        store.setState({
+            play,
+            lastPick: judgePick(play.matchups, index, play.matchups[index].decisionMs),
+            outcome: winnerId(play.matchups) === null ? null : finish(play),
+        });
         return true;
     }
 

@@ -4,7 +4,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { palette } from './palette.js';
 
 export const CATEGORY_LOOKS = {
-    feed_me: { name: 'Feed Me', blurb: 'Something to eat', emoji: '🍜', hue: palette.coral },
+    feed_me: { name: 'Feed Me', blurb: 'Something to eat', emoji: '🍽️', hue: palette.coral },
     get_weird: { name: 'Get Weird', blurb: 'Odd little spots', emoji: '🛸', hue: palette.accentText },
     touch_grass: { name: 'Touch Grass', blurb: 'Fresh air', emoji: '🌿', hue: palette.mint },
     big_brain: { name: 'Big Brain', blurb: 'Museums and art', emoji: '🧠', hue: palette.amber },

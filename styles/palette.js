@@ -28,6 +28,12 @@ export const palette = {
     teal: '#4ECDC4',
 };
 
+// By seed. Eight hues round the wheel, placed so that the sooner two cards can meet, the further apart they are.
+const CARD_TINTS = ['#FF5F5F', '#4A90FF', '#2FD67B', '#DDF247', '#B866FF', '#FF94DA', '#FFA033', '#4DE3F7'];
+
+/** The hue that a card keeps from its first pair to the winner's page. */
+export const cardTint = ({ seed }) => CARD_TINTS[seed - 1];
+
 export const gradients = {
     button: [palette.violet, palette.violetDeep],
     rim: [palette.accent, palette.periwinkle, palette.accent],

@@ -1,24 +1,22 @@
-import { FINAL_ROUND, ROUND_NAMES } from '../constants/rounds.js';
-import { withoutByes } from '../rules/bracket.js';
-import { distanceBand } from './format.js';
+import { bandOf } from '../rules/distance.js';
 
-export function cardFacts({ distanceM, priceBand, setting, usuallyShut }, unit) {
-    return {
-        distance: distanceBand(distanceM, unit),
-        price: priceBand === 'free' ? 'Free' : priceBand,
-        setting: setting === 'outdoor' ? 'Outdoor' : null,
-        warning: usuallyShut ? 'Usually shut now' : null,
-    };
+const ORIGIN_NAMES = { town: 'the centre', host: 'the host' };
+
+export function distanceBand(metres, { unit, measuredFrom }) {
+    const band = bandOf(metres);
+    if (measuredFrom === 'approximate') return band.fine ? 'in your area' : `roughly ${band[unit]}`;
+    return measuredFrom in ORIGIN_NAMES ? `${band[unit]} from ${ORIGIN_NAMES[measuredFrom]}` : band[unit];
 }
 
-export function spokenCard(card, unit) {
-    return [card.teaser, ...Object.values(cardFacts(card, unit))].filter(Boolean).join('. ');
+/** `measure` is `{ unit, measuredFrom }`. */
+export function cardChips({ distanceM, priceBand, usuallyShut }, measure) {
+    return [
+        { label: distanceBand(distanceM, measure) },
+        priceBand && { label: priceBand === 'free' ? 'Free' : priceBand },
+        usuallyShut && { label: 'Usually shut now', isWarning: true },
+    ].filter(Boolean);
 }
 
-/** "Quarter-final 2 of 4". Byes are not counted. */
-export function stageName(matchups, index) {
-    const { round } = matchups[index];
-    if (round === FINAL_ROUND) return ROUND_NAMES[round];
-    const inRound = withoutByes(matchups).filter((matchup) => matchup.round === round);
-    return `${ROUND_NAMES[round]} ${inRound.indexOf(matchups[index]) + 1} of ${inRound.length}`;
+export function spokenCard(card, measure) {
+    return [card.teaser, ...cardChips(card, measure).map(({ label }) => label)].join('. ');
 }

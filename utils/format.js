@@ -1,11 +1,4 @@
-import { BAND_EDGES, bandIndex, METRES_IN } from '../rules/distance.js';
-
-export function distanceBand(metres, unit) {
-    const edges = BAND_EDGES[unit];
-    const above = bandIndex(metres, unit);
-    if (above === edges.length) return `over ${edges[above - 1]} ${unit}`;
-    return above === 0 ? `under ${edges[0]} ${unit}` : `${edges[above - 1]}–${edges[above]} ${unit}`;
-}
+import { METRES_IN } from '../rules/distance.js';
 
 export function distanceText(metres, unit) {
     if (unit === 'km' && metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m`;

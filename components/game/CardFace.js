@@ -1,14 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { gradients, palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../../styles/type.js';
-import { cardFacts } from '../../utils/cardWords.js';
+import { cardChips } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
 import Chip from '../Chip.js';
 import Disc from '../Disc.js';
@@ -39,7 +38,6 @@ export default memo(function CardFace({
     isVoted,
     teaserTestID,
 }) {
-    const { distance, price, setting, warning } = cardFacts(card, unit);
     const chipFit = { maxScale: Math.min(cardTextScale, FIXED_BOX_SCALE), style: isCompact && styles.chipCompact };
     const roundRim = isFinal ? gradients.gold : gradients.rim;
     const isLong = card.teaser.length > LONG_TEASER;
@@ -51,14 +49,14 @@ export default memo(function CardFace({
             style={styles.card}
             faceStyle={[styles.face, isCompact && styles.faceCompact]}
         >
-            <CardTop category={category} warning={warning} isCompact={isCompact} isVoted={isVoted} />
+            <CardTop category={category} isCompact={isCompact} isVoted={isVoted} />
             <AppText variant="title" testID={teaserTestID} maxFontSizeMultiplier={cardTextScale} style={teaserSize}>
                 {card.teaser}
             </AppText>
             <View style={styles.facts}>
-                <Chip label={distance} icon={setting ? null : MapPin} {...chipFit} />
-                {price && <Chip label={price} hue={palette.amber} {...chipFit} />}
-                {setting && <Chip label={setting} hue={palette.mint} {...chipFit} />}
+                {cardChips(card, { unit }).map(({ label }) => (
+                    <Chip key={label} label={label} {...chipFit} />
+                ))}
             </View>
         </HeroCard>
     );

@@ -5,7 +5,7 @@ import { cardIdOn, currentIndex, FINAL_INDEX, withoutByes } from '../../rules/br
 import { palette } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
 import useRoom from '../../styles/useRoom.js';
-import { stageName } from '../../utils/cardWords.js';
+import { stageName } from '../../utils/stageNames.js';
 import AppText from '../AppText.js';
 import LiveRegion from '../LiveRegion.js';
 import createCardMotion from './cardMotion.js';

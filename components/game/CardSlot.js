@@ -50,7 +50,7 @@ export default function CardSlot({ side, votedFor, now, onPick, ...scene }) {
                     <Animated.View collapsable={false} style={[styles.fill, motion.liveStyle]}>
                         <View
                             testID={name}
-                            aria-label={spokenCard(card, look.unit)}
+                            aria-label={spokenCard(card, look)}
                             style={[styles.fill, votedFor && !isVoted && styles.passedOver]}
                             {...assistivePress(() => onPick({ side, touchedAt: now() }))}
                         >

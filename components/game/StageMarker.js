@@ -4,7 +4,7 @@ import { currentIndex, FINAL_INDEX } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
 import { radius, space } from '../../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../../styles/type.js';
-import { stageName } from '../../utils/cardWords.js';
+import { stageName } from '../../utils/stageNames.js';
 import AppText from '../AppText.js';
 
 const Pip = memo(function Pip({ isPlayed, isOpen, endsRound }) {
