@@ -41,8 +41,8 @@ function ask(question) {
 }
 
 /**
- * `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays. Undefined means that the
- * question has only now been put, and `withCalendar` waits for its answer.
+ * `dayNumber` counts days from 1970. Null means that nobody can tell, as with school holidays, or that the
+ * question has only now been put. `withCalendar` waits for those answers.
  */
 export function isDateIn(selector, dayNumber, zone) {
     const firstDay = dayNumber - (dayNumber % DAYS_PER_ANSWER);
@@ -52,7 +52,7 @@ export function isDateIn(selector, dayNumber, zone) {
 
     const { answered } = questions.get(key) ?? ask({ key, selector, zone, firstDay, dayCount: DAYS_PER_ANSWER });
     awaited?.push(answered);
-    return undefined;
+    return null;
 }
 
 /**

@@ -75,29 +75,31 @@ function isExceptionTo(later, earlier) {
     );
 }
 
-/** What is left standing of an earlier layer once a later one has replaced it, if anything. */
-function remainsOf(earlier, later, standing) {
+/** What is left of an earlier layer on the days where a later one replaces it, or null. `met` are all that it meets. */
+function remainsOf(earlier, later, met) {
     const weekdays = earlier.weekdays & later.weekdays;
-    if (!weekdays || later.state === SHUT) return [];
+    if (later.state === SHUT) return null;
     if (earlier.selector === later.selector && areSittings(earlier, later)) {
         // One that picks out a few days, or changes another sitting, may be all that those days have.
-        const changes = (other) =>
-            other.selector === later.selector && other.weekdays & weekdays && !areSittings(other, later);
-        const state = isFewer(later.weekdays, earlier.weekdays) || standing.some(changes) ? UNSURE : earlier.state;
-        return [{ ...earlier, weekdays, state, replaces: false }];
+        const isChanged = (other) => other.selector === later.selector && !areSittings(other, later);
+        const state = isFewer(later.weekdays, earlier.weekdays) || met.some(isChanged) ? UNSURE : earlier.state;
+        return { ...earlier, weekdays, state, replaces: false };
     }
-    return isExceptionTo(later, earlier) ? [{ ...earlier, weekdays }] : [];
+    return isExceptionTo(later, earlier) ? { ...earlier, weekdays } : null;
 }
 
 function withRemains(layers) {
     const played = [];
     let standing = [];
     for (const layer of layers) {
-        const remains = layer.replaces ? standing.flatMap((earlier) => remainsOf(earlier, layer, standing)) : [];
-        const isCovered = (earlier) => layer.replaces && (!layer.selector || earlier.selector === layer.selector);
+        const met = standing.filter(({ weekdays }) => layer.replaces && weekdays & layer.weekdays);
+        const remains = met.map((earlier) => remainsOf(earlier, layer, met)).filter(Boolean);
+        const isCovered = ({ selector }) => !layer.selector || selector === layer.selector;
         const uncovered = (earlier) => ({ ...earlier, weekdays: earlier.weekdays & ~layer.weekdays });
-        standing = [...standing.map((earlier) => (isCovered(earlier) ? uncovered(earlier) : earlier)), layer];
-        standing.push(...remains.filter(isCovered));
+        standing = standing.map((earlier) =>
+            met.includes(earlier) && isCovered(earlier) ? uncovered(earlier) : earlier,
+        );
+        standing.push(layer, ...remains.filter(isCovered));
         played.push(layer, ...remains);
     }
     return played;
@@ -105,15 +107,15 @@ function withRemains(layers) {
 
 /** Parsed rules as `{ weekdays, selector, replaces, state, ranges }`. One that `replaces` first clears its days. */
 export function toLayers(rules) {
-    const layers = withDaysShared(rules).flatMap(({ occasions, separator, state, hasTimes, ranges }, index) =>
-        occasions.map((occasion) => ({
-            ...occasion,
-            leads: index === 0,
-            replaces: state === SHUT ? !hasTimes : separator === ';',
-            state,
-            hasTimes,
-            ranges: state === SHUT && !hasTimes ? [] : ranges,
-        })),
-    );
+    const layers = [];
+    for (const rule of withDaysShared(rules)) {
+        const { state, hasTimes } = rule;
+        const leads = layers.length === 0;
+        const replaces = state === SHUT ? !hasTimes : rule.separator === ';';
+        const ranges = state === SHUT && !hasTimes ? [] : rule.ranges;
+        for (const { weekdays, selector } of rule.occasions) {
+            layers.push({ weekdays, selector, leads, replaces, state, hasTimes, ranges });
+        }
+    }
     return withRemains(withSeasonsCarried(layers));
 }

@@ -3,7 +3,7 @@ import { Place } from '../../rules/shapes.js';
 import { memoize } from '../memoize.js';
 import { compileHours } from './compile.js';
 import { askLibrary } from './library.js';
-import { parseRules, splitSelector } from './parse.js';
+import { WEEKDAY, parseRules, splitSelector } from './parse.js';
 import { codeEnglishNames, codeForeignNames } from './spelling/dayNames.js';
 import { quoteRemarks, respell } from './spelling/respell.js';
 
@@ -13,6 +13,8 @@ const CACHED_STRINGS = 20000;
 const FEW_SEASONS = 3;
 // It guesses a day from one letter in any language, and prints a complaint about school holidays.
 const MISLEADS_LIBRARY = /(?<!\p{L})(?![mtwf])\p{sc=Latin}(?!\p{L})|\bSH\b|school|ferien/iu;
+// Most strings are this plain, and need no compiling to be judged.
+const ONLY_DAYS_AND_TIMES = new RegExp(`^(?:${WEEKDAY}|PH|\\d\\d:\\d\\d|[-,; ])+$`);
 const UNREADABLE = { hours: null, isNeverOpen: false };
 
 const areDates = memoize(CACHED_STRINGS, (dates) => !dates || askLibrary(dates, () => true));
@@ -30,7 +32,7 @@ function* spellingsOf(text) {
 }
 
 function standardSpelling(text) {
-    for (const spelling of spellingsOf(text)) if (compileHours(spelling) || parseRules(spelling)) return spelling;
+    for (const spelling of spellingsOf(text)) if (parseRules(spelling)) return spelling;
     return '';
 }
 
@@ -43,6 +45,7 @@ function hasSoundDates(schedule) {
 
 function read(text) {
     if (!text || text.length > MAX_LENGTH) return UNREADABLE;
+    if (ONLY_DAYS_AND_TIMES.test(text) && parseRules(text)) return { hours: text, isNeverOpen: false };
     const hours = standardSpelling(text);
     const schedule = compileHours(hours);
     return schedule && hasSoundDates(schedule) ? { hours, isNeverOpen: schedule.isNeverOpen } : UNREADABLE;

@@ -59,12 +59,7 @@ function readClock(zone, utcMinute) {
         return {
             midnight,
             weekdayBit: 1 << ((dayNumber + WEEKDAY_OF_DAY_ZERO) % 7),
-            isIn(selector) {
-                const isIn = isDateIn(selector, dayNumber, zone);
-                // Callers keep what they work out for as long as its clock lasts, and the calendar has yet to answer.
-                if (isIn === undefined) latestClocks.delete(zone);
-                return isIn ?? null;
-            },
+            isIn: (selector) => isDateIn(selector, dayNumber, zone),
             minuteOf(sunTime, { point }) {
                 const { event, offset } = unpackSunTime(sunTime);
                 const utc = sunEvents(toUtc(midnight + DAY_MINUTES / 2), toTenth(point.lat), toTenth(point.lng))[event];
@@ -85,7 +80,7 @@ const latestClocks = new Map();
 
 /**
  * A zone's wall clock, whatever zone the process is in. `now` and `horizon` are local minutes since 1970, and `days`
- * runs from yesterday to the horizon. It is the same object for as long as its answers hold. `zone` comes from `zoneOf`.
+ * runs from yesterday to the horizon. `zone` comes from `zoneOf`.
  */
 export function zoneClock(zone, nowMs) {
     const utcMinute = Math.floor(nowMs / MINUTE_MS);
