@@ -8,6 +8,10 @@ function saying(words) {
     return (comment) => pattern.test(fold(comment));
 }
 
+export const CLOSED_WORDS =
+    'off closed geschlossen ruhetag fermé cerrado chiuso fechado gesloten nieczynne выходной 定休日 定休';
+
+const saysClosed = saying(CLOSED_WORDS);
 const namesAppointment =
     saying(`appointment* appt* arrangement* request vereinbarung terminvereinbarung absprache anfrage anmeldung voranmeldung termin
     termine rendez_vous rdv demande cita citas appuntament* richiesta afspraak aanvraag marcação agendamento umówieniu
@@ -32,6 +36,8 @@ const withoutWalkIns = (rule) => ({ ...rule, ranges: [] });
 function withOwnComment(rule) {
     const { comment, hasTimes, state } = rule;
     if (!comment || state === SHUT) return rule;
+    // 'Su "closed"', where more words could be "closed in winter".
+    if (!/\s/.test(comment) && saysClosed(comment)) return { ...rule, state: SHUT };
     if (!needsAppointment(comment)) return hasTimes ? rule : { ...rule, state: UNSURE };
     // 'Mo-Fr 10:00-18:00 "and by appointment"'
     return hasTimes && addsToHours(comment) && !insists(comment) ? { ...rule, state: OPEN } : withoutWalkIns(rule);

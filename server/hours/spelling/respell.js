@@ -1,4 +1,5 @@
 // Hours as people type them, brought closer to the standard's spelling. Each table is applied from top to bottom.
+import { CLOSED_WORDS } from '../comments.js';
 import { MONTH, WEEKDAY } from '../parse.js';
 import { respellTimes } from './clockTimes.js';
 
@@ -8,7 +9,7 @@ const rewrite = (text, rewrites) => rewrites.reduce((sofar, [pattern, result]) =
 
 const UNTIL = words('to til till until thru through bis a à às au al alle a_las hasta até tot t/m до по');
 const FROM = words('from von ab de du des dès das dal dalle desde van vanaf с');
-const CLOSED = words('off closed geschlossen ruhetag fermé cerrado chiuso fechado gesloten nieczynne выходной 定休日?');
+const DAILY = words('daily every_?day 7_days(?:_a_week)? täglich tgl\\.? tous_les_jours 7j/7 todos_los_días ежедневно');
 const AND = `(?:[&/・]|${words('and und u\\. et y e en и')})`;
 const DAY = `\\b(?:${WEEKDAY}|PH)\\b`;
 const DAYS = `${DAY}(?:[-,] ?${DAY})*`;
@@ -27,16 +28,15 @@ const MARKS = toRewrites('gu', [
 const WORDS = toRewrites('giu', [
     [words('(?:12_?)?noon midday'), '12pm'],
     [words('(?:12_?)?midnight'), '12am'],
-    [
-        words('daily every_?day 7_days(?:_a_week)? täglich tgl\\.? tous_les_jours 7j?/7 todos_los_d[ií]as ежедневно'),
-        'Mo-Su',
-    ],
-    [CLOSED, 'off'],
+    [DAILY, 'Mo-Su'],
+    [words(CLOSED_WORDS), 'off'],
     [words('ph (?:public_|bank_)holidays?'), 'PH'],
     [`^(?:open )?(?:24 ?(?:h|hrs?|hours|h?/24|x7)|круглосуточно|24時間(?:営業)?)$`, '24/7'],
+    // "9am to 5pm" and "6pm till late"
     [`(?<=\\d ?(?:[ap]\\.?m\\.?|h|hrs?|uhr)?) ?${UNTIL} ?(?=\\d)`, '-'],
     [` ?(?:-|${UNTIL}) ?${words('late close closing open_end unknown')}`, '+'],
     [' ?-+ ?翌?', '-'],
+    // Lunes a viernes.
     [words('l-v'), 'Mo-Fr'],
     ['^open:? (?=[\\p{L}\\d])', ''],
 ]);
@@ -45,13 +45,19 @@ const WORDS = toRewrites('giu', [
 const DAY_FIRST = new RegExp(`(?<![\\d:]|\\d-|${MONTH} )(\\d\\d?)(?:\\.|st|nd|rd|[Tt]h)? (${MONTH})`, 'g');
 
 const LAYOUT = toRewrites('gu', [
+    // "Mo.-Fr.:09:00"
     [`(?<=\\b(?:${WEEKDAY}|PH|${MONTH}))[.:]* ?(?=\\d|off)`, ' '],
     [`(?<=${DAY}|${MONTH})\\.`, ''],
+    // "Mo to Fr"
     [`(?<=${DAY}|${MONTH}) ${UNTIL} (?=${DAY}|${MONTH})`, '-'],
+    // "Sa & Su" and "Tu We Th", but "PH Mo" is a holiday that falls on a Monday.
     [`(?<=${DAY})(?: ?(?:[+,]|${AND}) ?| )(?=${DAY})(?<!PH )`, ','],
+    // "11:30-14:00 and from 17:00-22:00"
     [`(?<=${CLOCK}) ?(?:[,.]|${AND}|\\+(?= )) ?(?:${FROM} )?(?=${CLOCK})`, ','],
+    // "from 18:00" has an open end, and in "on Mo from 09:00-17:00" the small words say nothing.
     [`${FROM} (${CLOCK})(?![-+])`, '$1+'],
     [`(?:${FROM}|${words('on le From Von De Du Dal')}) (?=${DAY}|${CLOCK})`, ''],
+    // "Mo-Fr, 09:00-17:00"
     [`(?<=${DAY})[-,] ?(?=${CLOCK})`, ' '],
     // "10:00-18:00, closed Mo"
     [`(?<!${DAY} )\\(?${words('off except außer sauf excepto кроме')}:? \\(?(${DAYS})\\)?(?=$|[;.])`, '$1 off'],
@@ -61,6 +67,7 @@ const LAYOUT = toRewrites('gu', [
     [` ?\\((${DAY}[^()]*)\\)`, '; $1'],
     // "Tu-Sa 10:00-19:00: Su 10:00-14:00"
     [`(?<=${CLOCK}\\+?|off) ?(?:[-:.|]|(?<= )\\+|${AND})? ?(?=(?:${WEEKDAY}|PH|${MONTH})\\b)`, '; '],
+    // Doubled and trailing separators.
     [' ?([,;])(?: ?[,;])*', '$1'],
     ['[- ,;.]+$', ''],
 ]);
