@@ -4,9 +4,10 @@ import { palette } from '../styles/palette.js';
 import { space } from '../styles/spacing.js';
 
 /** A header and a footer that stay put, around a body that scrolls unless it is `fixed`. */
-export default function Screen({ header, footer, fixed = false, hasFooterRule = false, testID, children }) {
+export default function Screen({ backdrop, header, footer, fixed = false, hasFooterRule = false, testID, children }) {
     return (
         <SafeAreaView style={styles.screen} testID={testID}>
+            {backdrop}
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {header}
                 {fixed ? (
