@@ -4,28 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { palette, surfaces } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
-import { calendarDate, fullName } from '../utils/format.js';
+import { calendarDate, dotted, fullName } from '../utils/format.js';
 import { winnerOf } from '../utils/gameSummary.js';
 import AppText from './AppText.js';
-import Emoji from './Emoji.js';
+import Disc from './Disc.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 
 const UNREADABLE = { icon: TriangleAlert, title: "This game can't be read", subtitle: 'Your other games are safe' };
+const UNFINISHED = { abandoned: 'Abandoned', playing: 'Result not saved' };
 
 function describe(game, onOpen) {
-    const { name, emoji } = CATEGORY_LOOKS[game.category];
-    const row = {
-        start: <Emoji size={22}>{emoji}</Emoji>,
-        subtitle: [name, game.mode === 'group' && 'Group', calendarDate(game.startedAt)].filter(Boolean).join(' · '),
-    };
-    if (game.state !== 'done') return { ...row, title: 'Abandoned' };
+    const category = CATEGORY_LOOKS[game.category];
+    const subtitle = dotted([category?.name, game.mode === 'group' && 'Group', calendarDate(game.startedAt)]);
+    const picture = (emoji) => <Disc emoji={emoji ?? category?.emoji} hue={category?.hue} size={40} />;
+    if (game.state !== 'done') return { start: picture(), title: UNFINISHED[game.state], subtitle };
 
-    const title = fullName(winnerOf(game).place);
+    const { place, card } = winnerOf(game);
+    const title = fullName(place);
     return {
-        ...row,
+        start: picture(card.emoji),
         title,
-        'aria-label': `${title}. ${row.subtitle}. Gut Score ${game.gutScore}`,
+        subtitle,
+        'aria-label': `${title}. ${subtitle}. Gut Score ${game.gutScore}`,
         end: (
             <AppText variant="heading" color={palette.accentText}>
                 {game.gutScore}
@@ -54,5 +55,5 @@ const styles = StyleSheet.create({
         marginBottom: space.gap,
         borderRadius: radius.row,
     },
-    row: { flex: 1, paddingRight: 0, borderWidth: 0 },
+    row: { flex: 1, paddingLeft: space.gap, paddingRight: 0, borderWidth: 0 },
 });

@@ -12,15 +12,18 @@ const PLATFORM = Platform.select({
 });
 const PLAN_NAMES = { free: 'Free', pro: 'Pro' };
 
-/** The one way to Support. The returned function takes an optional `{ topic, facts }` about what went wrong. */
-export default function useSupport() {
+/**
+ * The one way to Support. The returned function takes what the mail is about (utils/supportMail.js), or nothing. The
+ * mail's details then show above the screen, unless `onComposed` takes them.
+ */
+export default function useSupport(onComposed) {
     const { handoff } = useServices();
     const { entitlement, overlay } = useStores();
 
     return (about = {}) => {
         const plan = PLAN_NAMES[tierAt(entitlement.getState(), new Date())];
         const mail = supportMail(about, { address: SUPPORT_EMAIL, version: APP_VERSION, platform: PLATFORM, plan });
-        overlay.showSupport(mail);
+        (onComposed ?? overlay.showSupport)(mail);
         handoff.open(mail.url);
     };
 }

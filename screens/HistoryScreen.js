@@ -35,7 +35,7 @@ export default function HistoryScreen({ navigation }) {
     const renderRow = ({ item }) => (
         <HistoryRow
             game={item.game}
-            onOpen={(game) => navigation.navigate('Winner', { game })}
+            onOpen={(game) => navigation.navigate('Winner', { game, isFromHistory: true })}
             onDelete={() => setDeletion({ title: 'Delete this game?', run: () => history.remove(item) })}
         />
     );

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,6 +8,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 import Choices from '../components/Choices.js';
 import Header from '../components/Header.js';
 import Row from '../components/Row.js';
@@ -25,6 +27,7 @@ import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import { FREE_GAMES_PER_DAY } from '../rules/access.js';
 import { UNITS } from '../rules/distance.js';
+import { counted } from '../utils/format.js';
 
 const SUBSCRIPTIONS_URL = Platform.select({
     android: 'https://play.google.com/store/account/subscriptions',
@@ -32,8 +35,9 @@ const SUBSCRIPTIONS_URL = Platform.select({
 });
 
 export default function SettingsScreen({ navigation }) {
-    const { settings, overlay, eraseAll } = useStores();
+    const { settings, hidden, overlay, eraseAll } = useStores();
     const { haptics, unit, manualLocation } = useSettings();
+    const hiddenCount = useStore(hidden).places.length;
     const isPro = useIsPro();
     const reminder = useReminder();
     const handoff = useHandoff();
@@ -99,6 +103,13 @@ export default function SettingsScreen({ navigation }) {
                 subtitle={manualLocation?.label ?? 'Using this phone'}
                 onPress={() => navigation.navigate('Location')}
                 testID="change-location"
+            />
+            <Row
+                icon={EyeOff}
+                title="Hidden places"
+                subtitle={hiddenCount > 0 ? counted(hiddenCount, 'place') : 'None'}
+                onPress={() => navigation.navigate('Hidden')}
+                testID="open-hidden"
             />
 
             <SectionLabel>Help</SectionLabel>

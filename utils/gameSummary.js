@@ -1,5 +1,7 @@
-import { FINAL_INDEX, loserId } from '../rules/bracket.js';
+import { FINAL_INDEX } from '../rules/bracket.js';
 import { fastestPickMs } from '../rules/score.js';
+import { defeatOf, standings } from '../rules/standings.js';
+import { subjectOf } from '../rules/teasers/leads.js';
 import { fullName } from './format.js';
 import { mapLink } from './placeLinks.js';
 
@@ -11,16 +13,27 @@ const VERDICTS = [
     [0, 'A careful, considered gut.'],
 ];
 
-export function entrant(game, placeId) {
-    return {
-        card: game.cards.find((card) => card.placeId === placeId),
-        place: game.places.find((place) => place.id === placeId),
+const PLACINGS = { 1: 'Quarter-finalist', 2: 'Semi-finalist', 3: 'Runner-up' };
+
+/** A place with its card, its picture and how far it got. An old or damaged game can lack any of their fields. */
+export function entrantOf(game, id) {
+    const card = game.cards.find(({ placeId }) => placeId === id) ?? {};
+    const place = {
+        name: 'Unnamed place',
+        providerId: id,
+        types: [],
+        town: game.places.find(({ town }) => town)?.town,
+        ...game.places.find((each) => each.id === id),
     };
+    const defeat = defeatOf(game.matchups, id);
+    const placing = id === game.winnerPlaceId ? 'Winner' : PLACINGS[defeat?.round ?? 1];
+    return { id, card, place, emoji: card.emoji ?? subjectOf(place).emoji[0], defeat, placing };
 }
 
-export const winnerOf = (game) => entrant(game, game.winnerPlaceId);
+export const winnerOf = (game) => entrantOf(game, game.winnerPlaceId);
 
-export const runnerUpOf = (game) => entrant(game, loserId(game.matchups[FINAL_INDEX]));
+/** From the winner down. */
+export const entrantsOf = (game) => standings(game).map((id) => entrantOf(game, id));
 
 /** In a group, `auto` marks a missed vote instead. */
 export function clockChose(game) {
@@ -33,7 +46,10 @@ export function verdictOn(game) {
     return VERDICTS.find(([from]) => game.gutScore >= from)[1];
 }
 
-export function shareText(game) {
-    const { place } = winnerOf(game);
-    return `Whimbout picked ${fullName(place)}. My Gut Score: ${game.gutScore}.\n${mapLink(place)}`;
+export function shareText(game, { id, place }) {
+    const headline =
+        id === game.winnerPlaceId
+            ? `Whimbout picked ${fullName(place)}. My Gut Score: ${game.gutScore}.`
+            : `Found on Whimbout: ${fullName(place)}.`;
+    return [headline, place.address, mapLink(place)].filter(Boolean).join('\n');
 }

@@ -1,4 +1,8 @@
+import { REASON_WORDS } from '../constants/hideReasons.js';
+import { HOUR_MS } from '../rules/calendar.js';
 import encodeText from './encodeText.js';
+import { fullName } from './format.js';
+import { openingWords } from './openingWords.js';
 
 const ROOM_TO_WRITE = '\n\n\n';
 const CAUSE_MAX = 400;
@@ -41,6 +45,28 @@ export function aboutMissingTown(town, categoryName) {
     };
 }
 
-export function aboutPlace({ name, providerId }) {
-    return { topic: `A problem with ${name}`, facts: [`Place: ${name}`, `Source: ${providerId}`] };
+/** "Fri, 08 Jan 2027 19:30", on the place's own clock where that is known. */
+function localTime({ utcOffsetMinutes }, nowMs) {
+    const time = new Date(nowMs + ((utcOffsetMinutes ?? 0) / 60) * HOUR_MS).toUTCString().replace(/:\d\d GMT$/, '');
+    return utcOffsetMinutes == null ? `${time} UTC` : time;
+}
+
+/** All that the operator needs to correct a place, so that the player need type nothing. */
+export function aboutPlace(entrant, reason, nowMs) {
+    const { place, card } = entrant;
+    const { label, opening } = REASON_WORDS[reason];
+    const hours = [openingWords(entrant, nowMs)?.text, ...(place.hoursText ?? [])].filter(Boolean).join('; ');
+
+    return {
+        topic: `${label}: ${place.name}`,
+        opening,
+        facts: [
+            `Reason: ${label}`,
+            `Place: ${fullName(place)}`,
+            `Source: ${place.providerId}`,
+            `Hours shown: ${hours || 'None'}`,
+            `Card: ${card.teaser}`,
+            `Local time: ${localTime(place, nowMs)}`,
+        ],
+    };
 }

@@ -1,44 +1,57 @@
-import Globe from 'lucide-react-native/icons/globe';
-import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
+import { factLabels, labelOf } from '../../rules/facts.js';
+import { palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
-import { distanceAway } from '../../utils/format.js';
-import { callLink, websiteLink } from '../../utils/placeLinks.js';
+import useRoom from '../../styles/useRoom.js';
+import { capitalised, dotted } from '../../utils/format.js';
+import { hasPoint } from '../../utils/placeLinks.js';
 import AppText from '../AppText.js';
-import ChipButton from '../ChipButton.js';
+import Emoji from '../Emoji.js';
 import HeroCard from '../HeroCard.js';
 import PlaceName from '../PlaceName.js';
 import MapPreview from './MapPreview.js';
-import OpeningHours from './OpeningHours.js';
+import PlaceChips from './PlaceChips.js';
+import WaysToCheck from './WaysToCheck.js';
 
-export default function PlaceCard({ place, card, emoji, unit, nowMs, PlaceMap, onOpenLink }) {
-    const contacts = [
-        { label: 'Website', icon: Globe, url: websiteLink(place) },
-        { label: 'Call', icon: Phone, url: callLink(place) },
-    ].filter((contact) => contact.url);
+const FACTS_SHOWN = 3;
+
+/** An old game kept no kind, so its teaser has to say what the place is. */
+function whatItIs({ place, card }) {
+    const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
+    return dotted([kind, capitalised(card.priceBand ?? ''), ...factLabels(place).slice(0, FACTS_SHOWN)]);
+}
+
+export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
+    const { place, emoji } = entrant;
+    const { isCompact } = useRoom();
+    const chips = <PlaceChips entrant={entrant} view={view} />;
 
     return (
-        <HeroCard>
+        <HeroCard faceStyle={styles.face}>
             <View style={styles.heading}>
                 <PlaceName place={place} selectable />
-                <AppText variant="small" selectable>
-                    {[place.address, distanceAway(card.distanceM, unit)].filter(Boolean).join(' · ')}
+                <View style={styles.what}>
+                    <Emoji size={16}>{emoji}</Emoji>
+                    <AppText variant="strong" color={palette.accentText} testID="place-facts" style={styles.facts}>
+                        {whatItIs(entrant)}
+                    </AppText>
+                </View>
+                <AppText variant="small" selectable testID="place-address">
+                    {place.address ?? "Its address and hours weren't kept with this game."}
                 </AppText>
             </View>
-            <MapPreview place={place} emoji={emoji} PlaceMap={PlaceMap} />
-            <OpeningHours place={place} nowMs={nowMs} />
-            {contacts.length > 0 && (
-                <View style={styles.contacts}>
-                    {contacts.map(({ url, ...chip }) => (
-                        <ChipButton key={chip.label} role="link" onPress={() => onOpenLink(url)} {...chip} />
-                    ))}
-                </View>
-            )}
+            {/* On a short screen, a warning must not lie below the fold. */}
+            {isCompact && chips}
+            {hasPoint(place) && <MapPreview entrant={entrant} view={view} PlaceMap={PlaceMap} />}
+            {!isCompact && chips}
+            <WaysToCheck place={place} nowMs={view.nowMs} onOpenLink={onOpenLink} />
         </HeroCard>
     );
 }
 
 const styles = StyleSheet.create({
+    face: { padding: space.inset },
     heading: { gap: space.hair },
-    contacts: { flexDirection: 'row', gap: space.tight, marginVertical: -space.tight },
+    what: { flexDirection: 'row', gap: 6 },
+    facts: { flex: 1, fontSize: 14 },
 });

@@ -1,51 +1,47 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { tallyReactions } from '../../rules/reactions.js';
-import { fastestPickMs } from '../../rules/score.js';
 import { REACTION_LOOKS } from '../../styles/looks.js';
 import { palette } from '../../styles/palette.js';
-import { space } from '../../styles/spacing.js';
-import { FIXED_BOX_SCALE } from '../../styles/type.js';
-import { seconds } from '../../utils/format.js';
+import { radius, space } from '../../styles/spacing.js';
 import { verdictOn } from '../../utils/gameSummary.js';
 import AppText from '../AppText.js';
-import Chip from '../Chip.js';
 import Panel from '../Panel.js';
+import PickTimes from './PickTimes.js';
 import ScoreRing from './ScoreRing.js';
 
-function TallyLine({ id, count }) {
-    const { name, icon: Icon, hue } = REACTION_LOOKS[id];
-
+function Earned({ icon: Icon, hue, text, testID }) {
     return (
-        <View accessible testID={`tally-${id}`} style={styles.line}>
-            <Icon size={16} color={hue} />
-            <AppText variant="label" color={hue} maxFontSizeMultiplier={FIXED_BOX_SCALE} style={styles.fill}>
-                {name}
+        <View accessible testID={testID} style={styles.earned}>
+            <Icon size={14} color={hue} />
+            <AppText variant="label" color={hue} style={styles.earnedText}>
+                {text}
             </AppText>
-            <AppText variant="strong" maxFontSizeMultiplier={FIXED_BOX_SCALE}>{`×${count}`}</AppText>
         </View>
     );
 }
 
 export default function ScorePanel({ game, isNewBest }) {
-    const fastestMs = fastestPickMs(game.matchups);
+    const tally = tallyReactions(game.matchups).filter(({ count }) => count > 0);
 
     return (
-        <Panel>
+        <Panel style={styles.panel}>
             <View style={styles.score}>
                 <ScoreRing score={game.gutScore} />
-                <View style={[styles.fill, styles.tally]}>
-                    {tallyReactions(game.matchups).map((line) => (
-                        <TallyLine key={line.id} {...line} />
-                    ))}
+                <View style={styles.picks}>
+                    <AppText variant="chip">{verdictOn(game)}</AppText>
+                    <PickTimes matchups={game.matchups} />
                 </View>
             </View>
-            <AppText variant="strong">{verdictOn(game)}</AppText>
-            {fastestMs !== null && (
-                <View style={styles.marks}>
-                    <Chip icon={Timer} label={`Fastest pick ${seconds(fastestMs, 2)} s`} />
-                    {isNewBest && <Chip icon={Sparkles} label="New best" hue={palette.lemon} />}
+            {(tally.length > 0 || isNewBest) && (
+                <View style={styles.tally}>
+                    {tally.map(({ id, count }) => {
+                        const { name, icon, hue } = REACTION_LOOKS[id];
+                        return (
+                            <Earned key={id} icon={icon} hue={hue} text={`${name} ×${count}`} testID={`tally-${id}`} />
+                        );
+                    })}
+                    {isNewBest && <Earned icon={Sparkles} hue={palette.accentText} text="New best" />}
                 </View>
             )}
         </Panel>
@@ -53,9 +49,10 @@ export default function ScorePanel({ game, isNewBest }) {
 }
 
 const styles = StyleSheet.create({
-    score: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
-    tally: { gap: space.tight },
-    line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    fill: { flex: 1 },
-    marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+    panel: { borderRadius: radius.tile },
+    score: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+    picks: { flex: 1, gap: space.tight },
+    tally: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.inset, rowGap: 6 },
+    earned: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.hair },
+    earnedText: { flexShrink: 1 },
 });

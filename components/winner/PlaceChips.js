@@ -1,0 +1,36 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { StyleSheet, View } from 'react-native';
+import { kindOf } from '../../rules/kinds.js';
+import { palette } from '../../styles/palette.js';
+import { space } from '../../styles/spacing.js';
+import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
+import { capitalised } from '../../utils/format.js';
+import { openingWords } from '../../utils/openingWords.js';
+import Chip from '../Chip.js';
+
+const STATUS_HUES = { open: palette.teal, closing: palette.amber, likelyShut: palette.amber, closed: palette.coral };
+
+/** What decides whether to set off: how far it is, whether it is open, and whether it needs a ticket. */
+export default function PlaceChips({ entrant, view }) {
+    const minutes = walkMinutes(entrant, view);
+    const distance = distanceWords(entrant, view);
+    const opening = openingWords(entrant, view.nowMs);
+    const chips = [
+        minutes ? { icon: Footprints, label: `${minutes} min walk` } : distance && { label: capitalised(distance) },
+        opening && { label: opening.text, hue: STATUS_HUES[opening.status] },
+        kindOf(entrant.place).needsTicket && { icon: Ticket, label: 'Needs a ticket for a show', hue: palette.amber },
+    ];
+
+    return (
+        <View testID="place-chips" style={styles.chips}>
+            {chips.filter(Boolean).map((chip) => (
+                <Chip key={chip.label} lines={2} {...chip} />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+});

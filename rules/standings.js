@@ -1,0 +1,23 @@
+import { loserId, withoutByes } from './bracket.js';
+import { isHidden } from './hiding.js';
+import { canBeDealt } from './hours.js';
+import { isLikelyShut } from './usualHours.js';
+
+/** The matchup that put a card out. The winner has none. */
+export function defeatOf(matchups, placeId) {
+    return withoutByes(matchups).find((matchup) => matchup.pickedId && loserId(matchup) === placeId);
+}
+
+/** The ids of a finished game's places, from the winner down. Of two that went out together, the nearer is first. */
+export function standings({ cards, matchups, winnerPlaceId }) {
+    const lastRound = ({ placeId }) => defeatOf(matchups, placeId)?.round ?? 0;
+    const others = cards.filter(({ placeId }) => placeId && placeId !== winnerPlaceId);
+    others.sort((a, b) => lastRound(b) - lastRound(a) || a.seed - b.seed);
+    return [winnerPlaceId, ...others.map(({ placeId }) => placeId)];
+}
+
+/** Where to go instead, of `entrants` that come best-placed first. */
+export function nextBest(entrants, hiddenIds, nowMs) {
+    const usable = entrants.filter(({ place }) => !isHidden(place, hiddenIds) && canBeDealt(place, nowMs));
+    return usable.find(({ place }) => !isLikelyShut(place, nowMs)) ?? usable[0] ?? null;
+}

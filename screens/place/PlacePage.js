@@ -1,0 +1,98 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ChipButton from '../../components/ChipButton.js';
+import Columns from '../../components/Columns.js';
+import Header from '../../components/Header.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import TextButton from '../../components/TextButton.js';
+import PlaceCard from '../../components/winner/PlaceCard.js';
+import useHandoff from '../../hooks/useHandoff.js';
+import useServices from '../../hooks/useServices.js';
+import useStores from '../../hooks/useStores.js';
+import { isHidden } from '../../rules/hiding.js';
+import { palette } from '../../styles/palette.js';
+import { calendarDate } from '../../utils/format.js';
+import { shareText } from '../../utils/gameSummary.js';
+import { directionsLink } from '../../utils/placeLinks.js';
+import ReportSheet from './ReportSheet.js';
+
+const NARROW_UNDER = 375;
+
+/** What the winner's page and every other place's share. `header` goes to Header, and `action` sits beside Share. */
+export default function PlacePage({ entrant, view, header, action, onOpenPlace, children }) {
+    const { place } = entrant;
+    const { PlaceMap } = useServices();
+    const { hidden } = useStores();
+    const handoff = useHandoff();
+    const { width, fontScale } = useWindowDimensions();
+    const [isReporting, setReporting] = useState(false);
+    const isNarrow = width / fontScale < NARROW_UNDER;
+
+    const report = (
+        <ChipButton
+            label="Not this one?"
+            icon={isNarrow ? null : Flag}
+            hue={palette.accentText}
+            onPress={() => setReporting(true)}
+            testID="report-place"
+        />
+    );
+    const footer = (
+        <>
+            <Button
+                label="Directions"
+                icon={Navigation}
+                onPress={() => handoff.open(directionsLink(place, Platform.OS))}
+                testID="directions"
+            />
+            <Columns>
+                <Button
+                    label="Share"
+                    icon={Share}
+                    look="quiet"
+                    onPress={() => handoff.share(shareText(view.game, entrant))}
+                    testID="share"
+                />
+                {action}
+            </Columns>
+        </>
+    );
+
+    return (
+        <>
+            <Screen header={<Header titleVariant="label" end={report} {...header} />} footer={footer} hasFooterRule>
+                {view.isPast && (
+                    <AppText
+                        variant="small"
+                        testID="played-on"
+                    >{`Played on ${calendarDate(view.game.startedAt)}`}</AppText>
+                )}
+                {isHidden(place, view.hiddenIds) && (
+                    <Row
+                        icon={EyeOff}
+                        hue={palette.amber}
+                        title="Hidden from your games"
+                        end={<TextButton label="Undo" onPress={() => hidden.unhide(place)} testID="unhide" />}
+                    />
+                )}
+                <PlaceCard entrant={entrant} view={view} PlaceMap={PlaceMap} onOpenLink={handoff.open} />
+                {children}
+            </Screen>
+            {isReporting && (
+                <ReportSheet
+                    entrant={entrant}
+                    view={view}
+                    onOpenPlace={onOpenPlace}
+                    onClose={() => setReporting(false)}
+                />
+            )}
+        </>
+    );
+}

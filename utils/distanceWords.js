@@ -1,0 +1,32 @@
+// Each function takes an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
+import { metresBetween } from '../rules/geo.js';
+import { WALKABLE_M } from '../rules/mustHaves.js';
+import { calendarDate, distanceBand, distanceText } from './format.js';
+
+const WALK_M_PER_MINUTE = 80;
+// Streets make a walk this much longer than the straight line.
+const DETOUR = 1.3;
+
+export const ORIGINS = { town: 'from the town centre', host: 'from the host' };
+
+/** "650 m", or only its band where no more is known. Null when the distance was not kept. */
+export function distanceTo({ card }, { game, unit }) {
+    if (card.distanceM === undefined) return null;
+    const isRough = game.mode === 'group' || game.measuredFrom === 'approximate';
+    return (isRough ? distanceBand : distanceText)(card.distanceM, unit);
+}
+
+/** "650 m away", "under 1 km from the host", "650 m away on 7 Jan 2027". */
+export function distanceWords(entrant, view) {
+    const distance = distanceTo(entrant, view);
+    const { measuredFrom, startedAt } = view.game;
+    // People move, but a town's centre stays put.
+    const day = view.isPast && measuredFrom !== 'town' ? ` on ${calendarDate(startedAt)}` : '';
+    return distance && `${distance} ${ORIGINS[measuredFrom] ?? 'away'}${day}`;
+}
+
+/** Null unless the player is known to be within a walk. */
+export function walkMinutes({ place }, { position }) {
+    const metres = position ? metresBetween(position, place) : Infinity;
+    return metres <= WALKABLE_M ? Math.max(1, Math.round((metres * DETOUR) / WALK_M_PER_MINUTE)) : null;
+}

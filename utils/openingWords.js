@@ -1,0 +1,45 @@
+import { DAY_MS } from '../rules/calendar.js';
+import { closesAt, openStatus } from '../rules/hours.js';
+import { localHour } from '../rules/moment.js';
+import { isLikelyShut } from '../rules/usualHours.js';
+import { clockTime } from './time.js';
+
+const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
+
+/** A moment on the place's own clock. Null when its zone is not known, or the time alone would not say which day. */
+function timeThere(place, atMs, nowMs) {
+    if (place.utcOffsetMinutes == null || !(atMs - nowMs < DAY_MS)) return null;
+    const isElsewhere = place.utcOffsetMinutes + new Date(nowMs).getTimezoneOffset() !== 0;
+    return endTime(localHour(place, atMs)) + (isElsewhere ? ' local time' : '');
+}
+
+/** `{ status, text }` for whether a place is open, or null with nothing to say. `status` adds 'likelyShut' to the four. */
+export function openingWords({ place, card }, phoneMs) {
+    const fetchedMs = Date.parse(place.fetchedAt);
+    const nowMs = Math.max(phoneMs, fetchedMs);
+    const status = openStatus(place, phoneMs);
+    const say = (atMs, timed, plain) => {
+        const time = timeThere(place, atMs, nowMs);
+        return { status, text: time ? `${timed} ${time}` : plain };
+    };
+
+    if (status === 'closing') return say(closesAt(place, nowMs), 'Closes soon, at', 'Closes soon');
+    if (status === 'open') {
+        const neverShuts = closesAt(place, fetchedMs) === Infinity;
+        return say(closesAt(place, nowMs), 'Open until', neverShuts ? 'Open 24 hours' : 'Open now');
+    }
+    if (status === 'closed') {
+        return say(place.openSpans.find(([opens]) => opens > nowMs)?.[0], 'Closed now, opens', 'Closed now');
+    }
+    // Once the spans have run out, a place's own listed hours say more than its kind's.
+    if (isLikelyShut(place, phoneMs) && (card.usuallyShut || !place.hoursText)) {
+        return { status: 'likelyShut', text: 'Usually shut now' };
+    }
+    return place.hoursText === null ? { status, text: 'No hours listed' } : null;
+}
+
+/** A place's hours, with their times as the phone writes them. */
+export function hoursLines({ hoursText }) {
+    const rewrite = (_, hours, minutes) => (hours === '24' ? endTime(24) : clockTime(Number(hours) + minutes / 60));
+    return (hoursText ?? []).map((line) => line.replace(/\b(\d\d):(\d\d)\b/g, rewrite));
+}
