@@ -14,7 +14,9 @@ export const text = (most) => v.pipe(v.string(), v.maxLength(most));
 export const filledText = (most) => v.pipe(text(most), v.minLength(1));
 export const number = (least, most) => v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 export const integer = (least, most) => v.pipe(number(least, most), v.integer());
-export const list = (item, least, most) => v.pipe(v.array(item), v.minLength(least), v.maxLength(most));
+// The length comes first, so that no item of an overlong list is parsed.
+export const list = (item, least, most) =>
+    v.pipe(v.array(v.unknown()), v.minLength(least), v.maxLength(most), v.array(item));
 export const orNull = (shape) => v.nullish(shape, null);
 
 export const Category = v.picklist(CATEGORY_IDS);

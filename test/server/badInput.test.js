@@ -58,8 +58,7 @@ test("a deck that could break a guest's phone is refused by field", async (t) =>
         assertRefused(await api.post('/sessions', body), 400, new RegExp(`${list}\\.2\\.${field}`));
     }
     assertRefused(await api.post('/sessions', hostingBody({ size: 3 })), 400, /cards must have at least 4/);
-    const twice = [...hostingBody().cards, ...hostingBody().cards];
-    assertRefused(await api.post('/sessions', hostingBody({ cards: twice })), 400, /cards must have at most 8/);
+    assertRefused(await api.post('/sessions', hostingBody({ size: 9 })), 400, /cards must have at most 8/);
     assertRefused(await api.post('/sessions', hostingBody({ category: 'x' })), 400, /category must be one of feed_me/);
 });
 
