@@ -43,6 +43,11 @@ function suits(place, part) {
     return (specialitiesOf(place)[0]?.suits ?? kindOf(place).suits).includes(part);
 }
 
+function chanceOfOpen(place, moment) {
+    if (isUsuallyShut(place, moment)) return USUALLY_SHUT;
+    return kindOf(place).usualHours ? UNSURE_OPEN[moment.part] : 1;
+}
+
 /** How well it suits a moment (moment.js), given that it is not known to be closed. 0 rules it out. */
 export function timeliness(place, category, moment, isKnownOpen) {
     const kind = kindOf(place);
@@ -51,7 +56,7 @@ export function timeliness(place, category, moment, isKnownOpen) {
     return (
         (suits(place, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[afterDark] ?? 1) *
-        (isKnownOpen || !kind.usualHours ? 1 : isUsuallyShut(place, moment) ? USUALLY_SHUT : UNSURE_OPEN[moment.part])
+        (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }
 
@@ -66,7 +71,7 @@ export function varietyOf(place) {
     return `${place.types[0]} ${specialitiesOf(place)[0]?.id ?? ''}`;
 }
 
-const TIMELY_TRAITS = ['lit', ...Object.values(ALSO_SUITS).flat()];
+const TIMELY_TRAITS = ['lit', 'ticketed', ...Object.values(ALSO_SUITS).flat()];
 
 /** Places with one key have the same `timeliness` and `varietyOf`, so a server judges them once. */
 export function profileKey(place) {
