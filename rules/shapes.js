@@ -161,6 +161,12 @@ export const Game = v.object({
     hosted: v.optional(v.boolean()),
     /** The group's Gut Scores, best first. */
     scores: v.optional(
-        v.array(v.object({ nickname: v.string(), gutScore: integer(0, 100), you: v.optional(v.boolean(), false) })),
+        v.array(
+            v.object({
+                nickname: v.optional(v.string(), 'Player'),
+                gutScore: orNull(integer(0, 100)),
+                you: v.optional(v.boolean(), false),
+            }),
+        ),
     ),
 });

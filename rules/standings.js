@@ -9,11 +9,11 @@ export function defeatOf(matchups, placeId) {
 }
 
 /** The ids of a finished game's places, from the winner down. Of two that went out together, the nearer is first. */
-export function standings({ cards, matchups, winnerPlaceId }) {
-    const lastRound = ({ placeId }) => defeatOf(matchups, placeId)?.round ?? 0;
-    const others = cards.filter(({ placeId }) => placeId && placeId !== winnerPlaceId);
-    others.sort((a, b) => lastRound(b) - lastRound(a) || a.seed - b.seed);
-    return [winnerPlaceId, ...others.map(({ placeId }) => placeId)];
+export function standings({ cards, places, matchups, winnerPlaceId }) {
+    const lastRound = (id) => defeatOf(matchups, id)?.round ?? 0;
+    const seed = (id) => cards.find(({ placeId }) => placeId === id)?.seed ?? 0;
+    const others = places.map(({ id }) => id).filter((id) => id && id !== winnerPlaceId);
+    return [winnerPlaceId, ...others.sort((a, b) => lastRound(b) - lastRound(a) || seed(a) - seed(b))];
 }
 
 /** Where to go instead, of `entrants` that come best-placed first. */

@@ -1,13 +1,14 @@
 // Each function takes an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
+import { distanceBand } from './cardWords.js';
 import { metresBetween } from '../rules/geo.js';
 import { WALKABLE_M } from '../rules/mustHaves.js';
-import { calendarDate, distanceBand, distanceText } from './format.js';
+import { calendarDate, distanceText } from './format.js';
 
 const WALK_M_PER_MINUTE = 80;
 // Streets make a walk this much longer than the straight line.
 const DETOUR = 1.3;
 
-export const ORIGINS = { town: 'from the town centre', host: 'from the host' };
+export const ORIGINS = { town: 'from the town centre', host: 'from the host', approximate: 'from your rough position' };
 
 /** "650 m", or only its band where no more is known. Null when the distance was not kept. */
 export function distanceTo({ card }, { game, unit }) {

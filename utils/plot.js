@@ -7,7 +7,8 @@ const MARGIN = FOCUS_RADIUS;
 const SMALLEST_SPAN_M = 120;
 const SMALLEST_RING = 46;
 const RING_STEPS = [0.05, 0.1, 0.25, 0.5, 1, 2, 5, 10, 20];
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 46;
+const LABEL_TILTS = [0, 0.3, -0.3, 0.6, -0.6];
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** Fits `points` into a box, north up. */
@@ -31,31 +32,42 @@ function projection(points, { width, height }) {
     return { scale, project };
 }
 
-/** Rings at round distances. The inner two are labelled, on the side with more room. */
-function ringsAround(centre, scale, unit, { width }) {
+/** Rings at round distances, each with its distance in words. */
+function ringsAt(scale, unit) {
     const radiusOf = (distance) => distance * METRES_IN[unit] * scale;
     const step = RING_STEPS.find((distance) => radiusOf(distance) >= SMALLEST_RING) ?? RING_STEPS.at(-1);
-    const side = centre.x <= width / 2 ? 1 : -1;
-
-    return [1, 2, 3, 4].map((count) => {
-        const distance = step * count;
-        const x = centre.x + side * (radiusOf(distance) + LABEL_WIDTH / 2);
-        const text = unit === 'km' && distance < 1 ? `${distance * 1000} m` : `${distance} ${unit}`;
-        const isLabelled = count <= 2 && Math.abs(x - width / 2) < (width - LABEL_WIDTH) / 2;
-        return { radius: radiusOf(distance), label: isLabelled ? { x, y: centre.y, text } : null };
-    });
+    return [1, 2, 3, 4].map((count) => ({
+        radius: radiusOf(step * count),
+        text: unit === 'km' && step * count < 1 ? `${step * count * 1000} m` : `${step * count} ${unit}`,
+    }));
 }
 
-const touches = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < a.radius + b.radius;
+function isFree({ x, y, radius }, taken, { width, height }) {
+    const isInside = Math.min(x, y, width - x, height - y) >= radius;
+    return isInside && taken.every((other) => Math.hypot(x - other.x, y - other.y) >= radius + other.radius);
+}
+
+/** A ring's label, just outside it and as level with its centre as there is room for. */
+function ringLabel({ radius, text }, centre, taken, box) {
+    const spots = LABEL_TILTS.flatMap((tilt) =>
+        [1, -1].map((side) => ({
+            x: centre.x + side * (radius * Math.cos(tilt) + LABEL_WIDTH / 2),
+            y: centre.y + radius * Math.sin(tilt),
+            text,
+        })),
+    );
+    return spots.find(({ x, y }) =>
+        [-14, 0, 14].every((offset) => isFree({ x: x + offset, y, radius: 9 }, taken, box)),
+    );
+}
 
 /** The free spot nearest to `wanted`, found along a spiral. */
-function freeSpot(wanted, radius, taken, { width, height }) {
+function freeSpot(wanted, radius, taken, box) {
     for (let turn = 0; turn < 600; turn += 1) {
         const reach = 3 * Math.sqrt(turn);
         const x = wanted.x + reach * Math.cos(turn * GOLDEN_ANGLE);
         const y = wanted.y + reach * Math.sin(turn * GOLDEN_ANGLE);
-        const isInside = Math.min(x, y, width - x, height - y) >= radius;
-        if (isInside && !taken.some((other) => touches({ x, y, radius }, other))) return { x, y, radius };
+        if (isFree({ x, y, radius }, taken, box)) return { x, y, radius };
     }
     return { ...wanted, radius };
 }
@@ -66,7 +78,8 @@ function freeSpot(wanted, radius, taken, { width, height }) {
  */
 export function plotPlaces({ focus, others, position, unit }, box) {
     const { scale, project } = projection([focus, ...others, position].filter(Boolean), box);
-    const taken = [{ x: box.width - 14, y: 14, radius: 8 }];
+    const north = { x: box.width - 14, y: 14, radius: 8, text: 'N' };
+    const taken = [north];
     function settle(wanted, radius) {
         taken.push(freeSpot(wanted, radius, taken, box));
         return taken.at(-1);
@@ -74,22 +87,13 @@ export function plotPlaces({ focus, others, position, unit }, box) {
 
     const you = position && settle(project(position), 8);
     const pin = settle(project(focus), FOCUS_RADIUS);
-    const youLabel = you && { ...settle({ x: you.x, y: you.y + (pin.y > you.y ? -18 : 18) }, 9), text: 'You' };
+    const youLabel = you && { ...settle({ x: you.x, y: you.y + (pin.y > you.y ? -18 : 18) }, 10), text: 'You' };
+    const marks = others.map((place) => settle(project(place), MARK_RADIUS));
 
     const centre = you ?? pin;
-    const rings = ringsAround(centre, scale, unit, box);
-    const halves = ({ x, y }) => [-11, 11].map((offset) => ({ x: x + offset, y, radius: 9 }));
-    const ringLabels = rings
-        .flatMap(({ label }) => label ?? [])
-        .filter((label) => !halves(label).some((half) => touches(half, pin)));
-    taken.push(...ringLabels.flatMap(halves));
+    const rings = ringsAt(scale, unit);
+    const ringLabels = rings.slice(0, 2).map((ring) => ringLabel(ring, centre, taken, box));
+    const labels = [north, ...ringLabels, youLabel].filter(Boolean);
 
-    return {
-        you,
-        pin,
-        centre,
-        rings: rings.map(({ radius }) => radius),
-        labels: [{ ...taken[0], text: 'N' }, ...ringLabels, youLabel].filter(Boolean),
-        marks: others.map((place) => settle(project(place), MARK_RADIUS)),
-    };
+    return { you, pin, marks, centre, rings: rings.map(({ radius }) => radius), labels };
 }

@@ -55,7 +55,7 @@ function localTime({ utcOffsetMinutes }, nowMs) {
 export function aboutPlace(entrant, reason, nowMs) {
     const { place, card } = entrant;
     const { label, opening } = REASON_WORDS[reason];
-    const hours = [openingWords(entrant, nowMs)?.text, ...(place.hoursText ?? [])].filter(Boolean).join('; ');
+    const status = openingWords(entrant, nowMs);
 
     return {
         topic: `${label}: ${place.name}`,
@@ -64,7 +64,8 @@ export function aboutPlace(entrant, reason, nowMs) {
             `Reason: ${label}`,
             `Place: ${fullName(place)}`,
             `Source: ${place.providerId}`,
-            `Hours shown: ${hours || 'None'}`,
+            `Hours shown: ${place.hoursText?.join('; ') || 'None'}`,
+            status && `Status shown: ${status.text}`,
             `Card: ${card.teaser}`,
             `Local time: ${localTime(place, nowMs)}`,
         ],

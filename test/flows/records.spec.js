@@ -1,4 +1,4 @@
-import { storedGames, storedRow } from '../support/playedGames.js';
+import { storedOldGames, storedRow } from '../support/playedGames.js';
 import { expect, NOON, test } from './harness.js';
 
 test("check 10: a streak of 4 becomes 5 across Berlin's 23-hour day, and stays 5", async ({ arrive }) => {
@@ -45,7 +45,7 @@ test('check 12: History starts empty, keeps a game killed on Reveal, and empties
 
 test('a History of 3,000 games scrolls past its first page, and clears', async ({ arrive }) => {
     const player = await arrive();
-    await player.install(storedGames(3000));
+    await player.install(storedOldGames(3000));
     await player.press('open-history');
     await expect(player.text('3000 games')).toBeVisible();
     await expect(player.text('Fixture Diner 2999')).toBeInViewport();

@@ -1,10 +1,11 @@
 import { winnerId } from '../../rules/bracket.js';
+import { HOUR_MS } from '../../rules/calendar.js';
 import { gutScore } from '../../rules/score.js';
 import { applyPick, startPlay } from '../../rules/soloPlay.js';
 import { recordNameOf } from '../../stores/gameRecord.js';
 import { hostingBody } from './groupDeck.js';
 
-const HOUR_MS = 60 * 60 * 1000;
+const PICTURES = ['🍜', '🌮', '🍛', '🍕', '🥟', '🥙', '🍣', '🥩'];
 
 /** Plays from time 0, taking `times[n]` over pick n. Seed N is the card `pN`. */
 export function playPicks(times, { size = 8, side = 'a' } = {}) {
@@ -47,4 +48,62 @@ export const storedGame = (game) => storedRow(recordNameOf(game), game, 2);
 export function storedGames(length) {
     const games = Array.from({ length }, (_, number) => finishedGame(number));
     return Object.assign({}, ...games.map(storedGame));
+}
+
+/** A game whose cards and places have most of their optional fields. `fields` are the winner's. */
+export function detailedGame(fields, number = 1) {
+    const game = finishedGame(number);
+    const fetchedMs = Date.parse(game.startedAt);
+    const details = {
+        town: 'Fableton',
+        types: ['restaurant', 'cuisine:ramen', 'outdoor_seating'],
+        website: 'https://example.com',
+        phone: '+441632960000',
+        hoursText: ['Mon–Fri: 00:00–14:30, 18:00–24:00', 'Sat–Sun: Closed'],
+        fetchedAt: game.startedAt,
+        utcOffsetMinutes: 0,
+        openSpans: [[fetchedMs, fetchedMs + 2 * HOUR_MS]],
+    };
+    return {
+        ...game,
+        measuredFrom: 'player',
+        cards: game.cards.map((card, at) => ({ ...card, lead: 'Teaser', emoji: PICTURES[at] })),
+        places: game.places.map((place) => ({ ...place, ...details, ...(place.id === game.winnerPlaceId && fields) })),
+    };
+}
+
+/** The same as a guest who was outvoted in the final, and missed the first vote. */
+export function guestGame(number = 2) {
+    const game = detailedGame({}, number);
+    const votes = { 0: { votedId: null, auto: true, decisionMs: 5000, reaction: null }, 6: { votedId: 'p2' } };
+    return {
+        ...game,
+        mode: 'group',
+        measuredFrom: 'host',
+        sessionCode: 'AB3K9',
+        hosted: false,
+        scores: [
+            { nickname: 'Ana', gutScore: 91, you: false },
+            { nickname: 'Bo', gutScore: game.gutScore, you: true },
+        ],
+        matchups: game.matchups.map((matchup, at) => ({ ...matchup, votedId: matchup.pickedId, ...votes[at] })),
+    };
+}
+
+/** Games as version 1 stored them. Only these are small enough for thousands to fit a browser's 5 MB. */
+export function storedOldGames(length) {
+    const rows = Array.from({ length }, (_, number) => {
+        const { cards, places, matchups, winnerPlaceId, ...facts } = finishedGame(number);
+        const seedOf = (id) => cards.find(({ placeId }) => placeId === id).seed;
+        return storedRow(recordNameOf(facts), {
+            ...facts,
+            cards: places.map(({ id, name, ...rest }, at) => [
+                ...Object.values(cards[at]),
+                name,
+                id === winnerPlaceId ? rest : {},
+            ]),
+            picks: matchups.map(({ pickedId, decisionMs }) => [seedOf(pickedId), decisionMs, 0, 0]),
+        });
+    });
+    return Object.assign({}, ...rows);
 }

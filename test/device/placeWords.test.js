@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { HOUR_MS } from '../../rules/calendar.js';
+import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
+import { calendarDate } from '../../utils/format.js';
+import { hoursLines, openingWords } from '../../utils/openingWords.js';
+import { clockTime, setUses24HourClock } from '../../utils/time.js';
+
+process.env.TZ = 'Asia/Tokyo';
+beforeEach(() => setUses24HourClock(true));
+
+const inTokyo = (hour) => Date.parse('2027-03-10T00:00:00+09:00') + hour * HOUR_MS;
+const MUSEUM = {
+    types: ['museum'],
+    lng: 139.7,
+    utcOffsetMinutes: 540,
+    fetchedAt: new Date(inTokyo(8)).toISOString(),
+    hoursText: null,
+};
+const opening = (...spans) => ({ ...MUSEUM, hoursText: ['Listed'], openSpans: spans.map((span) => span.map(inTokyo)) });
+const wordsAt = (hour, place, card = {}) => openingWords({ place, card }, inTokyo(hour))?.text;
+
+test('a place with hours says until when it is open, or when it opens', () => {
+    const place = opening([9, 14.5], [18, 24]);
+    assert.deepEqual(
+        [8, 12, 14.25, 15, 19, 25].map((hour) => wordsAt(hour, place)),
+        [
+            'Closed now, opens 09:00',
+            'Open until 14:30',
+            'Closes soon, at 14:30',
+            'Closed now, opens 18:00',
+            'Open until midnight',
+            'Closed now',
+        ],
+    );
+});
+
+test('only a place that never shut since its fetch is open 24 hours', () => {
+    assert.equal(wordsAt(30, opening([0, 48])), 'Open 24 hours');
+    assert.equal(wordsAt(30, opening([29, 48])), 'Open now');
+});
+
+test("times are on the place's own clock, say so from another zone, and are left out when the zone is unknown", () => {
+    assert.equal(wordsAt(12, { ...opening([9, 17]), utcOffsetMinutes: 330 }), 'Open until 13:30 local time');
+    assert.equal(wordsAt(12, { ...opening([9, 17]), utcOffsetMinutes: undefined }), 'Open now');
+});
+
+test('unknown hours are never called open, and keep the warning of a kind that is usually shut', () => {
+    assert.deepEqual([wordsAt(12, MUSEUM), wordsAt(23, MUSEUM)], ['No hours listed', 'Usually shut now']);
+    assert.equal(wordsAt(12, { ...MUSEUM, hoursText: undefined }), undefined);
+    assert.equal(wordsAt(23 + 72, opening([0, 48])), undefined);
+
+    const doubtful = { ...opening(), unknownSpans: [[0, 48].map(inTokyo)] };
+    assert.equal(wordsAt(23, doubtful, { usuallyShut: true }), 'Usually shut now');
+});
+
+test("a time of day, and a place's hours, follow the phone's 24-hour switch", () => {
+    assert.deepEqual([16, 19.5].map(clockTime), ['16:00', '19:30']);
+    setUses24HourClock(false);
+    assert.match(
+        hoursLines({ hoursText: ['Mon: 09:00–14:20, 18:00–24:00'] })[0],
+        /^Mon: 9\sam–2:20\spm, 6\spm–midnight$/i,
+    );
+});
+
+test('a distance says where it runs from, unless that is the player now', () => {
+    const startedAt = '2027-03-10T03:00:00Z';
+    const words = (measuredFrom, mode, isPast) =>
+        distanceWords({ card: { distanceM: 648 } }, { game: { measuredFrom, mode, startedAt }, unit: 'km', isPast });
+
+    assert.equal(words('player', 'solo'), '650 m away');
+    assert.equal(words('player', 'solo', true), `650 m away on ${calendarDate(startedAt)}`);
+    assert.equal(words('town', 'solo', true), '650 m from the town centre');
+    assert.equal(words('host', 'group'), 'under 1 km from the host');
+    assert.equal(words('approximate', 'solo'), 'under 1 km from your rough position');
+});
+
+test('the walk is given only from a known position, and only when it is walkable', () => {
+    const minutesTo = (lat, position) => walkMinutes({ place: { lat, lng: 0 } }, { position });
+    const here = { lat: 0, lng: 0 };
+    assert.deepEqual(
+        [minutesTo(0, here), minutesTo(0.0054, here), minutesTo(0.02, here), minutesTo(0, null)],
+        [1, 10, null, null],
+    );
+});
