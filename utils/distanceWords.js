@@ -1,29 +1,31 @@
 // Each function takes an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
-import { distanceBand } from './cardWords.js';
+import { bandOf } from '../rules/distance.js';
 import { metresBetween } from '../rules/geo.js';
 import { WALKABLE_M } from '../rules/mustHaves.js';
+import { distanceBand } from './cardWords.js';
 import { calendarDate, distanceText } from './format.js';
 
 const WALK_M_PER_MINUTE = 80;
 // Streets make a walk this much longer than the straight line.
 const DETOUR = 1.3;
 
-export const ORIGINS = { town: 'from the town centre', host: 'from the host', approximate: 'from your rough position' };
+export const ORIGINS = { town: 'from the town centre', host: 'from the host' };
 
 /** "650 m", or only its band where no more is known. Null when the distance was not kept. */
-export function distanceTo({ card }, { game, unit }) {
-    if (card.distanceM === undefined) return null;
-    const isRough = game.mode === 'group' || game.measuredFrom === 'approximate';
-    return (isRough ? distanceBand : distanceText)(card.distanceM, unit);
+export function distanceTo({ card: { distanceM } }, { game: { mode, measuredFrom }, unit }) {
+    if (distanceM === undefined) return null;
+    if (measuredFrom === 'approximate') return distanceBand(distanceM, { unit, measuredFrom });
+    return mode === 'group' ? bandOf(distanceM)[unit] : distanceText(distanceM, unit);
 }
 
 /** "650 m away", "under 1 km from the host", "650 m away on 7 Jan 2027". */
 export function distanceWords(entrant, view) {
+    const { measuredFrom = 'player', startedAt } = view.game;
     const distance = distanceTo(entrant, view);
-    const { measuredFrom, startedAt } = view.game;
+    const origin = measuredFrom === 'player' ? 'away' : ORIGINS[measuredFrom];
     // People move, but a town's centre stays put.
-    const day = view.isPast && measuredFrom !== 'town' ? ` on ${calendarDate(startedAt)}` : '';
-    return distance && `${distance} ${ORIGINS[measuredFrom] ?? 'away'}${day}`;
+    const day = view.isPast && measuredFrom !== 'town' && `on ${calendarDate(startedAt)}`;
+    return distance && [distance, origin, day].filter(Boolean).join(' ');
 }
 
 /** Null unless the player is known to be within a walk. */

@@ -72,7 +72,7 @@ test('a distance says where it runs from, unless that is the player now', () => 
     assert.equal(words('player', 'solo', true), `650 m away on ${calendarDate(startedAt)}`);
     assert.equal(words('town', 'solo', true), '650 m from the town centre');
     assert.equal(words('host', 'group'), 'under 1 km from the host');
-    assert.equal(words('approximate', 'solo'), 'under 1 km from your rough position');
+    assert.equal(words('approximate', 'solo'), 'in your area');
 });
 
 test('the walk is given only from a known position, and only when it is walkable', () => {
