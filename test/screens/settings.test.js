@@ -115,7 +115,7 @@ test('everything that release 1.0.0 stored still opens', async () => {
     expect(screen.getByText('Abandoned')).toBeTruthy();
     await press(/Group/);
     expect(screen.getAllByTestId('ranked-player')).toHaveLength(2);
-    expect(screen.getAllByTestId('bracket-name')).toHaveLength(14);
+    expect(screen.getAllByTestId('other-place')).toHaveLength(7);
     await press('back');
     await press('back');
 
