@@ -1,17 +1,15 @@
-import { readFileSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import zoneAt from '@photostructure/tz-lookup';
-import { parse } from 'csv-parse/sync';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
 import { KINDS } from '../../rules/kinds.js';
 import { TRAITS } from '../../rules/traits.js';
+import { numbersIn, readSheet } from './starterSheet.js';
 
 const STARTER_DIRECTORY = fileURLToPath(new URL('../data/starter', import.meta.url));
-const REQUIRED_COLUMNS = ['name', 'lat', 'lng', 'kind'];
-const COLUMNS = [...REQUIRED_COLUMNS, 'tags', 'address', 'name_en'];
 const MAX_CITY_SPAN_M = 60000;
 
 // The tags that are neither a trait nor a category. `paid` clears a price that the kind would wrongly settle.
@@ -32,26 +30,14 @@ const slugOf = (text) =>
 const townOf = (city) => city.replaceAll('-', ' ').replace(/(?<=^| )./g, (letter) => letter.toUpperCase());
 const isKnownTag = (tag) => FIELD_TAGS.has(tag) || TRAITS.includes(tag) || CATEGORY_IDS.includes(tag);
 
-function readHeader(cells) {
-    const header = cells.map((cell) => cell.toLowerCase() || false);
-    const isComplete = REQUIRED_COLUMNS.every((column) => header.includes(column));
-    if (isComplete && header.every((column) => !column || COLUMNS.includes(column))) return header;
-    throw new Error(`The first line must name the columns, with commas between them: ${COLUMNS.join(',')}.`);
-}
-
-function readDegrees(row, column, limit) {
-    const text = row[column] ?? '';
-    if (text && Math.abs(Number(text)) <= limit) return Number(text);
-    throw new Error(`${column} must be a number from -${limit} to ${limit}, not "${text}".`);
-}
-
 function toRecord(row, city) {
     const slug = slugOf(row.name_en || row.name || '');
     if (!row.name || !slug) throw new Error('The place has no name.');
-    const point = { lat: readDegrees(row, 'lat', 90), lng: readDegrees(row, 'lng', 180) };
+    const numbers = numbersIn(row);
     const kind = (row.kind ?? '').toLowerCase();
     if (!Object.hasOwn(KINDS, kind)) throw new Error(`"${kind}" is not a kind in rules/kinds/.`);
-    const tags = [...new Set(row.tags?.toLowerCase().match(/\S+/g))];
+    const written = row.tags?.toLowerCase().match(/[^\s,;]+/g) ?? [];
+    const tags = [...new Set(written.includes('paid') ? [...written, 'ticketed'] : written)];
     const unknown = tags.find((tag) => !isKnownTag(tag));
     if (unknown) {
         const others = [...FIELD_TAGS.keys()].join(' ');
@@ -64,10 +50,11 @@ function toRecord(row, city) {
         providerId: `starter:${slugOf(city)}/${slug}`,
         name: row.name,
         ...(row.name_en && { nameEn: row.name_en }),
-        ...point,
+        ...numbers,
+        ...(row.maker && { maker: row.maker }),
         address: row.address ? `${row.address}, ${town}` : `Near ${town}`,
         town,
-        zone: zoneAt(point.lat, point.lng),
+        zone: zoneAt(numbers.lat, numbers.lng),
         categories: CATEGORY_IDS.filter((id) => categories.includes(id) || tags.includes(id)),
         types: [kind, ...tags.filter((tag) => TRAITS.includes(tag))],
         setting,
@@ -90,27 +77,12 @@ function checkAgainstEarlier(record, earlier) {
 
 function readCity(path) {
     const records = [];
-    let line = 1;
-    try {
-        const rows = parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)), {
-            columns: readHeader,
-            info: true,
-            trim: true,
-            record_delimiter: ['\r\n', '\n', '\r'],
-            relax_column_count_less: true,
-            skip_empty_lines: true,
-            skip_records_with_empty_values: true,
-        });
-        for (const { record: row, info } of rows) {
-            line = info.lines;
-            const record = toRecord(row, basename(path, '.csv'));
-            checkAgainstEarlier(record, records);
-            records.push(record);
-        }
-        return records;
-    } catch (cause) {
-        throw new Error(`${path}, line ${cause.lines ?? line}: ${cause.message}`, { cause });
-    }
+    readSheet(path, (row) => {
+        const record = toRecord(row, basename(path, '.csv'));
+        checkAgainstEarlier(record, records);
+        records.push(record);
+    });
+    return records;
 }
 
 /** The place records in a folder of CSV files, each named after its town (san-francisco.csv). */

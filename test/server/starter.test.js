@@ -3,6 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { TRAITS } from '../../rules/traits.js';
+import { isUsuallyShut } from '../../rules/usualHours.js';
 import { readStarterRecords } from '../../server/places/starter.js';
 
 const directory = mkdtempSync(join(tmpdir(), 'whimbout-starter-'));
@@ -27,6 +29,7 @@ test('a kind settles the categories, setting and price', () => {
             lng: 3,
             address: 'Near Old Fableton',
             town: 'Old Fableton',
+            zone: 'Etc/GMT',
             categories: ['touch_grass'],
             types: ['park'],
             setting: 'outdoor',
@@ -48,18 +51,65 @@ test('tags add traits and categories, and overrule the kind', () => {
         lng: 3,
         address: '1 Elm Row, Dock, Old Fableton',
         town: 'Old Fableton',
+        zone: 'Etc/GMT',
         categories: ['get_weird', 'touch_grass'],
         types: ['park', 'rooftop'],
         setting: 'indoor',
         priceLevel: 2,
         notable: true,
     });
-    assert.equal(paid.priceLevel, null);
+    assert.deepEqual([paid.priceLevel, paid.types], [null, ['park', 'ticketed']]);
 });
 
 test('a file reads the same as a spreadsheet or a hurried editor saves it', () => {
     const saved = '\ufeffKind,, Name ,Lat,Lng,Tags,\r\n\r\n,,,,,\r\n Park ,,"Fée Park", 56.50 ,3.0,,\n';
     assert.deepEqual(readFile(saved), read(PARK));
+});
+
+const FACTS = 'name,lat,lng,kind,address,year,maker,height_m,hectares';
+const ELM = 'Elm,56.512,-3.25,park,"1 Elm Row, Dock",1959,Ada Fable,52.5,1.1';
+
+test('the optional columns give a place its facts', () => {
+    const [{ foundedYear, maker, heightM, areaM2 }] = readFile(`${FACTS}\n${ELM}`);
+    assert.deepEqual([foundedYear, maker, heightM, areaM2], [1959, 'Ada Fable', 52.5, 11000]);
+    assert.deepEqual(readFile(`${FACTS}\n${PARK},,,,,`), read(PARK));
+});
+
+for (const [name, separator] of Object.entries({ semicolons: ';', tabs: '\t' })) {
+    test(`a file saved with ${name} and decimal commas reads the same`, () => {
+        const rows = 'Elm|56,512|-3,25|park|1 Elm Row, Dock|1959|Ada Fable|52,5|1,1\r\nOak|56.5|-3|park||1901|||';
+        const saved = `${FACTS.replaceAll(',', '|')}\r\n${rows}`.replaceAll('|', separator);
+        assert.deepEqual(readFile(saved), readFile(`${FACTS}\n${ELM}\nOak,56.5,-3,park,,1901`));
+    });
+}
+
+test('a fact that is no number, is out of range or can be read two ways is refused', () => {
+    const causes = {
+        'c. 1900,,,': /year must be a year such as 1959, not "c. 1900"/,
+        '19590,,,': /year must be/,
+        ',,52 m,': /height_m must be a number of metres/,
+        ',,,-4': /hectares must be/,
+        ',,,1.200': /hectares must be a number such as 1200 or 1.2, not "1.200"/,
+        ',,,"1,200"': /hectares must be/,
+    };
+    for (const [cells, cause] of Object.entries(causes)) {
+        assert.throws(() => readFile(`${FACTS}\n${PARK},,${cells}`), cause);
+    }
+});
+
+test('every trait is a tag', () => {
+    const records = read(...TRAITS.map((trait, at) => `Place ${at},56.5,3,park,${trait}`));
+    assert.deepEqual(
+        records.map(({ types }) => types[1]),
+        TRAITS,
+    );
+});
+
+test("opens_early and open_late overrule the kind's usual hours", () => {
+    const places = read(...['', 'opens_early', 'open_late'].map((tag) => `Elm ${tag},56.5,3,restaurant,${tag}`));
+    const shutAt = (hour) => places.map((place) => isUsuallyShut(place, { hour }));
+    assert.deepEqual(shutAt(8.5), [true, false, true]);
+    assert.deepEqual(shutAt(23.5), [true, true, false]);
 });
 
 const MISTAKES = {
@@ -81,7 +131,9 @@ for (const [line, cause] of Object.entries(MISTAKES)) {
     });
 }
 
-test('a file with semicolons, or not in UTF-8, is refused with the cause', () => {
-    assert.throws(() => readFile('name;lat;lng;kind\nElm;56,5;3;park'), /line 1: .*with commas/);
+test('a file with a missing, unknown or repeated column, or not in UTF-8, is refused with the cause', () => {
+    for (const header of ['name,lat,kind', 'name,lat,lng,kind,acres', 'name,lat,lng,kind,lat']) {
+        assert.throws(() => readFile(`${header}\n${PARK}`), /line 1: The first line must name the columns/);
+    }
     assert.throws(() => readFile(Buffer.from(`${HEADER}\n${PARK}`, 'latin1')), /old-fableton.csv.*utf-8/);
 });

@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import * as v from 'valibot';
+import { Place } from '../../rules/shapes.js';
+
+const REQUIRED_COLUMNS = ['name', 'lat', 'lng', 'kind'];
+const COLUMNS = [...REQUIRED_COLUMNS, 'tags', 'address', 'name_en', 'year', 'maker', 'height_m', 'hectares'];
+
+const NUMBER_COLUMNS = {
+    lat: { field: 'lat', expected: 'a number from -90 to 90' },
+    lng: { field: 'lng', expected: 'a number from -180 to 180' },
+    year: { field: 'foundedYear', expected: 'a year such as 1959' },
+    height_m: { field: 'heightM', expected: 'a number of metres such as 52.5' },
+    hectares: { field: 'areaM2', expected: 'a number such as 1200 or 1.2', scale: 10000 },
+};
+const DECIMAL = /^[-+]?\d*[.,]?\d+$/;
+// "1,200" and "1.200" are each a thousand times more in some countries than in others.
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function readHeader(cells) {
+    const header = cells.map((cell) => cell.trim().toLowerCase().replace(/[ -]/, '_') || false);
+    const named = header.filter(Boolean);
+    const isComplete = REQUIRED_COLUMNS.every((column) => named.includes(column));
+    if (isComplete && COLUMNS.filter((column) => named.includes(column)).length === named.length) return header;
+    throw new Error(
+        `The first line must name the columns, each once: ${COLUMNS.join(',')}. The first four are needed.`,
+    );
+}
+
+/** The fields of a Place that a row gives as numbers, with a decimal point or comma. */
+export function numbersIn(row) {
+    const numbers = {};
+    for (const [column, { field, expected, scale }] of Object.entries(NUMBER_COLUMNS)) {
+        const text = (row[column] ?? '').replace('−', '-');
+        const isRequired = REQUIRED_COLUMNS.includes(column);
+        if (!text && !isRequired) continue;
+        const number = Number(text.replace(',', '.'));
+        numbers[field] = scale ? Math.round(number * scale) : number;
+        const isClear = DECIMAL.test(text) && (isRequired || !AMBIGUOUS.test(text));
+        if (!isClear || !v.is(Place.entries[field], numbers[field])) {
+            throw new Error(`${column} must be ${expected}, not "${text}".`);
+        }
+    }
+    return numbers;
+}
+
+/** Calls `onRow` with each row of a starter file, by column name. Any error is given the file and the line. */
+export function readSheet(path, onRow) {
+    let line = 1;
+    try {
+        const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
+        const rows = parse(text, {
+            // No column's name holds any of these, so the first is the one that the spreadsheet chose.
+            delimiter: /[,;\t]/.exec(text)?.[0],
+            record_delimiter: ['\r\n', '\n', '\r'],
+            columns: readHeader,
+            cast: (cell) => cell.normalize().replace(/\s+/g, ' ').trim(),
+            info: true,
+            trim: true,
+            relax_column_count_less: true,
+            skip_empty_lines: true,
+            skip_records_with_empty_values: true,
+        });
+        for (const { record, info } of rows) {
+            line = info.lines;
+            onRow(record);
+        }
+    } catch (cause) {
+        throw new Error(`${path}, line ${cause.lines ?? line}: ${cause.message}`, { cause });
+    }
+}
