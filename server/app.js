@@ -75,7 +75,7 @@ export async function buildApp({
     });
     app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok', ...countsOf(places.summary()) }));
     app.register(placesRoutes, { places, towns, now, random });
-    app.register(townsRoutes, { places, towns });
+    app.register(townsRoutes, { places, towns, settings });
     app.register(groupsRoutes, { authority });
     return app;
 }

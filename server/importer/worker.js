@@ -6,11 +6,11 @@ import { zoneOf } from '../hours/zones.js';
 import { encodePlaces } from '../places/batch.js';
 import { createRegionWriter } from '../places/regionWriter.js';
 import { loadTowns } from '../towns/gazetteer.js';
+import { townFinder } from '../towns/nearestTown.js';
 import { importPlaces } from './importPlaces.js';
-import { nearestTownIn } from './nearestTown.js';
 import { progressTo, summaryOf } from './report.js';
 
-const nearestTown = nearestTownIn(loadTowns());
+const { nearestTown } = townFinder(loadTowns().recordsAround({ lat: 0, lng: 0 }, Infinity));
 const print = (text) => parentPort.postMessage({ text });
 
 function save(name, records) {

@@ -1,6 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { localHour } from '../../rules/moment.js';
@@ -16,7 +14,6 @@ const TOWNS_TRIED = 15;
 const IN_TOWN_M = 3000;
 // A town this close to a larger one with places counts as its suburb.
 const SUBURB_M = 25_000;
-const NEAREST_TOWN_M = 100_000;
 const TOWNS_BETWEEN_PAUSES = 4000;
 
 const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
@@ -40,17 +37,6 @@ async function takeStock(places, towns) {
 export function createCoverage(places, towns) {
     const stockAt = memoize(1, (_revision) => takeStock(places, towns));
 
-    let index;
-    function townsAround({ lat, lng }, { count = 1, withinM = Infinity, accepts }) {
-        if (!index) {
-            index = new KDBush(towns.count);
-            for (let town = 0; town < towns.count; town += 1)
-                index.add(towns.pointAt(town).lng, towns.pointAt(town).lat);
-            index.finish();
-        }
-        return around(index, lng, lat, count, withinM / 1000, accepts);
-    }
-
     /** Widens as the app does, so that a city is judged by its middle and its outskirts are never read. */
     async function finds(query, categories, nowMs, judge) {
         for (const radius of SEARCH_RADII_M) {
@@ -67,10 +53,10 @@ export function createCoverage(places, towns) {
         const largerThan = (town) => (other) => other < town && stock[other] & bit;
         const isHub = (town) =>
             stock[town] & bit &&
-            townsAround(towns.pointAt(town), { withinM: SUBURB_M, accepts: largerThan(town) }).length === 0;
+            towns.around(towns.pointAt(town), { withinM: SUBURB_M, accepts: largerThan(town) }).length === 0;
 
         const offered = [];
-        for (const town of townsAround(point, { count: TOWNS_TRIED, accepts: isHub }).map(towns.townAt)) {
+        for (const town of towns.around(point, { count: TOWNS_TRIED, accepts: isHub }).map(towns.townAt)) {
             const distanceM = Math.round(metresBetween(point, town));
             const hasGame = await finds(town, [category], nowMs, (matches) => holdsDeck(matches, nowMs));
             if (hasGame) offered.push({ ...town, distanceM });
@@ -86,12 +72,12 @@ export function createCoverage(places, towns) {
             townsToOffer(query, query.category, nowMs),
             ...CATEGORY_IDS.map((category) => finds(query, [category], nowMs, holdsOpenDeck)),
         ]);
-        const [nearest] = townsAround(query, { withinM: NEAREST_TOWN_M }).map(towns.townAt);
+        const nearest = towns.nearest(query);
         return {
             covered,
             playable: CATEGORY_IDS.filter((_, at) => isPlayable[at]),
             towns: offered,
-            nearestTown: nearest ? { label: nearest.label } : null,
+            nearestTown: nearest && { label: nearest.label },
         };
     };
 }

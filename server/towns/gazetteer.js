@@ -1,32 +1,78 @@
-import { areaLabel } from './areas.js';
+import { metresBetween } from '../../rules/geo.js';
+import { fold } from '../../rules/text.js';
 import { GAZETTEER_PATH, UNITS_PER_DEGREE, readGazetteerFile } from './gazetteerFile.js';
+import { CELL_M, TOWNS_WEIGHED, indexTowns, likeliestTown } from './nearestTown.js';
 import { searchTowns } from './search.js';
+
+const NEAREST_TOWN_M = 100000;
+// The world has a name of its own for a famous town. Up to this many are only spellings in other scripts.
+const ORDINARY_NAME_COUNT = 30;
+const MIN_PROMINENCE = 100;
+
+/** A town's population, times its fame. */
+function prominenceOf(population, nameCount) {
+    return Math.max(population, MIN_PROMINENCE) * Math.max(1, nameCount / ORDINARY_NAME_COUNT) ** 3;
+}
 
 /** The world's towns, indexed from 0 to `count` - 1 in order of falling population. */
 export function loadTowns(path = GAZETTEER_PATH) {
-    const gazetteer = readGazetteerFile(path);
-    const { names, lats, lngs, populations, areas, areaIndexes } = gazetteer;
+    const tables = readGazetteerFile(path);
+    const { names, lats, lngs, populations, nameCounts, cityIndexes, areaIndexes, needsCounty } = tables.towns;
+    const { areas } = tables;
 
-    function pointAt(index) {
-        return {
-            lat: lats[index] / UNITS_PER_DEGREE,
-            lng: lngs[index] / UNITS_PER_DEGREE,
-            population: populations[index],
-        };
-    }
+    const pointAt = (index) => ({
+        lat: lats[index] / UNITS_PER_DEGREE,
+        lng: lngs[index] / UNITS_PER_DEGREE,
+        population: populations[index],
+    });
+    const around = indexTowns(names.length, pointAt);
+    const prominences = new Float32Array(populations).map((people, index) => prominenceOf(people, nameCounts[index]));
+    const gazetteer = { ...tables, prominences, pointAt };
 
+    const areaNames = (area) => (area < 0 ? [] : [...areaNames(areas.parents[area]), areas.names.at(area)]);
+
+    /** The area is "Oregon, United States" for Portland, "Japan" for Tokyo, and "Berlin, Germany" for Kreuzberg. */
     function townAt(index) {
         const name = names.at(index);
-        const area = areaLabel(areas[areaIndexes[index]], name);
+        const city = cityIndexes[index] >= 0 && names.at(cityIndexes[index]);
+        const [country, region = '', county] = areaNames(areaIndexes[index]);
+        const isRegionNews = fold(region) !== fold(city || name);
+        const parts = new Set([
+            city !== country && city,
+            needsCounty[index] && county,
+            isRegionNews && region,
+            country,
+        ]);
+        const area = [...parts].filter(Boolean).join(', ');
         const { lat, lng } = pointAt(index);
         return { label: `${name}, ${area}`, name, area, lat, lng };
+    }
+
+    /** A district stands for its city here. `state` is an ISO 3166-2 code, or the country's where none is known. */
+    function recordAt(index) {
+        const city = cityIndexes[index] < 0 ? index : cityIndexes[index];
+        const state = areas.codes.at(areaIndexes[index]);
+        return { ...pointAt(index), city, name: names.at(city), country: state.slice(0, 2), state };
     }
 
     return {
         count: names.length,
         pointAt,
         townAt,
-        countryAt: (index) => areas[areaIndexes[index]].countryCode,
-        suggest: (query) => searchTowns(gazetteer, query).map(townAt),
+        around,
+        /** The towns that some text most likely means, best first. `isCovered(point)` settles near ties. */
+        suggest: (text, isCovered = () => false) =>
+            searchTowns(gazetteer, text, (index) => isCovered(pointAt(index))).map(townAt),
+        /** The town that a point lies in or by, which is never a district. It is null far from any. */
+        nearest(point) {
+            const records = around(point, { count: TOWNS_WEIGHED, withinM: NEAREST_TOWN_M }).map(recordAt);
+            return records.length > 0 ? townAt(likeliestTown(point, records).city) : null;
+        },
+        /** As plain objects, every town that `townFinder` needs for the points in a circle. */
+        recordsAround(centre, radiusM) {
+            const furthest = pointAt(around(centre, { count: TOWNS_WEIGHED }).at(-1));
+            const withinM = 2 * (radiusM + CELL_M) + metresBetween(centre, furthest);
+            return around(centre, { count: Infinity, withinM }).map(recordAt);
+        },
     };
 }

@@ -1,59 +1,71 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import { migrateFromVersion1 } from './build/migrate.js';
+import { TextColumn } from './TextColumn.js';
 
 export const GAZETTEER_PATH = fileURLToPath(new URL('../data/towns.br', import.meta.url));
 export const UNITS_PER_DEGREE = 10000;
 
-const VERSION = 1;
-const NEWLINE = 0x0a;
+const VERSION = 2;
 const UNPACK_CHUNK_BYTES = 1024 * 1024;
 
-// After a line of JSON come these columns, in this order. Towns run from most to least populous, and keys are sorted.
+// A file is a line of JSON and then the columns of four tables. A column that is not listed here is lines of text.
 const NUMBER_COLUMNS = {
+    // `towns`, from the most populous to the least, with their `names`. Wherever an index is absent, it is -1.
     lats: Int32Array,
     lngs: Int32Array,
     populations: Uint32Array,
-    keyTowns: Uint32Array,
-    areaIndexes: Uint16Array,
+    nameCounts: Uint8Array, // How many other names the source has for it.
+    cityIndexes: Int32Array, // The town that it is a district of.
+    areaIndexes: Uint16Array, // The smallest area that it lies in.
+    needsCounty: Uint8Array, // 1 when only its county tells it from a larger namesake.
+    // `areas`, which are countries, regions and counties, with their `names` and ISO 3166 `codes`.
+    parents: Int32Array,
+    largestTowns: Uint32Array,
+    // `townKeys` and `areaKeys`, with their sorted `keys`.
     keyKinds: Uint8Array,
+    keyTowns: Uint32Array,
+    keyAreas: Uint16Array,
 };
-const TEXT_COLUMNS = ['names', 'keys'];
 
-export function writeGazetteerFile(path, { credit, areas, ...columns }) {
-    const sections = [
-        ...Object.entries(NUMBER_COLUMNS).map(([name, Type]) => [name, Buffer.from(Type.from(columns[name]).buffer)]),
-        ...TEXT_COLUMNS.map((name) => [name, Buffer.from(`${columns[name].join('\n')}\n`)]),
-    ];
-    const layout = sections.map(([name, bytes]) => ({ name, rows: columns[name].length, bytes: bytes.length }));
-    const header = Buffer.from(`${JSON.stringify({ version: VERSION, credit, layout, areas })}\n`);
-    writeFileSync(path, brotliCompressSync(Buffer.concat([header, ...sections.map(([, bytes]) => bytes)])));
+function columnBytes(name, values) {
+    const Type = NUMBER_COLUMNS[name];
+    return Type ? Buffer.from(Type.from(values).buffer) : Buffer.from(TextColumn.from(values).text);
 }
 
-/** Lines stay as bytes until asked for, since half a million strings would be slow to make and costly to hold. */
-function textColumn(bytes, length) {
-    const starts = new Uint32Array(length + 1);
-    for (let at = 0, row = 1; at < bytes.length; at++) {
-        if (bytes[at] === NEWLINE) starts[row++] = at + 1;
-    }
-    return { length, at: (row) => bytes.toString('utf8', starts[row], starts[row + 1] - 1) };
+export function writeGazetteerFile(path, { credit, ...tables }) {
+    const sections = Object.entries(tables).flatMap(([table, columns]) =>
+        Object.entries(columns).map(([name, values]) => ({
+            table,
+            name,
+            rows: values.length,
+            data: columnBytes(name, values),
+        })),
+    );
+    const layout = sections.map(({ data, ...section }) => ({ ...section, bytes: data.length }));
+    const header = Buffer.from(`${JSON.stringify({ version: VERSION, credit, layout })}\n`);
+    writeFileSync(`${path}.draft`, brotliCompressSync(Buffer.concat([header, ...sections.map(({ data }) => data)])));
+    renameSync(`${path}.draft`, path);
 }
 
 export function readGazetteerFile(path) {
     const file = brotliDecompressSync(readFileSync(path), { chunkSize: UNPACK_CHUNK_BYTES });
-    let offset = file.indexOf(NEWLINE) + 1;
-    const { version, layout, areas } = JSON.parse(file.toString('utf8', 0, offset));
-    if (version !== VERSION) {
-        throw new Error(`${path} has format ${version}, and this server reads ${VERSION}. Run "npm run towns:build".`);
+    let offset = file.indexOf('\n') + 1;
+    const header = JSON.parse(file.toString('utf8', 0, offset));
+    if (header.version > VERSION) {
+        throw new Error(
+            `${path} has format ${header.version}, and this server reads up to ${VERSION}. Run "npm run towns:build".`,
+        );
     }
 
-    const gazetteer = { areas };
-    for (const { name, rows, bytes } of layout) {
-        // A copy, because a typed array must start on a multiple of its element size.
-        const { buffer } = new Uint8Array(file.subarray(offset, offset + bytes));
+    const tables = {};
+    for (const { table = 'towns', name, rows, bytes } of header.layout) {
+        const data = file.subarray(offset, (offset += bytes));
         const Type = NUMBER_COLUMNS[name];
-        gazetteer[name] = Type ? new Type(buffer) : textColumn(Buffer.from(buffer), rows);
-        offset += bytes;
+        tables[table] ??= {};
+        // A copy, because a typed array must start on a multiple of its element size.
+        tables[table][name] = Type ? new Type(new Uint8Array(data).buffer) : new TextColumn(data.toString(), rows);
     }
-    return gazetteer;
+    return header.version === 1 ? migrateFromVersion1(tables.towns, header.areas) : tables;
 }

@@ -1,7 +1,7 @@
 // The gazetteer stores keys made by these functions, so a change here needs "npm run towns:build".
 import { fold } from '../../rules/text.js';
 
-/** What a key is to its town: the listed name (Munich), another in wide use (München), or a rare one (Minga, MUC). */
+/** What a key is to its owner: the listed name (Munich), another in wide use (München), or a rare one (Minga, MUC). */
 export const KEY_KINDS = { own: 0, common: 1, rare: 2 };
 
 const FULL_WORDS = new Map([

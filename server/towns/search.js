@@ -1,103 +1,143 @@
-import { areaFitter } from './areas.js';
-import { KEY_KINDS, keyOf, wordsOf } from './keys.js';
+// A query is read as a town's name with its whereabouts around it: as typed, then with typos, then loosely.
+import { rowsAsTyped, rowsCorrected } from './keyLookup.js';
+import { KEY_KINDS } from './keys.js';
+import { INITIALS_LETTERS, readQueries } from './query.js';
+import { MAX_SUGGESTIONS, Shortlist } from './Shortlist.js';
+import { UNKNOWN_WORD, whereaboutsIn } from './whereabouts.js';
 
-export const MAX_SUGGESTIONS = 8;
+// A match is worth its town's prominence times a weight. Each list holds the weights of own, common and rare names.
+const EXACT_WEIGHTS = [1, 1 / 20, 1 / 50];
+const PREFIX_WEIGHTS = [1, 1 / 200, 1 / 10000];
+// The most that each is worth against a town of that very name: Salem is not Jerusalem.
+const NAMESAKE_LIMITS = [Infinity, 40000, 8000];
+const CHANCE = 1 / 20;
+const CHANCE_LETTERS = 4;
+const WHEREABOUTS_FIRST = 1 / 100;
+const CORRECTED = 1 / 300;
+const CORRECTED_PREFIX = 1 / 100;
+const CUT = 1 / 1000;
+const LATER_PART = 20;
+const COVERED = 3;
 
-// A match scores its town's population times a weight. Each list holds the weights of own, common and rare names.
-const ABOVE_ANY_POPULATION = 1e10;
-const TOP_WEIGHTS = [ABOVE_ANY_POPULATION, ABOVE_ANY_POPULATION / 50, 1 / 100];
-const EXACT_WEIGHTS = [1, 1 / 10, 1 / 100];
-const PREFIX_WEIGHTS = [1, 1 / 100, 1 / 2000];
-const INITIALS_LETTERS = 2;
+const ABOVE_ANY_PROMINENCE = 1e12;
+const FAR_FETCHED = 0.02;
+const SURE_PROMINENCE = 100000;
 
-// GeoNames gives 0 where it has no count.
-const MIN_POPULATION = 100;
-const MAX_NAME_WORDS = 10;
-
-const COMMA = /[,，、،]/;
-const POSTCODE = /^\d{4,}$/;
-const BEFORE_ANY_LETTER = ' ';
-const AFTER_ANY_LETTER = '\uffff';
-
-function firstRowFrom(keys, key, low = 0, high = keys.length) {
-    while (low < high) {
-        const middle = (low + high) >>> 1;
-        if (keys.at(middle) < key) low = middle + 1;
-        else high = middle;
+/** Offers each town in some rows of keys, if the words around its name fit it. `scoreOf` turns its worth to a score. */
+function offerRows({ gazetteer, shortlist }, { start, exactEnd, end }, fitOf, scoreOf) {
+    const { prominences, townKeys } = gazetteer;
+    for (let row = start; row < end; row++) {
+        const [town, kind, isExact] = [townKeys.keyTowns[row], townKeys.keyKinds[row], row < exactEnd];
+        const fullWorth = prominences[town] * (isExact ? EXACT_WEIGHTS : PREFIX_WEIGHTS)[kind];
+        if (scoreOf(fullWorth, isExact, kind) <= shortlist.scoreToBeat) continue;
+        const worth = fullWorth * fitOf(town);
+        shortlist.offer({ town, worth, isExact, score: scoreOf(worth, isExact, kind) });
     }
-    return low;
 }
 
-const areaKeyOf = (words) => keyOf(words.filter((word) => !POSTCODE.test(word)));
-
-/** The ways to split a query into a name and an area. A name can be half typed only before a comma or the end. */
-function readingsOf(query) {
-    const [head, ...rest] = query.split(COMMA);
-    const words = wordsOf(head);
-    const areaWords = wordsOf(rest.join(' '));
-    if (words.length === 0) return [];
-
-    // "port st" may be on its way to Port Stanley or Port Saint Lucie, but a lone "sto" does not mean Santo.
-    const names = new Set([keyOf(words.slice(0, -1)) + words.at(-1)]);
-    if (words.length > 1 || head.includes('.')) names.add(keyOf(words));
-
-    const readings = [...names].map((name) => ({ name, area: areaKeyOf(areaWords), isWholeName: false }));
-    for (let split = 1; split < Math.min(words.length, MAX_NAME_WORDS); split++) {
-        const area = areaKeyOf([...words.slice(split), ...areaWords]);
-        readings.push({ name: keyOf(words.slice(0, split)), area, isWholeName: true });
-    }
-    return readings;
+/** How well the words before and after a name fit a town, as a function. It is null when they fit none. */
+function fitterAround(fitterOf, query, { from, to }) {
+    const fitBefore = fitterOf(0, from);
+    const fitAfter = fitBefore && fitterOf(to, query.length);
+    return fitAfter && ((town) => fitAfter(town) * fitBefore(town));
 }
 
-/** Puts a town in its place in `best`, which stays sorted, short and free of repeats. */
-function offer(best, town, score) {
-    const held = best.findIndex((match) => match.town === town);
-    if (held >= 0) {
-        if (best[held].score >= score) return;
-        best.splice(held, 1);
-    }
-    best.splice(best.findLastIndex((match) => match.score >= score) + 1, 0, { town, score });
-    if (best.length > MAX_SUGGESTIONS) best.pop();
+const wholeNames = ({ start, exactEnd }) => ({ start, exactEnd, end: exactEnd });
+
+/** Amid other words, only a whole name in wide use is more than chance. */
+function offerKnownNames(search, rows, fitOf, weight) {
+    offerRows(search, wholeNames(rows), fitOf, (worth, _, kind) => (kind === KEY_KINDS.rare ? 0 : worth * weight));
 }
 
 /**
- * Initials and a town's own name go to the top, where Rome must be able to pass Roma, Texas. Otherwise an exact match
- * may be chance: "dort" is Dortmund before Dordrecht's nickname, and "san fr" is no hamlet called San in France.
+ * When the text is a town's own name or initials, every exact match goes to the top, where Rome can pass Roma, Texas. A
+ * short and rare name may be chance: "dort" is Dortmund before Dordrecht's nickname.
  */
-function exactWeightsFor({ name, isWholeName }, kinds) {
-    const isMeant = !isWholeName && (name.length <= INITIALS_LETTERS || kinds.includes(KEY_KINDS.own));
-    return isMeant ? TOP_WEIGHTS : EXACT_WEIGHTS;
+function scorerOf({ key, cuts }, exactKinds) {
+    const isMeant = cuts === 0 && (key.length <= INITIALS_LETTERS || exactKinds.includes(KEY_KINDS.own));
+    return (worth, isExact, kind) => {
+        const score = isExact && kind === KEY_KINDS.rare && key.length <= CHANCE_LETTERS ? worth * CHANCE : worth;
+        return isExact && isMeant ? Math.min(score, NAMESAKE_LIMITS[kind]) * ABOVE_ANY_PROMINENCE + score : score;
+    };
 }
 
-function rank({ keys, keyTowns, keyKinds, populations, areas, areaIndexes }, readings) {
-    const best = [];
-    let scoreToBeat = 0;
-    for (const reading of readings) {
-        const { name, area, isWholeName } = reading;
-        const start = firstRowFrom(keys, name);
-        const prefixEnd = firstRowFrom(keys, name + AFTER_ANY_LETTER, start);
-        const exactEnd = firstRowFrom(keys, name + BEFORE_ANY_LETTER, start, prefixEnd);
-        const end = isWholeName ? exactEnd : prefixEnd;
-        const exactWeights = exactWeightsFor(reading, keyKinds.subarray(start, exactEnd));
-        const fitOf = areaFitter(areas, area);
+function matchAsTyped(search, query) {
+    const { keys, keyKinds } = search.gazetteer.townKeys;
+    const fitterOf = whereaboutsIn(search.gazetteer, query);
+    for (const name of query.phrases) {
+        const [rows] = rowsAsTyped(keys, name.key);
+        const fitOf = rows && fitterAround(fitterOf, query, name);
+        if (!fitOf) continue;
+        const scoreOf = scorerOf(name, keyKinds.subarray(rows.start, rows.exactEnd));
+        if (name.from === 0) offerRows(search, name.mayBeHalfTyped ? rows : wholeNames(rows), fitOf, scoreOf);
+        else offerKnownNames(search, rows, fitOf, WHEREABOUTS_FIRST);
+    }
+}
 
-        for (let row = start; row < end; row++) {
-            const town = keyTowns[row];
-            const weight = (row < exactEnd ? exactWeights : PREFIX_WEIGHTS)[keyKinds[row]];
-            let score = Math.max(populations[town], MIN_POPULATION) * weight;
-            if (area && score > scoreToBeat) score *= fitOf(areaIndexes[town]);
-            if (score <= scoreToBeat) continue;
-            offer(best, town, score);
-            scoreToBeat = best[MAX_SUGGESTIONS - 1]?.score ?? 0;
+/** A country, region or county alone is a rare name for its largest town. */
+function matchArea({ gazetteer, shortlist }, query) {
+    const { areaKeys, areas, prominences } = gazetteer;
+    const whole = query.phrases.find(({ from, to }) => to - from === query.length);
+    const [rows] = whole?.key.length > INITIALS_LETTERS + 1 ? rowsAsTyped(areaKeys.keys, whole.key) : [];
+    for (let row = rows?.start; row < rows?.exactEnd; row++) {
+        const town = areas.largestTowns[areaKeys.keyAreas[row]];
+        const worth = prominences[town] * EXACT_WEIGHTS[KEY_KINDS.common] * EXACT_WEIGHTS[areaKeys.keyKinds[row]];
+        shortlist.offer({ town, worth, isExact: false, score: worth });
+    }
+}
+
+/** A correction has to be worth more than all that matched as typed, and even so it stays under every exact match. */
+function matchCorrected(search, query) {
+    const { matches } = search.shortlist;
+    const floor = Math.max(FAR_FETCHED, ...matches.map(({ worth }) => worth));
+    const ceiling = Math.min(...matches.filter(({ isExact }) => isExact).map(({ score }) => score / COVERED));
+    if (floor >= SURE_PROMINENCE) return;
+
+    const { keys } = search.gazetteer.townKeys;
+    const fitterOf = whereaboutsIn(search.gazetteer, query, { hasTypos: true });
+    for (const name of query.phrases.filter(({ from }) => from === 0)) {
+        const fitOf = fitterAround(fitterOf, query, name);
+        if (!fitOf) continue;
+        const offer = (rows, weight) =>
+            offerRows(search, rows, fitOf, (worth, isExact) => {
+                const score = worth * weight * (isExact ? 1 : CORRECTED_PREFIX);
+                return score > floor ? 1 / (1 / score + 1 / ceiling) : 0;
+            });
+        for (const rows of rowsAsTyped(keys, name.key)) offer(wholeNames(rows), 1);
+        for (const rows of rowsCorrected(keys, name.key)) {
+            offer(name.to === query.length ? rows : wholeNames(rows), rows.likelihood * CORRECTED);
         }
     }
-    return best.map((match) => match.town);
 }
 
-/** The indexes of the towns that a query most likely means, best first. */
-export function searchTowns(gazetteer, query) {
-    const found = rank(gazetteer, readingsOf(query));
-    if (found.length > 0 || !COMMA.test(query)) return found;
-    // People name areas that the gazetteer lacks ("Canterbury, Kent"), and each row shows where its town really is.
-    return rank(gazetteer, readingsOf(query.split(COMMA)[0]));
+/** Finds the town in text that also holds what the gazetteer lacks: a street, a district, "city centre". */
+function matchLoosely(search, query) {
+    const fitterOf = whereaboutsIn(search.gazetteer, query, { isLoose: true });
+    for (const name of query.phrases) {
+        // An address runs from the small to the large, so "Manchester, Pittsburgh" is a district that is not listed.
+        const weight = UNKNOWN_WORD ** name.from * CUT ** name.cuts * (name.from > 0 && !name.cuts ? LATER_PART : 1);
+        for (const rows of rowsAsTyped(search.gazetteer.townKeys.keys, name.key)) {
+            offerKnownNames(search, rows, fitterOf(name.to, query.length), weight);
+        }
+    }
+}
+
+/** The indexes of the towns that some text most likely means, best first. */
+export function searchTowns(gazetteer, text, isCovered) {
+    const queries = readQueries(text);
+    const plainest = queries.at(-1);
+    const close = { gazetteer, shortlist: new Shortlist() };
+    const loose = { gazetteer, shortlist: new Shortlist() };
+
+    for (const query of queries) matchAsTyped(close, query);
+    matchArea(close, plainest);
+    if (close.shortlist.matches.length === 0) matchLoosely(loose, plainest);
+    matchCorrected(close, plainest);
+
+    const ranked = [close, loose].flatMap(({ shortlist }) =>
+        shortlist.matches
+            .map(({ town, score }) => ({ town, score: isCovered(town) ? score * COVERED : score }))
+            .sort((a, b) => b.score - a.score),
+    );
+    return [...new Set(ranked.map(({ town }) => town))].slice(0, MAX_SUGGESTIONS);
 }

@@ -19,7 +19,7 @@ const instanceOf = ({ code }) => SHARES.findIndex((share) => share.includes(code
 
 /** How many of 20 searches are served when each claims to come from a new address. */
 async function servedWhileSpoofing(client) {
-    const search = (_, at) => client.get('/geocode?q=lon', { 'x-forwarded-for': `127.0.1.${at}` });
+    const search = (_, at) => client.get(LONDON_FOOD, { 'x-forwarded-for': `127.0.1.${at}` });
     return (await Promise.all(Array.from({ length: 20 }, search))).filter(({ status }) => status === 200).length;
 }
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
-import { compileGazetteer } from '../../server/towns/compileGazetteer.js';
+import { compileGazetteer } from '../../server/towns/build/compileGazetteer.js';
 import { loadTowns } from '../../server/towns/gazetteer.js';
 import { writeGazetteerFile } from '../../server/towns/gazetteerFile.js';
 
@@ -31,7 +31,7 @@ test('towns come back from the file, largest first', () => {
     const towns = build({ name: 'Little "Fable"' }, { name: 'Great Fable', area: 'JP.40.', population: 9000 });
     assert.equal(towns.count, 2);
     assert.deepEqual(towns.pointAt(0), { lat: 45.1234, lng: -122.9877, population: 9000 });
-    assert.equal(towns.countryAt(0), 'JP');
+    assert.equal(towns.townAt(0).area, 'Tokyo, Japan');
     assert.equal(towns.townAt(1).label, 'Little "Fable", Oregon, United States');
 });
 

@@ -49,13 +49,34 @@ for (const route of ['join', 'reopen', 'start', 'vote', 'leave', 'events']) {
 test('a flood is refused past the limit, while health checks and a game at the same address go on', async (t) => {
     const api = await startBackend(t, { RATE_LIMIT_PER_MINUTE: 50 });
     const lobby = await api.openLobby(2);
-    const paths = [LONDON_FOOD, '/geocode?q=lon', '/missing'];
+    const paths = [LONDON_FOOD, '/missing'];
     const answers = await times(150, (at) => api.get(paths[at % paths.length]));
 
     assert.equal(countLimited(answers), 150 + lobby.players.length - 50);
     assert.deepEqual((await api.get(LONDON_FOOD)).body, { error: 'Too many requests. Try again in a minute.' });
     assert.equal((await api.get('/health')).status, 200);
     await assertUnharmed(lobby);
+});
+
+test('200 players at one address all get suggestions for each letter, and then a game or a seat', async (t) => {
+    const api = await startBackend(t);
+    const { code } = await api.openLobby(1);
+    const statuses = await times(200, async () => {
+        const answers = [];
+        for (const typed of ['L', 'Lo', 'Lon', 'Lond', 'Londo', 'London', 'London,UK']) {
+            answers.push(await api.get(`/geocode?q=${typed}`));
+        }
+        return [...answers, await api.get(LONDON_FOOD)].map(({ status }) => status);
+    });
+    assert.deepEqual([...new Set(statuses.flat())], [200]);
+    assert.ok((await api.post(`/sessions/${code}/join`, { nickname: 'Sam' })).body.playerId);
+});
+
+test('a flood of typing is refused past its own allowance, and costs no game', async (t) => {
+    const api = await startBackend(t, { RATE_LIMIT_PER_MINUTE: 4 });
+    assert.equal(countLimited(await times(30, () => api.get('/geocode?q=lon'))), 10);
+    assert.deepEqual((await api.get('/geocode?q=lon')).body, { error: 'Too many requests. Try again in a minute.' });
+    assert.equal(countLimited(await times(5, () => api.get(LONDON_FOOD))), 1);
 });
 
 test('a flood of unreadable votes is limited too', async (t) => {
@@ -87,7 +108,7 @@ test('sockets that flood or send too much are dropped, and another group plays o
 test('a forwarded address counts only when it comes from the trusted proxy', async (t) => {
     const limitedWith = async (TRUST_PROXY) => {
         const api = await startBackend(t, { RATE_LIMIT_PER_MINUTE: 3, TRUST_PROXY });
-        return countLimited(await times(10, (at) => forwardedFor(api, `127.0.1.${at}`).get('/geocode?q=lon')));
+        return countLimited(await times(10, (at) => forwardedFor(api, `127.0.1.${at}`).get(LONDON_FOOD)));
     };
     assert.deepEqual(
         [await limitedWith(''), await limitedWith('127.0.0.9'), await limitedWith('127.0.0.1')],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { loadTowns } from '../../server/towns/gazetteer.js';
-import { MAX_SUGGESTIONS } from '../../server/towns/search.js';
+import { MAX_SUGGESTIONS } from '../../server/towns/Shortlist.js';
 import { startBackend } from '../support/backend.js';
 
 const towns = loadTowns();
