@@ -1,0 +1,34 @@
+const STEPS_IN_A_LOG = 5;
+const REDRAW_MS = 200;
+
+function durationText(ms) {
+    const minutes = Math.round(ms / 60_000);
+    if (minutes < 2) return `${Math.ceil(ms / 1000)} s`;
+    return minutes < 120 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/**
+ * Runs `work(report)`, where `report(share, detail)` takes a share from 0 to 1, or null when the whole is not known.
+ * Progress shows on one rewritten line in a terminal, and on a few lines in a log.
+ */
+export async function withProgress(step, work, { output = process.stdout, now = Date.now } = {}) {
+    const startMs = now();
+    let shownTick = 0;
+
+    function report(share, detail) {
+        const tick = Math.floor(output.isTTY ? now() / REDRAW_MS : share * STEPS_IN_A_LOG);
+        if (tick === shownTick) return;
+        shownTick = tick;
+        const percent = share !== null && `${Math.floor(share * 100)}%`;
+        const left = share > 0 && share < 1 && `about ${durationText(((now() - startMs) * (1 - share)) / share)} left`;
+        const line = `  ${step}: ${[percent, detail, left].filter(Boolean).join(', ')}`;
+        if (output.isTTY) output.clearLine(0);
+        output.write(output.isTTY ? `${line}\r` : `${line}\n`);
+    }
+
+    try {
+        return await work(report);
+    } finally {
+        if (output.isTTY) output.clearLine(0);
+    }
+}
