@@ -43,9 +43,9 @@ export const isCorrectionFile = (name) => name.endsWith(EXTENSION);
 function parseCorrection(text) {
     const json = JSON.parse(text.trim());
     if (json?.version > VERSION)
-        throw new Error(`it is in format ${json.version}, and this server reads format ${VERSION}`);
+        throw new Error(`It is in format ${json.version}, and this server reads format ${VERSION}.`);
     const { success, output, issues } = v.safeParse(Correction, json);
-    if (!success) throw new Error(`its ${v.getDotPath(issues[0]) ?? 'content'} is not valid`);
+    if (!success) throw new Error(`Its ${v.getDotPath(issues[0]) ?? 'content'} is not valid.`);
     return output;
 }
 
@@ -58,7 +58,7 @@ export async function readCorrections(directory) {
         try {
             all.push({ ...parseCorrection(await readFile(join(directory, file), 'utf8')), file });
         } catch (error) {
-            const reason = error instanceof SyntaxError ? 'it is damaged or cut short' : error.message;
+            const reason = error instanceof SyntaxError ? 'It is damaged or cut short.' : error.message;
             // One that is gone has just been undone.
             if (error.code !== 'ENOENT') badFiles.push({ name: file, reason });
         }
@@ -111,6 +111,7 @@ export async function saveCorrection(directory, scratchDir, place, changes) {
     const file = randomUUID() + EXTENSION;
     await writeFile(join(scratchDir, file), `${JSON.stringify(correction, null, 4)}\n`, { flush: true });
     await rename(join(scratchDir, file), join(directory, file));
+    return correction;
 }
 
 export const deleteCorrection = (directory, { file }) => rm(join(directory, file), { force: true });
