@@ -10,20 +10,21 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Boundary from './components/Boundary.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { StoresContext } from './hooks/useStores.js';
+import ChangeLocationScreen from './screens/ChangeLocationScreen.js';
 import CrashScreen from './screens/CrashScreen.js';
 import GameScreen from './screens/GameScreen.js';
 import GroupScreen from './screens/GroupScreen.js';
+import HiddenScreen from './screens/HiddenScreen.js';
 import HistoryScreen from './screens/HistoryScreen.js';
 import HomeScreen from './screens/HomeScreen.js';
-import HostScreen from './screens/HostScreen.js';
 import JoinScreen from './screens/JoinScreen.js';
-import LoadingScreen from './screens/LoadingScreen.js';
-import LocationScreen from './screens/LocationScreen.js';
 import Overlays from './screens/Overlays.js';
 import PaywallScreen from './screens/PaywallScreen.js';
+import PlaceScreen from './screens/PlaceScreen.js';
 import PrivacyScreen from './screens/PrivacyScreen.js';
 import RevealScreen from './screens/RevealScreen.js';
 import SettingsScreen from './screens/SettingsScreen.js';
+import StartScreen from './screens/StartScreen.js';
 import WinnerScreen from './screens/WinnerScreen.js';
 import createStores from './stores/createStores.js';
 import { FADE_MS, watchReducedMotion } from './styles/motion.js';
@@ -58,8 +59,8 @@ function Navigator({ onScreen }) {
         >
             <Stack.Navigator screenOptions={FADE}>
                 <Stack.Screen name="Home" component={HomeScreen} />
-                <Stack.Screen name="Location" component={LocationScreen} />
-                <Stack.Screen name="Loading" component={LoadingScreen} />
+                <Stack.Screen name="Location" component={ChangeLocationScreen} />
+                <Stack.Screen name="Start" component={StartScreen} />
                 <Stack.Screen name="Winner" component={WinnerScreen} />
                 <Stack.Screen name="Paywall" component={PaywallScreen} />
                 <Stack.Group screenOptions={MID_GAME}>
@@ -68,10 +69,11 @@ function Navigator({ onScreen }) {
                     <Stack.Screen name="Reveal" component={RevealScreen} />
                 </Stack.Group>
                 <Stack.Group screenOptions={DRILL_IN}>
-                    <Stack.Screen name="Host" component={HostScreen} />
                     <Stack.Screen name="Join" component={JoinScreen} getId={({ params }) => params?.code} />
+                    <Stack.Screen name="Place" component={PlaceScreen} />
                     <Stack.Screen name="History" component={HistoryScreen} />
                     <Stack.Screen name="Settings" component={SettingsScreen} />
+                    <Stack.Screen name="Hidden" component={HiddenScreen} />
                     <Stack.Screen name="Privacy" component={PrivacyScreen} />
                 </Stack.Group>
             </Stack.Navigator>

@@ -1,21 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { NIGHT_UNLOCK_TIME } from '../constants/times.js';
-import { CATEGORY_IDS, isCategoryLocked } from '../rules/categories.js';
+import { CATEGORY_IDS, isCategoryLocked, NIGHT_OPENS_HOUR } from '../rules/categories.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { glow, palette, surfaces, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
 import { FIXED_BOX_SCALE } from '../styles/type.js';
 import useRoom from '../styles/useRoom.js';
+import mealName from '../utils/mealName.js';
+import { clockTime } from '../utils/time.js';
 import AppText from './AppText.js';
 import Emoji from './Emoji.js';
 import Touchable from './Touchable.js';
 
-function Tile({ id, isLocked, chosen, onPress }) {
+function Tile({ id, blurb, isLocked, chosen, onPress }) {
     const { isCompact } = useRoom();
     const hasLargeText = useWindowDimensions().fontScale > FIXED_BOX_SCALE;
-    const { name, blurb, emoji, hue } = CATEGORY_LOOKS[id];
+    const { name, emoji, hue } = CATEGORY_LOOKS[id];
     const isChosen = id === chosen;
     const isMuted = isLocked || (chosen && !isChosen);
     const Mark = (isLocked && Lock) || (isChosen && Check);
@@ -44,7 +45,7 @@ function Tile({ id, isLocked, chosen, onPress }) {
             <View>
                 <AppText variant={isCompact ? 'button' : 'heading'}>{name}</AppText>
                 <AppText variant="chip" color={color} style={isCompact && styles.compactBlurb}>
-                    {isLocked ? `Unlocks at ${NIGHT_UNLOCK_TIME}` : blurb}
+                    {isLocked ? `Unlocks at ${clockTime(NIGHT_OPENS_HOUR)}` : blurb}
                 </AppText>
             </View>
         </Touchable>
@@ -52,11 +53,20 @@ function Tile({ id, isLocked, chosen, onPress }) {
 }
 
 /** The six categories: buttons on Home, or one choice among them when there is a `chosen` one. */
-export default function CategoryGrid({ now, chosen, onPress }) {
+export default function CategoryGrid({ now, town, chosen, onPress }) {
+    const { isCompact } = useRoom();
+
     return (
-        <View role={chosen && 'radiogroup'} style={styles.grid}>
+        <View role={chosen && 'radiogroup'} style={[styles.grid, isCompact && styles.compactGrid]}>
             {CATEGORY_IDS.map((id) => (
-                <Tile key={id} id={id} isLocked={isCategoryLocked(id, now)} chosen={chosen} onPress={onPress} />
+                <Tile
+                    key={id}
+                    id={id}
+                    blurb={id === 'feed_me' ? mealName(now, town) : CATEGORY_LOOKS[id].blurb}
+                    isLocked={isCategoryLocked(id, now)}
+                    chosen={chosen}
+                    onPress={onPress}
+                />
             ))}
         </View>
     );
@@ -65,7 +75,8 @@ export default function CategoryGrid({ now, chosen, onPress }) {
 const styles = StyleSheet.create({
     grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: space.gap },
     tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', padding: 14, borderRadius: radius.tile },
-    compact: { paddingHorizontal: 11, paddingVertical: space.tight },
+    compactGrid: { gap: space.tight },
+    compact: { paddingHorizontal: 11, paddingVertical: 6, borderRadius: radius.button },
     wide: { flexBasis: '100%' },
     top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     dimmed: { opacity: 0.35 },

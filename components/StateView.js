@@ -1,15 +1,18 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '../styles/palette.js';
 import { space } from '../styles/spacing.js';
+import useRoom from '../styles/useRoom.js';
 import AppText from './AppText.js';
 import Disc from './Disc.js';
 import LiveRegion from './LiveRegion.js';
 
 /** A loading, empty or failed state that fills the room it is given. */
 export default function StateView({ icon, emoji, hue, title, text, busy = false, children }) {
+    const { isCompact } = useRoom();
+
     return (
-        <View style={styles.state}>
-            <Disc icon={icon} emoji={emoji} hue={hue} size={88} />
+        <View style={[styles.state, isCompact && styles.compact]}>
+            <Disc icon={icon} emoji={emoji} hue={hue} size={isCompact ? 64 : 88} />
             <LiveRegion text={title} style={styles.words}>
                 <AppText variant="title" centred>
                     {title}
@@ -30,5 +33,6 @@ const styles = StyleSheet.create({
         gap: space.inset,
         paddingVertical: space.inset,
     },
+    compact: { gap: space.tight, paddingVertical: space.hair },
     words: { gap: space.tight, maxWidth: '100%' },
 });

@@ -16,10 +16,7 @@ export default function useTownSearch(text) {
         let isWanted = true;
 
         const search = debounce(async () => {
-            const found = await places.suggestTowns(query).then(
-                (towns) => ({ towns }),
-                (error) => ({ error }),
-            );
+            const found = await places.suggestTowns(query).catch((error) => ({ error }));
             if (isWanted) setAnswer({ query, ...found });
         }, TYPING_PAUSE_MS);
         search();
@@ -30,11 +27,12 @@ export default function useTownSearch(text) {
         };
     }, [places, query, isSearching]);
 
-    const { towns = [], error = null } = (query && answer) || {};
+    const { towns = [], hint, error = null } = (query && answer) || {};
     return {
         query,
         isSearching,
         towns,
+        hint,
         error: isSearching ? null : error,
         foundNothing: query !== '' && !isSearching && !error && towns.length === 0,
         retry: () => setAnswer(null),

@@ -10,6 +10,8 @@ import GroupEnding from '../components/group/GroupEnding.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import OriginBar from '../components/home/OriginBar.js';
 import Stats from '../components/home/Stats.js';
+import WaitingWinner from '../components/home/WaitingWinner.js';
+import MustHaveChips from '../components/MustHaveChips.js';
 import Screen from '../components/Screen.js';
 import useIsPro from '../hooks/useIsPro.js';
 import useNow from '../hooks/useNow.js';
@@ -22,9 +24,11 @@ import { localDateOf } from '../rules/calendar.js';
 import { livingStreak } from '../rules/streak.js';
 
 export default function HomeScreen({ navigation }) {
-    const { settings, progress, group } = useStores();
-    const { manualLocation } = useSettings();
-    const { usage, streak, bestScore } = useStore(progress);
+    const { settings, progress, gameLog, locator, group } = useStores();
+    const { manualLocation, mustHaves } = useSettings();
+    const { usage, streak, bestScore, unrevealedGame } = useStore(progress);
+    const isApproximate = useStore(locator, ({ origin }) => origin?.measuredFrom === 'approximate');
+    const isLeavingTown = useStore(locator, ({ isLocating }) => isLocating && manualLocation !== null);
     const ending = useStore(group, (state) => state.ending);
     const lostSeat = useStore(group, (state) => state.lostSeat);
     const isInGroup = useStore(group, (state) => Boolean(state.seat ?? state.outcome));
@@ -40,6 +44,16 @@ export default function HomeScreen({ navigation }) {
 
     useEffect(() => (ending && isFocused ? group.acknowledgeEnd : undefined), [ending, isFocused, group]);
 
+    async function handleUseDevice() {
+        await locator.locate();
+        if (locator.getState().problem && navigation.isFocused()) navigation.navigate('Location');
+    }
+
+    async function handleWaitingWinner() {
+        const outcome = await gameLog.waitingOutcome();
+        if (outcome) navigation.navigate('Reveal', outcome);
+    }
+
     const header = (
         <HomeHeader
             onHistory={() => navigation.navigate('History')}
@@ -47,10 +61,25 @@ export default function HomeScreen({ navigation }) {
         />
     );
     const footer = (
-        <Columns>
-            <Button label="Host" icon={Users} look="quiet" onPress={() => startGame({ hosting: true })} testID="host" />
-            <Button label="Join" icon={LogIn} look="quiet" onPress={() => navigation.navigate('Join')} testID="join" />
-        </Columns>
+        <>
+            <MustHaveChips chosen={mustHaves} onChange={settings.setMustHave} />
+            <Columns>
+                <Button
+                    label="Host"
+                    icon={Users}
+                    look="quiet"
+                    onPress={() => startGame({ hosting: true })}
+                    testID="host"
+                />
+                <Button
+                    label="Join"
+                    icon={LogIn}
+                    look="quiet"
+                    onPress={() => navigation.navigate('Join')}
+                    testID="join"
+                />
+            </Columns>
+        </>
     );
 
     return (
@@ -65,8 +94,10 @@ export default function HomeScreen({ navigation }) {
             )}
             <OriginBar
                 town={manualLocation}
+                isApproximate={isApproximate}
+                isLocating={isLeavingTown}
                 onChange={() => navigation.navigate('Location')}
-                onUseDevice={settings.chooseDevicePosition}
+                onUseDevice={handleUseDevice}
             />
             <Stats
                 isPro={isPro}
@@ -74,7 +105,8 @@ export default function HomeScreen({ navigation }) {
                 streak={livingStreak(streak, localDateOf(now))}
                 bestScore={bestScore}
             />
-            <CategoryGrid now={now} onPress={(category) => startGame({ category })} />
+            {unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={handleWaitingWinner} />}
+            <CategoryGrid now={now} town={manualLocation} onPress={(category) => startGame({ category })} />
         </Screen>
     );
 }

@@ -3,22 +3,25 @@ import Button from '../components/Button.js';
 import CategoryGrid from '../components/CategoryGrid.js';
 import NicknameField from '../components/group/NicknameField.js';
 import Header from '../components/Header.js';
+import MustHaveChips from '../components/MustHaveChips.js';
 import Screen from '../components/Screen.js';
 import SectionLabel from '../components/SectionLabel.js';
 import useNickname from '../hooks/useNickname.js';
 import useNow from '../hooks/useNow.js';
-import useStartGame from '../hooks/useStartGame.js';
+import useSettings from '../hooks/useSettings.js';
+import useStores from '../hooks/useStores.js';
 import { CATEGORY_IDS } from '../rules/categories.js';
 
-export default function HostScreen({ navigation }) {
+export default function HostScreen({ navigation, onCreate }) {
+    const { settings } = useStores();
+    const { mustHaves, manualLocation } = useSettings();
     const [category, setCategory] = useState(CATEGORY_IDS[0]);
     const { field, accept } = useNickname({ isHost: true });
     const now = useNow();
-    const startGame = useStartGame();
 
     function handleCreate() {
         const nickname = accept();
-        if (nickname) startGame({ hosting: true, category, nickname });
+        if (nickname) onCreate({ category, nickname });
     }
 
     return (
@@ -27,8 +30,10 @@ export default function HostScreen({ navigation }) {
             footer={<Button label="Create group" onPress={handleCreate} testID="create-group" />}
         >
             <NicknameField {...field} enterKeyHint="done" />
+            <SectionLabel>Must-haves for the whole group</SectionLabel>
+            <MustHaveChips chosen={mustHaves} onChange={settings.setMustHave} />
             <SectionLabel>The mood</SectionLabel>
-            <CategoryGrid now={now} chosen={category} onPress={setCategory} />
+            <CategoryGrid now={now} town={manualLocation} chosen={category} onPress={setCategory} />
         </Screen>
     );
 }

@@ -1,97 +1,108 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import Button from '../components/Button.js';
 import Failure from '../components/Failure.js';
 import Header from '../components/Header.js';
 import AdBreak from '../components/loading/AdBreak.js';
 import HowToPlay from '../components/loading/HowToPlay.js';
+import OtherCategories from '../components/loading/OtherCategories.js';
+import Progress from '../components/loading/Progress.js';
 import Shortfall from '../components/loading/Shortfall.js';
 import Screen from '../components/Screen.js';
 import StateView from '../components/StateView.js';
-import SupportLink from '../components/support/SupportLink.js';
-import useDeal from '../hooks/useDeal.js';
 import useNow from '../hooks/useNow.js';
-import useOpenOverHome from '../hooks/useOpenOverHome.js';
-import useRunUp from '../hooks/useRunUp.js';
+import useServices from '../hooks/useServices.js';
 import useSettings from '../hooks/useSettings.js';
-import useStartGame from '../hooks/useStartGame.js';
-import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
+import { CATEGORY_IDS, isCategoryLocked, NIGHT_CLOSES_HOUR, NIGHT_OPENS_HOUR } from '../rules/categories.js';
+import { MUST_HAVES, mustHavesIn } from '../rules/mustHaves.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
-import { roundDistance } from '../utils/format.js';
-import { aboutFailure } from '../utils/supportMail.js';
+import { clockTime } from '../utils/time.js';
 
-export default function LoadingScreen({ navigation, route }) {
-    const { wish, point, isRedeal } = route.params;
-    const { name, emoji, hue } = CATEGORY_LOOKS[wish.category];
-    const { settings } = useStores();
-    const { unit } = useSettings();
+export default function LoadingScreen({ navigation, machine }) {
+    const { step, request, measuredFrom, radius, shortfall, coverage, error } = useStore(machine);
+    const { category } = request;
+    const { name, hue } = CATEGORY_LOOKS[category];
+    const { AdSlot } = useServices();
+    const { unit, mustHaves, manualLocation } = useSettings();
     const now = useNow();
-    const openOverHome = useOpenOverHome();
-    const startGame = useStartGame();
     const contactSupport = useSupport();
-    const { step, problem, radius, coverage, error, ...dealt } = useDeal(wish, point);
-    const { ad, lesson, refusal } = useRunUp(wish, { ...dealt, isRedeal });
 
-    useEffect(() => {
-        if (step === 'lost') openOverHome('Location', { wish, problem });
-    }, [step, wish, problem, openOverHome]);
-
-    function handleTown(town) {
-        settings.chooseTown(town);
-        startGame(wish);
-    }
+    const handleRestart = () => machine.restart();
+    const handleCategory = (id) => machine.restart({ category: id });
+    const others = CATEGORY_IDS.filter((id) => id !== category && !isCategoryLocked(id, now));
+    const failure = { error, onRetry: handleRestart, onSupport: contactSupport };
 
     function renderStep() {
-        const ways = { onRetry: () => startGame(wish), onSupport: contactSupport };
-
-        if (error)
-            return (
-                <Failure icon={WifiOff} topic="Loading places" title="You're offline" cause={error.message} {...ways} />
-            );
-        if (refusal)
-            return <Failure icon={Users} topic="Hosting" title="Couldn't open a group" cause={refusal} {...ways} />;
-        if (coverage) {
-            return (
-                <Shortfall
-                    category={wish.category}
-                    coverage={coverage}
-                    now={now}
-                    unit={unit}
-                    onCategory={(category) => startGame({ ...wish, category })}
-                    onTown={handleTown}
-                />
-            );
+        switch (step) {
+            case 'locked':
+                return (
+                    <>
+                        <StateView
+                            icon={Sunrise}
+                            hue={hue}
+                            title="That's it for tonight"
+                            text={`${name} closes at ${clockTime(NIGHT_CLOSES_HOUR)} and unlocks at ${clockTime(NIGHT_OPENS_HOUR)}. This didn't use up a game.`}
+                        />
+                        <OtherCategories title="Try another mood" ids={others} onPress={handleCategory} />
+                    </>
+                );
+            case 'shortfall':
+                return (
+                    <Shortfall
+                        {...shortfall}
+                        category={category}
+                        others={others}
+                        coverage={coverage}
+                        town={manualLocation}
+                        unit={unit}
+                        onCategory={handleCategory}
+                        onTown={machine.chooseTown}
+                        onSupport={contactSupport}
+                    />
+                );
+            case 'failed':
+                return <Failure icon={WifiOff} topic="Loading places" title="You're offline" {...failure} />;
+            case 'refused':
+                return <Failure icon={Users} topic="Hosting" title="Couldn't open a group" {...failure} />;
+            case 'ad':
+                return <AdBreak AdSlot={AdSlot} onDone={machine.finishAd} />;
+            case 'lesson':
+                return <HowToPlay onDone={machine.finishLesson} />;
+            default:
+                return (
+                    <Progress
+                        step={step}
+                        category={category}
+                        radius={radius}
+                        unit={unit}
+                        isApproximate={measuredFrom === 'approximate'}
+                    />
+                );
         }
-        if (ad) return <AdBreak {...ad} />;
-        if (lesson) return <HowToPlay {...lesson} />;
-
-        return (
-            <StateView
-                busy
-                emoji={emoji}
-                hue={hue}
-                title={step === 'locating' ? 'Finding you' : 'Dealing your cards'}
-                text={radius ? `Looking within ${roundDistance(radius, unit)}` : 'One moment'}
-            />
-        );
     }
 
-    const footer = coverage && (
-        <Button
-            label="Try another town"
-            icon={MapPin}
-            look="quiet"
-            onPress={() => navigation.navigate('Location', { wish })}
-        />
-    );
+    function renderWayOn({ cause, mustHave }) {
+        if (cause === 'mustHave') {
+            const label = `Drop ${MUST_HAVES[mustHave].label}`;
+            return <Button label={label} onPress={() => machine.dropMustHave(mustHave)} testID="drop-must-have" />;
+        }
+        if (cause === 'shut')
+            return <Button label="Play anyway" look="quiet" onPress={machine.playAnyway} testID="play-anyway" />;
+        return <Button label="Try another town" icon={MapPin} look="quiet" onPress={machine.changeLocation} />;
+    }
+
+    const subtitle = mustHavesIn(category, mustHaves).map((id) => MUST_HAVES[id].label);
 
     return (
-        <Screen header={<Header title={name} onClose={navigation.goBack} />} footer={footer}>
+        <Screen
+            header={<Header title={name} subtitle={subtitle.join(' · ') || null} onClose={navigation.goBack} />}
+            footer={step === 'shortfall' && renderWayOn(shortfall)}
+        >
             {renderStep()}
-            {coverage && <SupportLink onPress={() => contactSupport(aboutFailure('Too few places', name))} />}
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import Columns from '../components/Columns.js';
 import Header from '../components/Header.js';
@@ -13,7 +13,6 @@ import { TERMS_URL } from '../config.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useIsPro from '../hooks/useIsPro.js';
 import usePlans from '../hooks/usePlans.js';
-import useStartGame from '../hooks/useStartGame.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import { palette } from '../styles/palette.js';
@@ -29,30 +28,25 @@ const MESSAGES = {
     unrestored: { title: 'Restore failed', text: "The store can't be reached right now." },
 };
 
-function pitchFor(wish, isPro) {
+function pitchFor(request, isPro) {
     if (isPro) return { title: 'You have it all' };
-    if (!wish) return { title: 'Decide without limits' };
-    if (wish.hosting) return { title: 'Hosting comes with Pro', subtitle: 'Joining a group is always free' };
+    if (!request) return { title: 'Decide without limits' };
+    if (request.hosting) return { title: 'Hosting comes with Pro', subtitle: 'Joining a group is always free' };
     return { title: "That's today's games", subtitle: 'Free games return at midnight' };
 }
 
-export default function PaywallScreen({ navigation, route }) {
-    const { wish } = route.params ?? {};
+/** `request` is the game that was refused, when that is what led here. */
+export default function PaywallScreen({ navigation, request }) {
     const { entitlement } = useStores();
     const { status, plans, error: plansError, retry } = usePlans();
     const isPro = useIsPro();
-    const startGame = useStartGame();
     const handoff = useHandoff();
     const contactSupport = useSupport();
     const [attempt, setAttempt] = useState(null);
     const [storeError, setStoreError] = useState(null);
     const isBusy = attempt === 'busy';
     const message = isPro ? null : (MESSAGES[attempt] ?? MESSAGES[status]);
-    const { title, subtitle } = pitchFor(wish, isPro);
-
-    useEffect(() => {
-        if (isPro && wish) startGame(wish);
-    }, [isPro, wish, startGame]);
+    const { title, subtitle } = pitchFor(request, isPro);
 
     async function askStore(request, outcomeOf, failure) {
         if (status === 'unavailable') return;

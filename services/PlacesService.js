@@ -2,19 +2,22 @@ import { blurPoint } from '../rules/geo.js';
 import salvage from '../rules/salvage.js';
 import { Place } from '../rules/shapes.js';
 
+const queryOf = (origin, category, mustHaves) => ({
+    ...blurPoint(origin),
+    category,
+    need: mustHaves.join() || undefined,
+});
+
 export default function createPlacesService(http) {
     return {
         async nearby(origin, category, radius, mustHaves) {
-            const need = mustHaves.join() || undefined;
-            const { places } = await http.get('/places', { ...blurPoint(origin), radius, category, need });
+            const { places } = await http.get('/places', { ...queryOf(origin, category, mustHaves), radius });
             return places.flatMap((place) => salvage(Place, place) ?? []);
         },
 
-        coverage: (origin, category) => http.get('/coverage', { ...blurPoint(origin), category }),
+        coverage: (origin, category, mustHaves) => http.get('/coverage', queryOf(origin, category, mustHaves)),
 
-        async suggestTowns(q) {
-            const { towns } = await http.get('/geocode', { q });
-            return towns;
-        },
+        /** Resolves to `{ towns }`, with a `hint` for the player when the text names no town at all. */
+        suggestTowns: (q) => http.get('/geocode', { q }),
     };
 }

@@ -5,6 +5,7 @@ import createGameLog from './gameLog.js';
 import createGroupStore from './groupStore.js';
 import createHiddenStore from './hiddenStore.js';
 import createHistoryStore from './historyStore.js';
+import createLocator from './locator.js';
 import createOverlayStore from './overlayStore.js';
 import createProgressStore from './progressStore.js';
 import createRecords from './records.js';
@@ -25,6 +26,9 @@ export default function createStores(services) {
     const gameLog = createGameLog(device, progress);
     const dealer = createDealer(device, services);
     const group = createGroupStore(device, { gameLog, dealer, entitlement }, services);
+    const locator = createLocator(settings, services);
+    // What the player chose to play in spite of. They are not asked again until the next launch.
+    const acceptedShortfalls = new Set();
     let stopListening;
 
     return {
@@ -36,6 +40,8 @@ export default function createStores(services) {
         gameLog,
         dealer,
         group,
+        locator,
+        acceptedShortfalls,
         history: createHistoryStore(gameLog),
         overlay: createOverlayStore(),
 
@@ -63,6 +69,8 @@ export default function createStores(services) {
             await records.remove(await records.names());
             writes.forget();
             persistedStores.forEach((store) => store.reset());
+            locator.reset();
+            acceptedShortfalls.clear();
             entitlement.verify();
             await services.notifier.cancel().catch((error) => logFailure('Cancelling the reminder', error));
         },

@@ -1,33 +1,50 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { StyleSheet, View } from 'react-native';
+import Radar from 'lucide-react-native/icons/radar';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '../../styles/palette.js';
-import { space } from '../../styles/spacing.js';
+import { space, TOUCH_SIZE } from '../../styles/spacing.js';
+import useRoom from '../../styles/useRoom.js';
 import { townName } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import ChipButton from '../ChipButton.js';
 import IconButton from '../IconButton.js';
 
-export default function OriginBar({ town, onChange, onUseDevice }) {
-    const label = town ? townName(town) : 'Near you';
+function chipFor(town, isApproximate) {
+    if (town) return { label: townName(town), icon: MapPin, hue: palette.accentText };
+    if (isApproximate) return { label: 'Approximate', icon: Radar, hue: palette.amber };
+    return { label: 'Near you', icon: MapPin };
+}
+
+export default function OriginBar({ town, isApproximate, isLocating, onChange, onUseDevice }) {
+    const { isCompact } = useRoom();
+    const chip = chipFor(town, isApproximate);
 
     return (
         <View style={styles.bar}>
-            <AppText variant="heading" role="heading" aria-level={2} style={styles.question}>
+            <AppText variant={isCompact ? 'strong' : 'heading'} role="heading" aria-level={2} style={styles.question}>
                 What's the mood?
             </AppText>
             <ChipButton
-                label={label}
-                icon={MapPin}
-                hue={town ? palette.accentText : undefined}
-                aria-label={`${label}. Change location`}
+                {...chip}
+                aria-label={`${chip.label}. Change location`}
                 onPress={onChange}
                 testID="origin"
                 style={styles.origin}
             />
             {town && (
-                <View style={styles.reset}>
-                    <IconButton icon={LocateFixed} label="Use my location" bare onPress={onUseDevice} />
+                <View style={styles.useDevice}>
+                    {isLocating ? (
+                        <ActivityIndicator aria-label="Finding you" color={palette.accentText} />
+                    ) : (
+                        <IconButton
+                            icon={LocateFixed}
+                            label="Use my location"
+                            bare
+                            onPress={onUseDevice}
+                            testID="use-device"
+                        />
+                    )}
                 </View>
             )}
         </View>
@@ -35,8 +52,9 @@ export default function OriginBar({ town, onChange, onUseDevice }) {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', alignItems: 'center', marginTop: space.hair, marginBottom: -space.tight },
+    // The touch targets are taller than what they show, so they reach into the gaps around the bar.
+    bar: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.tight },
     question: { flex: 1 },
-    origin: { maxWidth: '46%' },
-    reset: { marginLeft: -space.hair, marginRight: -space.gap },
+    origin: { maxWidth: '48%' },
+    useDevice: { width: TOUCH_SIZE, marginLeft: -space.hair, marginRight: -space.gap },
 });

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
 import { space } from '../../styles/spacing.js';
+import useRoom from '../../styles/useRoom.js';
 import { counted } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Panel from '../Panel.js';
 
 export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
+    const { isCompact } = useRoom();
     const stats = [
         { id: 'games-left', label: 'Today', value: isPro ? 'Unlimited' : `${gamesLeft} of ${FREE_GAMES_PER_DAY} left` },
         { id: 'streak', label: 'Streak', value: `${streak > 0 ? '🔥 ' : ''}${counted(streak, 'day')}` },
@@ -15,7 +17,7 @@ export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
     return (
         <View style={styles.stats}>
             {stats.map(({ id, label, value }) => (
-                <Panel key={id} accessible style={styles.stat}>
+                <Panel key={id} accessible style={[styles.stat, isCompact && styles.compact]}>
                     <AppText variant="strong" testID={id}>
                         {value}
                     </AppText>
@@ -33,7 +35,8 @@ const styles = StyleSheet.create({
         minWidth: '30%',
         alignItems: 'center',
         gap: 0,
-        paddingVertical: 9,
+        paddingVertical: space.tight,
         paddingHorizontal: space.hair,
     },
+    compact: { paddingVertical: space.hair },
 });

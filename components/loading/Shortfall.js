@@ -1,62 +1,68 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { isCategoryLocked } from '../../rules/categories.js';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { MUST_HAVES } from '../../rules/mustHaves.js';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { distanceAway } from '../../utils/format.js';
-import Emoji from '../Emoji.js';
-import Row from '../Row.js';
 import SectionLabel from '../SectionLabel.js';
 import StateView from '../StateView.js';
+import AskForTown from '../support/AskForTown.js';
 import TownRow from '../TownRow.js';
+import OtherCategories from './OtherCategories.js';
 
-function CategoryRow({ id, onPress }) {
-    const { name, blurb, emoji, hue } = CATEGORY_LOOKS[id];
-    return (
-        <Row
-            start={<Emoji size={24}>{emoji}</Emoji>}
-            title={name}
-            subtitle={blurb}
-            hue={hue}
-            onPress={onPress}
-            testID={`try-${id}`}
-        />
-    );
+const LACKING = {
+    walkable: 'are within a walk',
+    indoors: 'near here are indoors',
+    cheap: 'near here are known to be cheap',
+    veggie: 'near here are known to feed vegetarians',
+};
+
+function explain({ cause, mustHave, category, coverage }) {
+    const places = `${CATEGORY_LOOKS[category].name} places`;
+
+    if (cause === 'mustHave') {
+        const title = `${MUST_HAVES[mustHave].label} is in the way`;
+        return { icon: SlidersHorizontal, title, text: `Too few ${places} ${LACKING[mustHave]}.` };
+    }
+    if (cause === 'shut')
+        return { icon: MoonStar, title: 'Most places are shut', text: `${places} are rarely open at this hour.` };
+    if (coverage?.covered === false)
+        return { icon: MapPinOff, title: 'This area is not covered yet', text: 'We have no places here so far.' };
+    return { icon: SearchX, title: 'Not enough spots nearby', text: `Too few ${places} are open around here.` };
 }
 
-/** Too few places for a game: offers what can be played here now or, failing that, the nearest towns that have some. */
-export default function Shortfall({ category, coverage, now, unit, onCategory, onTown }) {
-    const others = coverage.playable.filter((id) => id !== category && !isCategoryLocked(id, now));
-    const towns = others.length > 0 ? [] : coverage.towns;
+/**
+ * Why there is no game, and which of the `others` can be played here now or, failing that, the nearest towns with places.
+ * `coverage` is null when the server could not say.
+ */
+export default function Shortfall({ others, town, unit, onCategory, onTown, onSupport, ...shortfall }) {
+    const { cause, category, coverage } = shortfall;
+    const { text, ...heading } = explain(shortfall);
+    const playable = others.filter((id) => coverage?.playable.includes(id) ?? true);
+    const towns = cause === 'few' && playable.length === 0 ? coverage.towns : [];
 
     return (
         <>
-            {coverage.covered ? (
-                <StateView
-                    icon={SearchX}
-                    title="Not enough spots nearby"
-                    text={`Too few ${CATEGORY_LOOKS[category].name} places are open around here. This didn't use up a game.`}
-                />
-            ) : (
-                <StateView
-                    icon={MapPinOff}
-                    title="This area is not covered yet"
-                    text="We have no places here so far. This didn't use up a game."
-                />
-            )}
-            {others.length > 0 && <SectionLabel>Playable here now</SectionLabel>}
-            {others.map((id) => (
-                <CategoryRow key={id} id={id} onPress={() => onCategory(id)} />
-            ))}
+            <StateView {...heading} text={`${text} This didn't use up a game.`} />
+            <OtherCategories
+                title={coverage ? 'Playable here now' : 'Try another mood'}
+                ids={playable}
+                onPress={onCategory}
+            />
             {towns.length > 0 && <SectionLabel>Nearest towns with places</SectionLabel>}
-            {towns.map((town) => (
+            {towns.map((offered) => (
                 <TownRow
-                    key={town.label}
-                    town={town}
-                    note={distanceAway(town.distanceM, unit)}
+                    key={offered.label}
+                    town={offered}
+                    note={distanceAway(offered.distanceM, unit)}
                     onPress={onTown}
                     testID="covered-town"
                 />
             ))}
+            {cause === 'few' && (
+                <AskForTown town={(town ?? coverage?.nearestTown)?.label} category={category} onSupport={onSupport} />
+            )}
         </>
     );
 }

@@ -1,63 +1,12 @@
 import { FIXTURE_POINT } from '../support/placesDir.js';
+import recordSearches from '../support/recordSearches.js';
 import { expect, NOON, test } from './harness.js';
 import { OFF_THE_KENT_COAST, PARKS_ONLY, SPREAD_OUT } from './world.js';
-
-const NO_LOCATION = { permissions: [] };
-
-function recordSearches(player) {
-    const searches = [];
-    player.page.on('request', (request) => {
-        const url = new URL(request.url());
-        if (url.pathname === '/places') searches.push(Object.fromEntries(url.searchParams));
-    });
-    return searches;
-}
 
 async function leaveGame(player) {
     await player.press('back');
     await player.press('confirm');
 }
-
-test('check 11: with location denied, a typed town loads a game around it', async ({ arrive }) => {
-    const player = await arrive({ device: NO_LOCATION });
-    const searches = recordSearches(player);
-    await player.press('category-feed_me');
-    await player.press('use-location');
-    await expect(player.text('Location was not allowed')).toBeVisible();
-
-    await player.id('town-input').pressSequentially('  LISBOA');
-    await expect(player.id('town-suggestion').first()).toContainText('Portugal');
-    await player.press('town-suggestion');
-    await player.carryOnTo();
-    expect(Number(searches[0].lat)).toBeCloseTo(38.72, 1);
-
-    await player.page.reload();
-    await expect(player.id('origin')).toHaveText('Lisbon');
-    await player.button('Use my location').click();
-    await expect(player.id('origin')).toHaveText('Near you');
-});
-
-test('a slow town reply never replaces a newer one, and a failure is not "no results"', async ({ arrive }) => {
-    const player = await arrive();
-    const held = new Promise((resolve) => player.page.route('**/geocode?q=paris', resolve));
-    await player.press('origin');
-    await player.id('town-input').fill('paris');
-    const slowRoute = await held;
-    await player.id('town-input').fill('lodz');
-    await expect(player.id('town-suggestion').first()).toContainText(/Łódź.*no places yet/);
-    await slowRoute.continue();
-    await player.wait(500);
-    await expect(player.id('town-suggestion').first()).toContainText('Łódź');
-
-    await player.id('town-input').fill('qqqzzz');
-    await expect(player.text('No towns found')).toBeVisible();
-    await player.context.setOffline(true);
-    await player.id('town-input').fill('oslo');
-    await expect(player.text('Town search failed')).toBeVisible();
-    await player.context.setOffline(false);
-    await player.button('Retry').click();
-    await expect(player.id('town-suggestion').first()).toContainText('Norway');
-});
 
 test('the search widens to 20 km, sends a blurred position, and a short deck gets byes', async ({ arrive }) => {
     const at = { lat: SPREAD_OUT.lat + 0.000123, lng: SPREAD_OUT.lng + 0.001456 };

@@ -25,18 +25,20 @@ test('check 1: the fourth game of a day opens the Paywall, until midnight', asyn
 });
 
 test('check 7: a free player who taps Host meets the Paywall, and buying carries on', async ({ arrive }) => {
-    const player = await arrive();
+    const player = await arrive({ frozenAt: NOON });
     await player.press('host');
     await expect(player.id('buy-year')).toContainText(/\$19\.99.*a year/);
     await expect(player.id('buy-month')).toContainText('Renews every month');
 
     await player.press('buy-year');
-    await expect(player.text('Host a group')).toBeVisible();
+    await player.press('play-when-ready');
+    await expect(player.id('create-group')).toBeVisible();
     await player.press('back');
     await expect(player.id('games-left')).toHaveText('Unlimited');
 
     await player.press('category-feed_me');
     await player.press('use-location');
+    await player.press('intro-start');
     await expect(player.id('card-a')).toBeVisible();
 });
 

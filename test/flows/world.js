@@ -5,6 +5,7 @@ export const HARBOR = { lat: 55.5, lng: 3 };
 export const QUIET_HARBOR = { lat: 55.5, lng: 4 };
 export const SPREAD_OUT = { lat: 57.5, lng: 3 };
 export const PARKS_ONLY = { lat: 58, lng: 2 };
+export const MUSEUM_MILE = { lat: 58, lng: 3.5 };
 export const ODD_NAMES = { lat: 56, lng: 5 };
 export const LONG_NAMES = { lat: 57, lng: 5 };
 export const OFF_THE_KENT_COAST = { lat: 51.6, lng: 1.6 };
@@ -31,6 +32,14 @@ export const WORLD = [
     }),
     ...[1, 5, 15].flatMap((km) => placeRecords(2, northOf(SPREAD_OUT, km))),
     ...placeRecords(3, PARKS_ONLY),
-    ...placeRecords(5, { ...PARKS_ONLY, categories: ['touch_grass'], types: ['park'], setting: 'outdoor' }),
-    ...placeRecords(5, { ...PARKS_ONLY, categories: ['night_moves'], types: ['bar'] }),
+    ...placeRecords(5, {
+        ...PARKS_ONLY,
+        categories: ['touch_grass'],
+        types: ['park'],
+        setting: 'outdoor',
+        hours: '24/7',
+    }),
+    ...placeRecords(5, { ...PARKS_ONLY, categories: ['night_moves'], types: ['bar'], hours: '24/7' }),
+    ...placeRecords(8, { ...MUSEUM_MILE, categories: ['big_brain'], types: ['museum'] }),
+    ...placeRecords(8, { ...northOf(MUSEUM_MILE, 2), hours: '24/7' }),
 ];

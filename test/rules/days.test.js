@@ -50,7 +50,7 @@ test('free games renew at local midnight', () => {
 });
 
 test('the gate puts a lock before the Paywall, and keeps hosting for Pro', () => {
-    const gate = (wish, entitlement, usage) => startGate(wish, { entitlement, usage, now: at('12:00') });
+    const gate = (request, entitlement, usage) => startGate(request, { entitlement, usage, now: at('12:00') });
     assert.equal(gate({ category: 'night_moves' }, FREE, SPENT), 'locked');
     assert.equal(gate({ category: 'feed_me' }, FREE, SPENT), 'paywall');
     assert.equal(gate({ category: 'feed_me' }, FREE, { ...SPENT, gamesStarted: 2 }), 'open');

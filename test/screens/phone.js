@@ -38,6 +38,7 @@ beforeEach(async () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(true);
     Location.getLastKnownPositionAsync.mockResolvedValue(null);
     Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+    Location.enableNetworkProviderAsync.mockResolvedValue();
     Linking.openURL.mockResolvedValue(true);
     AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
 });
@@ -51,7 +52,9 @@ export async function launch(overrides) {
                 id: place.providerId,
             })),
         ),
-        suggestTowns: jest.fn(async (query) => TOWNS.filter((town) => town.name.toLowerCase().startsWith(query))),
+        suggestTowns: jest.fn(async (query) => ({
+            towns: TOWNS.filter((town) => town.name.toLowerCase().startsWith(query)),
+        })),
     };
     const services = {
         ...createDeviceServices('https://api.example.com'),
