@@ -6,8 +6,18 @@ import { memoize } from '../memoize.js';
 const CACHED_LISTS = 5000;
 // Some holidays run from dusk to dusk, and some take only the afternoon, so a day is judged at both of these.
 const MORNING_AND_AFTERNOON = [9 / 24, 17 / 24];
-// The library knows Alsace and Moselle by their departments.
-const PARTS_OF_STATE = { 'FR-GES': ['GES', '57', '67', '68'] };
+// Where the library's codes are not the gazetteer's. It knows Alsace and Moselle by their departments.
+const STATE_CODES = {
+    'ES-LO': ['RI'],
+    'ES-MU': ['MC'],
+    'ES-PM': ['IB'],
+    'FR-GES': ['GES', '57', '67', '68'],
+    'GT-GU': ['1'],
+    'IN-UL': ['UT'],
+    'PK-NA': ['GB'],
+    'RU-MO': ['MR'],
+    'RU-SE': ['NO'],
+};
 
 const directory = new Holidays();
 const COUNTRIES = directory.getCountries();
@@ -24,7 +34,7 @@ function statesKeeping(timeZone, country) {
 /** The list of each area that lies within an ISO 3166 code: its states, and their cities and districts. */
 function listsWithin(code, timeZone) {
     const [country, namedState] = code.split('-');
-    const states = namedState ? (PARTS_OF_STATE[code] ?? [namedState]) : statesKeeping(timeZone, country);
+    const states = namedState ? (STATE_CODES[code] ?? [namedState]) : statesKeeping(timeZone, country);
     return states.flatMap((state) => {
         if (!directory.getStates(country)?.[state]) return [{ country }];
         const regions = Object.keys(directory.getRegions(country, state) ?? {});

@@ -15,6 +15,9 @@ const formatIn = memoize(
     (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
 );
 
+// The first format loads ICU's zone data, which is too slow a job for a request.
+formatIn('UTC').format();
+
 function offsetAt(timeZone, utcMinute) {
     const [, sign, hours, minutes] =
         /GMT([+-])(\d+):(\d+)/.exec(formatIn(timeZone).format(utcMinute * MINUTE_MS)) ?? [];
