@@ -15,9 +15,9 @@ export async function runCommand(name, define) {
         // npm runs a script in the project's root, but the operator's paths start where the command was typed.
         if (process.env.npm_lifecycle_event === name) process.chdir(process.env.INIT_CWD);
 
-        const command = new Command(`npm run ${name} --`).showHelpAfterError();
+        const command = new Command(`npm run ${name} --`);
         define(command, settings);
-        await command.parseAsync();
+        await command.showHelpAfterError(`Usage: ${command.name()} ${command.usage()} (--help says more)`).parseAsync();
     } catch (error) {
         console.error(isBug(error) ? error : error.message);
         process.exitCode = 1;
