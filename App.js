@@ -4,10 +4,11 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Boundary from './components/Boundary.js';
+import useInviteLinks from './hooks/useInviteLinks.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { StoresContext } from './hooks/useStores.js';
 import ChangeLocationScreen from './screens/ChangeLocationScreen.js';
@@ -43,17 +44,13 @@ const DRILL_IN = { animation: 'slide_from_right' };
 const MID_GAME = { gestureEnabled: false };
 const MID_GAME_SCREENS = ['Game', 'Group', 'Reveal'];
 
-const INVITE_LINKS = {
-    enabled: Platform.OS !== 'web',
-    prefixes: ['whimbout://'],
-    config: { initialRouteName: 'Home', screens: { Join: 'join/:code' } },
-};
-
 function Navigator({ onScreen }) {
+    const inviteLinks = useInviteLinks();
+
     return (
         <NavigationContainer
             theme={THEME}
-            linking={INVITE_LINKS}
+            linking={inviteLinks}
             documentTitle={{ enabled: false }}
             onStateChange={({ routes, index }) => onScreen(routes[index].name)}
         >

@@ -14,8 +14,8 @@ const SeatNumber = integer(1, MAX_PLAYERS);
 
 export const GroupDeck = v.object({
     ...Deck.entries,
-    /** Where the cards' distances run from. */
-    measuredFrom: v.optional(v.picklist(['host', 'town']), 'host'),
+    /** Where the cards' distances run from. 'approximate' is the host, known only to a few kilometres. */
+    measuredFrom: v.optional(v.picklist(['host', 'approximate', 'town']), 'host'),
 });
 
 export const JoinReply = v.object({

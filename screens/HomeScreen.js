@@ -1,12 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import Button from '../components/Button.js';
 import CategoryGrid from '../components/CategoryGrid.js';
 import Columns from '../components/Columns.js';
-import GroupEnding from '../components/group/GroupEnding.js';
 import HomeHeader from '../components/home/HomeHeader.js';
 import OriginBar from '../components/home/OriginBar.js';
 import Stats from '../components/home/Stats.js';
@@ -18,31 +15,20 @@ import useNow from '../hooks/useNow.js';
 import useSettings from '../hooks/useSettings.js';
 import useStartGame from '../hooks/useStartGame.js';
 import useStores from '../hooks/useStores.js';
-import useSupport from '../hooks/useSupport.js';
 import { freeGamesLeft } from '../rules/access.js';
 import { localDateOf } from '../rules/calendar.js';
 import { livingStreak } from '../rules/streak.js';
+import GroupNotices from './GroupNotices.js';
 
 export default function HomeScreen({ navigation }) {
-    const { settings, progress, gameLog, locator, group } = useStores();
+    const { settings, progress, gameLog, locator } = useStores();
     const { manualLocation, mustHaves } = useSettings();
     const { usage, streak, bestScore, unrevealedGame } = useStore(progress);
     const isApproximate = useStore(locator, ({ origin }) => origin?.measuredFrom === 'approximate');
     const isLeavingTown = useStore(locator, ({ isLocating }) => isLocating && manualLocation !== null);
-    const ending = useStore(group, (state) => state.ending);
-    const lostSeat = useStore(group, (state) => state.lostSeat);
-    const isInGroup = useStore(group, (state) => Boolean(state.seat ?? state.outcome));
-    const isFocused = useIsFocused();
     const isPro = useIsPro();
     const now = useNow();
     const startGame = useStartGame();
-    const contactSupport = useSupport();
-
-    useEffect(() => {
-        if (isFocused && isInGroup) navigation.navigate('Group');
-    }, [isFocused, isInGroup, navigation]);
-
-    useEffect(() => (ending && isFocused ? group.acknowledgeEnd : undefined), [ending, isFocused, group]);
 
     async function handleUseDevice() {
         await locator.locate();
@@ -84,14 +70,7 @@ export default function HomeScreen({ navigation }) {
 
     return (
         <Screen header={header} footer={footer}>
-            {ending && (
-                <GroupEnding
-                    cause={ending}
-                    onRetry={lostSeat && (() => group.enter(lostSeat))}
-                    onSupport={contactSupport}
-                    onDismiss={group.acknowledgeEnd}
-                />
-            )}
+            <GroupNotices />
             <OriginBar
                 town={manualLocation}
                 isApproximate={isApproximate}

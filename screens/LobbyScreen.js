@@ -11,7 +11,6 @@ import Notice from '../components/Notice.js';
 import Screen from '../components/Screen.js';
 import StateView from '../components/StateView.js';
 import SupportLink from '../components/support/SupportLink.js';
-import useAdSlot from '../hooks/useAdSlot.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useSupport from '../hooks/useSupport.js';
 import { MIN_PLAYERS, VOTE_WINDOW_MS } from '../rules/group.js';
@@ -20,24 +19,24 @@ import { aboutFailure } from '../utils/supportMail.js';
 
 const HOW_TO_VOTE = `You get ${VOTE_WINDOW_MS / 1000} seconds to pick from each pair.`;
 
-export default function LobbyScreen({ lobby, reopenedFrom, isReconnecting, onStart, onLeave }) {
+export default function LobbyScreen({ lobby, ad, reopenedFrom, isReconnecting, onStart, onLeave }) {
     const { name, emoji } = CATEGORY_LOOKS[lobby.category];
     const handoff = useHandoff();
     const contactSupport = useSupport();
-    const ad = useAdSlot();
     const [start, setStart] = useState({ isBusy: false });
     const isHost = lobby.players.some((player) => player.host && player.seat === lobby.seat);
     const hasCompany = lobby.players.filter((player) => player.connected).length >= MIN_PLAYERS;
 
     function handleStart() {
         setStart({ isBusy: true });
-        onStart().catch((error) => setStart({ isBusy: false, error: error.message }));
+        onStart().catch((error) => setStart({ isBusy: false, error }));
     }
 
+    // A Start can work and lose its answer, so only a live link can show that the lobby is still a lobby.
     const footer = isHost && (
         <>
-            {start.error && (
-                <Notice title="The game didn't start" text={start.error}>
+            {start.error && !isReconnecting && (
+                <Notice title="The game hasn't started" text={start.error.message}>
                     <SupportLink onPress={() => contactSupport(aboutFailure('Starting a group', start.error))} />
                 </Notice>
             )}
@@ -57,13 +56,13 @@ export default function LobbyScreen({ lobby, reopenedFrom, isReconnecting, onSta
 
     return (
         <Screen header={<Header title={title} subtitle={`${emoji} ${name}`} onBack={onLeave} />} footer={footer}>
-            {isReconnecting && <Notice icon={WifiOff} title="Reconnecting…" text="Your seat is being held." />}
-            {reopenedFrom && lobby.players.length === 1 && (
+            {isReconnecting && <Notice icon={WifiOff} title="Reconnecting…" text="Check your connection." />}
+            {reopenedFrom && !isReconnecting && lobby.players.length === 1 && (
                 <Notice
                     title="Your group is open again"
                     text={
                         reopenedFrom === lobby.code
-                            ? 'The code is the same. Friends who had joined need to join again.'
+                            ? 'The code is the same. Friends who are waiting will come straight in.'
                             : 'It has a new code, so send the invite again.'
                     }
                 />

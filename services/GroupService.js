@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { CreateReply, GroupEvent, JoinReply } from '../rules/groupShapes.js';
+import salvage from '../rules/salvage.js';
 import keepSocketOpen from './keepSocketOpen.js';
 
 const pathOf = (code, action) => `/sessions/${encodeURIComponent(code)}/${action}`;
@@ -7,13 +10,21 @@ export default function createGroupService(http) {
     const act = (action, { code, playerId }, body) => http.post(pathOf(code, action), { playerId, ...body });
 
     return {
-        create: (table) => http.post('/sessions', table),
-        reopen: (code, table) => http.post(pathOf(code, 'reopen'), table),
-        join: (code, nickname) => http.post(pathOf(code, 'join'), { nickname }),
+        create: (table) => http.post('/sessions', table).then(v.parser(CreateReply)),
+        reopen: (seat, table) => act('reopen', seat, table).then(v.parser(CreateReply)),
+        join: (seat, nickname) => act('join', seat, { nickname }).then(v.parser(JoinReply)),
         start: (seat) => act('start', seat),
         vote: (seat, vote) => act('vote', seat, vote),
         leave: (seat) => act('leave', seat),
-        listen: ({ code, playerId }, handlers) =>
-            keepSocketOpen(() => http.openSocket(pathOf(code, 'events'), { playerId }), handlers),
+
+        /** Events that this release does not know are passed over. Returns a function that hangs up. */
+        listen: ({ code, playerId }, { onEvent, onLink }) =>
+            keepSocketOpen(() => http.openSocket(pathOf(code, 'events'), { playerId }), {
+                onLink,
+                onMessage(message) {
+                    const event = salvage(GroupEvent, message);
+                    if (event) onEvent(event);
+                },
+            }),
     };
 }

@@ -9,10 +9,10 @@ const LONGEST_RETRY_MS = 2000;
 const GIVE_UP_MS = 22000;
 
 /**
- * Passes a socket's events to `onEvent`, and dials again when it closes or goes silent. `onLink` hears 'live',
+ * Passes a socket's JSON to `onMessage`, and dials again when it closes or goes silent. `onLink` hears 'live',
  * 'reconnecting' and, last of all, 'unreachable'. Returns a function that hangs up.
  */
-export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
+export default function keepSocketOpen(openSocket, { onMessage, onLink }) {
     let socket;
     let timer;
     let silentBeats;
@@ -53,7 +53,7 @@ export default function keepSocketOpen(openSocket, { onEvent, onLink }) {
         waitedMs = 0;
         retryMs = FIRST_RETRY_MS;
         onLink('live');
-        onEvent(JSON.parse(data));
+        onMessage(JSON.parse(data));
     }
 
     function dial() {

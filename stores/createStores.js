@@ -3,6 +3,7 @@ import createDealer from './dealer.js';
 import createEntitlementStore from './entitlementStore.js';
 import createGameLog from './gameLog.js';
 import createGroupStore from './groupStore.js';
+import createGuestStore from './guestStore.js';
 import createHiddenStore from './hiddenStore.js';
 import createHistoryStore from './historyStore.js';
 import createLocator from './locator.js';
@@ -21,11 +22,12 @@ export default function createStores(services) {
     const progress = createProgressStore(device);
     const entitlement = createEntitlementStore(device, services);
     const hidden = createHiddenStore(device);
-    const persistedStores = [settings, progress, entitlement, hidden];
+    const guest = createGuestStore(device, services);
+    const persistedStores = [settings, progress, entitlement, hidden, guest];
 
     const gameLog = createGameLog(device, progress);
     const dealer = createDealer(device, services);
-    const group = createGroupStore(device, { gameLog, dealer, entitlement }, services);
+    const group = createGroupStore(device, { gameLog, dealer, entitlement, guest }, services);
     const locator = createLocator(settings, services);
     // What the player chose to play in spite of. They are not asked again until the next launch.
     const acceptedShortfalls = new Set();
@@ -40,6 +42,7 @@ export default function createStores(services) {
         gameLog,
         dealer,
         group,
+        guest,
         locator,
         acceptedShortfalls,
         history: createHistoryStore(gameLog),
@@ -65,6 +68,7 @@ export default function createStores(services) {
 
         /** Leaves the app as a fresh install. It is never retried later, when there could be new games to lose. */
         async eraseAll() {
+            group.leave();
             await writes.settled();
             await records.remove(await records.names());
             writes.forget();

@@ -1,14 +1,10 @@
-import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { SESSION_MS } from '../rules/group.js';
+import { groupDeckOf } from '../rules/groupDeck.js';
 import { logFailure } from '../utils/logger.js';
-import { castVote, turnFrom } from './groupVoting.js';
+import keepLinked, { isHostAway } from './groupLink.js';
+import { SEAT } from './groupRecords.js';
+import { castVote, turnFrom, wasLate } from './groupVoting.js';
 
-const SEAT = {
-    name: 'seat',
-    shape: v.looseObject({ code: v.string(), playerId: v.string(), gameId: v.string() }),
-    migrations: [],
-};
 const NO_GROUP = {
     seat: null,
     link: 'live',
@@ -17,119 +13,108 @@ const NO_GROUP = {
     lastPick: null,
     outcome: null,
     ending: null,
-    lastCode: '',
-    lostSeat: null,
+    typedCode: '',
 };
 
+export const isInGroup = ({ seat, link }) => seat !== null && link !== 'unreachable';
+
+const isoTime = (agoMs = 0) => new Date(Date.now() - agoMs).toISOString();
+
+function playedGame(seat, lobby, { places, matchups, scores, ageMs }) {
+    return {
+        id: seat.gameId,
+        mode: 'group',
+        startedAt: seat.startedAt ?? seat.takenAt,
+        endedAt: isoTime(ageMs),
+        sessionCode: seat.code,
+        category: lobby.category,
+        measuredFrom: lobby.measuredFrom,
+        cards: lobby.cards,
+        places,
+        matchups,
+        hosted: seat.isHost,
+        scores: scores.map(({ nickname, gutScore, seat: at }) => ({ nickname, gutScore, you: at === lobby.seat })),
+    };
+}
+
 /**
- * This phone's place in a Group Session. The `seat` is stored, so a relaunch returns to it. A group ends with either
- * an `outcome` (the finished game) or an `ending` (why there is none). After an ending, `lastCode` waits in Join,
- * and a `lostSeat` that the server may still hold can be taken again.
+ * This phone's place in a Group Session. The `seat` is stored, and only the server's word or the player's own Leave
+ * lets go of it: with an 'unreachable' `link` it waits for `rejoin` or a relaunch. A group ends with either an `outcome`
+ * (the finished game) or an `ending` (why there is none).
  */
-export default function createGroupStore({ records, writes }, { gameLog, dealer, entitlement }, services) {
-    const { groups, clock, network, newId } = services;
+export default function createGroupStore({ records, writes }, stores, services) {
+    const { gameLog, dealer, entitlement, guest } = stores;
+    const { groups, clock, newId } = services;
     const store = createStore(() => NO_GROUP);
+    const getSeat = () => store.getState().seat;
     const withReceipt = (table) => ({ ...table, receipt: entitlement.getState().receipt });
-    let hangUp = null;
+    let unlink = null;
 
-    function keepSeat(seat) {
-        store.setState({ seat });
-        writes.run(SEAT.name, () => records.write(SEAT, seat));
+    function setSeat(seat, changes) {
+        store.setState({ ...changes, seat });
+        writes.run(SEAT.name, () => (seat ? records.write(SEAT, seat) : records.remove([SEAT.name])));
     }
 
-    function end(result) {
-        hangUp?.();
-        store.setState(({ seat }) => ({
-            seat: null,
-            lastCode: result.ending && !seat.isHost ? seat.code : '',
-            ...result,
-        }));
-        writes.run(SEAT.name, () => records.remove([SEAT.name]));
+    function end(changes) {
+        unlink();
+        setSeat(null, changes);
     }
 
-    function giveUp(seat) {
-        groups.leave(seat).catch((error) => logFailure('Leaving the group', error));
+    /** Two tries at one code share a seat, so dropping one of them must not unseat the other. */
+    function giveUp(admission) {
+        if (admission.code === getSeat()?.code) return;
+        groups.leave(admission).catch((error) => logFailure('Leaving the group', error));
     }
 
     function leave() {
-        const { seat } = store.getState();
+        const seat = getSeat();
         if (!seat) return;
-        giveUp(seat);
         end(NO_GROUP);
+        giveUp(seat);
     }
 
-    function finish({ places, matchups, scores }) {
-        const { seat, lobby } = store.getState();
-        const outcome = gameLog.finish({
-            id: seat.gameId,
-            mode: 'group',
-            startedAt: seat.takenAt,
-            sessionCode: seat.code,
-            category: lobby.category,
-            cards: lobby.cards,
-            places,
-            matchups,
-            hosted: seat.isHost,
-            scores: scores.map(({ nickname, gutScore, seat: at }) => ({ nickname, gutScore, you: at === lobby.seat })),
-        });
-        dealer.noteDealt(outcome.game);
-        end({ outcome });
-    }
-
-    async function reopen(seat) {
-        hangUp();
-        const table = withReceipt({ ...seat.table, reopenToken: seat.reopenToken });
-        const admission = await groups.reopen(seat.code, table).catch((error) => logFailure('Reopening', error));
-
-        if (store.getState().seat !== seat) return admission && giveUp(admission);
-        return admission
-            ? sit({ ...seat, ...admission, reopenedFrom: seat.code })
-            : end({ ending: 'unreachable', lostSeat: seat });
+    async function askAgain(seat) {
+        const { code, isHost, nickname, table, reopenToken } = seat;
+        const reply = await (isHost
+            ? groups.reopen(seat, withReceipt({ ...table, reopenToken }))
+            : groups.join(seat, nickname));
+        const renewed = { ...seat, ...reply, takenAt: isoTime(), reopenedFrom: isHost ? code : null };
+        if (getSeat() === seat) setSeat(renewed);
+        else giveUp(renewed);
     }
 
     const handlers = {
-        lobby(lobby) {
-            const { seat } = store.getState();
-            // Only a lobby can be opened again, so the host's copy of the table goes once play begins.
-            if (seat.table && lobby.state !== 'lobby') keepSeat({ ...seat, table: null });
-            store.setState({ lobby });
-        },
+        lobby: (lobby) => store.setState({ lobby }),
         matchup(event) {
-            handlers.lobby({ ...store.getState().lobby, state: 'playing' });
+            if (!getSeat().startedAt) setSeat({ ...getSeat(), startedAt: isoTime(), table: null });
             store.setState(({ turn }) => ({ turn: turnFrom(event, turn, clock.now()) }));
         },
         'vote-count': ({ index, voted, total }) =>
             store.setState((state) =>
                 state.turn?.index === index ? { turn: { ...state.turn, voted, total } } : state,
             ),
-        result: finish,
-        closed({ cause }) {
-            const { seat } = store.getState();
-            if (seat.table && ['host-left', 'not-found'].includes(cause)) reopen(seat);
-            else end({ ending: cause });
+        result(result) {
+            const { seat, lobby, turn } = store.getState();
+            const outcome = gameLog.finish(playedGame(seat, lobby, result));
+            dealer.noteDealt(outcome.game);
+            end({ outcome, turn: turn && { ...turn, mishap: wasLate(turn, result.matchups) ? 'late' : null } });
         },
     };
 
-    async function handleLink(link) {
-        if (link !== 'unreachable') return store.setState((state) => (state.link === link ? state : { link }));
-
-        // A host's lobby can be had again however long their phone was offline, so they keep trying.
-        const { seat } = store.getState();
-        const keepsTrying = seat.table && (await network.isOffline());
-        if (store.getState().seat !== seat) return;
-        if (keepsTrying) listen(seat);
-        else end({ ending: 'unreachable', lostSeat: seat });
+    function handleLink(link) {
+        if (link === store.getState().link) return;
+        store.setState(link === 'host-away' ? { link, lobby: null } : { link });
     }
 
-    function listen(seat) {
-        hangUp = groups.listen(seat, { onEvent: (event) => handlers[event.type]?.(event), onLink: handleLink });
-    }
-
-    function sit(admission) {
-        const seat = { ...admission, gameId: newId(), takenAt: new Date().toISOString() };
-        store.setState({ ...NO_GROUP, seat });
-        keepSeat(seat);
-        listen(seat);
+    function connect() {
+        unlink?.();
+        unlink = keepLinked(services, {
+            getSeat,
+            askAgain,
+            onEvent: (event) => handlers[event.type](event),
+            onLink: handleLink,
+            onEnd: (ending) => end({ ending }),
+        });
     }
 
     return {
@@ -138,39 +123,56 @@ export default function createGroupStore({ records, writes }, { gameLog, dealer,
         giveUp,
 
         /** `create` and `join` resolve to an admission, which the caller then takes with `enter` or gives up. */
-        create: async (table) => ({ ...(await groups.create(withReceipt(table))), isHost: true, table }),
+        async create({ nickname, ...deal }) {
+            const table = { nickname, ...groupDeckOf(deal) };
+            return { ...(await groups.create(withReceipt(table))), isHost: true, table };
+        },
 
+        /** A code that is being held for its host admits the guest to wait for them. */
         async join(code, nickname) {
-            const { lostSeat } = store.getState();
-            if (lostSeat?.code === code) return lostSeat;
-            return { ...(await groups.join(code, nickname)), code, isHost: false };
+            const admission = { code, playerId: guest.playerIdFor(code), nickname, isHost: false };
+            try {
+                return { ...admission, ...(await groups.join(admission, nickname)) };
+            } catch (error) {
+                if (isHostAway(error)) return admission;
+                throw error;
+            }
         },
 
         enter(admission) {
-            leave();
-            sit(admission);
+            const earlier = getSeat();
+            setSeat({ ...admission, gameId: newId(), takenAt: isoTime() }, NO_GROUP);
+            connect();
+            guest.noteJoined(admission.code);
+            if (earlier) giveUp(earlier);
+        },
+
+        /** Tries an unreachable seat again. What the phone last saw of the group is stale by now. */
+        rejoin() {
+            if (store.getState().link !== 'unreachable') return;
+            store.setState({ ...NO_GROUP, seat: getSeat() });
+            connect();
         },
 
         async resume() {
             const seat = await records.read(SEAT).catch(() => null);
             if (!seat) return;
-            if (Date.now() - Date.parse(seat.takenAt) > SESSION_MS) return end(NO_GROUP);
             store.setState({ seat });
-            listen(seat);
+            connect();
         },
 
         /** Hangs up, and keeps the seat for the next launch. */
-        suspend: () => hangUp?.(),
+        suspend: () => unlink?.(),
 
-        start: () => groups.start(store.getState().seat),
+        start: () => groups.start(getSeat()),
 
         vote(touch) {
-            const { seat } = store.getState();
+            const seat = getSeat();
             if (seat) castVote(store, (vote) => groups.vote(seat, vote), touch, clock.now());
         },
 
-        /** The server never answered a create or a join. */
-        reportUnreachable: (lastCode = '') => store.setState({ ending: 'unreachable', lastCode }),
+        /** The server never answered a create or a join. The code that was typed waits in Join. */
+        reportUnreachable: (typedCode = '') => store.setState({ ending: { cause: 'unreachable' }, typedCode }),
 
         acknowledgeEnd: () => store.setState({ outcome: null, ending: null }),
     };

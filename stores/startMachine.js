@@ -77,11 +77,9 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
 
     async function openGroup() {
         const { request, deal } = store.getState();
-        const { position: _position, ...deck } = deal;
-        const measuredFrom = deal.measuredFrom === 'town' ? 'town' : 'host';
         enter('opening');
         try {
-            const admission = await group.create({ ...deck, measuredFrom, nickname: request.nickname });
+            const admission = await group.create({ ...deal, nickname: request.nickname });
             if (isAt('stopped')) return group.giveUp(admission);
             group.enter(admission);
             enter('lobby');

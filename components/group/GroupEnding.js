@@ -4,10 +4,9 @@ import { space } from '../../styles/spacing.js';
 import { aboutFailure } from '../../utils/supportMail.js';
 import Notice from '../Notice.js';
 import SupportLink from '../support/SupportLink.js';
-import TextButton from '../TextButton.js';
 
 const ENDINGS = {
-    'host-left': { title: 'Host left', text: 'That closed the group. Join again once they are back.' },
+    'host-left': { title: 'Host left', text: 'That closed the group. Start or join a new one.' },
     expired: { title: 'Session expired', text: 'A group lasts 30 minutes. Start or join a new one.' },
     shutdown: { title: 'The server restarted', text: 'That ended your group. Start or join a new one.', isFault: true },
     'not-found': {
@@ -15,16 +14,17 @@ const ENDINGS = {
         text: 'It closed while you were away, or the server restarted.',
         isFault: true,
     },
+    refused: { title: "Couldn't get back in" },
     unreachable: { title: "Can't reach the server", text: 'Check your connection, then try again.', isFault: true },
 };
 
-export default function GroupEnding({ cause, onRetry, onSupport, onDismiss }) {
-    const { title, text, isFault } = ENDINGS[cause] ?? ENDINGS['not-found'];
+/** `reason` is the server's own sentence for a refusal. */
+export default function GroupEnding({ cause, reason, onSupport, onDismiss }) {
+    const { title, text = reason, isFault } = ENDINGS[cause] ?? ENDINGS['not-found'];
 
     return (
         <Notice icon={Users} title={title} text={text} onDismiss={onDismiss} style={styles.notice}>
-            {onRetry && <TextButton label="Rejoin" onPress={onRetry} />}
-            {isFault && <SupportLink onPress={() => onSupport(aboutFailure('Group Session', title))} />}
+            {isFault && <SupportLink onPress={() => onSupport(aboutFailure('Group Session', title, cause))} />}
         </Notice>
     );
 }

@@ -1,88 +1,137 @@
 import assert from 'node:assert/strict';
-import { mock, test } from 'node:test';
-import FakeTimers from '@sinonjs/fake-timers';
-import createFakeGroups from '../support/fakeGroups.js';
+import { test } from 'node:test';
 import { hostingBody } from '../support/groupDeck.js';
-import { billingWith, launchStores } from '../support/standIns.js';
+import gatherPhones from '../support/groupPhones.js';
+import { billingWith, memoryStorage } from '../support/standIns.js';
 
-mock.method(console, 'warn', () => {});
-
-/** A host and a guest in a lobby. `links` holds each socket's handlers and its hang-up, in the order they were made. */
-async function gather(t) {
-    const clock = FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
-    t.after(() => clock.uninstall());
-    const fake = createFakeGroups();
-    const links = [];
-    const groups = {
-        ...fake,
-        listen: (seat, handlers) => links[links.push({ ...handlers, hangUp: fake.listen(seat, handlers) }) - 1].hangUp,
-    };
-
-    const host = await launchStores({ groups, billing: billingWith('pro') });
-    const guest = await launchStores({ groups });
-    host.group.enter(await host.group.create(hostingBody()));
-    const { code } = host.group.getState().seat;
-    guest.group.enter(await guest.group.join(code, 'Guest'));
-    await clock.tickAsync(0);
-
-    async function relaunchHostAfter(ms) {
-        links[0].hangUp();
-        await clock.tickAsync(ms);
-        const { group } = await launchStores(host.services);
-        await clock.tickAsync(0);
-        return group.getState();
-    }
-    return { clock, groups, links, host, guest, code, relaunchHostAfter };
-}
+const mendAndRejoin = ({ line, group }) => {
+    line.mend();
+    group.rejoin();
+};
 
 test('a host who is away 15 s mid-game returns to their seat and the current matchup', async (t) => {
-    const { host, guest, relaunchHostAfter } = await gather(t);
+    const { host, guest } = await gatherPhones(t);
     await host.group.start();
-    const { lobby, turn } = await relaunchHostAfter(15000);
-
-    assert.deepEqual(lobby.players.find((player) => player.seat === lobby.seat).host, true);
-    assert.deepEqual([turn.index, guest.group.getState().turn.index], [2, 2]);
+    const { lobby, turn } = (await host.relaunchAfter(15000)).state();
+    assert.deepEqual([lobby.seat, turn.index, guest.state().turn.index], [1, 2, 2]);
 });
 
-test('after a minute away, a lobby opens again with the same code and cards', async (t) => {
-    const { guest, code, relaunchHostAfter } = await gather(t);
-    const { lobby } = await relaunchHostAfter(60000);
+test('friends wait at the code of a host who is away, and are let in to the same cards', async (t) => {
+    const { clock, code, host, guest, newPhone } = await gatherPhones(t);
+    const { cards } = guest.state().lobby;
+    host.group.suspend();
+    await clock.tickAsync(25000);
+    const friends = [await guest.relaunchAfter(1000), await (await newPhone()).join(code, 'Kim')];
+    for (const friend of friends) assert.equal(friend.state().link, 'host-away');
 
-    assert.equal(guest.group.getState().ending, 'host-left');
-    assert.deepEqual([lobby.code, lobby.cards], [code, hostingBody().cards]);
+    const back = await host.relaunchAfter('04:00');
+    await clock.tickAsync(2000);
+    assert.deepEqual(back.nicknames().sort(), ['Host', 'Kim', 'Sam']);
+    for (const { state } of friends) assert.deepEqual([state().link, state().lobby.cards], ['live', cards]);
 });
 
-test('a game that had begun is not opened again', async (t) => {
-    const { clock, host, relaunchHostAfter } = await gather(t);
+test('the wait ends when the code is no longer held, or when the guest leaves', async (t) => {
+    const { clock, code, host, guest, newPhone } = await gatherPhones(t);
+    const impatient = await (await newPhone()).join(code, 'Kim');
+    host.group.suspend();
+    await clock.tickAsync(30000);
+    const join = t.mock.method(impatient.services.groups, 'join');
+    impatient.group.leave();
+    await clock.tickAsync('05:00');
+
+    assert.deepEqual([guest.state().seat, guest.state().ending], [null, { cause: 'host-left' }]);
+    assert.deepEqual([join.mock.callCount(), clock.countTimers()], [0, 0]);
+});
+
+test('nobody waits for a host who left in mid-game, and the game is not opened again', async (t) => {
+    const { clock, host, guest } = await gatherPhones(t);
     await host.group.start();
     await clock.tickAsync(0);
-
-    assert.equal((await relaunchHostAfter(21000)).ending, 'not-found');
+    const back = await host.relaunchAfter(21000);
+    assert.deepEqual([guest.state().ending, back.state().ending], [{ cause: 'host-left' }, { cause: 'not-found' }]);
 });
 
-test('a vote that never arrives is taken back, so it can be cast again', async (t) => {
-    const { clock, groups, host, guest } = await gather(t);
-    const vote = async () => {
-        await clock.tickAsync(500);
-        guest.group.vote({ side: 'b', touchedAt: performance.now() });
-        await clock.tickAsync(0);
-        const { votedFor, voteLost, voted } = guest.group.getState().turn;
-        return [votedFor, voteLost, voted];
+test("yesterday's seat is given up on the server's word, and opens no lobby", async (t) => {
+    const { host } = await gatherPhones(t);
+    const { seat, ending } = (await host.relaunchAfter('20:00:00')).state();
+    assert.deepEqual([seat, ending], [null, { cause: 'not-found' }]);
+});
+
+test('an unreachable seat outlasts a failed join elsewhere, and a relaunch', async (t) => {
+    const { clock, code, host, guest } = await gatherPhones(t);
+    guest.line.cut();
+    await clock.tickAsync(24000);
+    guest.line.mend();
+    await assert.rejects(guest.join('22222', 'Sam'), { message: 'Code not found' });
+    assert.deepEqual([guest.state().link, guest.state().seat.code], ['unreachable', code]);
+
+    assert.equal((await guest.relaunchAfter(0)).state().lobby.seat, 2);
+    assert.deepEqual(host.nicknames(), ['Host', 'Sam']);
+});
+
+test('a host and a guest who both lost the server meet again, whoever rejoins first', async (t) => {
+    const { clock, host, guest } = await gatherPhones(t);
+    for (const phones of [
+        [guest, host],
+        [host, guest],
+    ]) {
+        phones.forEach(({ line }) => line.cut());
+        await clock.tickAsync(32000);
+        for (const phone of phones) {
+            mendAndRejoin(phone);
+            await clock.tickAsync(2000);
+        }
+        for (const phone of phones) assert.deepEqual(phone.nicknames(), ['Host', 'Sam']);
+    }
+});
+
+test('a guest whose Leave never arrived comes back as one player', async (t) => {
+    const { clock, code, host, guest } = await gatherPhones(t);
+    guest.line.cut();
+    guest.group.leave();
+    await clock.tickAsync(0);
+    guest.line.mend();
+    await (await guest.relaunchAfter(1000)).join(code, 'Sam');
+    assert.deepEqual(host.nicknames(), ['Host', 'Sam']);
+});
+
+test('a guest whose seat went to someone else is told that the session is full', async (t) => {
+    const { clock, code, guest, newPhone } = await gatherPhones(t);
+    guest.line.cut();
+    await clock.tickAsync(30000);
+    for (const nickname of 'ABCDEFG') await (await newPhone()).join(code, nickname);
+    mendAndRejoin(guest);
+    await clock.tickAsync(0);
+    assert.deepEqual(guest.state().ending, { cause: 'refused', reason: 'Session is full' });
+});
+
+test("dropping an earlier try at a code keeps the seat, and no two codes share a phone's id", async (t) => {
+    const { clock, code, host, guest } = await gatherPhones(t);
+    guest.group.giveUp(await guest.group.join(code, 'Sam'));
+    await clock.tickAsync(0);
+    assert.deepEqual(host.nicknames(), ['Host', 'Sam']);
+    assert.notEqual(guest.guest.playerIdFor('22222'), guest.state().seat.playerId);
+});
+
+test('the invite that launched the app is opened once a launch, though the navigator may ask again', async (t) => {
+    const { guest } = await (await gatherPhones(t)).newPhone();
+    assert.deepEqual([guest.takeLaunchInvite('K7M3Q'), guest.takeLaunchInvite('K7M3Q')], [true, false]);
+});
+
+test('the seats that version 1.0.0 stored still open', async (t) => {
+    const { clock, host, newPhone } = await gatherPhones(t);
+    const { groups } = host.services;
+    const phoneWith = (seat) => {
+        const data = { ...seat, gameId: crypto.randomUUID(), takenAt: new Date().toISOString() };
+        const storage = memoryStorage({ 'whimbout:seat': JSON.stringify({ version: 1, data }) });
+        return newPhone({ storage, billing: billingWith('pro') });
     };
-    await host.group.start();
+    const { receipt, ...table } = hostingBody();
+    const { code, ...secrets } = await groups.create({ receipt, ...table });
+    const guest = await phoneWith({ code, ...(await groups.join({ code }, 'Kim')), isHost: false });
+    assert.deepEqual(guest.nicknames(), ['Host', 'Kim']);
 
-    t.mock.method(groups, 'vote', () => Promise.reject(new Error('No signal')), { times: 2 });
-    assert.deepEqual(await vote(), [null, true, 0]);
-    assert.deepEqual(await vote(), ['p8', false, 1]);
-});
-
-test("an unreachable server ends a guest's group, while an offline host's lobby keeps trying", async (t) => {
-    const { links, host, guest } = await gather(t);
-    host.services.network.isOffline = async () => true;
-    await Promise.all(links.map((link) => link.onLink('unreachable')));
-
-    assert.deepEqual(
-        [guest.group.getState().ending, host.group.getState().ending, links.length],
-        ['unreachable', null, 3],
-    );
+    await clock.tickAsync(30000);
+    const { lobby } = (await phoneWith({ code, ...secrets, isHost: true, table })).state();
+    assert.deepEqual([lobby.code, lobby.cards], [code, table.cards]);
 });

@@ -16,7 +16,7 @@ function dialInto(t, serve) {
         return socket;
     }
     const hangUp = keepSocketOpen(openSocket, {
-        onEvent() {},
+        onMessage() {},
         onLink: (link) => links.at(-1) === link || links.push(link),
     });
     return { clock, dials, links, hangUp };

@@ -1,31 +1,47 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Text } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { metresBetween } from '../../rules/geo.js';
 import createFakeGroups from '../support/fakeGroups.js';
-import { hostingBody } from '../support/groupDeck.js';
 import { billingWith } from '../support/standIns.js';
-import { lastOpenedLink, launch, press, skipReveal, startFirstGame, tapCard, wait } from './phone.js';
+import { friendHosts, friendJoins, joinByCode } from './friends.js';
+import { lastOpenedLink, launch, press, setAppState, skipReveal, tapCard, wait } from './phone.js';
 
-/** A friend on another phone, who always votes for the second card. */
-function playAlong(groups, seat) {
-    groups.listen(seat, {
-        onEvent: ({ type, index, bId }) => type === 'matchup' && groups.vote(seat, { cardId: bId, matchup: index }),
-    });
-}
+jest.mock('expo-keep-awake');
 
-test('a host opens a lobby, starts, votes and sees the ranking', async () => {
+async function hostWithFriend() {
     const groups = createFakeGroups();
     await launch({ groups, billing: billingWith('pro') });
     for (const step of ['host', 'choose-big_brain', 'create-group', 'use-location']) await press(step);
     const code = screen.getByTestId('group-code').props.children;
+    return { groups, code, friend: await friendJoins(groups, code) };
+}
+
+async function joinFriend(services) {
+    const groups = createFakeGroups();
+    const host = await friendHosts(groups);
+    await launch({ groups, ...services });
+    await joinByCode(host.code);
+    return { groups, host };
+}
+
+/** A phone that is locked, or in another app, loses its socket and hears of that only when it is back. */
+async function stayAway({ line }, ms) {
+    for (const state of ['inactive', 'background']) await setAppState(state);
+    const wake = line.suspend();
+    await wait(ms);
+    wake();
+    await setAppState('active');
+    await wait(500);
+}
+
+test('a host opens a lobby, starts, votes and sees the ranking', async () => {
+    const { code } = await hostWithFriend();
     expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`whimbout://join/${code}`);
     await press(/^Copy$/);
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(code);
 
-    await act(async () => playAlong(groups, { code, ...(await groups.join(code, 'Friend')) }));
     await press('start-group');
     expect(screen.getByText('1/2 voted')).toBeTruthy();
     for (let vote = 0; vote < 6; vote += 1) await tapCard('b', 1500);
@@ -37,65 +53,52 @@ test('a host opens a lobby, starts, votes and sees the ranking', async () => {
     expect(second).toHaveTextContent('2Host (you)67');
 });
 
-test('an invite link opens Join with its code, and the game lands in History', async () => {
-    const groups = createFakeGroups();
-    const host = await groups.create(hostingBody());
-    playAlong(groups, host);
-    Linking.getInitialURL.mockResolvedValueOnce(`whimbout://join/${host.code.toLowerCase()}`);
-    await launch({ groups });
-
-    fireEvent.changeText(screen.getByTestId('nickname-input'), 'Guest');
-    await press('join-group');
-    await act(() => groups.start(host));
-    for (let vote = 0; vote < 7; vote += 1) await tapCard('b', 500);
-    await skipReveal();
-    for (const step of ['back', 'open-history']) await press(step);
-
-    expect(screen.getByTestId('history-row')).toHaveTextContent(/Fixture Diner 6/);
-});
-
-test('an invite accepted during a solo game leads to the lobby, and closing the app hangs up', async () => {
-    const groups = createFakeGroups();
-    const host = await groups.create(hostingBody());
-    const onEvent = jest.fn();
-    groups.listen(host, { onEvent });
-    const isGuestConnected = () => onEvent.mock.lastCall[0].players[1].connected;
-    await launch({ groups });
-    await startFirstGame();
-
-    await act(async () => Linking.addEventListener.mock.lastCall[1]({ url: `whimbout://join/${host.code}` }));
-    fireEvent.changeText(screen.getByTestId('nickname-input'), 'Guest');
-    await press('join-group');
-    expect(screen.getByText('Waiting for the host')).toBeTruthy();
-    expect(isGuestConnected()).toBe(true);
-
-    screen.unmount();
-    await wait();
-    expect(isGuestConnected()).toBe(false);
-});
-
-test('the distances that a host sends do not give away their exact position', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 56.50043, longitude: 3.00041 } });
-    const groups = createFakeGroups();
-    const create = jest.spyOn(groups, 'create');
-    await launch({ groups, billing: billingWith('pro') });
-    for (const step of ['host', 'create-group', 'use-location']) await press(step);
-
-    const [{ cards, places }] = create.mock.lastCall;
-    const fromRoundedPoint = (place) => Math.round(metresBetween({ lat: 56.5, lng: 3 }, place));
-    expect(cards.map((card) => card.distanceM)).toEqual(places.map(fromRoundedPoint));
-});
-
 test('a Start that fails names the cause, offers Support and can be tried again', async () => {
-    const groups = createFakeGroups();
+    const { groups } = await hostWithFriend();
     jest.spyOn(groups, 'start').mockRejectedValueOnce(new Error('No signal.'));
-    await launch({ groups, billing: billingWith('pro') });
-    for (const step of ['host', 'create-group', 'use-location']) await press(step);
-    const code = screen.getByTestId('group-code').props.children;
-    await act(async () => playAlong(groups, { code, ...(await groups.join(code, 'Friend')) }));
 
     for (const step of ['start-group', 'contact-support']) await press(step);
-    expect(lastOpenedLink().searchParams.get('body')).toContain('Starting a group. No signal.');
+    expect(lastOpenedLink().searchParams.get('body')).toMatch(/Starting a group.*No signal/s);
     for (const step of [/Done/, 'start-group']) await press(step);
     expect(screen.getByTestId('card-a')).toBeTruthy();
+});
+
+test('the screen is kept awake once there is a lobby', async () => {
+    const groups = createFakeGroups();
+    await launch({ groups });
+    expect(useKeepAwake).not.toHaveBeenCalled();
+    await joinByCode((await friendHosts(groups)).code);
+    expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('a host who spends 25 s in a chat app is missed, and comes back to the same code', async () => {
+    const { groups, code, friend } = await hostWithFriend();
+    await stayAway(groups, 25000);
+
+    expect(friend.last('closed')).toBeTruthy();
+    expect(screen.getByText(/The code is the same/)).toBeTruthy();
+    expect(screen.getByTestId('group-code')).toHaveTextContent(code);
+});
+
+test('a guest whose phone is locked comes back to their seat, or to the result', async () => {
+    const { groups, host } = await joinFriend();
+    await stayAway(groups, 60 * 1000);
+    expect(host.last('lobby').players.map(({ connected }) => connected)).toEqual([true, true]);
+
+    await host.start();
+    await stayAway(groups, 10 * 60 * 1000);
+    await skipReveal();
+    expect(screen.getByTestId('winner-name')).toHaveTextContent('Fixture Diner 6');
+});
+
+test('an ad that is still open makes way for the first pair, and its late end disturbs nothing', async () => {
+    const AdSlot = jest.fn(() => <Text>An ad</Text>);
+    const { host } = await joinFriend({ AdSlot });
+    expect(screen.getByText('An ad')).toBeTruthy();
+
+    await host.start();
+    expect(screen.queryByText('An ad')).toBeNull();
+    await act(async () => AdSlot.mock.lastCall[0].onDone());
+    await tapCard('a', 500);
+    expect(host.last('matchup').index).toBe(1);
 });

@@ -50,6 +50,7 @@ export async function launch(overrides) {
             PLACES.filter((place) => place.categories.includes(category)).map((place) => ({
                 ...place,
                 id: place.providerId,
+                fetchedAt: new Date().toISOString(),
             })),
         ),
         suggestTowns: jest.fn(async (query) => ({
