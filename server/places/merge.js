@@ -3,9 +3,8 @@ import { metresBetween } from '../../rules/geo.js';
 import { areaAround, overlap, widen } from './area.js';
 import { cellsIn } from './census.js';
 import { areaOfCell } from './grid.js';
-import { inherit } from './inherit.js';
 import { isStarter } from './record.js';
-import { TWIN_RADIUS_M, areTwins, twinReachM } from './twins.js';
+import { TWIN_RADIUS_M, areTwins, twinReachM, withFactsOf } from './twins.js';
 
 /** Two extracts can each clip a large park and put its middle far apart, so an id is looked for this far away. */
 export const SAME_ID_RADIUS_M = 100_000;
@@ -28,6 +27,13 @@ function successorOf(record, regions) {
         if (successor) return { region, id: successor.providerId };
     }
     return null;
+}
+
+/** The starter set knows things that the map does not. What an older map said is out of date, so only its ids pass on. */
+function inherit(heir, former) {
+    if (heir.providerId === former.providerId && !former.formerIds) return heir;
+    const merged = withFactsOf(heir, former);
+    return isStarter(former) ? merged : { ...heir, formerIds: merged.formerIds };
 }
 
 /** The records outside a cell that are close enough to have a twin in it. */

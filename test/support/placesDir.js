@@ -43,9 +43,14 @@ export function createFolder() {
 
 /** Saves records as an import would. `about` has the region's `name`, and may have its `dataDate` and source. */
 export function saveRegion(directory, about, records) {
-    const writer = createRegionWriter(directory, createFolder());
-    writer.add(encodePlaces(records.map((record) => ({ ...record, zone: record.zone ?? zoneOf(record, () => []) }))));
-    return writer.finish(about);
+    const scratchDir = createFolder();
+    const writer = createRegionWriter(directory, scratchDir);
+    writer.add(
+        encodePlaces(records.map((record) => (record.zone ? record : { ...record, zone: zoneOf(record, () => []) }))),
+    );
+    const saved = writer.finish(about);
+    rmSync(scratchDir, { recursive: true });
+    return saved;
 }
 
 /** A new PLACES_DIR that holds these records as the region "fixture". */
