@@ -24,15 +24,18 @@ class Block {
         return this.#byId.get(id);
     }
 
-    within(area) {
+    within(area, isWanted) {
         if (!this.#byPoint) {
             this.#byPoint = new KDBush(this.records.length);
             for (const { lat, lng } of this.records) this.#byPoint.add(lng, lat);
             this.#byPoint.finish();
         }
-        return boxesOf(area)
-            .flatMap(({ west, south, east, north }) => this.#byPoint.range(west, south, east, north))
-            .map((index) => this.records[index]);
+        return boxesOf(area).flatMap(({ west, south, east, north }) =>
+            this.#byPoint
+                .range(west, south, east, north)
+                .map((index) => this.records[index])
+                .filter(isWanted),
+        );
     }
 }
 
@@ -78,8 +81,8 @@ export default class Region {
         return this.#blockOf(cell).records;
     }
 
-    recordsWithin(area) {
-        return cellsIn(this.census, area).flatMap((cell) => this.#blockOf(cell).within(area));
+    recordsWithin(area, isWanted) {
+        return cellsIn(this.census, area).flatMap((cell) => this.#blockOf(cell).within(area, isWanted));
     }
 
     /** The cells in which an id may be. */

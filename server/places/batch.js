@@ -2,7 +2,7 @@ import { enclose } from './area.js';
 import { censusOf } from './census.js';
 import { groupByCell } from './grid.js';
 import { idTableOf } from './idTable.js';
-import { RECORD_FIELDS, pickFields } from './record.js';
+import { storedPartOf } from './record.js';
 
 function boxAround(points) {
     const box = { west: 180, south: 90, east: -180, north: -90 };
@@ -27,7 +27,7 @@ export function survey(groups) {
 /** Records as a region writer takes them. A batch can be made in one thread and written in another. */
 export function encodePlaces(records) {
     const groups = groupByCell(records);
-    const lineOf = (record) => `${JSON.stringify(pickFields(record, RECORD_FIELDS))}\n`;
+    const lineOf = (record) => `${JSON.stringify(storedPartOf(record))}\n`;
     const pieces = groups.map(([, group]) => Buffer.from(group.map(lineOf).join('')));
     return {
         ...survey(groups),

@@ -2,7 +2,7 @@
 // and for each cell a count of every category. A chain counts once, as it does in a deck, and counts stop at 255.
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { forEachRun } from './grid.js';
-import { lowerBound, sortedTogether } from './lists.js';
+import { concatenated, lowerBound } from './lists.js';
 
 const WIDTH = CATEGORY_IDS.length;
 
@@ -23,7 +23,9 @@ export function censusOf(groups) {
 /** One census from several. `combine(a, b)` settles a count that more than one of them gives. */
 export function mergeCensuses(censuses, combine) {
     const lists = censuses.map((census) => census.cells);
-    const cells = sortedTogether(Uint32Array, lists).filter((cell, at, all) => cell !== all[at + 1]);
+    const cells = concatenated(Uint32Array, lists)
+        .sort()
+        .filter((cell, at, all) => cell !== all[at + 1]);
     const counts = new Uint8ClampedArray(cells.length * WIDTH);
     for (const census of censuses) {
         census.cells.forEach((cell, index) => {

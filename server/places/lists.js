@@ -10,15 +10,15 @@ export function lowerBound(sorted, value) {
     return low;
 }
 
-/** The values of several typed arrays in one, sorted. */
-export function sortedTogether(TypedArray, lists) {
+/** The values of several lists in one typed array. */
+export function concatenated(TypedArray, lists) {
     const all = new TypedArray(lists.reduce((length, list) => length + list.length, 0));
     let filled = 0;
     for (const list of lists) {
         all.set(list, filled);
         filled += list.length;
     }
-    return all.sort();
+    return all;
 }
 
 /** The items that one list has and the other lacks. */

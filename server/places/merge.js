@@ -12,18 +12,19 @@ export const SAME_ID_RADIUS_M = 100_000;
 const twinAreaOf = (record) => areaAround(record, isStarter(record) ? TWIN_RADIUS_M : twinReachM(record));
 
 /** An open twin comes before a closed one, since a business that moves along the street leaves both. */
-function twinIn(region, record) {
+function twinIn(region, record, area) {
     const rank = (twin) => metresBetween(record, twin) + (twin.isClosed ? TWIN_RADIUS_M : 0);
-    const twins = region
-        .recordsWithin(twinAreaOf(record))
-        .filter((other) => other.name && other.types && areTwins(record, other));
+    const twins = region.recordsWithin(area, (other) => other.name && other.types && areTwins(record, other));
     return twins.sort((a, b) => rank(a) - rank(b))[0];
 }
 
 /** The newest of some regions that has its own record of this place, and that record's id. */
 function successorOf(record, regions) {
+    if (regions.length === 0) return null;
+    const area = twinAreaOf(record);
     for (const region of regions) {
-        const successor = (!isStarter(record) && region.find(record.providerId)?.record) || twinIn(region, record);
+        const successor =
+            (!isStarter(record) && region.find(record.providerId)?.record) || twinIn(region, record, area);
         if (successor) return { region, id: successor.providerId };
     }
     return null;

@@ -1,10 +1,11 @@
 // Turns one cell's records into what requests are answered from (Tile.js): finished JSON, and flat columns about it.
 import { crc32 } from 'node:zlib';
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { MUST_HAVE_IDS, hasAll } from '../../rules/mustHaves.js';
+import { MUST_HAVES, MUST_HAVE_IDS } from '../../rules/mustHaves.js';
 import { meritOf, profileKey } from '../../rules/suitability.js';
 import { middleOfCell } from './grid.js';
-import { PLACE_FIELDS, pickFields } from './record.js';
+import { concatenated } from './lists.js';
+import { placeOf, scheduleOf } from './record.js';
 import { mustHaveBits } from './Tile.js';
 import { toVector } from './vector.js';
 
@@ -26,54 +27,44 @@ function startsOf(lengths) {
     return starts;
 }
 
-/** It lacks the closing brace, since an answer adds the fields that depend on the time. */
-function jsonOf(record) {
-    const place = pickFields(record, PLACE_FIELDS);
-    place.id = record.providerId;
-    place.priceLevel ??= null;
-    place.hoursText = record.hoursText;
-    return JSON.stringify(place).slice(0, -1);
-}
-
-function packSchedules(records) {
-    const { ids, values } = numbered(records.map(({ schedule }) => schedule));
-    const stepLists = values.map((schedule) =>
-        schedule ? [...schedule.steps.slice(schedule.start, schedule.end)] : [],
-    );
+function packSchedules(schedules) {
+    const { ids, values } = numbered(schedules);
+    const stepLists = values.map((schedule) => schedule?.steps.slice(schedule.start, schedule.end) ?? []);
     return {
         ids,
-        steps: new Int32Array(stepLists.flat()),
+        steps: concatenated(Int32Array, stepLists),
         starts: startsOf(stepLists.map((steps) => steps.length)),
         dates: values.map((schedule) => (schedule?.dates.length > 1 ? schedule.dates : null)),
     };
 }
 
-export function packTile(cell, records, year) {
-    const texts = records.map(jsonOf);
-    const vectors = new Int32Array(3 * records.length);
-    records.forEach((record, row) => vectors.set(toVector(record).map(Math.round), 3 * row));
-    const rowLists = CATEGORY_IDS.map((id) =>
-        [...records.keys()].filter((row) => records[row].categories.includes(id)),
-    );
-    const meritLists = rowLists.map((rows, at) => rows.map((row) => meritOf(records[row], CATEGORY_IDS[at], year)));
+/** A listing is a place in one of its categories. They run category by category. */
+function packListings(records, places, year) {
+    const rowLists = CATEGORY_IDS.map(() => []);
+    records.forEach(({ categories }, row) => categories.forEach((id) => rowLists[CATEGORY_IDS.indexOf(id)].push(row)));
+    const meritLists = rowLists.map((rows, at) => rows.map((row) => meritOf(places[row], CATEGORY_IDS[at], year)));
+    return {
+        starts: startsOf(rowLists.map((rows) => rows.length)),
+        rows: concatenated(Uint32Array, rowLists),
+        merits: concatenated(Float32Array, meritLists),
+    };
+}
 
+export function packTile(cell, records, year) {
+    const places = records.map(placeOf);
+    // An answer adds the fields that depend on the time, and then the closing brace.
+    const texts = places.map((place) => JSON.stringify(place).slice(0, -1));
+    const mustHavesOf = (place) => mustHaveBits(MUST_HAVE_IDS.filter((id) => MUST_HAVES[id].passes(place)));
     return {
         middle: middleOfCell(cell),
         json: new TextEncoder().encode(texts.join('')),
         jsonStarts: startsOf(texts.map((text) => Buffer.byteLength(text))),
-        vectors,
-        chains: new Int32Array(records.map(({ chain }) => (chain ? crc32(chain) : 0))),
-        mustHaves: new Uint8Array(
-            records.map((record) => mustHaveBits(MUST_HAVE_IDS.filter((id) => hasAll(record, [id])))),
-        ),
-        profiles: numbered(records.map((record) => `${profileKey(record)} ${Boolean(record.notable)}`)),
+        vectors: concatenated(Int32Array, places.map(toVector)),
+        chains: new Int32Array(places.map(({ chain }) => (chain ? crc32(chain) : 0))),
+        mustHaves: new Uint8Array(places.map(mustHavesOf)),
+        profiles: numbered(places.map((place) => `${profileKey(place)} ${Boolean(place.notable)}`)),
         zones: numbered(records.map(({ zone }) => zone)),
-        schedules: packSchedules(records),
-        // A listing is a place in one of its categories. They run category by category.
-        listings: {
-            starts: startsOf(rowLists.map((rows) => rows.length)),
-            rows: new Uint32Array(rowLists.flat()),
-            merits: new Float32Array(meritLists.flat()),
-        },
+        schedules: packSchedules(records.map(scheduleOf)),
+        listings: packListings(records, places, year),
     };
 }

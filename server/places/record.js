@@ -1,12 +1,13 @@
 // A record is a place as it is stored, whichever map it came from.
 import { Place } from '../../rules/shapes.js';
+import { compileHours } from '../hours/compile.js';
 
 const WORKED_OUT = ['id', 'hoursText', 'fetchedAt', 'utcOffsetMinutes', 'openNow', 'openSpans', 'unknownSpans'];
 
 /** The fields of a Place that are served just as they are stored. */
-export const PLACE_FIELDS = Object.keys(Place.entries).filter((field) => !WORKED_OUT.includes(field));
+const PLACE_FIELDS = Object.keys(Place.entries).filter((field) => !WORKED_OUT.includes(field));
 
-export const RECORD_FIELDS = [
+const RECORD_FIELDS = [
     ...PLACE_FIELDS,
     // Where it is dealt.
     'categories',
@@ -19,11 +20,24 @@ export const RECORD_FIELDS = [
     'isClosed',
 ];
 
-/** Those of the fields that have a value. */
-export function pickFields(record, fields) {
+function pick(record, fields) {
     const picked = {};
     for (const field of fields) if (record[field] !== undefined) picked[field] = record[field];
     return picked;
+}
+
+export const storedPartOf = (record) => pick(record, RECORD_FIELDS);
+
+/** Its compiled hours, or null. Only a record from a version-1 file comes with a `schedule`. */
+export const scheduleOf = ({ hours, schedule }) => (hours ? compileHours(hours) : schedule) ?? null;
+
+/** The record's Place, without the fields that depend on the time. */
+export function placeOf(record) {
+    const place = pick(record, PLACE_FIELDS);
+    place.id = place.providerId;
+    place.priceLevel ??= null;
+    place.hoursText = scheduleOf(record)?.lines ?? null;
+    return place;
 }
 
 export const isStarter = ({ providerId }) => providerId.startsWith('starter:');

@@ -4,7 +4,7 @@ import { enclose, overlap, widen } from './area.js';
 import { mergeCensuses } from './census.js';
 import { listRegions } from './folder.js';
 import { PLACE_FILE_EXTENSION, encodePlaceFile } from './placeFile.js';
-import { lowerBound, sortedTogether } from './lists.js';
+import { concatenated, lowerBound } from './lists.js';
 
 // An area is drawn round places, so two extracts of one village need not quite meet.
 const SAME_AREA_M = 500;
@@ -106,7 +106,7 @@ export function createRegionWriter(directory, scratchDir) {
         for (const batch of batches) {
             batch.census.cells.forEach((cell, at) => (blockSizes[lowerBound(census.cells, cell)] += batch.sizes[at]));
         }
-        const idTable = sortedTogether(BigUint64Array, each('idTable'));
+        const idTable = concatenated(BigUint64Array, each('idTable')).sort();
         const blocks = gatherBlocks(spill, batches, census.cells, blockSizes);
 
         const draft = join(scratchDir, 'region.draft');

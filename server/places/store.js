@@ -1,6 +1,5 @@
 // The places of one folder and the starter set, merged and corrected. A store blocks while it reads, so the backend keeps
 // its own in another thread (storeThread.js). Commands use one directly.
-import { compileHours } from '../hours/compile.js';
 import { EVERYWHERE, enclose, widen } from './area.js';
 import { survey } from './batch.js';
 import { mergeCensuses } from './census.js';
@@ -10,6 +9,7 @@ import { areaOfCell, groupByCell } from './grid.js';
 import { idTableOf } from './idTable.js';
 import { inOnlyOne } from './lists.js';
 import { SAME_ID_RADIUS_M, findMerged, mergeCell } from './merge.js';
+import { scheduleOf } from './record.js';
 import Region from './Region.js';
 import { readStarterRecords } from './starter.js';
 
@@ -24,11 +24,7 @@ function starterRegion() {
     });
 }
 
-/** Only a record from a version-1 file comes with its `schedule`. */
-function withSchedule(record) {
-    const schedule = (record.hours ? compileHours(record.hours) : record.schedule) ?? null;
-    return { ...record, schedule, hoursText: schedule?.lines ?? null };
-}
+const withHoursText = (record) => ({ ...record, hoursText: scheduleOf(record)?.lines ?? null });
 
 export class Store {
     #directory;
@@ -81,12 +77,10 @@ export class Store {
         );
     }
 
-    /** The records that are served from a cell, each with its `schedule` and `hoursText`. */
+    /** The records that are served from a cell. */
     recordsIn(cell) {
         const records = mergeCell(cell, this.#regions).map(({ record }) => record);
-        return this.#corrections
-            .applyTo(cell, records, (id) => findMerged(id, this.#regions)?.record)
-            .map(withSchedule);
+        return this.#corrections.applyTo(cell, records, (id) => findMerged(id, this.#regions)?.record);
     }
 
     /** Every record that is served in the cells of a region, given by its header, or else everywhere. */
@@ -94,13 +88,13 @@ export class Store {
         const { cells } = header
             ? this.#regions.find((region) => region.header.file === header.file).census
             : this.census();
-        for (const cell of cells) yield* this.recordsIn(cell);
+        for (const cell of cells) yield* this.recordsIn(cell).map(withHoursText);
     }
 
     /** The record that answers to an id, as it is before corrections and with the name of its `region`, or null. */
     find(id) {
         const found = findMerged(id, this.#regions);
-        return found ? { ...withSchedule(found.record), region: found.region.header.name } : null;
+        return found ? { ...withHoursText(found.record), region: found.region.header.name } : null;
     }
 
     close() {
