@@ -95,6 +95,8 @@ export default {
         emoji: '🍹',
     },
     wine: { label: 'Wine', interest: 3, hooks: ['with wine to pour', 'with a wine list'], emoji: '🍷' },
+    happy_hour: { label: 'Happy hour', interest: 5, hooks: ['has a happy hour'] },
+    own_bar: { label: 'Has a bar', interest: 3, hooks: ['with its own bar', 'with a drinks counter'] },
     pub_games: {
         label: 'Games',
         interest: 7,

@@ -82,6 +82,27 @@ export default {
         hooks: ['on a car-free street', 'on a pedestrian lane'],
         emoji: '🚶',
     },
+    by_park: {
+        label: 'By a park',
+        interest: 4,
+        hooks: ['right by a park', 'with greenery next door'],
+        modifiers: ['Parkside'],
+        emoji: '🌳',
+    },
+    down_an_alley: {
+        label: 'Down an alley',
+        interest: 5,
+        hooks: ['down an alley', 'tucked into a back lane'],
+        modifiers: ['Backstreet'],
+    },
+    upstairs: {
+        label: 'Upstairs',
+        interest: 3,
+        hooks: ['on an upper floor', 'found upstairs'],
+        modifiers: ['Upstairs'],
+    },
+    by_landmark: { label: 'By a landmark', interest: 3, hooks: ['steps from a landmark', 'near a noted sight'] },
+    by_station: { label: 'By a station', interest: 2, hooks: ['steps from a station', 'handy for the train'] },
     lit: {
         label: 'Lit at night',
         interest: 6,

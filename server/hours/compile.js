@@ -74,5 +74,3 @@ function compile(text) {
 
 /** The Schedule of hours in standard spelling, as `readHours` gives them, or null when they tell nothing for sure. */
 export const compileHours = memoize(CACHED_STRINGS, compile);
-
-export const isNeverOpen = (text) => Boolean((compileHours(text) ?? compileHours(text.toLowerCase()))?.isNeverOpen);

@@ -1,80 +1,108 @@
 import { metresBetween } from '../../rules/geo.js';
-import { KINDS } from '../../rules/kinds.js';
-import { nameWords, ownWords } from '../places/twins.js';
-import { isKnownBrand } from './brands/knownBrands.js';
+import { kindOf } from '../../rules/kinds.js';
+import { nameWords, withoutKindWords } from '../places/twins.js';
+import { addTo } from './addTo.js';
+import { knownBrand } from './brands/knownBrands.js';
+import { indexNearby } from './nearby.js';
+import { tileAt } from './tiles.js';
 
-// Further apart than this, two places called "Bella Italia" are more likely a coincidence.
-const NAMESAKE_REACH_M = 25000;
+// Nearer than this, namesakes are one house. Further, two places called "Bella Italia" are more likely a coincidence.
+const [SAME_HOUSE_M, NAMESAKE_REACH_M] = [100, 25000];
+const WITNESSES_A_TILE = 3;
+const BRAND_WORDS = 3;
 const BRANCH_NAME = /\s\S+[^本商飯書茶理]店$/;
 const BRANCH_PAGE = /\/(locations?|stores|branches|filialen?|standorte?)[/.]/i;
-const BUSINESS_KINDS = /_shop$|^(bookshop|cinema|escape_room|arcade)$/;
+const PASTIME_CHAINS = ['cinema', 'escape_room', 'arcade'];
+const BRAND_MARK = 'brand:';
 
-const wholeKey = (name) => nameWords(name).join('');
-const isBusiness = ({ types: [kind] }) => KINDS[kind].isVenue || BUSINESS_KINDS.test(kind);
+// A claim is the `key` of a chain, with a `rank` that says how sure and how large the chain is.
+const [NAMESAKE, BRAND, WORLD_BRAND] = [0, 1, 2];
+const strongestFirst = (a, b) => b.rank - a.rank || (a.key < b.key ? -1 : Number(a.key > b.key)) || a.lat - b.lat;
+
+const isBusiness = (kind) => kind.isVenue || kind.isShop || PASTIME_CHAINS.includes(kind.id);
 
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
-const chainKey = (brand) => ownWords(brand).join('') || wholeKey(brand);
-
-/** The key of the chain that a place's own tags put it in: by a brand, or a branch's name or web page. */
-export function declaredChain(tags, kind, country) {
-    const isBranch =
-        tags.brand ||
-        tags['brand:wikidata'] ||
-        tags.branch ||
-        (KINDS[kind].isVenue && isKnownBrand(tags.name, country)) ||
-        BRANCH_NAME.test(tags.name) ||
-        BRANCH_PAGE.test(tags.website);
-    return isBranch ? chainKey(tags.brand ?? tags.name.replace(BRANCH_NAME, '')) : undefined;
+function chainKey(brand) {
+    const words = nameWords(brand);
+    return withoutKindWords(words).join('') || words.join('');
 }
 
-/** What a place would have in common with another branch: a name, or a website named after its first words. */
-function marksOf({ name, nameEn, types: [kind], website }) {
-    const words = ownWords(name);
-    if (words.length === 0) return [];
-    const host = website && new URL(website).hostname.replace(/^www\./, '');
-    return [
-        wholeKey(name),
-        nameEn && wholeKey(nameEn),
-        `${kind}:${words.join('')}`,
-        words[0].length > 2 && host?.includes(words[0]) && host,
-    ].filter(Boolean);
+/**
+ * Puts a record in the chain that it declares: by its name or web page, or by the map's word that it `isBranch`, perhaps
+ * of a `brand` with the Wikidata item `brandId`.
+ */
+export function declareChain(record, { isBranch, brand, brandId, country }) {
+    const { name, website } = record;
+    const known = knownBrand(brandId, brand ?? (kindOf(record).isVenue ? name : ''), country);
+    if (!isBranch && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return record;
+    const chain = chainKey(known?.name ?? brand ?? name.replace(BRANCH_NAME, ''));
+    return { ...record, chain, types: known?.isWorldwide ? [...record.types, 'world_chain'] : record.types };
+}
+
+export function claimOf({ name, chain, types }) {
+    if (!chain) return { key: chainKey(name), rank: NAMESAKE };
+    return { key: chain, rank: types.includes('world_chain') ? WORLD_BRAND : BRAND };
 }
 
 /** "Pizza Express Euston" starts with a brand. For a venue one word is too little: "Paul's Place" is no branch. */
-function leadingBrand({ name, types: [kind] }, brands) {
-    const words = ownWords(name);
-    return words
-        .map((_, at) => words.slice(0, at + 1).join(''))
-        .find((key, at) => brands.has(key) && (at > 0 || !KINDS[kind].isVenue));
+function leadingBrands(words, kind) {
+    const leads = words.slice(0, BRAND_WORDS).map((_, at) => words.slice(0, at + 1).join(''));
+    return kind.isVenue ? leads.slice(1) : leads;
 }
 
-function groupByMark(records) {
-    const groups = new Map();
-    for (const record of records) {
-        for (const mark of new Set(marksOf(record))) {
-            if (groups.has(mark)) groups.get(mark).push(record);
-            else groups.set(mark, [record]);
-        }
-    }
-    return [...groups.values()].filter((group) => group.length > 1);
+/** What a business would have in common with another branch: a name, a brand, or a website named after its first word. */
+export function marksOf(record) {
+    if (record.isClosed || !isBusiness(kindOf(record))) return [];
+    const { name, nameEn, chain, website } = record;
+    const allWords = nameWords(name);
+    const words = withoutKindWords(allWords);
+    if (words.length === 0) return [];
+    const host = website?.split('/')[2].replace(/^www\./, '');
+    return [
+        allWords.join(''),
+        nameEn && nameWords(nameEn).join(''),
+        `${record.types[0]}:${words.join('')}`,
+        words[0].length > 2 && host?.includes(words[0]) && host,
+        ...(chain ? [chain] : leadingBrands(words, kindOf(record))).map((key) => BRAND_MARK + key),
+    ].filter(Boolean);
 }
 
-/** Gives a `chain` to the branches that no brand tag marked, and takes every chain out of Date Night. */
-export function markChains(records) {
-    const businesses = records.filter(isBusiness);
-    const brands = new Set(businesses.map(({ chain }) => chain).filter(Boolean));
-    for (const record of businesses) record.chain ??= leadingBrand(record, brands);
-
-    for (const group of groupByMark(businesses)) {
-        const key = group.find(({ chain }) => chain)?.chain ?? chainKey(group[0].name);
-        const hasNeighbour = (one) =>
-            group.some((other) => other !== one && metresBetween(one, other) < NAMESAKE_REACH_M);
-        for (const record of group) if (!record.chain && (brands.has(key) || hasNeighbour(record))) record.chain = key;
+/** A few to speak for each tile, so that thousands of namesakes cost no more each than two. */
+function witnessesAmong(businesses) {
+    const byTile = new Map();
+    for (const business of businesses.toSorted(strongestFirst)) {
+        const chosen = byTile.get(tileAt(business)) ?? [];
+        const isNewHouse = chosen.every((other) => metresBetween(business, other) > SAME_HOUSE_M);
+        if (chosen.length < WITNESSES_A_TILE && isNewHouse) addTo(byTile, tileAt(business), business);
     }
+    return [...byTile.values()].flat();
+}
 
-    // On a branded branch, a link is far more often the brand's than its own.
-    for (const record of businesses) if (brands.has(record.chain)) record.notable = undefined;
-    for (const record of records)
-        if (record.chain) record.categories = record.categories.filter((id) => id !== 'date_night');
-    return records.filter(({ categories }) => categories.length > 0);
+/** Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be branches. */
+export function* chainsAmong(businesses, mark) {
+    const witnesses = mark.startsWith(BRAND_MARK) ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
+    const witnessesNear = indexNearby(witnessesAmong(witnesses));
+    for (const business of businesses) {
+        if (business.rank >= BRAND) continue;
+        const isBranch = (other) => {
+            const apartM = metresBetween(business, other);
+            return apartM < NAMESAKE_REACH_M && (apartM > SAME_HOUSE_M || other.rank >= BRAND);
+        };
+        const branches = witnessesNear(business, NAMESAKE_REACH_M).filter(isBranch);
+        if (branches.length > 0) yield [business, [business, ...branches].sort(strongestFirst)[0]];
+    }
+}
+
+/** A record in its own chain, or in the strongest of the `claims` on it. No chain is a Date Night. */
+export function asBranch(record, claims) {
+    const claim = record.chain ? claimOf(record) : claims?.sort(strongestFirst)[0];
+    if (!claim) return record;
+    return {
+        ...record,
+        chain: claim.key,
+        types: claim.rank === WORLD_BRAND ? [...new Set([...record.types, 'world_chain'])] : record.types,
+        categories: record.categories.filter((id) => id !== 'date_night'),
+        // On a branded branch, a link is far more often the brand's than its own.
+        notable: claim.rank >= BRAND && isBusiness(kindOf(record)) ? undefined : record.notable,
+    };
 }

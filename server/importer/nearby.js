@@ -1,13 +1,20 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import Flatbush from 'flatbush';
+import { METRES_PER_DEGREE, narrowingAt } from './tiles.js';
 
-// A search measures every point of each leaf that it opens, so small leaves suit searches for a few neighbours.
-const LEAF_SIZE = 12;
+const boxOfPoint = ({ lat, lng }) => ({ west: lng, south: lat, east: lng, north: lat });
 
-/** Indexes `{ lat, lng }` points. The function returned gives the indexes of those around a point, nearest first. */
-export function indexPoints(points) {
-    const index = new KDBush(points.length, LEAF_SIZE);
-    for (const { lat, lng } of points) index.add(lng, lat);
+/** Gives a search for the items whose boxes come within about `reachM` of a point. It may find some beyond that. */
+export function indexNearby(items, boxOf = boxOfPoint) {
+    if (items.length === 0) return () => [];
+    const index = new Flatbush(items.length);
+    for (const item of items) {
+        const { west, south, east, north } = boxOf(item);
+        index.add(west, south, east, north);
+    }
     index.finish();
-    return ({ lat, lng }, radiusM, limit = Infinity) => around(index, lng, lat, limit, radiusM / 1000);
+    return ({ lat, lng }, reachM) => {
+        const up = reachM / METRES_PER_DEGREE;
+        const across = up / narrowingAt(lat);
+        return index.search(lng - across, lat - up, lng + across, lat + up).map((at) => items[at]);
+    };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { importTags, tagsOf } from '../support/osmMap.js';
+import { phoneOf } from '../../server/importer/osm/contact.js';
+import { createMap, importTags, tagsOf } from '../support/osmMap.js';
 
 const importCafe = async (tags, town) => (await importTags([{ amenity: 'cafe', ...tags }], town))[0];
 
@@ -31,6 +32,11 @@ test('only http and https websites are kept', async () => {
         'https://example.com/menu': 'https://example.com/menu',
         ' www.example.com ': 'http://www.example.com/',
         'HTTPS://Example.com/a b;https://example.org': 'https://example.com/a%20b',
+        'https://c.example/shop;id=42': 'https://c.example/shop;id=42',
+        'https://a.example https://b.example': 'https://a.example/',
+        'a.example/menu b.example': 'http://a.example/menu',
+        'a.example;b.example': 'http://a.example/',
+        'https://a.example/lunch menu.pdf': 'https://a.example/lunch%20menu.pdf',
         'javascript:alert(1)': undefined,
         'tel:5550100': undefined,
         'hello@example.com': undefined,
@@ -42,27 +48,63 @@ test('only http and https websites are kept', async () => {
 });
 
 test('one number that can be dialled is kept', async () => {
-    const cases = {
-        '+1 202 555 0100': '+1 202 555 0100',
-        '(202) 555‐0100': '(202) 555-0100',
-        '202.555.0100; 202.555.0101': '202.555.0100',
-        '+1 202 5550100 / +1 202 5550101': '+1 202 5550100',
-        '+1 202 5550100, +1 202 5550101': '+1 202 5550100',
-        '+1 202 5550100 ext. 12': '+1 202 5550100',
-        '０３-５５５５-０１００': '03-5555-0100',
-        '*#06#': undefined,
-        'https://example.com/123456': undefined,
-    };
-    for (const [phone, kept] of Object.entries(cases)) assert.equal((await importCafe({ phone })).phone, kept);
+    const cases = [
+        ['US', '(202) 555‐0100', '+12025550100'],
+        ['US', '202.555.0100; 202.555.0101', '+12025550100'],
+        ['US', '+1 202 5550100 / +1 202 5550101', '+12025550100'],
+        ['US', 'Tel. +1 202 5550100, +1 202 5550101', '+12025550100'],
+        ['US', '+1 202 5550100 ext. 12', '+12025550100'],
+        ['GB', '\u202a+44 (0)20 7946 0000\u202c', '+442079460000'],
+        ['GB', '(+44) 20 7946 0000/01', '+442079460000'],
+        ['DE', '+49 341 / 5550101', '+493415550101'],
+        ['DE', '0341/555 01-01', '+493415550101'],
+        ['DE', '0341 5550101 0341 5550102', '+493415550101'],
+        ['DE', '+49 341 55501 / 55502', '+4934155501'],
+        ['DE', '0341 55501 0341 55502', '+4934155501'],
+        ['RU', '+7 812 3131061-209', '+78123131061'],
+        ['JP', '０３-５５５５-０１００', '+81355550100'],
+        ['US', '555-0100', undefined],
+        ['US', '*#06#', undefined],
+        ['US', 'https://example.com/123456', undefined],
+    ];
+    for (const [country, phone, kept] of cases) {
+        assert.equal((await importCafe({ phone }, { name: 'Testbury', country })).phone, kept, phone);
+    }
 });
 
-test('an English name stands only beside a name in another script', async () => {
+test('near a border, a number gains no country code', () => {
+    assert.equal(
+        phoneOf({ phone: '03 88 55 50 10' }, 'DE', () => true),
+        '0388555010',
+    );
+});
+
+test('a place has one name, in whichever language it was given', async () => {
+    const cases = [
+        [{ 'name:en': 'Moon Cafe' }, 'Moon Cafe'],
+        [{ name: ' ', 'name:fr': 'Café Lune' }, 'Café Lune'],
+        [{ name: 'Blue Door;Porte Bleue' }, 'Blue Door'],
+    ];
+    for (const [tags, name] of cases) {
+        const map = createMap();
+        map.node({ amenity: 'cafe', ...tags });
+        assert.equal((await map.records())[0].name, name);
+    }
+});
+
+test('a name in another script gets a Latin line where one can be made correctly', async () => {
     const cases = [
         ['name=Синий кит, name:en=Blue Whale', 'Blue Whale'],
         ['name=青い鯨, int_name=Aoi Kujira', 'Aoi Kujira'],
         ['name=青い鯨 (Blue Whale), name:en=Blue whale', undefined],
         ['name=Cá Voi Xanh, name:en=Blue Whale', undefined],
-        ['name=Синий кит', undefined],
+        ['name=Синий кит', 'Siniy kit'],
+        ['name=ЩИ & Café', 'SHCHI & Café'],
+        ['name=Φάλαινα', 'Falaina'],
+        ['name=青い鯨, name:ja-Latn=Aoi Kujira', 'Aoi Kujira'],
+        ['name=青い鯨;Blue Whale', 'Blue Whale'],
+        ['name=青い鯨', undefined],
+        ['name=الحوت', undefined],
     ];
     for (const [tags, nameEn] of cases) assert.equal((await importCafe(tagsOf(tags))).nameEn, nameEn);
 });

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { KINDS } from '../../rules/kinds.js';
-import { createMap, importTags, square, tagsOf } from '../support/osmMap.js';
+import { createMap, importOne, importTags, square, tagsOf } from '../support/osmMap.js';
 
-const importOne = async (text) => (await importTags([tagsOf(text)]))[0];
 const namesIn = async (map) => (await map.records()).map(({ name }) => name).sort();
 
 const KEPT = [
@@ -22,6 +21,13 @@ const KEPT = [
     ['amenity=theatre', 'theatre', 'date_night', 'indoor', null],
     ['amenity=theatre, theatre:type=open_air', 'theatre', 'date_night', 'outdoor', null],
     ['leisure=park', 'park', 'touch_grass', 'outdoor', 0],
+    ["leisure=park, name=Parc de l'Hôtel de Ville", 'park', 'touch_grass', 'outdoor', 0],
+    ['leisure=park, name=Parc communal', 'park', 'touch_grass', 'outdoor', 0],
+    ['leisure=park, name=Parc de la Jeunesse', 'park', 'touch_grass', 'outdoor', 0],
+    ['leisure=park, name=Jardín Botánico', 'botanical_garden', 'touch_grass date_night big_brain', 'outdoor', null],
+    ['shop=books, name=Young Adult Books', 'bookshop', 'big_brain', 'indoor', null],
+    ['leisure=sports_centre, sport=axe_throwing', 'axe_throwing', 'get_weird date_night', 'indoor', null],
+    ['place=square, wikidata=Q1', 'square', 'touch_grass', 'outdoor', 0],
     ['leisure=garden, fee=yes', 'garden', 'touch_grass date_night', 'outdoor', null],
     ['tourism=viewpoint', 'viewpoint', 'touch_grass date_night', 'outdoor', 0],
     ['tourism=viewpoint, name=Zed Tower', 'tower', 'big_brain date_night', 'outdoor', null],
@@ -41,6 +47,11 @@ const LEFT_OUT = [
     'amenity=restaurant, name= ',
     'amenity=bank',
     'amenity=nightclub, name=Zed Strip Club',
+    'amenity=nightclub;stripclub',
+    'amenity=cinema, name=Starlite Adult Cinema',
+    'amenity=cinema, name=Erotikkino Zed',
+    'amenity=cinema, cinema:genre=porn',
+    'shop=books, books=erotic',
     'historic=memorial, wikidata=Q1',
     'historic=memorial, memorial=blue_plaque, tourism=attraction, wikidata=Q1',
     'tourism=artwork, artwork_type=bust',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { metresBetween } from '../../rules/geo.js';
-import { encloses, shapeOf } from '../../server/importer/shape.js';
+import { encloses, shapeOf } from '../../server/importer/osm/shape.js';
 import { createMap, square } from '../support/osmMap.js';
 
 const PARK = { leisure: 'park', name: 'Zed Park' };
@@ -41,7 +41,7 @@ test('a multipolygon is put together from its ways, and placed outside its hole'
 });
 
 test('a file that lists its parts after the whole is read all the same', async () => {
-    const map = createMap({ lat: 10, lng: 20 }, ['relation', 'way', 'node']);
+    const map = createMap({ lat: 10, lng: 20 }, { typeOrder: ['relation', 'way', 'node'] });
     await assertOnlyPlace(map, map.relation(PARK, [map.way({}, square(200))]), [0, 0]);
 });
 
@@ -86,8 +86,8 @@ test('the point of any star-shaped outline, anywhere, lies inside it', () => {
             const angle = 0.1 + (2 * Math.PI * at) / lengths.length;
             return pointAt([length * Math.cos(angle), length * Math.sin(angle)]);
         });
-        const shape = shapeOf([[...ring, ring[0]]]);
-        return encloses(shape, shape.point) && !encloses(shape, pointAt([2100, 0]));
+        const shape = shapeOf([Float64Array.from([...ring, ring[0]].flatMap(({ lng, lat }) => [lng, lat]))], true);
+        return encloses(shape, shape) && !encloses(shape, { ...shape, lat: pointAt([0, 2100]).lat });
     };
     fc.assert(fc.property(radii, origins, holdsItsPoint), { seed: 3 });
 });

@@ -13,6 +13,7 @@ const barWhose = (key) => (text) => ({ amenity: 'bar', [key]: text });
 
 test('a name that says the place has closed', async () => {
     const closed = `Zed (closed)|Zed [CLOSED]|Zed - Closed|CLOSED: Zed|Closed - Zed|Zed CLOSED|Zed *closed*|vacant
+        |CLOSED Tern Cafe|GESCHLOSSEN Zed|Zed FERMÉ
         |Zed (Permanently closed)|Zed temporarily closed|Zed (closed 2019)|Zed (closed for renovation)|Zed (now closed)
         |Zed (former)|Zed (disused)|Zed (coming soon)|Zed (fermé)|Zed fermé définitivement|Zed (cerrado)|Zed (tancat)
         |Zed - chiuso|Zed (dauerhaft geschlossen)|Zed (fechado)|Зет (закрыто)|Зет временно закрыт|ゼット（閉店）|【休業中】ゼット`;
@@ -20,6 +21,9 @@ test('a name that says the place has closed', async () => {
         'Behind Closed Doors',
         'The Closed Loop',
         'La Ferme',
+        'LA FERME',
+        'Members Only',
+        'Closed Loop Brewing',
         'Enclosed',
         'Zed (former Bank)',
         'Sabor do Cerrado',
@@ -51,8 +55,16 @@ test('a remark that the place has closed or is for insiders', async () => {
         'Closed in May 2021',
         'Temporarily closed. Fire damage.',
         'Students and guests only',
+        'Nice terrace, members only',
+        'Only open to employees',
     ];
-    const open = ['Closed on Mondays', 'The terrace is closed in winter', 'Popular with students'];
+    const open = [
+        'Closed on Mondays',
+        'The terrace is closed in winter',
+        'Popular with students',
+        'Friendly staff, cash only',
+        'Parking for staff only',
+    ];
     assert.deepEqual(await survivors([...closed, ...open], barWhose('note')), open);
 });
 
@@ -64,6 +76,10 @@ test('tags for a place that is gone or not yet there', async () => {
         'disused:amenity=bar',
         'shop=vacant',
         'end_date=2024-03',
+        'end_date=yes',
+        'end_date=~2019',
+        'status=inactive',
+        'operational_status=Temporarily closed',
         'opening_date=2027',
         'construction=yes',
     ];
@@ -101,4 +117,35 @@ test('the unmarked double of a private or closed place goes with it', async () =
     map.way({ amenity: 'pub', name: 'The Zed', building: 'yes' }, square(20, [500, 0]));
     map.node({ amenity: 'pub', name: 'The Zed', opening_hours: 'closed' }, [505, 0]);
     assert.deepEqual(await map.records(), []);
+});
+
+test('a kitchen that a player cannot walk into', async () => {
+    const barred = ['delivery=only', 'fast_food=cafeteria', 'name=Staff Canteen'];
+    const open = ['delivery=yes', 'fast_food=cafeteria, access=yes', 'name=The Canteen'];
+    assert.deepEqual(
+        await survivors([...barred, ...open], (text) => ({ amenity: 'fast_food', ...tagsOf(text) })),
+        open,
+    );
+});
+
+test('a place that is gone is handed on as a closure, under the name that it had', async () => {
+    const cases = {
+        'amenity=cafe, name=Zed, disused=yes': [['Zed', 'cafe']],
+        'amenity=cafe, name=CLOSED Zed': [['Zed', 'cafe']],
+        'amenity=cafe, name=Zed (permanently closed)': [['Zed', 'cafe']],
+        'disused:amenity=pub, name=Zed': [['Zed', 'pub']],
+        'was:amenity=restaurant, was:name=Zed, shop=clothes, name=Quill': [['Zed', 'restaurant']],
+        'was:amenity=restaurant, shop=clothes, name=Quill': [[undefined, 'restaurant']],
+        'shop=vacant': [[undefined, undefined]],
+        'disused:amenity=bank, name=Zed': [],
+    };
+    for (const [tags, expected] of Object.entries(cases)) {
+        const map = createMap();
+        map.node(tagsOf(tags));
+        assert.deepEqual(
+            (await map.closures()).map(({ name, types }) => [name, types?.[0]]),
+            expected,
+            tags,
+        );
+    }
 });

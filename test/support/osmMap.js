@@ -1,11 +1,11 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { EARTH_RADIUS_M, RADIANS } from '../../rules/geo.js';
-import { importPlaces } from '../../server/importer/importPlaces.js';
+import { RADIANS } from '../../rules/geo.js';
+import { recordsIn } from '../../server/importer/recordsIn.js';
+import { METRES_PER_DEGREE } from '../../server/importer/tiles.js';
 import { encodeOsmPbf } from './osmPbf.js';
+import { createFolder } from './placesDir.js';
 
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 const STREET_GAP_M = 300;
 
 /** Reads "amenity=cafe, name=Zed" as tags. */
@@ -17,13 +17,17 @@ export function square(sideM, [east, north] = [0, 0]) {
     return [-1, 1, 1, -1, -1].map((x, at) => [east + x * half, north + (at === 2 || at === 3 ? half : -half)]);
 }
 
-/** Draws a made-up map. Positions are `[east, north]` in metres from `origin`. */
-export function createMap(origin = { lat: 10, lng: 20 }, typeOrder) {
+/**
+ * Draws a made-up map. Positions are `[east, north]` in metres from `origin`, where by default four of an import's tiles meet.
+ * `layout` is for encodeOsmPbf.
+ */
+export function createMap(origin = { lat: 10, lng: 20 }, layout) {
     const entities = [];
     let lastId = 0;
 
     function add(entity) {
-        const added = { ...entity, id: ++lastId, providerId: `osm:${entity.type}/${lastId}` };
+        const { type, id = ++lastId } = entity;
+        const added = { ...entity, id, providerId: `osm:${type}/${id}` };
         entities.push(added);
         return added;
     }
@@ -33,25 +37,28 @@ export function createMap(origin = { lat: 10, lng: 20 }, typeOrder) {
         return { lat: origin.lat + north / METRES_PER_DEGREE, lng: lng > 180 ? lng - 360 : lng };
     }
 
-    const node = (tags, position = [0, 0]) => add({ type: 'node', tags, ...pointAt(position) });
-    const way = (tags, line) => add({ type: 'way', tags, refs: line.map((position) => node({}, position).id) });
+    const node = (tags, position = [0, 0], more) => add({ type: 'node', tags, ...pointAt(position), ...more });
+    const way = (tags, line, more) =>
+        add({ type: 'way', tags, refs: line.map((position) => node({}, position).id), ...more });
     const relation = (tags, members) => add({ type: 'relation', tags: { type: 'multipolygon', ...tags }, members });
     const clip = (id) => entities.splice(entities.map((entity) => entity.id).indexOf(id), 1);
-    const save = (path) => writeFile(path, encodeOsmPbf(entities, { typeOrder }));
+    const save = (path) => writeFile(path, encodeOsmPbf(entities, layout));
 
-    async function records(town = { name: 'Testbury', country: 'GB' }) {
-        const folder = await mkdtemp(join(tmpdir(), 'whimbout-map-'));
-        try {
-            const path = join(folder, 'map.osm.pbf');
-            await save(path);
-            return (await importPlaces(path, { nearestTown: () => town, today: '2026-06-15', onProgress() {} }))
-                .records;
-        } finally {
-            await rm(folder, { recursive: true });
-        }
+    async function everyRecord(town = { name: 'Testbury', country: 'GB' }, options) {
+        const path = join(createFolder(), 'map.osm.pbf');
+        await save(path);
+        const towns = { recordsAround: (centre) => [{ ...centre, ...town, state: town.country, population: 1000 }] };
+        return recordsIn(path, { towns, today: '2026-06-15', ...options }).catch((error) => {
+            if (error.message.includes('holds no places')) return [];
+            throw error;
+        });
     }
 
-    return { node, way, relation, clip, pointAt, save, records };
+    const records = async (...how) => (await everyRecord(...how)).filter(({ isClosed }) => !isClosed);
+    const closures = async () => (await everyRecord()).filter(({ isClosed }) => isClosed);
+    const byName = async () => Object.fromEntries((await records()).map((record) => [record.name, record]));
+
+    return { node, way, relation, clip, pointAt, save, records, closures, byName };
 }
 
 /** Imports one node for each set of tags, along a street. Gives their records in order, undefined where left out. */
@@ -61,3 +68,6 @@ export async function importTags(tagSets, town) {
     const records = await map.records(town);
     return nodes.map(({ providerId }) => records.find((record) => record.providerId === providerId));
 }
+
+/** The record of one node, from tags written as for `tagsOf`. */
+export const importOne = async (text, town) => (await importTags([tagsOf(text)], town))[0];

@@ -5,15 +5,16 @@ import Pbf from 'pbf';
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const UNITS_PER_DEGREE = 1e7;
 
+const secondsOf = (date) => (date ? Date.parse(date) / 1000 : 0);
 const deltas = (numbers) => numbers.map((number, at) => number - (numbers[at - 1] ?? 0));
 
-function message(write) {
+export function message(write) {
     const pbf = new Pbf();
     write(pbf);
     return pbf.finish();
 }
 
-function frame(type, content) {
+export function frame(type, content) {
     const blob = message((pbf) => {
         pbf.writeVarintField(2, content.length);
         pbf.writeBytesField(3, deflateSync(content));
@@ -32,6 +33,10 @@ function denseNodes(nodes, stringId) {
     const keysAndValues = nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(stringId), 0]);
     return message((pbf) => {
         pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
+        pbf.writeBytesField(
+            5,
+            message((info) => info.writePackedSVarint(2, deltas(nodes.map(({ edited }) => secondsOf(edited))))),
+        );
         pbf.writePackedSVarint(8, units('lat'));
         pbf.writePackedSVarint(9, units('lng'));
         pbf.writePackedVarint(10, keysAndValues);
@@ -53,25 +58,30 @@ function wayOrRelation({ id, tags = {}, refs, members }, stringId) {
 }
 
 function dataBlock(entities) {
-    const strings = [''];
-    const stringId = (text) => (strings.includes(text, 1) ? strings.indexOf(text, 1) : strings.push(text) - 1);
+    const strings = new Map();
+    const stringId = (text) => strings.get(text) ?? strings.set(text, strings.size + 1).size;
     const group = message((pbf) => {
         if (entities[0].type === 'node') return pbf.writeBytesField(2, denseNodes(entities, stringId));
         for (const entity of entities) pbf.writeBytesField(entity.refs ? 3 : 4, wayOrRelation(entity, stringId));
     });
-    const stringTable = message((pbf) => strings.forEach((text) => pbf.writeStringField(1, text)));
+    const stringTable = message((pbf) => ['', ...strings.keys()].forEach((text) => pbf.writeStringField(1, text)));
     return message((pbf) => {
         pbf.writeBytesField(1, stringTable);
         pbf.writeBytesField(2, group);
     });
 }
 
-/** The bytes of an .osm.pbf file that holds these nodes, ways and relations, a block for each type. */
-export function encodeOsmPbf(entities, { typeOrder = MEMBER_TYPES, features = [] } = {}) {
-    const header = message((pbf) =>
-        ['OsmSchema-V0.6', 'DenseNodes', ...features].forEach((need) => pbf.writeStringField(4, need)),
-    );
-    const groups = typeOrder.map((type) => entities.filter((entity) => entity.type === type));
-    const blocks = groups.filter((group) => group.length > 0).map((group) => frame('OSMData', dataBlock(group)));
-    return Buffer.concat([frame('OSMHeader', header), ...blocks]);
+/** The bytes of an .osm.pbf file that holds these nodes, ways and relations, each type in blocks of its own. */
+export function encodeOsmPbf(entities, { typeOrder = MEMBER_TYPES, features = [], blockSize = 8000, date } = {}) {
+    const header = message((pbf) => {
+        ['OsmSchema-V0.6', 'DenseNodes', ...features].forEach((need) => pbf.writeStringField(4, need));
+        if (date) pbf.writeVarintField(32, secondsOf(date));
+    });
+    const blocks = [frame('OSMHeader', header)];
+    for (const group of typeOrder.map((type) => entities.filter((entity) => entity.type === type))) {
+        for (let at = 0; at < group.length; at += blockSize) {
+            blocks.push(frame('OSMData', dataBlock(group.slice(at, at + blockSize))));
+        }
+    }
+    return Buffer.concat(blocks);
 }

@@ -1,14 +1,26 @@
 import { readFileSync } from 'node:fs';
 import { nameWords } from '../../places/twins.js';
+import { addTo } from '../addTo.js';
 
 const WORLD = '001';
+const WORLDWIDE_FROM_COUNTRIES = 5;
 
-const keyOf = (area, name) => `${area}:${nameWords(name).join('')}`;
-const rows = readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
+const keyOf = (name) => nameWords(name).join('');
+
+const [byId, byName] = [new Map(), new Map()];
+for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     .trim()
-    .split('\n')
-    .map((line) => line.split('\t'));
-const KEYS = new Set(rows.flatMap(([area, ...names]) => names.map((name) => keyOf(area, name))));
+    .split('\n')) {
+    const [codes, id, ...names] = line.split('\t');
+    const areas = codes.split(' ');
+    const brand = { name: names[0], areas, isWorldwide: /\d/.test(codes) || areas.length >= WORLDWIDE_FROM_COUNTRIES };
+    if (id) byId.set(id, brand);
+    for (const name of names) addTo(byName, keyOf(name), brand);
+}
 
-/** Whether a restaurant or bar chain trades under this very name in the country. */
-export const isKnownBrand = (name, country) => KEYS.has(keyOf(country, name)) || KEYS.has(keyOf(WORLD, name));
+/** The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under this very name in the country. */
+export function knownBrand(id, name, country) {
+    return (
+        byId.get(id) ?? byName.get(keyOf(name))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))
+    );
+}

@@ -9,7 +9,7 @@ test('a node and its building are one place, with the facts of both', async () =
     const map = createMap();
     map.node(tagsOf('tourism=gallery, name=Zed Gallery, wikidata=Q1, addr:street=Zed Road'), [5, 5]);
     map.way(
-        tagsOf('tourism=gallery, name=Zed Gallery, opening_hours=24/7, website=example.com, phone=5550100'),
+        tagsOf('tourism=gallery, name=Zed Gallery, opening_hours=24/7, website=example.com, phone=020 7946 0000'),
         square(30),
     );
     const [gallery, ...others] = await map.records();
@@ -25,6 +25,35 @@ test('a place mapped as a pub and as a restaurant is one place', async () => {
         (await map.records()).map(({ chain }) => chain),
         [undefined],
     );
+});
+
+test('a café and a gallery of one name are each in their category, and no chain', async () => {
+    const map = createMap();
+    map.node({ amenity: 'cafe', name: 'Zed' });
+    map.node({ tourism: 'gallery', name: 'Zed', website: 'example.com' }, [20, 0]);
+    map.node({ shop: 'books', name: 'Zed' }, [0, 20]);
+    const records = await map.records();
+    assert.deepEqual([...new Set(records.flatMap(({ categories }) => categories))].sort(), ['big_brain', 'feed_me']);
+    assert.ok(records.every(({ chain }) => !chain));
+});
+
+test("a duplicate across a tile's edge leaves its id and its category with the one that is kept", async () => {
+    const map = createMap();
+    const kept = map.node({ amenity: 'bar', name: 'Zed', website: 'example.com' }, [-10, -10]);
+    const duplicate = map.node({ amenity: 'cafe', name: 'Zed' }, [10, 10]);
+    assert.deepEqual(
+        (await map.records()).map(({ providerId, formerIds, categories }) => [providerId, formerIds, categories]),
+        [[kept.providerId, [duplicate.providerId], ['night_moves', 'feed_me']]],
+    );
+});
+
+test('thousands of names on one spot, and of namesakes far apart, all stay places of their own', async () => {
+    const map = createMap({ lat: 0, lng: 0 });
+    for (let at = 0; at < 2000; at++) {
+        map.node({ amenity: 'cafe', name: `Stall ${at}` }, [500, 500]);
+        map.node({ amenity: 'cafe', name: 'Bella Zed' }, [(at % 100) * 30000, Math.floor(at / 100) * 30000]);
+    }
+    assert.equal((await map.records()).filter(({ chain }) => !chain).length, 4000);
 });
 
 test('two names with one article are one place', async () => {

@@ -18,8 +18,8 @@ function streetLine(street, number, country) {
     return COMMA_BEFORE_NUMBER.has(country) ? `${street}, ${number}` : `${street} ${number}`;
 }
 
-/** An address as it is written where the place is. `town` is the nearest one's `{ name, country }`. */
-export function addressOf(tags, town) {
+/** An address as it is written where the place is, or else what it is near. `town` is the nearest `{ name, country }`. */
+export function addressOf(tags, town, findNearestStreet) {
     const part = (key) => tags[`addr:${key}`]?.trim();
     const country = part('country')?.toUpperCase() ?? town.country;
     const street = part('street') || part('place');
@@ -28,6 +28,6 @@ export function addressOf(tags, town) {
         (country === 'JP' && japaneseAddress(part)) ||
         (street && `${streetLine(street, number, country)}, ${part('city') || town.name}`) ||
         part('full') ||
-        `Near ${town.name}`
+        `Near ${[findNearestStreet()?.split(';')[0], part('city') || town.name].filter(Boolean).join(', ')}`
     );
 }

@@ -1,25 +1,30 @@
-import { fold } from '../../rules/text.js';
+import { fold } from '../../../rules/text.js';
 
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
-/** A regular expression's source for a list of words in folded text. `_` is a space and `*` any further letters. */
-export function anyOf(list) {
+/** Folded text as its words, each with one space on either side. */
+export const spacedWords = (text) => ` ${fold(text)} `.replace(/\P{L}+/gu, ' ');
+
+/** Finds any of a list's words in `spacedWords`. In the list, `_` is a space and `*` any further letters. */
+function patternOf(list) {
     const words = fold(list).match(/\S+/g);
     const spaced = words.filter((word) => !UNSPACED_SCRIPT.test(word)).join('|');
-    const whole = `(?<!\\p{L})(?:${spaced.replaceAll('*', '\\p{L}*').replaceAll('_', '\\P{L}*')})(?!\\p{L})`;
-    return `(?:${[whole, ...words.filter((word) => UNSPACED_SCRIPT.test(word))].join('|')})`;
+    const whole = ` (?:${spaced.replaceAll('*', '[^ ]*').replaceAll('_', ' ?')}) `;
+    return new RegExp([whole, ...words.filter((word) => UNSPACED_SCRIPT.test(word))].join('|'));
 }
 
 // What a name gives away where tags are silent. The tables read these as `@says=topic`.
 const TOPICS = {
-    adult: 'strip_bar centerfold* showgirls strip_club gentlemen_s_club lap_danc* стриптиз* стрип',
+    adult: 'adult adults xxx porn* eroti* sex sexkino peep_show эротич* 成人',
     animals: 'cat_cafe dog_cafe owl_cafe katzencafé café_des_chats котокафе 猫カフェ ねこカフェ ふくろうカフェ',
+    archaeology: 'archaeolog* archeolog* arqueolog* археолог*',
     art: 'art arts arte kunst* художествен* 美術館 アート',
     board_games: 'board_game* game_cafe games_cafe',
+    botany: 'botani* arboretum ботанич* 植物園',
     bridge: 'bridge pont ponte puente brücke мост',
     cabaret: 'cabaret burlesque кабаре',
     casino: 'casino spielbank казино',
-    children: 'child* kids youth kinder* enfant* jeunesse infantil ragazzi детск* юнош* молодежи 児童 こども',
+    children: 'child* kids young youth kinder* enfant* jeunesse infantil ragazzi детск* юнош* молодежи 児童 こども',
     cocktails: 'cocktail* speakeasy coctel* коктейл* カクテル',
     coffee: 'coffee espresso roaster* kaffee* кофе* コーヒー 珈琲',
     concerts: 'concert* philharmon* symphony konzert* auditori* филармон* концерт* капелла',
@@ -29,14 +34,16 @@ const TOPICS = {
     flea: 'flea flohmarkt puces pulci rastro antique* блошин* 蚤の市',
     history: 'history historic* histoire historia stori* geschichte heritage истори* 歴史 郷土',
     hookah: 'hookah shisha кальян*',
+    indoors: 'indoor',
     institution: `universit* universidad* college school campus faculty institut* academy hospital medical student*
         hochschul* univ schule école escuela escola scuola университет* институт* школ* академи* больниц* 大学 学校 病院`,
     jazz: 'jazz джаз* ジャズ',
     juice: 'juice smoothie*',
     karaoke: 'karaoke караоке カラオケ',
     kebabs: 'kebab* döner shawarma',
-    lodging: 'hotel hostel resort communal residents',
+    maritime: 'maritim* naval seaport морской',
     memorial: 'memorial plaque grave denkmal памятник',
+    modern: 'modern* contempora* современн* 現代 近代',
     nature: 'natural zoolog* geolog* oceanograph* naturkunde* зоологи* минералоги*',
     oddities: `illusion* wax torture oddities curiosities selfie toy toys magic upside_down perfum* parfum* anatom* arcade
         pinball parasit* vagina superhero* show иллюзий восковых пыток аномалий анатомии вверх_дном наоборот великан*
@@ -48,25 +55,38 @@ const TOPICS = {
     pitches: 'playground play_area sports_field sports_ground recreation_cent* piscina spielplatz',
     public: `public* pubblica publique branch community municipal* comunal* civica council borough county stadt* bücherei médiathèque
         районная городская публичная 区立 市立 町立 都立 県立 府立`,
+    photography: 'photograph* fotograf* фотограф* 写真',
     quick_food: `fast_food street_food takeaway take_out express snack* canteen cafeteria mensa kantine imbiss buffet deli
         diner bakery burger* kebab gyro* sandwich* bagel* noodle* ramen soup* poke chicken taqueria столовая буфет 食堂
         定食 bento baguette* bowl* roll rolls pho pizza cafe fish_bar frankfurt ラーメン らーめん`,
-    promenade: 'promenade boardwalk esplanade lungomare malecón paseo_marítimo',
+    promenade:
+        'promenade boardwalk esplanade riverwalk river_walk embankment quai lungomare lungolago malecón paseo passeig набережная',
     records: 'record* vinyl disc* disk* disque* platten* винил* пластин* レコード ディスク',
     rooftop: 'rooftop roof_terrace roof_garden sky_bar',
     sports: 'sports_bar sport_bar sports_pub спорт_бар',
+    square: 'square plaza place piazza piazzale placa praca largo *platz *plein *torg* plac namesti площадь 広場',
     stand_up: 'comedy_club comedy_store comedy_cellar stand_up improv стендап',
     stationery: 'paper stationery schreibwaren papeterie cartoleria пвз',
+    striptease:
+        'strip_bar strip_club striptease centerfold* showgirls gentlemen_s_club lap_danc* table_dance topless стриптиз* стрип',
     tiki: 'tiki',
     tower: 'tower observatory torre turm башня タワー',
     transport: 'railway transport cable_car tram automobil* voitures moto aviation 鉄道',
     truck: 'truck food_cart',
+    vintage: 'vintage винтаж* 古着',
     wine: 'wine* vin vins vino* vini enoteca wein* винн* вино винотека ワイン',
 };
 
-const PATTERNS = Object.entries(TOPICS).map(([topic, list]) => [topic, new RegExp(anyOf(list), 'u')]);
+const PATTERNS = new Map(Object.entries(TOPICS).map(([topic, list]) => [topic, patternOf(list)]));
 
-export function topicsIn(text) {
-    const folded = fold(text);
-    return PATTERNS.filter(([, pattern]) => pattern.test(folded)).map(([topic]) => topic);
+/** The topics that some texts mention. Each is looked for only when asked about. */
+export class Wording {
+    constructor(texts) {
+        this.texts = texts;
+        this.words = null;
+    }
+
+    has(topic) {
+        return PATTERNS.get(topic).test((this.words ??= spacedWords(this.texts.join(' '))));
+    }
 }

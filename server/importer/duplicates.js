@@ -1,0 +1,70 @@
+import { metresBetween } from '../../rules/geo.js';
+import { kindOf } from '../../rules/kinds.js';
+import { areTwins, hasStreet, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
+import { addTo } from './addTo.js';
+import { indexNearby } from './nearby.js';
+
+const SAME_SPOT_M = 50;
+
+function richness(record) {
+    const facts = Object.keys(record).length + record.types.length + hasStreet(record);
+    return kindOf(record).isVague ? 1 - 1 / facts : facts;
+}
+
+/** The best described first, in the same order in every tile that holds them. */
+function ranked(records) {
+    return records
+        .map((record) => ({ record, score: richness(record) }))
+        .sort((a, b) => b.score - a.score || (a.record.providerId < b.record.providerId ? -1 : 1))
+        .map(({ record }) => record);
+}
+
+// Two mappers can name one zoo quite differently and still link it to the same article.
+function shareArticle(a, b) {
+    const isOneKind = a.types[0] === b.types[0] || kindOf(b).isVague;
+    return a.article && a.article === b.article && isOneKind && !a.chain && metresBetween(a, b) <= twinReachM(a);
+}
+
+/** Gives the records near one that share a name or an article with it, so that a crowd of other names costs nothing. */
+function indexNamesakes(records) {
+    const byKey = new Map();
+    for (const record of records) {
+        for (const key of new Set([record.article ?? record.providerId, ...twinKeys(record)]))
+            addTo(byKey, key, record);
+    }
+    const searches = new Map();
+    for (const namesakes of byKey.values()) {
+        if (namesakes.length < 2) continue;
+        const search = indexNearby(namesakes);
+        for (const record of namesakes) addTo(searches, record, search);
+    }
+    return (record, reachM) => searches.get(record)?.flatMap((search) => search(record, reachM)) ?? [];
+}
+
+/** A place mapped twice is often marked closed or private only once. One that was mapped afresh since has reopened. */
+function closes(closure, record) {
+    return (
+        !(record.updatedYear > closure.updatedYear) &&
+        metresBetween(closure, record) <= SAME_SPOT_M &&
+        areTwins(closure, record)
+    );
+}
+
+/** One record for each real place: the best described, with the facts that only its duplicates have. Closures stay. */
+export function mergeDuplicates(records) {
+    const namesakesOf = indexNamesakes(records.filter(({ name }) => name));
+    const merged = records.filter(({ isClosed }) => isClosed);
+    const settled = new Set(merged);
+    for (const record of ranked(records.filter(({ isClosed }) => !isClosed))) {
+        if (settled.has(record)) continue;
+        settled.add(record);
+        const namesakes = namesakesOf(record, twinReachM(record));
+        const isDuplicate = (other) => !settled.has(other) && (shareArticle(record, other) || areTwins(record, other));
+        const duplicates = ranked([...new Set(namesakes)].filter(isDuplicate));
+        for (const duplicate of duplicates) settled.add(duplicate);
+        const place = duplicates.reduce(withFactsOf, record);
+        const isClosed = namesakes.some((other) => other.isClosed && closes(other, record));
+        merged.push(isClosed ? { ...place, isClosed } : place);
+    }
+    return merged;
+}

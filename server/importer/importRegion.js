@@ -1,0 +1,61 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { CATEGORY_IDS } from '../../rules/categories.js';
+import { createRegionWriter } from '../places/regionWriter.js';
+import { loadTowns } from '../towns/gazetteer.js';
+import { openExtract } from './osm/extractFile.js';
+import { readExtract } from './osm/readExtract.js';
+import { createPool } from './pool.js';
+import { batchesOf } from './spill.js';
+
+const MAX_THREADS = 4;
+// A thread takes as long to start as this much takes to import.
+const BYTES_A_THREAD = 2 * 2 ** 20;
+// Of the time that an import takes. The reader has the rest.
+const SHARES = { merge: 0.09, link: 0.03, finish: 0.06 };
+
+/** Takes a reader's records, whatever their source, through duplicates and chains to the region's writer. */
+async function refine(pool, scratch, writer) {
+    const counts = { closed: 0, duplicates: 0, byCategory: Object.fromEntries(CATEGORY_IDS.map((id) => [id, 0])) };
+    const batches = batchesOf(join(scratch, 'records'));
+    await pool.each(batches, SHARES.merge, async (batch) => {
+        const { closed, duplicates } = await pool.run('mergeTiles', { scratch, batch });
+        counts.closed += closed;
+        counts.duplicates += duplicates;
+    });
+    await pool.each(batchesOf(join(scratch, 'marks')), SHARES.link, (batch) =>
+        pool.run('linkBranches', { scratch, batch }),
+    );
+    await pool.each(batches, SHARES.finish, async (batch) => {
+        const { encoded, byCategory } = await pool.run('finishPlaces', { scratch, batch });
+        writer.add(encoded);
+        for (const id in byCategory) counts.byCategory[id] += byCategory[id];
+    });
+    return counts;
+}
+
+/**
+ * Saves an extract's places in `placesDir`, as the region that `name`, `source` and `validators` describe. Gives its
+ * header as `region`, those that it `replaced`, and `counts`. Working files go in `scratchDir`.
+ */
+export async function importRegion(path, { placesDir, scratchDir, onProgress = () => {}, ...options }) {
+    const { name, source, validators, threads, towns, today = new Date().toISOString().slice(0, 10) } = options;
+    const extract = openExtract(path);
+    const scratch = await mkdtemp(join(scratchDir, 'import-'));
+    const worthStarting = Math.min(MAX_THREADS, availableParallelism(), Math.floor(extract.size / BYTES_A_THREAD));
+    const pool = createPool(threads ?? worthStarting, onProgress);
+    try {
+        const { dataDate } = await readExtract(extract, { pool, scratch, towns: towns ?? loadTowns(), today });
+        const writer = createRegionWriter(placesDir, scratch);
+        const counts = await refine(pool, scratch, writer);
+        if (![counts.closed, ...Object.values(counts.byCategory)].some(Boolean))
+            throw new Error('It holds no places that Whimbout can deal.');
+        const saved = writer.finish({ name, dataDate, source, validators });
+        onProgress(1);
+        return { ...saved, counts };
+    } finally {
+        await pool.close();
+        await rm(scratch, { recursive: true });
+    }
+}

@@ -1,0 +1,120 @@
+import { metresBetween } from '../../../rules/geo.js';
+import { addTo } from '../addTo.js';
+import { indexNearby } from '../nearby.js';
+import { NEIGHBOURHOOD_M } from './roles.js';
+import { boxOf, encloses, metresToEdge } from './shape.js';
+
+const WATERSIDE_M = 50;
+const [DOORSTEP_M, FRONTAGE_M, STONES_THROW_M] = [12, 30, 100];
+const STREET_SEARCHES_M = [FRONTAGE_M, 100, 400, NEIGHBOURHOOD_M];
+const SHORE_SAMPLES = 24;
+// A mountain hut does not make a valley lived in, but a handful of cafés does.
+const LIVED_IN_FROM_REFRESHMENTS = 5;
+
+// What it takes for a card to speak of "woods" or "benches". A park is lit with a lamp for each 40 m across it.
+const LEAST_SPAN_M = { lake: 60, pond: 12, woods: 100, lawns: 20 };
+const leastCount = (id, spanM) => ({ benches: 2, trees: 3, lamps: Math.max(2, spanM / 40) })[id] ?? 1;
+
+function samplesOf({ points }) {
+    const step = 2 * Math.ceil(points.length / 2 / SHORE_SAMPLES);
+    const samples = [];
+    for (let at = 0; at < points.length; at += step) samples.push({ lat: points[at + 1], lng: points[at] });
+    return samples;
+}
+
+/** Answers what lies around a shape, from the features of its tile. */
+export default class Surroundings {
+    #layers = new Map();
+    #searches = {};
+
+    constructor(features) {
+        for (const feature of features) addTo(this.#layers, feature.role.layer, feature);
+    }
+
+    get places() {
+        return this.#layers.get('places');
+    }
+
+    #near(layer, point, reachM) {
+        const features = this.#layers.get(layer) ?? [];
+        return (this.#searches[layer] ??= indexNearby(features, features[0]?.points ? boxOf : undefined))(
+            point,
+            reachM,
+        );
+    }
+
+    /** The areas that it lies in, smallest first. A zoo is not inside itself. */
+    areasAround(shape) {
+        const areas = this.#near('areas', shape, 0).filter((area) => shape.spanM < area.spanM && encloses(area, shape));
+        return areas.sort((a, b) => a.spanM - b.spanM);
+    }
+
+    /** The roles of the areas that lie just outside its door. */
+    areasFaced(point) {
+        const areas = this.#near('areas', point, FRONTAGE_M).filter((area) => metresToEdge(area, point) <= FRONTAGE_M);
+        return new Set(areas.map(({ role }) => role.id));
+    }
+
+    /** The role of the water that it stands by. A harbor says more than the sea that it opens on. */
+    waterBeside(shape) {
+        const waters = this.#near('waters', shape, shape.spanM + WATERSIDE_M);
+        if (waters.length === 0) return undefined;
+        const shore = samplesOf(shape);
+        const isBeside = (water) => shore.some((point) => metresToEdge(water, point) <= WATERSIDE_M);
+        return waters.sort((a, b) => a.role.index - b.role.index).find(isBeside)?.role.id;
+    }
+
+    /** The roles of what lies inside it. */
+    contentsOf(shape) {
+        const contents = new Set();
+        const counts = {};
+        for (const item of shape.spanM > 0 ? this.#near('contents', shape, shape.spanM) : []) {
+            const { id } = item.role;
+            if (contents.has(id) || item.spanM >= shape.spanM || (item.spanM > 0 && item.spanM < LEAST_SPAN_M[id]))
+                continue;
+            if (!encloses(shape, item)) continue;
+            counts[id] = (counts[id] ?? 0) + 1;
+            if (counts[id] >= leastCount(id, shape.spanM)) contents.add(id);
+        }
+        return contents;
+    }
+
+    /** The roles of the stations and sights within a stone's throw. */
+    neighboursOf(point) {
+        const near = this.#near('neighbours', point, STONES_THROW_M).filter(
+            (one) => metresBetween(point, one) <= STONES_THROW_M,
+        );
+        return new Set(near.map(({ role }) => role.id));
+    }
+
+    isLivedIn(point) {
+        let count = 0;
+        const isEnough = (other) =>
+            metresBetween(point, other) <= NEIGHBOURHOOD_M && ++count >= LIVED_IN_FROM_REFRESHMENTS;
+        return this.#near('refreshments', point, NEIGHBOURHOOD_M).some(isEnough);
+    }
+
+    #nearestStreet(point, reachM, accepts = () => true) {
+        let [nearest, least] = [undefined, reachM];
+        for (const street of this.#near('streets', point, reachM)) {
+            const awayM = accepts(street) ? metresToEdge(street, point) : Infinity;
+            if (awayM < least || (awayM === least && street.note < nearest?.note)) [nearest, least] = [street, awayM];
+        }
+        return nearest;
+    }
+
+    nearestStreetName(point) {
+        for (const reachM of STREET_SEARCHES_M) {
+            const street = this.#nearestStreet(point, reachM);
+            if (street) return JSON.parse(street.note);
+        }
+        return undefined;
+    }
+
+    /** The role of the street that its door is on: the one that its address names, or else the nearest. */
+    streetAtDoor(point, streetName) {
+        const note = JSON.stringify(streetName);
+        return this.#nearestStreet(point, note ? FRONTAGE_M : DOORSTEP_M, (street) => !note || street.note === note)
+            ?.role.id;
+    }
+}

@@ -1,0 +1,54 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+// A semicolon or a space can be part of an address, so it ends one only where another begins.
+const NEXT_ADDRESS =
+    /[\s;,|]+(?=https?:\/\/|www\.)|[\s;]+(?=[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.(?!pdf|html?|php)\p{L}{2,}(?:$|[\s;/]))|;\s|;$/iu;
+const DIALLED = /^(?:tel[.:]*\s*)?(\(?\+?[\d ()./-]+)/i;
+const MAX_DIGIT_GROUPS = 16;
+const [LEAST_DIGITS, USUAL_DIGITS] = [6, 11];
+
+/** An http or https address, since the app opens it. Mappers often leave the scheme out. */
+export function websiteOf(tags) {
+    const [text] = (tags.website || tags['contact:website'] || tags.url)?.trim().split(NEXT_ADDRESS, 1) ?? [];
+    const url = text && URL.parse(/^[a-z]+:/i.test(text) ? text : `http://${text}`);
+    return url && /^https?:$/.test(url.protocol) && url.hostname.includes('.') && !url.username ? url.href : undefined;
+}
+
+/** Of groups of digits, each with the marks before it, those that make the first number. */
+function firstNumber(groups, parse) {
+    const text = groups.join('');
+    const whole = parse(text);
+    // Where numbers have no set length, as in Germany, two can pass for one.
+    if (whole?.isValid() && whole.nationalNumber.length <= USUAL_DIGITS && !text.includes('/')) return whole;
+    const splits = groups
+        .map((_, at) => [parse(groups.slice(0, at).join('')), groups.slice(at).join('')])
+        .filter(([first]) => first?.isValid() && first.nationalNumber.length >= LEAST_DIGITS);
+    const beforeAnother = splits.find(
+        ([, rest]) => /^\W*[/+]/.test(rest) || (/^\W*0/.test(rest) && parse(rest)?.isValid()),
+    );
+    if (beforeAnother) return beforeAnother[0];
+    // What is left over after a number is its extension.
+    return whole?.isValid() ? whole : (splits.at(-1)?.[0] ?? (whole?.isPossible() ? whole : undefined));
+}
+
+/**
+ * The first number, without an extension or any character that a dialler would act on. It gains its country's code, unless
+ * `isNearBorder()` leaves the country in doubt.
+ */
+export function phoneOf(tags, country, isNearBorder) {
+    const text = tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile;
+    const groups = text
+        ?.normalize('NFKC')
+        .replace(/\p{Cf}/gu, '')
+        .replace(/\p{Pd}/gu, '-')
+        .trim()
+        .match(DIALLED)?.[1]
+        .match(/\D*\d+/g);
+    if (!groups) return undefined;
+    const options = { defaultCountry: isSupportedCountry(country) ? country : undefined, extract: false };
+    const phone = firstNumber(groups.slice(0, MAX_DIGIT_GROUPS), (number) =>
+        parsePhoneNumberFromString(number.replace(/[^+\d]/g, ''), options),
+    );
+    const staysNational = phone && !/\+|^00/.test(groups[0]) && isNearBorder();
+    return staysNational ? phone.formatNational().replace(/\D/g, '') : phone?.number;
+}

@@ -1,0 +1,28 @@
+// Mappers record that a place is gone by putting a state before its keys, as in "disused:amenity=cafe".
+const PLACE_KEYS = ['amenity', 'shop', 'tourism', 'leisure'];
+
+export const PAST_STATES = ['disused', 'abandoned', 'demolished', 'destroyed', 'razed', 'removed', 'closed'];
+
+const PREFIXES = [...PAST_STATES, 'was'];
+const PREFIX = new RegExp(`^(${PREFIXES.join('|')}):`);
+
+/** Selectors for whatever may once have been a place. */
+export const FORMER_PLACES = [
+    ...PREFIXES.flatMap((state) => PLACE_KEYS.map((key) => `${state}:${key}`)),
+    'shop=vacant',
+];
+
+/** The tags that it had before it closed or changed its trade, if it has. */
+export function formerTags(tags) {
+    const former = Object.keys(tags).filter((key) => PREFIX.test(key));
+    if (former.length === 0) return undefined;
+    const revived = Object.fromEntries(former.map((key) => [key.replace(PREFIX, ''), tags[key]]));
+    // Where there is a new tenant, the name is theirs.
+    const isTaken = PLACE_KEYS.some((key) => tags[key] && tags[key] !== 'vacant');
+    return isTaken ? { name: tags.old_name, ...revived } : { name: tags.old_name, ...tags, ...revived };
+}
+
+/** "disused:amenity=bank" on a restaurant only names the last tenant. */
+export function isRetired(tags) {
+    return PLACE_KEYS.some((key) => tags[key] && PAST_STATES.some((state) => tags[`${state}:${key}`] === tags[key]));
+}

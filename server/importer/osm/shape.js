@@ -1,0 +1,133 @@
+// A shape has a `lat` and `lng` on it, the `spanM` across it, and its `outline`. Its `points` run longitude, latitude,
+// longitude…, with a pair of NaN between two lines and for a node that the extract lacks.
+import { METRES_PER_DEGREE, narrowingAt } from '../tiles.js';
+
+// Lines that enclose nothing; rings, though perhaps not all of them; every ring.
+const [OPEN, CLOSED, WHOLE] = [0, 1, 2];
+const AREA_STRIPS = 100;
+
+/** The same meridian, written within 180° of `near`, so that an outline across longitude 180 stays in one piece. */
+const unwrap = (lng, near) => lng - 360 * Math.round((lng - near) / 360);
+
+export function boxOf({ points }) {
+    const box = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+    for (let at = 0; at < points.length; at += 2) {
+        if (points[at] < box.west) box.west = points[at];
+        if (points[at] > box.east) box.east = points[at];
+        if (points[at + 1] < box.south) box.south = points[at + 1];
+        if (points[at + 1] > box.north) box.north = points[at + 1];
+    }
+    return box;
+}
+
+/** Lines close into rings when no node is missing and every end meets another. */
+function formsRings(lines) {
+    const [first] = lines;
+    if (lines.length === 1) return first[0] === first.at(-2) && first[1] === first.at(-1) && !first.includes(NaN);
+    const looseEnds = new Set();
+    for (const end of lines.flatMap((line) => [line.subarray(0, 2).join(), line.subarray(-2).join()])) {
+        if (!looseEnds.delete(end)) looseEnds.add(end);
+    }
+    return looseEnds.size === 0 && !lines.some((line) => line.includes(NaN));
+}
+
+function joined(lines) {
+    if (lines.length === 1) return lines[0];
+    const points = new Float64Array(lines.reduce((length, line) => length + line.length + 2, 0)).fill(NaN);
+    let filled = 0;
+    for (const line of lines) {
+        points.set(line, filled);
+        filled += line.length + 2;
+    }
+    return points;
+}
+
+/** The longitudes at which a parallel crosses the rings. */
+function crossingsAt(points, lat) {
+    const crossings = [];
+    for (let at = 2; at < points.length; at += 2) {
+        const from = points[at - 1];
+        const to = points[at + 1];
+        if ((from > lat && to <= lat) || (from <= lat && to > lat)) {
+            crossings.push(points[at - 2] + ((points[at] - points[at - 2]) * (lat - from)) / (to - from));
+        }
+    }
+    return crossings;
+}
+
+/** The `[west, east]` stretches of a parallel that lie inside the rings. */
+function stretchesAt(points, lat) {
+    const crossings = crossingsAt(points, lat).sort((a, b) => a - b);
+    const stretches = [];
+    for (let at = 1; at < crossings.length; at += 2) stretches.push([crossings[at - 1], crossings[at]]);
+    return stretches;
+}
+
+// The middle of a crescent-shaped park is not in the park, so the point is moved inside, or else onto the line.
+function pointOn(points, outline, lat, lng) {
+    const stretches = outline === OPEN ? [] : stretchesAt(points, lat);
+    if (stretches.length > 0) {
+        const [west, east] = stretches.reduce((widest, one) =>
+            one[1] - one[0] > widest[1] - widest[0] ? one : widest,
+        );
+        return { lat, lng: (west + east) / 2 };
+    }
+    let [nearest, least] = [0, Infinity];
+    for (let at = 0; at < points.length; at += 2) {
+        const away = Math.abs(points[at] - lng) + Math.abs(points[at + 1] - lat);
+        if (away < least) [nearest, least] = [at, away];
+    }
+    return { lat: points[nearest + 1], lng: points[nearest] };
+}
+
+export const shapeOfPoint = (lat, lng) => ({ lat, lng, spanM: 0, outline: OPEN, points: [lng, lat] });
+
+/** The shape of some lines, which may or may not be all that a feature has. Null when none of them is in the extract. */
+export function shapeOf(lines, hasEveryLine) {
+    const present = lines.filter((line) => line.some((degrees) => !Number.isNaN(degrees)));
+    if (present.length === 0) return null;
+    let points = joined(present);
+    let box = boxOf({ points });
+    if (box.east - box.west > 180) {
+        points = points.map((degrees, at) => (at % 2 ? degrees : unwrap(degrees, box.east)));
+        box = boxOf({ points });
+    }
+    const { west, south, east, north } = box;
+    const outline = !formsRings(present) ? OPEN : hasEveryLine && present.length === lines.length ? WHOLE : CLOSED;
+    const { lat, lng } = pointOn(points, outline, (south + north) / 2, (west + east) / 2);
+    const spanM = METRES_PER_DEGREE * Math.sqrt((north - south) ** 2 + ((east - west) * narrowingAt(lat)) ** 2);
+    return { lat, lng, spanM, outline, points };
+}
+
+export function encloses({ outline, points }, { lat, lng }) {
+    return outline !== OPEN && crossingsAt(points, lat).filter((crossing) => crossing < lng).length % 2 === 1;
+}
+
+/** Summed in strips, which needs no sorting of the lines into outer rings and holes. A clipped outline has no area. */
+export function areaM2Of(shape) {
+    if (shape.outline !== WHOLE) return undefined;
+    const { south, north } = boxOf(shape);
+    const step = (north - south) / AREA_STRIPS;
+    let width = 0;
+    for (let strip = 0.5; strip < AREA_STRIPS; strip++) {
+        for (const [west, east] of stretchesAt(shape.points, south + strip * step)) width += east - west;
+    }
+    return width * narrowingAt(shape.lat) * step * METRES_PER_DEGREE ** 2;
+}
+
+/** From a point to the nearest of a shape's lines. */
+export function metresToEdge({ points }, { lat, lng }) {
+    const narrowing = narrowingAt(lat);
+    let least = Infinity;
+    for (let at = 0; at < points.length; at += 2) {
+        const before = Math.max(0, at - 2);
+        const x = (points[at] - lng) * narrowing;
+        const y = points[at + 1] - lat;
+        const dx = (points[before] - points[at]) * narrowing;
+        const dy = points[before + 1] - points[at + 1];
+        const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+        const squared = (x + along * dx) ** 2 + (y + along * dy) ** 2;
+        if (squared < least) least = squared;
+    }
+    return Math.sqrt(least) * METRES_PER_DEGREE;
+}

@@ -1,0 +1,23 @@
+// Where a map's reader hands over. A record is what a place file stores, and may name its encyclopedia `article`.
+import { join } from 'node:path';
+import { twinReachM } from '../places/twins.js';
+import { addTo } from './addTo.js';
+import { eachRow, partitionOf, writeSpill } from './spill.js';
+import { eachTileNear } from './tiles.js';
+
+/** Files each record under its own tile, and any other that could hold its twin. */
+export function writeRecords(scratch, records) {
+    writeSpill(join(scratch, 'records'), (add) => {
+        for (const record of records) {
+            const json = JSON.stringify(record);
+            eachTileNear(record, record.types ? twinReachM(record) : 0, (tile) => add(partitionOf(tile), [tile], json));
+        }
+    });
+}
+
+/** `[tile, records]` for each tile of a batch. */
+export function* readRecords(scratch, batch) {
+    const byTile = new Map();
+    eachRow(join(scratch, 'records'), batch, ([tile], json) => addTo(byTile, tile, json));
+    for (const [tile, texts] of byTile) yield [tile, texts.map((json) => JSON.parse(json))];
+}

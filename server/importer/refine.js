@@ -1,0 +1,67 @@
+// The stages that follow any reader. Between them, a place is known by its batch and its row there.
+import { join } from 'node:path';
+import { crc32 } from 'node:zlib';
+import { encodePlaces } from '../places/batch.js';
+import { addTo } from './addTo.js';
+import { asBranch, chainsAmong, claimOf, marksOf } from './chains.js';
+import { mergeDuplicates } from './duplicates.js';
+import { readRecords } from './records.js';
+import { eachRow, writeSpill } from './spill.js';
+import { tileAt } from './tiles.js';
+
+const MARK_PARTITIONS = 1024;
+
+/** Merges the duplicates in a batch of tiles, and files each business under its marks, where its namesakes will be. */
+export function mergeTiles({ scratch, batch }) {
+    const merged = [];
+    let duplicates = 0;
+    for (const [tile, records] of readRecords(scratch, batch)) {
+        const isOwn = (record) => tileAt(record) === tile;
+        const kept = mergeDuplicates(records).filter(isOwn);
+        duplicates += records.filter(isOwn).length - kept.length;
+        for (const record of kept) merged.push(record);
+    }
+    writeSpill(join(scratch, 'merged', `${batch.from}`), (add) => {
+        merged.forEach((record, row) => add(0, [row], JSON.stringify(record)));
+    });
+    writeSpill(join(scratch, 'marks'), (add) => {
+        merged.forEach((record, row) => {
+            const marks = marksOf(record);
+            const claim = marks.length > 0 && claimOf(record);
+            const numbers = [batch.from, row, record.lat, record.lng, claim.rank];
+            for (const mark of marks) add(crc32(mark) % MARK_PARTITIONS, numbers, `${mark}\t${claim.key}`);
+        });
+    });
+    return { duplicates, closed: merged.filter(({ isClosed }) => isClosed).length };
+}
+
+/** Finds the chains among businesses that share a mark, and tells each branch's batch. */
+export function linkBranches({ scratch, batch }) {
+    const byMark = new Map();
+    eachRow(join(scratch, 'marks'), batch, ([home, row, lat, lng, rank], text) => {
+        const [mark, key] = text.split('\t');
+        addTo(byMark, mark, { home, row, lat, lng, rank, key });
+    });
+    writeSpill(join(scratch, 'branches'), (add) => {
+        for (const [mark, businesses] of byMark) {
+            if (businesses.length < 2) continue;
+            for (const [{ home, row }, { rank, key }] of chainsAmong(businesses, mark)) add(home, [row, rank], key);
+        }
+    });
+}
+
+export function finishPlaces({ scratch, batch }) {
+    const claims = new Map();
+    eachRow(join(scratch, 'branches'), { from: batch.from }, ([row, rank], key) => addTo(claims, row, { rank, key }));
+
+    const records = [];
+    const byCategory = {};
+    eachRow(join(scratch, 'merged', `${batch.from}`), { from: 0 }, ([row], json) => {
+        const record = JSON.parse(json);
+        if (record.isClosed) return records.push(record);
+        const place = asBranch(record, claims.get(row));
+        if (place.categories.length > 0) records.push(place);
+        for (const id of place.categories) byCategory[id] = (byCategory[id] ?? 0) + 1;
+    });
+    return { encoded: encodePlaces(records), byCategory };
+}
