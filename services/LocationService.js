@@ -42,8 +42,8 @@ function toReading(position, permission, asksFor) {
     return {
         point: { lat: position.coords.latitude, lng: position.coords.longitude },
         isApproximate: isCoarse(permission) || isRough(position),
-        // iOS never asks twice, and Android does not say whether it will.
-        isPrecisionBlocked: isCoarse(permission) && (Boolean(permission.ios) || asksFor === 'precision'),
+        // iOS never prompts twice. Android may, but does not say whether it will, so it gets one try.
+        isPrecisionBlocked: isCoarse(permission) && !(permission.android && asksFor === 'access'),
     };
 }
 

@@ -21,7 +21,8 @@ export default function createLocator(settings, { location }) {
         if (later) follow(later, signal);
         if (problem) return store.setState({ isLocating: false, problem, error });
 
-        settings.chooseDevicePosition();
+        const { manualLocation, locationChosen } = settings.getState();
+        if (manualLocation || !locationChosen) settings.chooseDevicePosition();
         const measuredFrom = isApproximate ? 'approximate' : 'player';
         store.setState({ ...AT_REST, origin: { point, measuredFrom, isPrecisionBlocked } });
     }
