@@ -8,11 +8,11 @@ import Failure from '../components/Failure.js';
 import Header from '../components/Header.js';
 import AdBreak from '../components/loading/AdBreak.js';
 import HowToPlay from '../components/loading/HowToPlay.js';
+import NoGame from '../components/loading/NoGame.js';
 import OtherCategories from '../components/loading/OtherCategories.js';
 import Progress from '../components/loading/Progress.js';
 import Shortfall from '../components/loading/Shortfall.js';
 import Screen from '../components/Screen.js';
-import StateView from '../components/StateView.js';
 import useNow from '../hooks/useNow.js';
 import useServices from '../hooks/useServices.js';
 import useSettings from '../hooks/useSettings.js';
@@ -41,11 +41,11 @@ export default function LoadingScreen({ navigation, machine }) {
             case 'locked':
                 return (
                     <>
-                        <StateView
+                        <NoGame
                             icon={Sunrise}
                             hue={hue}
                             title="That's it for tonight"
-                            text={`${name} closes at ${clockTime(NIGHT_CLOSES_HOUR)} and unlocks at ${clockTime(NIGHT_OPENS_HOUR)}. This didn't use up a game.`}
+                            text={`${name} closes at ${clockTime(NIGHT_CLOSES_HOUR)} and unlocks at ${clockTime(NIGHT_OPENS_HOUR)}.`}
                         />
                         <OtherCategories title="Try another mood" ids={others} onPress={handleCategory} />
                     </>

@@ -14,16 +14,19 @@ import SupportLink from '../components/support/SupportLink.js';
 import TextField from '../components/TextField.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useServices from '../hooks/useServices.js';
+import useSettings from '../hooks/useSettings.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import useTownSearch from '../hooks/useTownSearch.js';
 import { TOWN_QUERY_MAX } from '../rules/search.js';
+import { townName } from '../utils/format.js';
 import { aboutFailure } from '../utils/supportMail.js';
 
 /** Gives the locator a town or a position. `withoutPrecision` is `{ label, onPress }`: a way on from a rough one. */
 export default function LocationScreen({ navigation, withoutPrecision }) {
     const { clock } = useServices();
     const { locator, overlay } = useStores();
+    const { manualLocation } = useSettings();
     const handoff = useHandoff();
     const contactSupport = useSupport();
     const { isLocating, error } = useStore(locator);
@@ -45,9 +48,8 @@ export default function LocationScreen({ navigation, withoutPrecision }) {
         if (situation.again && situationOf(locator.getState()) === situation) overlay.toast(situation.again);
     }
 
-    const header = (
-        <Header title="Where are you?" subtitle="Type a town or use your location" onBack={navigation.goBack} />
-    );
+    const subtitle = manualLocation ? `Set to ${townName(manualLocation)}` : 'Type a town or use your location';
+    const header = <Header title="Where are you?" subtitle={subtitle} onBack={navigation.goBack} />;
     const action = situation.needsSettings
         ? { label: 'Open settings', icon: Settings, onPress: handoff.openAppSettings, testID: 'open-app-settings' }
         : {

@@ -35,6 +35,7 @@ export function townName({ label }) {
     return label.split(',')[0];
 }
 
+/** To the nearest half. */
 export function roundDistance(metres, unit) {
-    return `${Math.round(metres / METRES_IN[unit])} ${unit}`;
+    return `${Math.round((2 * metres) / METRES_IN[unit]) / 2} ${unit}`;
 }

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     // The touch targets are taller than what they show, so they reach into the gaps around the bar.
     bar: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.tight },
     question: { flex: 1 },
-    origin: { maxWidth: '48%' },
+    origin: { maxWidth: '53%' },
     useDevice: { width: TOUCH_SIZE, marginLeft: -space.hair, marginRight: -space.gap },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
-import { space } from '../../styles/spacing.js';
+import { radius, space } from '../../styles/spacing.js';
 import useRoom from '../../styles/useRoom.js';
 import { counted } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -18,7 +18,7 @@ export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
         <View style={styles.stats}>
             {stats.map(({ id, label, value }) => (
                 <Panel key={id} accessible style={[styles.stat, isCompact && styles.compact]}>
-                    <AppText variant="strong" testID={id}>
+                    <AppText variant={isCompact ? 'chip' : 'strong'} testID={id}>
                         {value}
                     </AppText>
                     <AppText variant="label">{label}</AppText>
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
         paddingVertical: space.tight,
         paddingHorizontal: space.hair,
     },
-    compact: { paddingVertical: space.hair },
+    compact: { paddingVertical: 5, borderRadius: radius.row },
 });

@@ -5,13 +5,15 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { GAME_MS } from '../../rules/soloPlay.js';
 import { palette } from '../../styles/palette.js';
+import { space } from '../../styles/spacing.js';
 import Button from '../Button.js';
 import PointsCard from '../PointsCard.js';
+import ExamplePair from './ExamplePair.js';
 
 const GLANCE_SECONDS = 4;
 
 const STEPS = [
-    { icon: EyeOff, hue: palette.accentText, text: 'Two real places, names hidden' },
+    { icon: EyeOff, hue: palette.accentText, text: 'Each card is a real place, with its name hidden' },
     { icon: ChevronsUp, hue: palette.teal, text: 'Tap or swipe up your favourite' },
     { icon: Timer, hue: palette.lemon, text: `${GAME_MS / 1000} seconds in all, and faster scores higher` },
 ];
@@ -37,6 +39,7 @@ export default function HowToPlay({ onDone }) {
         <>
             <View style={styles.centre}>
                 <PointsCard title="Trust your gut" points={STEPS} />
+                <ExamplePair />
             </View>
             <Button
                 label={secondsLeft ? `Start now (${secondsLeft})` : 'Start'}
@@ -48,5 +51,5 @@ export default function HowToPlay({ onDone }) {
 }
 
 const styles = StyleSheet.create({
-    centre: { flexGrow: 1, justifyContent: 'center' },
+    centre: { flexGrow: 1, justifyContent: 'center', gap: space.inset },
 });

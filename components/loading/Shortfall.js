@@ -6,9 +6,9 @@ import { MUST_HAVES } from '../../rules/mustHaves.js';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { distanceAway } from '../../utils/format.js';
 import SectionLabel from '../SectionLabel.js';
-import StateView from '../StateView.js';
 import AskForTown from '../support/AskForTown.js';
 import TownRow from '../TownRow.js';
+import NoGame from './NoGame.js';
 import OtherCategories from './OtherCategories.js';
 
 const LACKING = {
@@ -26,7 +26,11 @@ function explain({ cause, mustHave, category, coverage }) {
         return { icon: SlidersHorizontal, title, text: `Too few ${places} ${LACKING[mustHave]}.` };
     }
     if (cause === 'shut')
-        return { icon: MoonStar, title: 'Most places are shut', text: `${places} are rarely open at this hour.` };
+        return {
+            icon: MoonStar,
+            title: 'Most places are shut',
+            text: `Few ${places} near here are likely to be open now.`,
+        };
     if (coverage?.covered === false)
         return { icon: MapPinOff, title: 'This area is not covered yet', text: 'We have no places here so far.' };
     return { icon: SearchX, title: 'Not enough spots nearby', text: `Too few ${places} are open around here.` };
@@ -38,18 +42,20 @@ function explain({ cause, mustHave, category, coverage }) {
  */
 export default function Shortfall({ others, town, unit, onCategory, onTown, onSupport, ...shortfall }) {
     const { cause, category, coverage } = shortfall;
-    const { text, ...heading } = explain(shortfall);
     const playable = others.filter((id) => coverage?.playable.includes(id) ?? true);
     const towns = cause === 'few' && playable.length === 0 ? coverage.towns : [];
 
     return (
         <>
-            <StateView {...heading} text={`${text} This didn't use up a game.`} />
+            <NoGame {...explain(shortfall)} />
             <OtherCategories
                 title={coverage ? 'Playable here now' : 'Try another mood'}
                 ids={playable}
                 onPress={onCategory}
             />
+            {cause === 'few' && (
+                <AskForTown town={(town ?? coverage?.nearestTown)?.label} category={category} onSupport={onSupport} />
+            )}
             {towns.length > 0 && <SectionLabel>Nearest towns with places</SectionLabel>}
             {towns.map((offered) => (
                 <TownRow
@@ -60,9 +66,6 @@ export default function Shortfall({ others, town, unit, onCategory, onTown, onSu
                     testID="covered-town"
                 />
             ))}
-            {cause === 'few' && (
-                <AskForTown town={(town ?? coverage?.nearestTown)?.label} category={category} onSupport={onSupport} />
-            )}
         </>
     );
 }

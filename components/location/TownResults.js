@@ -37,7 +37,7 @@ export default function TownResults({ search, onChoose, onSupport }) {
         <TownRow
             key={`${town.label} ${town.lat}`}
             town={town}
-            note={!town.covered && 'no places yet'}
+            note={!town.covered && 'No places yet'}
             onPress={onChoose}
             testID="town-suggestion"
         />

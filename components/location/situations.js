@@ -51,7 +51,7 @@ const SITUATIONS = {
         text: 'Type a town above, or try again near a window.',
         again: 'Still no position',
     },
-    approximate: { ...APPROXIMATE, text: "It can be a long walk out, so we can't tell what's Walkable." },
+    approximate: { ...APPROXIMATE, text: "It's too rough to tell what's Walkable, or just how near a place is." },
     'precision-blocked': {
         ...APPROXIMATE,
         text: "We can't tell what's Walkable until you allow precise location in settings.",

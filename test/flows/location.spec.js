@@ -29,7 +29,7 @@ test('a slow town reply never replaces a newer one, and a failure is not "no res
     await player.id('town-input').fill('paris');
     const slowRoute = await held;
     await player.id('town-input').fill('lodz');
-    await expect(player.id('town-suggestion').first()).toContainText(/Łódź.*no places yet/);
+    await expect(player.id('town-suggestion').first()).toContainText(/Łódź.*No places yet/);
     await slowRoute.continue();
     await player.wait(500);
     await expect(player.id('town-suggestion').first()).toContainText('Łódź');

@@ -73,7 +73,7 @@ test('a town typed during a cold fix is played, and the GPS is let go', async ()
     for (const text of ['f', 'fa']) fireEvent.changeText(screen.getByTestId('town-input'), text);
     await typeTown('fab ');
     expect(places.suggestTowns.mock.calls).toEqual([['fab']]);
-    expect(screen.getAllByTestId('town-suggestion')[1]).toHaveTextContent(/no places yet/);
+    expect(screen.getAllByTestId('town-suggestion')[1]).toHaveTextContent(/No places yet/);
     await press(/^Fableton$/);
     expectLesson();
     expect(gps.remove).toHaveBeenCalled();
