@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { factLabels, labelOf } from '../../rules/facts.js';
-import { palette } from '../../styles/palette.js';
+import { cardTint, palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
 import useRoom from '../../styles/useRoom.js';
 import { capitalised, dotted } from '../../utils/format.js';
 import { hasPoint } from '../../utils/placeLinks.js';
 import AppText from '../AppText.js';
-import Emoji from '../Emoji.js';
+import Disc from '../Disc.js';
 import HeroCard from '../HeroCard.js';
 import PlaceName from '../PlaceName.js';
 import MapPreview from './MapPreview.js';
@@ -22,7 +22,7 @@ function whatItIs({ place, card }) {
 }
 
 export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
-    const { place, emoji } = entrant;
+    const { place, card, emoji } = entrant;
     const { isCompact } = useRoom();
     const chips = <PlaceChips entrant={entrant} view={view} />;
 
@@ -31,14 +31,16 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
             <View style={styles.heading}>
                 <PlaceName place={place} selectable />
                 <View style={styles.what}>
-                    <Emoji size={16}>{emoji}</Emoji>
-                    <AppText variant="strong" color={palette.accentText} testID="place-facts" style={styles.facts}>
-                        {whatItIs(entrant)}
-                    </AppText>
+                    <Disc emoji={emoji} hue={cardTint(card)} size={44} />
+                    <View style={styles.words}>
+                        <AppText variant="chip" color={palette.accentText} testID="place-facts">
+                            {whatItIs(entrant)}
+                        </AppText>
+                        <AppText variant="small" selectable testID="place-address">
+                            {place.address ?? "Its address and hours weren't kept with this game."}
+                        </AppText>
+                    </View>
                 </View>
-                <AppText variant="small" selectable testID="place-address">
-                    {place.address ?? "Its address and hours weren't kept with this game."}
-                </AppText>
             </View>
             {/* On a short screen, a warning must not lie below the fold. */}
             {isCompact && chips}
@@ -51,7 +53,7 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
 
 const styles = StyleSheet.create({
     face: { padding: space.inset },
-    heading: { gap: space.hair },
-    what: { flexDirection: 'row', gap: 6 },
-    facts: { flex: 1, fontSize: 14 },
+    heading: { gap: space.tight },
+    what: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    words: { flex: 1, gap: 2 },
 });

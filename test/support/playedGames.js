@@ -73,7 +73,7 @@ export function detailedGame(fields, number = 1) {
 }
 
 /** The same as a guest who was outvoted in the final, and missed the first vote. */
-export function guestGame(number = 2) {
+export function guestGame(number = 1) {
     const game = detailedGame({}, number);
     const votes = { 0: { votedId: null, auto: true, decisionMs: 5000, reaction: null }, 6: { votedId: 'p2' } };
     return {
