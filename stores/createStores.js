@@ -11,6 +11,7 @@ import createOverlayStore from './overlayStore.js';
 import createProgressStore from './progressStore.js';
 import createRecords from './records.js';
 import createSettingsStore from './settingsStore.js';
+import createUnsavedGames from './unsavedGames.js';
 import createWriteQueue from './writeQueue.js';
 
 export default function createStores(services) {
@@ -22,10 +23,11 @@ export default function createStores(services) {
     const progress = createProgressStore(device);
     const entitlement = createEntitlementStore(device, services);
     const hidden = createHiddenStore(device);
+    const unsaved = createUnsavedGames(device);
     const guest = createGuestStore(device, services);
-    const persistedStores = [settings, progress, entitlement, hidden, guest];
+    const persistedStores = [settings, progress, entitlement, hidden, unsaved, guest];
 
-    const gameLog = createGameLog(device, progress);
+    const gameLog = createGameLog(device, { progress, unsaved });
     const dealer = createDealer(device, services);
     const group = createGroupStore(device, { gameLog, dealer, entitlement, guest }, services);
     const locator = createLocator(settings, services);

@@ -5,12 +5,9 @@ import { GAME_PREFIX, gameRecord, recordNameOf } from './gameRecord.js';
 
 /**
  * Every game played, each in a record of its own. That is written before the progress, so a kill in between can be put
- * right. When the write of a finished game fails, the progress holds the game until a retry works.
+ * right. A finished game whose write fails is held as `unsaved` until a retry works.
  */
-export default function createGameLog({ records, writes }, progress) {
-    const unsaved = (name) => progress.getState().unsavedGames.find((game) => recordNameOf(game) === name);
-    const except = (games, name) => games.filter((game) => recordNameOf(game) !== name);
-    const changeUnsaved = (change) => progress.update((state) => ({ unsavedGames: change(state.unsavedGames) }));
+export default function createGameLog({ records, writes }, { progress, unsaved }) {
     const markRevealed = () => progress.update(() => ({ unrevealedGame: null }));
 
     function save(game) {
@@ -18,9 +15,9 @@ export default function createGameLog({ records, writes }, progress) {
         writes.run(name, async () => {
             try {
                 await records.write(gameRecord(name), game);
-                if (unsaved(name)) changeUnsaved((games) => except(games, name));
+                unsaved.release(name);
             } catch (error) {
-                if (game.state === 'done' && !unsaved(name)) changeUnsaved((games) => [...games, game]);
+                if (game.state === 'done') unsaved.hold(game);
                 throw error;
             }
         });
@@ -29,7 +26,7 @@ export default function createGameLog({ records, writes }, progress) {
     /** Resolves to null when the game cannot be read. */
     async function read(name) {
         try {
-            return unsaved(name) ?? (await records.read(gameRecord(name)));
+            return unsaved.find(name) ?? (await records.read(gameRecord(name)));
         } catch (error) {
             logFailure('Reading a game', error);
             return null;
@@ -79,9 +76,9 @@ export default function createGameLog({ records, writes }, progress) {
 
         /** Saves what the last launch could not, and closes the game that was open when the app was killed. */
         async recover() {
-            const { openGame, unsavedGames } = progress.getState();
-            unsavedGames.forEach(save);
+            unsaved.getState().games.forEach(save);
 
+            const { openGame } = progress.getState();
             const game = openGame && (await read(openGame));
             if (game?.state === 'done') progress.closeFinished(game);
             else if (game) abandon(game);
@@ -91,7 +88,7 @@ export default function createGameLog({ records, writes }, progress) {
         async names() {
             await writes.retry();
             const stored = await records.names(GAME_PREFIX);
-            return [...new Set([...stored, ...progress.getState().unsavedGames.map(recordNameOf)])].sort().reverse();
+            return [...new Set([...stored, ...unsaved.getState().games.map(recordNameOf)])].sort().reverse();
         },
 
         /** Deletes games by their record names, then calls `onDeleted`. A failure is retried like any write's. */
@@ -99,10 +96,8 @@ export default function createGameLog({ records, writes }, progress) {
             writes.run(`deleting ${names[0]} and ${names.length - 1} more`, async () => {
                 await records.remove(names);
                 names.forEach((name) => writes.forget(name));
-                progress.update(({ unsavedGames, unrevealedGame }) => ({
-                    unsavedGames: names.reduce(except, unsavedGames),
-                    unrevealedGame: names.includes(unrevealedGame?.name) ? null : unrevealedGame,
-                }));
+                names.forEach(unsaved.release);
+                if (names.includes(progress.getState().unrevealedGame?.name)) markRevealed();
                 onDeleted();
             }),
     };

@@ -38,8 +38,6 @@ const Progress = v.object({
     unrevealedGame: orNull(
         v.object({ name: v.string(), category: Category, isNewBest: v.optional(v.boolean(), false) }),
     ),
-    /** Finished games whose own record could not be written yet. */
-    unsavedGames: v.optional(v.array(Game), []),
 });
 
 /** A streak that has lost its date would read as broken, so it takes that of the last game started. */

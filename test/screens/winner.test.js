@@ -21,7 +21,7 @@ test('a fresh winner gives the walk. iOS shows the map, and Android with no maps
     expect(chips()).toHaveTextContent(/^\d+ min walk/);
 
     const map = screen.getByTestId(Platform.select({ ios: 'native-map', android: 'place-plot' }), HIDDEN_TOO);
-    fireEvent(map, 'layout', { nativeEvent: { layout: { width: 300, height: 160 } } });
+    if (Platform.OS === 'android') fireEvent(map, 'layout', { nativeEvent: { layout: { width: 300, height: 160 } } });
     expect(screen.queryAllByText('You', HIDDEN_TOO)).toHaveLength(Platform.select({ ios: 0, android: 1 }));
 });
 
