@@ -1,6 +1,6 @@
 // A point as maps apps copy it: "51.5074, -0.1278", "51,5074° N, 0,1278° W", 51°30'26.6"N 0°07'40.1"W, or in a link.
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
-const DEGREES = String.raw`-?(?:${NUMBER} ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?(?:"|''))?)?|\d{1,3}[.,]\d+)`;
+const DEGREES = String.raw`-?(?:${NUMBER} ?°(?: ?${NUMBER}(?: ?'(?: ?${NUMBER} ?(?:"|''))?|(?= [A-Z]|$)))?|\d{1,3}[.,]\d+)`;
 const SEPARATOR = String.raw`(?: ?[,;/~] ?| |&\w+=)`;
 const [LAT, LNG] = [`(?<lat>${DEGREES})`, `(?<lng>${DEGREES})`];
 const [NORTH, EAST] = ['(?<latSide>[NSZ])', '(?<lngSide>[EWOVLÖØ])'];
@@ -16,11 +16,13 @@ const PATTERNS = [
 // Zuid is Dutch, and Väst and Vest are Nordic. O is east in German and Dutch, but west in French, Spanish and Italian.
 const SIGNS = { S: [-1], Z: [-1], W: [-1], V: [-1], O: [1, -1] };
 
-const LOOKALIKES = [
+// Marks that look alike, escapes in links, and the zoom that an OpenStreetMap link puts first.
+const REWRITES = [
     [/[º˚]/g, '°'],
     [/[′’‘´]/g, "'"],
     [/[″”“]/g, '"'],
     [/[−–]/g, '-'],
+    [/#map=[\d.]+/, ' '],
     [/%2C/gi, ','],
     [/(\s|%20)+/g, ' '],
 ];
@@ -34,7 +36,7 @@ function readDegrees(text, side = '') {
 
 /** Null when the text holds no coordinates. Else the points it can mean: mostly one, and none if off the globe. */
 export function readPoints(text) {
-    const plain = LOOKALIKES.reduce((done, [from, to]) => done.replace(from, to), text).normalize('NFKC');
+    const plain = REWRITES.reduce((done, [from, to]) => done.replace(from, to), text).normalize('NFKC');
     const groups = PATTERNS.map((pattern) => pattern.exec(plain)).find(Boolean)?.groups;
     if (!groups) return null;
     const [lat] = readDegrees(groups.lat, groups.latSide);

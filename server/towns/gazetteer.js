@@ -1,9 +1,10 @@
-import { metresBetween } from '../../rules/geo.js';
+import { EARTH_RADIUS_M, RADIANS, metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
 import { GAZETTEER_PATH, UNITS_PER_DEGREE, readGazetteerFile } from './gazetteerFile.js';
 import { CELL_M, TOWNS_WEIGHED, indexTowns, likeliestTown } from './nearestTown.js';
 import { searchTowns } from './search.js';
 
+const METRES_PER_UNIT = (EARTH_RADIUS_M * RADIANS) / UNITS_PER_DEGREE;
 const NEAREST_TOWN_M = 100000;
 // The world has a name of its own for a famous town. Up to this many are only spellings in other scripts.
 const ORDINARY_NAME_COUNT = 30;
@@ -27,7 +28,11 @@ export function loadTowns(path = GAZETTEER_PATH) {
     });
     const around = indexTowns(names.length, pointAt);
     const prominences = new Float32Array(populations).map((people, index) => prominenceOf(people, nameCounts[index]));
-    const gazetteer = { ...tables, prominences, pointAt };
+    // The latitudes alone part most pairs, at no cost.
+    const isWithin = (town, metres, other) =>
+        Math.abs(lats[town] - lats[other]) * METRES_PER_UNIT <= metres &&
+        metresBetween(pointAt(town), pointAt(other)) <= metres;
+    const gazetteer = { ...tables, prominences, isWithin };
 
     const areaNames = (area) => (area < 0 ? [] : [...areaNames(areas.parents[area]), areas.names.at(area)]);
 

@@ -1,6 +1,7 @@
 // Look-ups in a column of sorted keys. Each finds the rows `{ start, exactEnd, end }`: those from `start` to `exactEnd`
 // are the key itself, and the rest up to `end` begin with it.
-const FIRST_LETTER = ' '.charCodeAt(0);
+const AFTER_NEWLINE = ' '.charCodeAt(0);
+const ALPHABET_CODES = 128;
 const ONE_TYPO_LETTERS = 4;
 const TWO_TYPOS_LETTERS = 7;
 
@@ -21,6 +22,9 @@ function firstRow(keys, depth, code, low, high) {
 /** Walks the sorted keys as the trie that they are, and finds those that are just `typos` slips from `key`. */
 function findRows(keys, key, typos) {
     const found = [];
+    // A slip stays within the alphabet being typed, which spares trying thousands of ideographs.
+    const lastLetter = key.charCodeAt(0) | (ALPHABET_CODES - 1);
+    const firstLetter = Math.max(lastLetter - ALPHABET_CODES + 1, 'a'.charCodeAt(0));
 
     function follow(code, next, depth, low, high, left, likelihood) {
         const start = firstRow(keys, depth, code, low, high);
@@ -33,7 +37,12 @@ function findRows(keys, key, typos) {
         const typed = key.charCodeAt(at);
         if (at < key.length) follow(typed, at + 1, depth, low, high, left, likelihood);
         else if (left === 0) {
-            found.push({ start: low, exactEnd: firstRow(keys, depth, FIRST_LETTER, low, high), end: high, likelihood });
+            found.push({
+                start: low,
+                exactEnd: firstRow(keys, depth, AFTER_NEWLINE, low, high),
+                end: high,
+                likelihood,
+            });
         }
         // The trie is widest at its root, so a key with two slips must start well.
         if (left === 0 || (typos > 1 && at < typos)) return;
@@ -42,8 +51,9 @@ function findRows(keys, key, typos) {
             const slip = key[at] === key[at - 1] ? LIKELIHOOD.doubled : LIKELIHOOD.stray;
             walk(at + 1, depth, low, high, left - 1, likelihood * slip);
         }
-        for (let start = firstRow(keys, depth, FIRST_LETTER, low, high), end; start < high; start = end) {
+        for (let start = firstRow(keys, depth, firstLetter, low, high), end; start < high; start = end) {
             const meant = keys.codeAt(start, depth);
+            if (meant > lastLetter) break;
             end = firstRow(keys, depth, meant + 1, start, high);
             if (meant === typed) continue;
             walk(at, depth + 1, start, end, left - 1, likelihood * LIKELIHOOD.dropped);
@@ -60,12 +70,15 @@ function findRows(keys, key, typos) {
     return found;
 }
 
+export const hasWholeKey = ({ start, exactEnd }) => exactEnd > start;
+export const wholeKeys = (rows) => ({ ...rows, end: rows.exactEnd });
+
 /** The rows of a key as it was typed: a list of one, or of none. */
 export const rowsAsTyped = (keys, key) => findRows(keys, key, 0);
 
 /** The rows of each key that may have been meant instead, with the `likelihood` of that slip. */
-export function rowsCorrected(keys, key) {
-    return [ONE_TYPO_LETTERS, TWO_TYPOS_LETTERS].flatMap((letters, at) =>
-        key.length >= letters ? findRows(keys, key, at + 1) : [],
-    );
+export function rowsCorrected(keys, key, maxTypos) {
+    const found = key.length >= ONE_TYPO_LETTERS ? findRows(keys, key, 1) : [];
+    const isSettled = maxTypos < 2 || key.length < TWO_TYPOS_LETTERS || found.some(hasWholeKey);
+    return isSettled ? found : [...found, ...findRows(keys, key, 2).map(wholeKeys)];
 }

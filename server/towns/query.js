@@ -4,6 +4,7 @@ export const INITIALS_LETTERS = 2;
 
 const MAX_WORDS = 12;
 const COMMA = /[,、،;]/;
+const STATE_CODE = /^[a-z]{1,2}$/;
 const NUMBERED_WORD = /[a-z]*\d[a-z\d]*/gi;
 // The letters of "D-04109", and of the Dutch "1012 AB".
 const POSTCODE_LETTERS = /\b[A-Za-z]{1,2}-(?=\d{3})|(?<=\b\d{4}) (?:[A-Z]{2}|[a-z]{2})(?!\p{L})/gu;
@@ -44,7 +45,8 @@ export function readQueries(text) {
     return [...new Set([typed, ...unnumbered])].map(toQuery);
 }
 
+/** True for a postcode alone, or with only its state: "CA 94103". */
 export function isPostcode(text) {
     const queries = readQueries(text);
-    return queries.length > 1 && queries.at(-1).length === 0;
+    return queries.length > 1 && queries.at(-1).phrases.every(({ key }) => STATE_CODE.test(key));
 }

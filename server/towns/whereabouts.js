@@ -1,10 +1,10 @@
 // The words around a town's name say where it is: in a county, region or country, or in or by a city.
-import { metresBetween } from '../../rules/geo.js';
 import { memoize } from '../memoize.js';
 import { rowsAsTyped, rowsCorrected } from './keyLookup.js';
 import { KEY_KINDS } from './keys.js';
 import { reachM } from './nearestTown.js';
 import { INITIALS_LETTERS } from './query.js';
+import { Shortlist } from './Shortlist.js';
 
 // By the kind of key. "Richmond, CA" means California before Canada.
 const AREA_FITS = [1, 0.3, 0.1];
@@ -14,67 +14,72 @@ const BESIDE = 0.02;
 const CORRECTED = 0.05;
 export const UNKNOWN_WORD = 1e-4;
 
-const CITY_POPULATION = 20000;
+const MISTYPED_WORDS = 3;
+export const CITY_POPULATION = 20000;
 const CITIES_WEIGHED = 4;
 const MIN_CITY_REACH_M = 15000;
 // People still name the counties that their towns have since been parted from: "Plymouth, Devon".
 const COUNTY_REACH_M = 60000;
 
-/** Each `{ owner, kind, fit }` that a phrase can name in a table of keys. */
-function findOwners({ keys, keyKinds }, owners, { key, mayBeHalfTyped, hasTypos }, isWanted) {
-    const found = [];
-    const add = (start, end, fit) => {
+/** Calls `onRow(row, fit)` for each key that a phrase can be. Only one that is no whole key is taken for a typo. */
+function forEachKey(keys, { key, mayBeHalfTyped, maxTypos }, isWanted, onRow) {
+    let isKnown = false;
+    function visit(start, end, fit) {
         for (let row = start; row < end; row++) {
-            if (isWanted(owners[row])) found.push({ owner: owners[row], kind: keyKinds[row], fit });
+            if (!isWanted(row, fit)) continue;
+            onRow(row, fit);
+            isKnown ||= fit === 1;
         }
-    };
+    }
     for (const { start, exactEnd, end } of rowsAsTyped(keys, key)) {
-        add(start, exactEnd, 1);
-        if (mayBeHalfTyped) add(exactEnd, end, HALF_TYPED);
+        visit(start, exactEnd, 1);
+        if (mayBeHalfTyped) visit(exactEnd, end, HALF_TYPED);
     }
-    for (const rows of hasTypos ? rowsCorrected(keys, key) : []) {
-        add(rows.start, rows.exactEnd, CORRECTED * rows.likelihood);
-    }
-    return found;
+    if (isKnown || maxTypos === 0) return isKnown;
+    for (const rows of rowsCorrected(keys, key, maxTypos))
+        visit(rows.start, rows.exactEnd, CORRECTED * rows.likelihood);
+    return false;
 }
 
-const bestFew = (centres) => centres.sort((a, b) => b.weight - a.weight).slice(0, CITIES_WEIGHED);
-
 /** A function from a town to how well a phrase describes where it is, or null when the phrase names nowhere. */
-function phraseFitter({ towns, townKeys, areas, areaKeys, pointAt }, phrase) {
+function phraseFitter({ towns, townKeys, areas, areaKeys, isWithin }, phrase) {
     const isShort = phrase.key.length <= INITIALS_LETTERS;
     const isCounty = (area) => areas.parents[areas.parents[area]] >= 0;
-    const isCity = (town) => towns.populations[town] >= CITY_POPULATION;
-    const toCentre = (town, fit, reach) => ({ town, fit, reach, weight: fit * towns.populations[town] });
 
     const areaFits = new Map();
-    const counties = [];
-    for (const { owner, kind, fit } of findOwners(areaKeys, areaKeys.keyAreas, phrase, () => true)) {
-        if (isShort && fit < 1 && isCounty(owner)) continue;
-        areaFits.set(owner, Math.max(areaFits.get(owner) ?? 0, fit * AREA_FITS[kind]));
-        if (fit === 1 && !isShort && isCounty(owner)) counties.push(areas.largestTowns[owner]);
-    }
-    const cityPhrase = { ...phrase, mayBeHalfTyped: phrase.mayBeHalfTyped && !isShort };
-    const cities = findOwners(townKeys, townKeys.keyTowns, cityPhrase, isCity)
-        .filter(({ kind, fit }) => fit === 1 || kind !== KEY_KINDS.rare)
-        .map(({ owner, fit }) =>
-            toCentre(owner, fit, Math.max(MIN_CITY_REACH_M, 2 * reachM(towns.populations[owner]))),
-        );
-    const nearCities = bestFew(cities);
-    const nearCounties = bestFew(counties.map((town) => toCentre(town, 1, COUNTY_REACH_M)));
-    if (areaFits.size + nearCities.length === 0) return null;
+    const seats = [];
+    const isArea = (row, fit) => fit === 1 || !isShort || !isCounty(areaKeys.keyAreas[row]);
+    const isKnown = forEachKey(areaKeys.keys, phrase, isArea, (row, fit) => {
+        const area = areaKeys.keyAreas[row];
+        areaFits.set(area, Math.max(areaFits.get(area) ?? 0, fit * AREA_FITS[areaKeys.keyKinds[row]]));
+        if (fit === 1 && !isShort && isCounty(area)) seats.push(areas.largestTowns[area]);
+    });
+    seats.sort((a, b) => a - b).splice(CITIES_WEIGHED);
 
-    const fitBeside = (centre, town) =>
-        metresBetween(pointAt(centre.town), pointAt(town)) <= centre.reach ? centre.fit * BESIDE : 0;
+    const cities = new Shortlist(CITIES_WEIGHED);
+    const isCity = (row, fit) =>
+        towns.populations[townKeys.keyTowns[row]] >= CITY_POPULATION &&
+        (fit === 1 || townKeys.keyKinds[row] !== KEY_KINDS.rare);
+    const asCity = {
+        key: phrase.key,
+        mayBeHalfTyped: phrase.mayBeHalfTyped && !isShort,
+        maxTypos: isKnown ? 0 : Math.min(phrase.maxTypos, 1),
+    };
+    forEachKey(townKeys.keys, asCity, isCity, (row, fit) => {
+        const town = townKeys.keyTowns[row];
+        cities.offer({ town, fit, score: fit * towns.populations[town] });
+    });
+    if (areaFits.size + cities.matches.length === 0) return null;
+
     return (town) => {
-        let best = 0;
+        let best = seats.some((seat) => isWithin(town, COUNTY_REACH_M, seat)) ? BESIDE : 0;
         for (let area = towns.areaIndexes[town]; area >= 0; area = areas.parents[area]) {
             best = Math.max(best, areaFits.get(area) ?? 0);
         }
-        for (const county of nearCounties) best = Math.max(best, fitBeside(county, town));
-        for (const city of nearCities) {
-            if (city.town >= town) continue;
-            best = Math.max(best, towns.cityIndexes[town] === city.town ? city.fit : fitBeside(city, town));
+        for (const { town: city, fit } of cities.matches) {
+            const reach = Math.max(MIN_CITY_REACH_M, 2 * reachM(towns.populations[city]));
+            if (towns.cityIndexes[town] === city) best = Math.max(best, fit);
+            else if (city < town && isWithin(town, reach, city)) best = Math.max(best, fit * BESIDE);
         }
         return best;
     };
@@ -85,7 +90,12 @@ function phraseFitter({ towns, townKeys, areas, areaKeys, pointAt }, phrase) {
  * is, from 0 to 1, or null when they describe nowhere. Only a loose fit passes over words that it does not know.
  */
 export function whereaboutsIn(gazetteer, query, { hasTypos = false, isLoose = false } = {}) {
-    const fitterOfPhrase = memoize(query.phrases.length, (phrase) => phraseFitter(gazetteer, { ...phrase, hasTypos }));
+    const fitterOfPhrase = memoize(
+        query.phrases.length,
+        ({ key, mayBeHalfTyped, from, to }) =>
+            phraseFitter(gazetteer, { key, mayBeHalfTyped, maxTypos: hasTypos && to - from <= MISTYPED_WORDS ? 2 : 0 }),
+        ({ key, mayBeHalfTyped }) => `${key} ${mayBeHalfTyped}`,
+    );
 
     return (from, to) => {
         const steps = [];

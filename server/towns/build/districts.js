@@ -4,11 +4,12 @@ import { indexTowns, reachM } from '../nearestTown.js';
 const SECTION = 'PPLX';
 const CITY_POPULATION = 100000;
 const MIN_REACH_M = 3000;
+const MAX_CORE_M = 10000;
+const ALL_CITY_SHARE = 0.9;
 // Each of these is in reaches of the city.
 const SECTION_SPREAD = 2;
 const UNIT_SPREAD = 1.25;
-const CORE_SPREAD = 1 / 3;
-const ALL_CITY_SHARE = 0.9;
+const CORE_SPREAD = 0.6;
 
 const reachOf = (city) => Math.max(reachM(city.population), MIN_REACH_M);
 const spreadOf = (city, town) => metresBetween(city, town) / reachOf(city);
@@ -29,11 +30,12 @@ function districtTestFor(city, units) {
     const unit = isLarge ? units.get(city.unit) : [];
     // Greater London is all city, and Los Angeles County is not.
     const isAllCity = unit.filter((town) => spreadOf(city, town) <= UNIT_SPREAD).length >= unit.length * ALL_CITY_SHARE;
+    const coreSpread = Math.min(CORE_SPREAD, MAX_CORE_M / reachOf(city));
     return (town) => {
         if (town.featureCode === SECTION) return town.countryCode === city.countryCode && city.featureCode !== SECTION;
         const isKnownInside = isInUnitOf(city, town);
         const mayBeInside = isKnownInside || isInUnitOf(town, city);
-        const spread = isKnownInside && isAllCity ? UNIT_SPREAD : CORE_SPREAD;
+        const spread = isKnownInside && isAllCity ? UNIT_SPREAD : coreSpread;
         return isLarge && mayBeInside && town.population < city.population / 2 && spreadOf(city, town) <= spread;
     };
 }

@@ -10,7 +10,7 @@ const AIRPORT_CODE_LETTERS = 3;
 const MIN_STEM_LETTERS = 3;
 const STEM_SHARE = 0.6;
 const COMMON_SPELLINGS = 3;
-const MIN_LATER_WORD_LETTERS = 4;
+const MIN_CLIPPED_LETTERS = 4;
 // A word in more names than this, such as Saint or Bad, stands for none of them.
 const TELLING_WORD_NAMES = 40;
 
@@ -56,7 +56,7 @@ function clippedNames({ name, population }, wordCounts) {
     const words = wordsOf(name);
     const heads = wordCounts.get(words[0]) <= TELLING_WORD_NAMES ? [words.slice(0, 1)] : [];
     const tails = population >= CITY_POPULATION ? words.map((_, at) => words.slice(at)) : [];
-    return [...heads, ...tails.filter(([first]) => first.length >= MIN_LATER_WORD_LETTERS)];
+    return [...heads, ...tails].filter(([first]) => first.length >= MIN_CLIPPED_LETTERS);
 }
 
 /** A city goes by its short name as much as by its whole one: Westminster, Newcastle, Frankfurt. */
