@@ -13,18 +13,18 @@ const NUMBER_COLUMNS = {
     height_m: { field: 'heightM', expected: 'a number of metres such as 52.5' },
     hectares: { field: 'areaM2', expected: 'a number such as 1200 or 1.2', scale: 10000 },
 };
-const DECIMAL = /^[-+]?\d*[.,]?\d+$/;
+const DECIMAL = /^[-+]?\d*[.,]?\d+(e[-+]?\d+)?$/i;
 // "1,200" and "1.200" are each a thousand times more in some countries than in others.
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function readHeader(cells) {
     const header = cells.map((cell) => cell.trim().toLowerCase().replace(/[ -]/, '_') || false);
     const named = header.filter(Boolean);
-    const isComplete = REQUIRED_COLUMNS.every((column) => named.includes(column));
-    if (isComplete && COLUMNS.filter((column) => named.includes(column)).length === named.length) return header;
-    throw new Error(
-        `The first line must name the columns, each once: ${COLUMNS.join(',')}. The first four are needed.`,
-    );
+    const missing = REQUIRED_COLUMNS.find((column) => !named.includes(column));
+    const extra = named.find((column, at) => !COLUMNS.includes(column) || named.indexOf(column) < at);
+    if (!missing && !extra) return header;
+    const fault = missing ? `lacks "${missing}"` : `has an extra "${extra}"`;
+    throw new Error(`The first line must name the columns (${COLUMNS.join(',')}), and it ${fault}.`);
 }
 
 /** The fields of a Place that a row gives as numbers, with a decimal point or comma. */

@@ -132,8 +132,13 @@ for (const [line, cause] of Object.entries(MISTAKES)) {
 }
 
 test('a file with a missing, unknown or repeated column, or not in UTF-8, is refused with the cause', () => {
-    for (const header of ['name,lat,kind', 'name,lat,lng,kind,acres', 'name,lat,lng,kind,lat']) {
-        assert.throws(() => readFile(`${header}\n${PARK}`), /line 1: The first line must name the columns/);
+    const faults = {
+        'name,lat,kind': 'lacks "lng"',
+        [`${HEADER},acres`]: 'extra "acres"',
+        [`${HEADER},lat`]: 'extra "lat"',
+    };
+    for (const [header, fault] of Object.entries(faults)) {
+        assert.throws(() => readFile(`${header}\n${PARK}`), new RegExp(`line 1: The first line must name .*${fault}`));
     }
     assert.throws(() => readFile(Buffer.from(`${HEADER}\n${PARK}`, 'latin1')), /old-fableton.csv.*utf-8/);
 });
