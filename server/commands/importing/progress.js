@@ -12,15 +12,18 @@ function durationText(ms) {
  * Progress shows on one rewritten line in a terminal, and on a few lines in a log.
  */
 export async function withProgress(step, work, { output = process.stdout, now = Date.now } = {}) {
-    const startMs = now();
+    let first;
     let shownTick = 0;
 
     function report(share, detail) {
+        // The wait before the first report says nothing of the pace.
+        first ??= { share, atMs: now() };
         const tick = Math.floor(output.isTTY ? now() / REDRAW_MS : share * STEPS_IN_A_LOG);
         if (tick === shownTick) return;
         shownTick = tick;
         const percent = share !== null && `${Math.floor(share * 100)}%`;
-        const left = share > 0 && share < 1 && `about ${durationText(((now() - startMs) * (1 - share)) / share)} left`;
+        const leftMs = ((now() - first.atMs) * (1 - share)) / (share - first.share);
+        const left = share > first.share && share < 1 && `about ${durationText(leftMs)} left`;
         const line = `  ${step}: ${[percent, detail, left].filter(Boolean).join(', ')}`;
         if (output.isTTY) output.clearLine(0);
         output.write(output.isTTY ? `${line}\r` : `${line}\n`);
