@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PortalHost } from '@rn-primitives/portal';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -109,6 +110,7 @@ export default function App({ services }) {
                             />
                         </Boundary>
                         <Overlays />
+                        <PortalHost />
                     </StoresContext>
                 </ServicesContext>
             </SafeAreaProvider>

@@ -3,6 +3,7 @@ const UNTRANSPILED = [
     '@react-native',
     '@?expo',
     '@react-navigation',
+    '@rn-primitives',
     'standard-navigation',
     '@shopify/flash-list',
     'lucide-react-native',

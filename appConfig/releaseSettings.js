@@ -7,6 +7,11 @@ const MAIL_ADDRESS = {
     isValid: (value) => /^[^\s@,;<>]+@[^\s@,;<>?&]+\.[^\s@,;<>?&]+$/.test(value),
     shape: 'one email address',
 };
+// The limit is Google Play's.
+const BUILD_NUMBER = {
+    isValid: (value) => /^\d+$/.test(value) && value >= 1 && value <= 2_100_000_000,
+    shape: 'a whole number from 1 to 2100000000',
+};
 
 function read(env, name, { isValid, shape }, isRequired) {
     const value = env[name]?.trim();
@@ -20,6 +25,8 @@ export default function releaseSettings(env) {
         apiUrl: read(env, 'API_URL', WEB_ADDRESS, true),
         supportEmail: read(env, 'SUPPORT_EMAIL', MAIL_ADDRESS, true),
         termsUrl: read(env, 'TERMS_URL', WEB_ADDRESS, false),
+        privacyUrl: read(env, 'PRIVACY_URL', WEB_ADDRESS, false),
+        buildNumber: read(env, 'BUILD_NUMBER', BUILD_NUMBER, false),
         androidMapsKey: env.ANDROID_MAPS_KEY?.trim(),
     };
 }

@@ -1,11 +1,12 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, surfaces } from '../styles/palette.js';
 import { radius, space, TOUCH_SIZE } from '../styles/spacing.js';
 import AppText from './AppText.js';
+import RootModal from './RootModal.js';
 
 export default function Dialog({ title, text, onClose, children }) {
     return (
-        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <RootModal label={title} onClose={onClose}>
             <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
                 <View style={styles.dialog}>
                     <AppText variant="title" role="heading">
@@ -15,7 +16,7 @@ export default function Dialog({ title, text, onClose, children }) {
                     {children}
                 </View>
             </ScrollView>
-        </Modal>
+        </RootModal>
     );
 }
 

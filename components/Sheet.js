@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_MS, glide } from '../styles/motion.js';
 import { palette, surfaces } from '../styles/palette.js';
@@ -8,6 +8,7 @@ import { radius, space } from '../styles/spacing.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import LiveRegion from './LiveRegion.js';
+import RootModal from './RootModal.js';
 import Touchable from './Touchable.js';
 
 const RISE = 32;
@@ -22,7 +23,7 @@ export default function Sheet({ title, onClose, children }) {
     }, [translateY]);
 
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <RootModal label={title} onClose={onClose}>
             <View style={[styles.scrim, { paddingTop: top }]}>
                 <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
                 <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
@@ -39,7 +40,7 @@ export default function Sheet({ title, onClose, children }) {
                     </ScrollView>
                 </Animated.View>
             </View>
-        </Modal>
+        </RootModal>
     );
 }
 

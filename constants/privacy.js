@@ -1,15 +1,15 @@
 export const PRIVACY = [
     {
         heading: 'No account',
-        text: 'Your games, streak and settings are stored on this phone only. "Delete all local data" in Settings removes them.',
+        text: 'Your games, streak, settings and hidden places are stored on this phone only. So are your last few searches, for offline play, and four weeks of dealt places, to keep decks fresh. "Delete all local data" in Settings removes them.',
     },
     {
         heading: 'Your position',
-        text: 'To find places, the app sends our server a position rounded to about 100 metres, or the town name you type. The server neither stores nor logs either.',
+        text: 'To find places, the app sends our server a position rounded to about 100 metres, with your must-haves, or the town name you type. The server neither stores nor logs them.',
     },
     {
         heading: 'Group Sessions',
-        text: "The server holds a group's cards, nicknames and votes in memory, and deletes them when the group closes, within 30 minutes. A host's store receipt is checked and not kept.",
+        text: "The server holds a group's cards, nicknames and votes in memory, and deletes them when the group closes. A result waits for absent players until the group is 30 minutes old. Players see each other's nicknames and scores. Guests learn the eight places and roughly how far each is from the host, which shows the host's neighbourhood. A host's store receipt is checked and not kept.",
     },
     {
         heading: 'Maps and mail',

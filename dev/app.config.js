@@ -5,6 +5,7 @@ import { API_PORT } from './ports.js';
 const settings = releaseSettings({
     SUPPORT_EMAIL: 'support@example.com',
     TERMS_URL: 'https://example.com/terms',
+    PRIVACY_URL: 'https://example.com/privacy',
     ...process.env,
     API_URL: `http://localhost:${API_PORT}`,
 });

@@ -1,7 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const BUNDLED_SETTINGS = ['API_PORT', 'SUPPORT_EMAIL', 'TERMS_URL'];
+const BUNDLED_SETTINGS = ['API_PORT', 'SUPPORT_EMAIL', 'TERMS_URL', 'PRIVACY_URL'];
 
 module.exports = {
     ...getDefaultConfig(__dirname),

@@ -14,13 +14,14 @@ const backend = {
 const app = {
     name: 'app',
     command: `expo start dev --port ${APP_PORT} ${lan ? '--lan' : '--localhost'}`,
-    // These keep Expo from calling its own servers or announcing itself on the network.
-    env: { EXPO_OFFLINE: 1, EXPO_NO_TELEMETRY: 1, EXPO_UNSTABLE_HEADLESS: 1 },
+    // Expo neither reports nor announces itself. It goes online only for a phone, since Expo Go on iOS checks the account.
+    env: { EXPO_NO_TELEMETRY: 1, EXPO_UNSTABLE_HEADLESS: 1, ...(!lan && { EXPO_OFFLINE: 1 }) },
 };
 
 console.log(`\nOpen Whimbout at http://localhost:${APP_PORT} (the first load takes a moment). Ctrl-C stops it.`);
 for (const { family, internal, address } of lan ? Object.values(networkInterfaces()).flat() : []) {
-    if (family === 'IPv4' && !internal) console.log(`On a phone with Expo Go, open exp://${address}:${APP_PORT}`);
+    if (family === 'IPv4' && !internal)
+        console.log(`In Expo Go for SDK 57 (expo.dev/go), open exp://${address}:${APP_PORT}`);
 }
 console.log();
 

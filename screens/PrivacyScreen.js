@@ -4,6 +4,7 @@ import Header from '../components/Header.js';
 import Panel from '../components/Panel.js';
 import Screen from '../components/Screen.js';
 import TextButton from '../components/TextButton.js';
+import { PRIVACY_URL } from '../config.js';
 import { PRIVACY } from '../constants/privacy.js';
 import useHandoff from '../hooks/useHandoff.js';
 import { space } from '../styles/spacing.js';
@@ -13,6 +14,13 @@ export default function PrivacyScreen({ navigation }) {
 
     return (
         <Screen header={<Header title="Privacy" subtitle="And where our data comes from" onBack={navigation.goBack} />}>
+            {PRIVACY_URL && (
+                <TextButton
+                    role="link"
+                    label="Read the full privacy policy"
+                    onPress={() => handoff.open(PRIVACY_URL)}
+                />
+            )}
             {PRIVACY.map(({ heading, text, link }) => (
                 <Panel key={heading} style={styles.passage}>
                     <AppText variant="strong" role="heading" aria-level={2}>

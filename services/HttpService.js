@@ -1,6 +1,8 @@
 import axios from 'axios';
 
-const TIMEOUT_MS = 4000;
+// A search is large, and a weak signal needs time for it. A group's calls are small, and are tried again.
+const GET_TIMEOUT_MS = 20000;
+const POST_TIMEOUT_MS = 4000;
 
 /** `message` is a sentence for the player, and `detail` is for Support. `status` is null unless our server refused. */
 class BackendError extends Error {
@@ -16,7 +18,6 @@ class BackendError extends Error {
 export default function createHttpService(baseURL) {
     const client = axios.create({
         baseURL,
-        timeout: TIMEOUT_MS,
         // Strict parsing turns a Wi-Fi sign-in page into a failure.
         responseType: 'json',
         transitional: { silentJSONParsing: false },
@@ -31,8 +32,8 @@ export default function createHttpService(baseURL) {
     }
 
     return {
-        get: (url, params) => send({ url, params }),
-        post: (url, data) => send({ method: 'post', url, data }),
+        get: (url, params) => send({ url, params, timeout: GET_TIMEOUT_MS }),
+        post: (url, data) => send({ method: 'post', url, data, timeout: POST_TIMEOUT_MS }),
         openSocket: (url, params) => new WebSocket(client.getUri({ url, params }).replace(/^http/, 'ws')),
     };
 }

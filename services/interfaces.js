@@ -10,10 +10,13 @@
 
 /**
  * `billing`, or null in a build that sells nothing. Each call rejects when the store fails or cannot be reached.
+ * An adapter must acknowledge (Google Play) or finish (App Store) each purchase, those that complete later too. Google
+ * refunds one that is not acknowledged within three days, and Apple delivers an unfinished one again at every launch.
  *
  * @typedef {object} Billing
  * @property {() => Promise<{ id: string, price: string, period: 'month' | 'year', renews: boolean }[]>} getProducts
- * @property {(id: string) => Promise<Entitlement | null>} purchase Null when the player cancelled
+ * @property {(id: string) => Promise<Entitlement | null>} purchase Null when the player cancelled, and still free
+ *     while the payment is pending
  * @property {() => Promise<Entitlement>} restore
  * @property {() => Promise<Entitlement>} getEntitlement
  */

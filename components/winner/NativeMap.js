@@ -10,7 +10,11 @@ export default function NativeMap({ lat, lng }) {
 
     return (
         <MapView
-            liteMode
+            // Android's lite mode would hold it still too, but is never dark.
+            scrollEnabled={false}
+            zoomEnabled={false}
+            rotateEnabled={false}
+            pitchEnabled={false}
             toolbarEnabled={false}
             userInterfaceStyle="dark"
             initialRegion={{ ...point, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
