@@ -1,1 +1,2 @@
-export const REMINDER_TIME = '19:00';
+export const REMINDER_HOUR = 19;
+export const REMINDER_TIME = `${REMINDER_HOUR}:00`;

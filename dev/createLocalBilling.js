@@ -7,19 +7,19 @@ const PRODUCTS = [
     { id: YEARLY, price: '$19.99', period: 'year', renews: true },
 ];
 
-/** `Billing` with no store behind it. `controls` is a zustand store of `{ tier, store }`, as in storeControls.js. */
+/** `Billing` with no store behind it. `controls` is a zustand store of what is in storeControls.js. */
 export default function createLocalBilling(controls) {
     // Each launch is its own subscriber, so that many tabs do not share one receipt's limit of open groups.
     const receipt = `${DEV_RECEIPT}:${Math.random()}`;
-    let productId = MONTHLY;
 
-    function reach() {
+    async function reach() {
+        if (controls.getState().store === 'silent') await new Promise(() => {});
         if (controls.getState().store === 'unreachable') throw new Error('The test store is unreachable.');
         return controls.getState();
     }
 
     async function getEntitlement() {
-        const { tier } = reach();
+        const { tier, productId = MONTHLY } = await reach();
         return {
             tier,
             expiresAt: null,
@@ -30,14 +30,13 @@ export default function createLocalBilling(controls) {
     return {
         getEntitlement,
         restore: getEntitlement,
-        getProducts: async () => reach() && PRODUCTS,
+        getProducts: async () => (await reach()) && PRODUCTS,
 
         async purchase(id) {
-            const { store } = reach();
+            const { store } = await reach();
             if (store === 'declines') throw new Error('The test store declined the payment.');
             if (store === 'cancels') return null;
-            productId = id;
-            controls.setState({ tier: 'pro' });
+            if (store !== 'defers') controls.setState({ tier: 'pro', productId: id });
             return getEntitlement();
         },
     };

@@ -12,7 +12,7 @@ import useStores from './useStores.js';
 export default function useGameView({ game, position, isFromHistory = false }) {
     const { unit } = useSettings();
     const { places } = useStore(useStores().hidden);
-    const nowMs = useNow().getTime();
+    const nowMs = useNow().ms;
     const isFromPlayer = (game.measuredFrom ?? 'player') === 'player';
     const isPast = isFromHistory || (isFromPlayer && !position) || nowMs - Date.parse(game.endedAt) > HOUR_MS;
 

@@ -1,20 +1,22 @@
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '../rules/calendar.js';
+import { phoneTime } from '../utils/time.js';
 import useServices from './useServices.js';
 
-// No event tells of a change to the device's clock or zone, so it is looked at every second.
+// No event tells of a change to the device's clock, so it is looked at every second.
 const LOOK_MS = 1000;
 
-const minuteOf = (date) => `${Math.floor(date.getTime() / 60000)} ${date.getTimezoneOffset()}`;
+const minuteOf = (ms) => Math.floor(ms / MINUTE_MS);
 
-/** The date and time, renewed whenever the minute on the device's clock changes. */
+/** The phone time, renewed each minute and on each return to the app. */
 export default function useNow() {
     const { clock } = useServices();
-    const [now, setNow] = useState(() => new Date());
+    const [now, setNow] = useState(phoneTime);
 
     useEffect(() => {
-        const look = () => minuteOf(new Date()) !== minuteOf(now) && setNow(new Date());
-        const timer = setInterval(look, LOOK_MS);
-        const stopListening = clock.onResume(look);
+        const renew = () => setNow(phoneTime());
+        const timer = setInterval(() => minuteOf(Date.now()) !== minuteOf(now.ms) && renew(), LOOK_MS);
+        const stopListening = clock.onResume(renew);
         return () => {
             clearInterval(timer);
             stopListening();

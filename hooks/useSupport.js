@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { APP_VERSION, SUPPORT_EMAIL } from '../config.js';
 import { tierAt } from '../rules/access.js';
 import { supportMail } from '../utils/supportMail.js';
+import { phoneTime } from '../utils/time.js';
 import useServices from './useServices.js';
 import useStores from './useStores.js';
 
@@ -21,7 +22,7 @@ export default function useSupport(onComposed) {
     const { entitlement, overlay } = useStores();
 
     return (about = {}) => {
-        const plan = PLAN_NAMES[tierAt(entitlement.getState(), new Date())];
+        const plan = PLAN_NAMES[tierAt(entitlement.getState(), phoneTime())];
         const mail = supportMail(about, { address: SUPPORT_EMAIL, version: APP_VERSION, platform: PLATFORM, plan });
         (onComposed ?? overlay.showSupport)(mail);
         handoff.open(mail.url);

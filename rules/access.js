@@ -1,20 +1,26 @@
-import { DAY_MS, localDateOf } from './calendar.js';
+// Who may start a game. `now` is a phone time (calendar.js).
+import { DAY_MS } from './calendar.js';
 import { isCategoryLocked } from './categories.js';
 
 export const FREE_GAMES_PER_DAY = 3;
-const TIER_HOLD_MS = 7 * DAY_MS;
+export const TIER_HOLD_DAYS = 7;
 
-/** The store's last answer holds for seven days. */
-export function tierAt({ tier, lastVerifiedAt }, now) {
-    return tier === 'pro' && now.getTime() - Date.parse(lastVerifiedAt) <= TIER_HOLD_MS ? 'pro' : 'free';
+/** How long the store's last answer has been held. Only time that runs forward counts, so a clock set back undoes none. */
+export function holdAt({ lastVerifiedAt, hold }, now) {
+    const { heldMs, asOf } = hold ?? { heldMs: 0, asOf: Date.parse(lastVerifiedAt) };
+    return { heldMs: heldMs + Math.max(0, now.ms - asOf), asOf: now.ms };
+}
+
+export function tierAt(entitlement, now) {
+    return entitlement.tier === 'pro' && holdAt(entitlement, now).heldMs <= TIER_HOLD_DAYS * DAY_MS ? 'pro' : 'free';
 }
 
 function gamesStartedOn(usage, now) {
-    return usage.localDate === localDateOf(now) ? usage.gamesStarted : 0;
+    return usage.localDate === now.date ? usage.gamesStarted : 0;
 }
 
 export function countGame(usage, now) {
-    return { localDate: localDateOf(now), gamesStarted: gamesStartedOn(usage, now) + 1 };
+    return { localDate: now.date, gamesStarted: gamesStartedOn(usage, now) + 1 };
 }
 
 export function freeGamesLeft(usage, now) {

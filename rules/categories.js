@@ -3,8 +3,6 @@ export const CATEGORY_IDS = ['feed_me', 'get_weird', 'touch_grass', 'big_brain',
 export const NIGHT_OPENS_HOUR = 16;
 export const NIGHT_CLOSES_HOUR = 4;
 
-/** `date` is read in the device's own time zone. */
-export function isCategoryLocked(category, date) {
-    const hour = date.getHours();
+export function isCategoryLocked(category, { hour }) {
     return category === 'night_moves' && hour >= NIGHT_CLOSES_HOUR && hour < NIGHT_OPENS_HOUR;
 }

@@ -16,9 +16,9 @@ import useSettings from '../hooks/useSettings.js';
 import useStartGame from '../hooks/useStartGame.js';
 import useStores from '../hooks/useStores.js';
 import { freeGamesLeft } from '../rules/access.js';
-import { localDateOf } from '../rules/calendar.js';
 import { livingStreak } from '../rules/streak.js';
 import GroupNotices from './GroupNotices.js';
+import LapseNotice from './LapseNotice.js';
 
 export default function HomeScreen({ navigation }) {
     const { settings, progress, gameLog, locator } = useStores();
@@ -71,6 +71,7 @@ export default function HomeScreen({ navigation }) {
     return (
         <Screen header={header} footer={footer}>
             <GroupNotices />
+            <LapseNotice />
             <OriginBar
                 town={manualLocation}
                 isApproximate={isApproximate}
@@ -81,7 +82,7 @@ export default function HomeScreen({ navigation }) {
             <Stats
                 isPro={isPro}
                 gamesLeft={freeGamesLeft(usage, now)}
-                streak={livingStreak(streak, localDateOf(now))}
+                streak={livingStreak(streak, now.date)}
                 bestScore={bestScore}
             />
             {unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={handleWaitingWinner} />}

@@ -18,7 +18,7 @@ import EraseRow from '../components/settings/EraseRow.js';
 import ReminderProblem from '../components/settings/ReminderProblem.js';
 import Answers from '../components/support/Answers.js';
 import SwitchRow from '../components/SwitchRow.js';
-import { REMINDER_TIME } from '../constants/times.js';
+import { REMINDER_HOUR } from '../constants/times.js';
 import useHandoff from '../hooks/useHandoff.js';
 import useIsPro from '../hooks/useIsPro.js';
 import useReminder from '../hooks/useReminder.js';
@@ -28,6 +28,7 @@ import useSupport from '../hooks/useSupport.js';
 import { FREE_GAMES_PER_DAY } from '../rules/access.js';
 import { UNITS } from '../rules/distance.js';
 import { counted } from '../utils/format.js';
+import { clockTime } from '../utils/time.js';
 
 const SUBSCRIPTIONS_URL = Platform.select({
     android: 'https://play.google.com/store/account/subscriptions',
@@ -70,7 +71,7 @@ export default function SettingsScreen({ navigation }) {
             <SwitchRow
                 icon={Bell}
                 title="Streak reminder"
-                subtitle={`Every day at ${REMINDER_TIME}`}
+                subtitle={`Every day at ${clockTime(REMINDER_HOUR)}`}
                 isOn={reminder.isOn}
                 onChange={reminder.turn}
             />

@@ -33,7 +33,7 @@ export default function StartScreen({ navigation, route }) {
         case 'gate':
             return null;
         case 'paywall':
-            return <PaywallScreen navigation={navigation} request={request} />;
+            return <PaywallScreen navigation={navigation} request={request} onPlay={() => machine.restart()} />;
         case 'thanks':
             return <ThanksScreen navigation={navigation} request={request} onPlay={() => machine.restart()} />;
         case 'setup':

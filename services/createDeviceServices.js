@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { v4 } from 'uuid';
-import { setUses24HourClock } from '../utils/time.js';
+import { setPhoneClock } from '../utils/time.js';
 import createClockService from './ClockService.js';
 import createGroupService from './GroupService.js';
 import HandoffService from './HandoffService.js';
@@ -15,12 +15,15 @@ import createPlacesService from './PlacesService.js';
 /** The services that every entry point shares. Each entry adds the four in `interfaces.js`. */
 export default function createDeviceServices(apiUrl) {
     const http = createHttpService(apiUrl);
-    setUses24HourClock(getCalendars()[0].uses24hourClock);
+    const clock = createClockService();
+    const readPhoneClock = () => setPhoneClock(getCalendars()[0]);
+    readPhoneClock();
+    clock.onResume(readPhoneClock);
 
     return {
         places: createPlacesService(http),
         groups: createGroupService(http),
-        clock: createClockService(),
+        clock,
         network: createNetworkService(),
         location: LocationService,
         haptics: HapticsService,

@@ -1,3 +1,4 @@
+import { REMINDER_TIME } from '../constants/times.js';
 import { logFailure } from '../utils/logger.js';
 import createDealer from './dealer.js';
 import createEntitlementStore from './entitlementStore.js';
@@ -35,6 +36,12 @@ export default function createStores(services) {
     const acceptedShortfalls = new Set();
     let stopListening;
 
+    /** A phone restored from a backup has the setting, but no alarm. */
+    async function renewReminder() {
+        const { notifier } = services;
+        if (settings.getState().reminders && (await notifier.isAllowed())) await notifier.scheduleDaily(REMINDER_TIME);
+    }
+
     return {
         writes,
         settings,
@@ -54,6 +61,7 @@ export default function createStores(services) {
         async launch() {
             await Promise.all(persistedStores.map((store) => store.load()));
             entitlement.verify();
+            renewReminder().catch((error) => logFailure('Setting the reminder', error));
             stopListening = services.clock.onResume(() => {
                 // A phone can keep the app alive for longer than a plan is held, or a receipt is good.
                 entitlement.verify();

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import { holdAt } from '../rules/access.js';
 import { Instant, orNull } from '../rules/shapes.js';
 import { logFailure } from '../utils/logger.js';
+import { phoneTime } from '../utils/time.js';
 import createPersistedStore from './persistedStore.js';
 
 const ENTITLEMENT = {
@@ -16,6 +18,10 @@ const ENTITLEMENT = {
         receipt: orNull(v.string()),
         /** When the store last answered. */
         lastVerifiedAt: orNull(Instant),
+        /** How long that answer had been held when the store was last asked, and when that was, in milliseconds. */
+        hold: orNull(v.object({ heldMs: v.number(), asOf: v.number() })),
+        /** The player has closed the notice that the hold ran out. */
+        isLapseDismissed: v.optional(v.boolean(), false),
     }),
     migrations: [],
 };
@@ -27,7 +33,15 @@ export default function createEntitlementStore(device, { billing }) {
     function accept({ tier, productId, expiresAt, receipt }) {
         const lastVerifiedAt = new Date().toISOString();
         answers += 1;
-        store.update(() => ({ tier, productId, expiresAt, receipt, lastVerifiedAt }));
+        store.update(() => ({
+            tier,
+            productId,
+            expiresAt,
+            receipt,
+            lastVerifiedAt,
+            hold: null,
+            isLapseDismissed: false,
+        }));
         return tier;
     }
 
@@ -35,6 +49,7 @@ export default function createEntitlementStore(device, { billing }) {
         ...store,
 
         async verify() {
+            if (store.getState().tier === 'pro') store.update((held) => ({ hold: holdAt(held, phoneTime()) }));
             const answersWhenAsked = answers;
             const answer = await billing?.getEntitlement().catch((error) => logFailure('Checking the plan', error));
             // A slow check must not undo a purchase made while it was out.
@@ -48,5 +63,7 @@ export default function createEntitlementStore(device, { billing }) {
         },
 
         restore: async () => accept(await billing.restore()),
+
+        dismissLapse: () => store.update(() => ({ isLapseDismissed: true })),
     };
 }

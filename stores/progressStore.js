@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { countGame } from '../rules/access.js';
-import { localDateOf } from '../rules/calendar.js';
 import { Category, Game, integer, orNull } from '../rules/shapes.js';
 import { extendStreak } from '../rules/streak.js';
+import { phoneTime } from '../utils/time.js';
 import { recordNameOf } from './gameRecord.js';
 import createPersistedStore from './persistedStore.js';
 
@@ -57,7 +57,7 @@ export default function createProgressStore(device) {
 
         open: (game) =>
             store.update(({ usage }) => ({
-                usage: countGame(usage, new Date(game.startedAt)),
+                usage: countGame(usage, phoneTime(Date.parse(game.startedAt))),
                 openGame: recordNameOf(game),
             })),
 
@@ -65,7 +65,7 @@ export default function createProgressStore(device) {
 
         closeFinished: (game) =>
             store.update(({ streak, bestScore }) => ({
-                streak: extendStreak(streak, localDateOf(new Date(game.endedAt ?? game.startedAt))),
+                streak: extendStreak(streak, phoneTime(Date.parse(game.endedAt ?? game.startedAt)).date),
                 bestScore: Math.max(bestScore ?? 0, game.gutScore),
                 openGame: null,
                 unrevealedGame: {

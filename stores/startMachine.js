@@ -8,6 +8,7 @@
 import { createStore } from 'zustand/vanilla';
 import { startGate, tierAt } from '../rules/access.js';
 import { mustHavesIn } from '../rules/mustHaves.js';
+import { phoneTime } from '../utils/time.js';
 
 // Places close, so a deck that was left waiting is dealt again.
 const DECK_KEEPS_MS = 10 * 60 * 1000;
@@ -17,7 +18,7 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
     const { settings, progress, entitlement, hidden, locator, dealer, group, acceptedShortfalls } = stores;
     const store = createStore(() => ({ step: 'gate', request: firstRequest }));
     const isAt = (...steps) => steps.includes(store.getState().step);
-    const isPro = () => tierAt(entitlement.getState(), new Date()) === 'pro';
+    const isPro = () => tierAt(entitlement.getState(), phoneTime()) === 'pro';
     const seen = new Set();
 
     function enter(step, details) {
@@ -27,7 +28,7 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
 
     /** Time passes at every step, so each move towards a game asks again. A closed gate becomes the step. */
     function passesGate() {
-        const player = { entitlement: entitlement.getState(), usage: progress.getState().usage, now: new Date() };
+        const player = { entitlement: entitlement.getState(), usage: progress.getState().usage, now: phoneTime() };
         const verdict = startGate(store.getState().request, player);
         if (verdict !== 'open') enter(verdict);
         return verdict === 'open' && !isAt('stopped');
@@ -112,7 +113,7 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
         },
 
         /** Goes back to the gate, with any `changes` to the request. */
-        restart: during(['locked', 'thanks', 'setup', 'shortfall', 'failed', 'refused'], begin),
+        restart: during(['locked', 'paywall', 'thanks', 'setup', 'shortfall', 'failed', 'refused'], begin),
 
         changeLocation: during(['shortfall'], () => enter('location')),
         chooseTown: during(['shortfall'], locator.chooseTown),

@@ -1,4 +1,5 @@
 import { METRES_IN } from '../rules/distance.js';
+import { phoneTime } from './time.js';
 
 export function distanceText(metres, unit) {
     if (unit === 'km' && metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m`;
@@ -23,7 +24,8 @@ export function counted(count, noun) {
 }
 
 export function calendarDate(isoTime) {
-    return new Date(isoTime).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+    const day = new Date(phoneTime(Date.parse(isoTime)).date);
+    return day.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
 }
 
 export function fullName({ name, nameEn }) {

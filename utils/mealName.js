@@ -12,9 +12,8 @@ const MEALS = {
 const CLOCK_FROM_SUN_HOURS = 2.75;
 
 /** What Feed Me deals now: by the phone's clock, or by the sun's in a chosen `town` that cannot share it. */
-export default function mealName(now, town) {
-    const phoneHour = now.getHours() + now.getMinutes() / 60;
-    const sunHour = town ? localHour(town, now.getTime()) : phoneHour;
+export default function mealName({ ms, hour: phoneHour }, town) {
+    const sunHour = town ? localHour(town, ms) : phoneHour;
     const gap = Math.abs(phoneHour - sunHour);
     return MEALS[partOfDay(Math.min(gap, 24 - gap) > CLOCK_FROM_SUN_HOURS ? sunHour : phoneHour)];
 }

@@ -7,11 +7,29 @@ export function within(ms, promise) {
     return Promise.race([promise, wait(ms).then(() => null)]);
 }
 
-let hourCycle;
+const NUMERIC = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+let phoneClock;
 
-/** Intl knows the phone's language, but not its 24-hour switch. Null leaves the choice to the language. */
-export function setUses24HourClock(uses24HourClock) {
-    hourCycle = { true: 'h23', false: 'h12' }[uses24HourClock];
+/**
+ * Takes the phone's own settings. Hermes keeps the zone that it started in, and Intl knows the phone's language but not
+ * its 24-hour switch. A null leaves that choice to them.
+ */
+export function setPhoneClock({ timeZone, uses24hourClock }) {
+    phoneClock = {
+        numeric: new Intl.DateTimeFormat('en-US', { ...NUMERIC, hourCycle: 'h23', timeZone: timeZone ?? undefined }),
+        hourCycle: { true: 'h23', false: 'h12' }[uses24hourClock],
+    };
+}
+
+setPhoneClock({});
+
+/** A moment as the phone's clock and calendar show it, in the form that rules/calendar.js describes. */
+export function phoneTime(ms = Date.now()) {
+    const written = phoneClock.numeric.format(ms);
+    const [month, day, year, hours, minutes] = written.match(/\d+/g);
+    // iOS lets its 12-hour switch overrule the cycle that was asked for.
+    const hour = /[ap]m/i.test(written) ? (hours % 12) + (/pm/i.test(written) ? 12 : 0) : hours % 24;
+    return { ms, date: `${year}-${month}-${day}`, hour: hour + minutes / 60 };
 }
 
 /** A time of day as the phone writes it. `hour` counts from midnight, so 19.5 is "19:30" or "7:30 PM". */
@@ -20,7 +38,7 @@ export function clockTime(hour) {
     const written = time.toLocaleTimeString(undefined, {
         hour: 'numeric',
         minute: '2-digit',
-        hourCycle,
+        hourCycle: phoneClock.hourCycle,
         timeZone: 'UTC',
     });
     return written.replace(/:00(?=\s?[ap]\.?m)/i, '');

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import mealName from '../../utils/mealName.js';
+import { phoneTime, setPhoneClock } from '../../utils/time.js';
 
-process.env.TZ = 'Europe/Madrid';
+setPhoneClock({ timeZone: 'Europe/Madrid' });
 
-const inMadrid = (time) => new Date(`2027-07-01T${time}+02:00`);
+const inMadrid = (time) => phoneTime(Date.parse(`2027-07-01T${time}+02:00`));
 
 test('Feed Me names the meal by the clock', () => {
     assert.deepEqual(

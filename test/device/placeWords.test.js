@@ -4,10 +4,10 @@ import { HOUR_MS } from '../../rules/calendar.js';
 import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
 import { calendarDate } from '../../utils/format.js';
 import { hoursLines, openingWords } from '../../utils/openingWords.js';
-import { clockTime, setUses24HourClock } from '../../utils/time.js';
+import { clockTime, setPhoneClock } from '../../utils/time.js';
 
 process.env.TZ = 'Asia/Tokyo';
-beforeEach(() => setUses24HourClock(true));
+beforeEach(() => setPhoneClock({ uses24hourClock: true }));
 
 const inTokyo = (hour) => Date.parse('2027-03-10T00:00:00+09:00') + hour * HOUR_MS;
 const MUSEUM = {
@@ -56,7 +56,7 @@ test('unknown hours are never called open, and keep the warning of a kind that i
 
 test("a time of day, and a place's hours, follow the phone's 24-hour switch", () => {
     assert.deepEqual([16, 19.5].map(clockTime), ['16:00', '19:30']);
-    setUses24HourClock(false);
+    setPhoneClock({ uses24hourClock: false });
     assert.match(
         hoursLines({ hoursText: ['Mon: 09:00–14:20, 18:00–24:00'] })[0],
         /^Mon: 9\sam–2:20\spm, 6\spm–midnight$/i,

@@ -4,6 +4,7 @@ import FakeTimers from '@sinonjs/fake-timers';
 import fc from 'fast-check';
 import { startGate } from '../../rules/access.js';
 import createStartMachine from '../../stores/startMachine.js';
+import { phoneTime } from '../../utils/time.js';
 import createFakeGroups from '../support/fakeGroups.js';
 import { hostingBody } from '../support/groupDeck.js';
 import { billingWith, launchStores } from '../support/standIns.js';
@@ -254,7 +255,11 @@ test('whatever happens, it never sticks, shows one ad at most, and plays only th
 
         for (const { event, minutes, ...answers } of moves) {
             if (state().step === 'play') break;
-            const gate = startGate(state().request, { ...phone.progress.getState(), entitlement: {}, now: new Date() });
+            const gate = startGate(state().request, {
+                ...phone.progress.getState(),
+                entitlement: {},
+                now: phoneTime(),
+            });
             Object.assign(phone.world, answers);
             await send(...event);
             await clock.tickAsync(minutes * MINUTE_MS);

@@ -16,8 +16,10 @@ test('check 1: the fourth game of a day opens the Paywall, until midnight', asyn
     await player.press('category-feed_me');
     await expect(player.id('paywall')).toBeVisible();
 
-    await player.press('back');
     await player.page.clock.fastForward('10:00');
+    await player.press('play-free');
+    await expect(player.id('ad-continue')).toBeVisible();
+    await player.press('back');
     await expect(player.id('games-left')).toHaveText('3 of 3 left');
     await expect(player.id('category-night_moves')).toBeEnabled();
     await player.page.clock.fastForward('04:00:00');
@@ -45,6 +47,7 @@ test('check 7: a free player who taps Host meets the Paywall, and buying carries
 for (const [store, control, message] of [
     ['cancels', 'buy-month', 'Purchase cancelled'],
     ['declines', 'buy-month', 'The purchase failed'],
+    ['defers', 'buy-month', 'Waiting for approval'],
     ['works', 'restore', 'Nothing to restore'],
     ['unreachable', 'restore', 'Restore failed'],
 ]) {
@@ -63,8 +66,8 @@ test('Terms and Privacy stay when the plans fail to load', async ({ arrive }) =>
 
     const terms = await player.linkOpenedBy(() => player.text('Terms').click());
     expect(terms.href).toBe('https://example.com/terms');
-    await player.button('Privacy').click();
-    await expect(player.text('No account')).toBeVisible();
+    const privacy = await player.linkOpenedBy(() => player.text('Privacy').click());
+    expect(privacy.href).toBe('https://example.com/privacy');
 });
 
 test('Pro holds for seven days without the store, and any answer overrides it', async ({ arrive }) => {
@@ -77,6 +80,22 @@ test('Pro holds for seven days without the store, and any answer overrides it', 
 
     await expectAfter(6.9, { store: 'unreachable' }, 'Unlimited');
     await expectAfter(7.1, { store: 'unreachable' }, '3 of 3 left');
+    await expect(player.text('Pro is paused')).toBeVisible();
+    await expectAfter(1, { store: 'unreachable' }, '3 of 3 left');
     await expectAfter(8, { tier: 'pro' }, 'Unlimited');
     await expectAfter(9, { tier: 'free' }, '3 of 3 left');
+});
+
+test('a yearly plan from the test store is there in a new tab', async ({ arrive }) => {
+    const player = await arrive();
+    await player.press('host');
+    await player.press('buy-year');
+    await expect(player.id('play-when-ready')).toBeVisible();
+
+    const address = player.page.url().replace(/tier=\w+/, '');
+    await player.page.close();
+    player.page = await player.context.newPage();
+    await player.page.goto(address);
+    await expect(player.id('games-left')).toHaveText('Unlimited');
+    expect(await player.records('entitlement')).toMatchObject([{ tier: 'pro', productId: 'whimbout_pro_yearly' }]);
 });

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countGame, freeGamesLeft, startGate, tierAt } from '../../rules/access.js';
-import { localDateOf } from '../../rules/calendar.js';
+import { countGame, freeGamesLeft, holdAt, startGate, tierAt } from '../../rules/access.js';
 import { isCategoryLocked } from '../../rules/categories.js';
 import { extendStreak, livingStreak, NO_STREAK } from '../../rules/streak.js';
+import { phoneTime, setPhoneClock } from '../../utils/time.js';
 
-process.env.TZ = 'Europe/Berlin';
+setPhoneClock({ timeZone: 'Europe/Berlin' });
 
-const at = (time, date = '2027-03-10') => new Date(`${date}T${time}`);
+const at = (time, date = '2027-03-10') => phoneTime(Date.parse(`${date}T${time}+01:00`));
 const FOUR_DAYS = { current: 4, best: 6, lastPlayedDate: '2027-03-28' };
-const PRO = { tier: 'pro', lastVerifiedAt: at('09:00').toISOString() };
+const PRO = { tier: 'pro', lastVerifiedAt: '2027-03-10T08:00:00Z' };
 const FREE = { ...PRO, tier: 'free' };
 const SPENT = { localDate: '2027-03-10', gamesStarted: 3 };
 
@@ -23,7 +23,7 @@ test('Night Moves is open from 16:00 to 03:59', () => {
 });
 
 test('a streak grows by one a calendar day, through a 23-hour day and a new year', () => {
-    const justAfterMidnight = localDateOf(new Date('2027-03-28T22:10:00Z'));
+    const justAfterMidnight = phoneTime(Date.parse('2027-03-28T22:10:00Z')).date;
     assert.deepEqual(extendStreak(FOUR_DAYS, justAfterMidnight), { current: 5, best: 6, lastPlayedDate: '2027-03-29' });
     assert.deepEqual(['2026-12-31', '2027-01-01'].reduce(extendStreak, NO_STREAK), {
         current: 2,
@@ -63,4 +63,18 @@ test('Pro holds for seven days from the last answer', () => {
         ['09:00', '09:01'].map((time) => tierAt(PRO, at(time, '2027-03-17'))),
         ['pro', 'free'],
     );
+});
+
+test('setting the clock back neither renews the hold nor extends it', () => {
+    const askedOn = (...days) =>
+        days.reduce((held, day) => ({ ...held, hold: holdAt(held, at('09:00', `2027-03-${day}`)) }), PRO);
+    assert.equal(tierAt(askedOn(18), at('09:00', '2027-03-11')), 'free');
+    assert.equal(tierAt(askedOn(16, 10), at('09:00', '2027-03-11')), 'pro');
+    assert.equal(tierAt(askedOn(16, 10), at('09:00', '2027-03-12')), 'free');
+});
+
+test('after a game with the clock a year ahead, the streak goes on from the corrected date', () => {
+    const ahead = { ...FOUR_DAYS, lastPlayedDate: '2028-03-28' };
+    assert.deepEqual(extendStreak(ahead, '2027-03-28'), FOUR_DAYS);
+    assert.equal(['2027-03-28', '2027-03-29'].reduce(extendStreak, ahead).current, 5);
 });

@@ -12,7 +12,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-localization', () => ({
     getLocales: () => [{ regionCode: 'IE' }],
-    getCalendars: () => [{ uses24hourClock: false }],
+    getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
