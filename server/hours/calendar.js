@@ -56,8 +56,8 @@ export function isDateIn(selector, dayNumber, zone) {
 }
 
 /**
- * The result of `work`, which is synchronous and reads hours. If it met dates that the calendar had not answered, this is
- * a promise of running it again once they are.
+ * The result of `work`, which is synchronous and reads hours. If it met dates that the calendar had not answered, this
+ * is a promise of running it again once they are.
  */
 export function withCalendar(work) {
     awaited = [];

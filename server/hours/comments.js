@@ -14,7 +14,7 @@ export const CLOSED_WORDS =
 const saysClosed = saying(CLOSED_WORDS);
 const namesAppointment =
     saying(`appointment* appt* arrangement* request vereinbarung terminvereinbarung absprache anfrage anmeldung voranmeldung termin
-    termine rendez_vous rdv demande cita citas appuntament* richiesta afspraak aanvraag marcação agendamento umówieniu
+    rendez_vous rdv demande cita citas appuntament* richiesta afspraak aanvraag marcação agendamento umówieniu
     uzgodnieniu dohod* domluv* objednáv* avtale aftale överenskommelse sopimuksen randevu* egyeztet* bejelentkez*
     programare dogovor* ραντεβού запис* договор* домовлен* 予約制 要予約 预约 預約 예약제`);
 const namesBooking = saying('reserv* booking* prenotazione брон* 予約');
@@ -40,10 +40,12 @@ function withOwnComment(rule) {
     if (!/\s/.test(comment) && saysClosed(comment)) return { ...rule, state: SHUT };
     if (!needsAppointment(comment)) return hasTimes ? rule : { ...rule, state: UNSURE };
     // 'Mo-Fr 10:00-18:00 "and by appointment"'
-    return hasTimes && addsToHours(comment) && !insists(comment) ? { ...rule, state: OPEN } : withoutWalkIns(rule);
+    if (hasTimes && addsToHours(comment) && !insists(comment)) return { ...rule, state: OPEN };
+    // '"Tue-Sat 11-6 and by appointment"'
+    return addsToHours(comment) && /\d/.test(comment) ? { ...rule, state: UNSURE } : withoutWalkIns(rule);
 }
 
-/** A remark after ";" is about the hours that are given. After "||" it is about the times between, which stay closed. */
+/** A remark after ";" is about the stated hours. After "||" it is about the times between, which stay closed. */
 function withRemark(rule, { comment, separator }) {
     if (separator === '||' || rule.state === SHUT) return rule;
     if (!needsAppointment(comment)) return { ...rule, state: UNSURE };

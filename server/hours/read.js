@@ -52,7 +52,7 @@ function read(text) {
 }
 
 /**
- * Reads an opening_hours string as a mapper typed it. `hours` is its standard spelling, or null when it tells nothing for
- * sure. `isNeverOpen` is true for "Closed", "by appointment only" and the like.
+ * Reads an opening_hours string as a mapper typed it. `hours` is its standard spelling, or null when it tells nothing
+ * for sure. `isNeverOpen` is true for "Closed", "by appointment only" and the like.
  */
 export const readHours = memoize(CACHED_STRINGS, read);

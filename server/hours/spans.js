@@ -34,8 +34,8 @@ const isWithin = (spans, from, to) => spans.some((span) => span[0] <= from && to
 export const isOpenAt = ({ openSpans }, atMs) => isWithin(openSpans, atMs, atMs + 1);
 
 /**
- * A Place's `{ openSpans, unknownSpans }`, from now to the clock's horizon. Each is sorted and merged. Where they overlap
- * the place is open, and outside both it is closed.
+ * A Place's `{ openSpans, unknownSpans }`, from now to the clock's horizon. Each is sorted and merged. Where they
+ * overlap the place is open, and outside both it is closed.
  */
 export function spansOf(schedule, clock) {
     const openSpans = [];

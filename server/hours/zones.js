@@ -7,8 +7,8 @@ const CACHED_TILES = 500;
 setCache({ store: new LruMap(CACHED_TILES) });
 
 /**
- * Whose clock and calendar a place keeps: its IANA time zone and, when its hours name public holidays, the ISO 3166 code
- * of each state that it may lie in, as in "Europe/Berlin DE-BW DE-BY". `statesAround(point)` gives those codes.
+ * Whose clock and calendar a place keeps: its IANA time zone and, when its hours name public holidays, the ISO 3166
+ * code of each state that it may lie in, as in "Europe/Berlin DE-BW DE-BY". `statesAround(point)` gives those codes.
  */
 export function zoneOf(place, statesAround) {
     const [timeZone] = find(place.lat, place.lng);

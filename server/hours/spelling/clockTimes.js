@@ -1,5 +1,5 @@
-// Writes "5-11 pm", "9h30 à 18h" and "0900-1700" as the standard's ranges. The library takes each time by itself, and so
-// opens a dinner place at five in the morning.
+// Writes "5-11 pm", "9h30 à 18h" and "0900-1700" as the standard's ranges. The library takes each time by itself, and
+// so opens a dinner place at five in the morning.
 import { MONTH } from '../parse.js';
 import { DAY_MINUTES, HOUR } from '../steps.js';
 

@@ -72,8 +72,9 @@ const LAYOUT = toRewrites('gu', [
     ['[- ,;.]+$', ''],
 ]);
 
-// Words that trail a rule, as in "Su by appointment" and "10:00-17:00 (last entry 16:30)".
+// Loose words, as in "By appointment: 555 0101", "10:00-17:00 (last entry 16:30)" and "Su by appointment".
 const AS_COMMENTS = toRewrites('gu', [
+    ['^([^\\d;]+?)[ (+]*\\d[-\\d ()/.]{6,}$', '"$1"'],
     [` ?\\((?!sun|dawn|dusk)((?:(?!${DAY}|-\\d)[^()"])+)\\)(?=$|[;,])`, ' "$1"'],
     [
         `(?<=^|; |(?:${DAY}|${CLOCK}\\+?),? )(?!(?:off|open|unknown)(?:$|;)|sun|dawn|dusk)(?=\\p{L})((?:(?!${DAY}|${MONTH})[^\\d;])+)(?=$|;)`,
