@@ -15,7 +15,8 @@ import { townFinder } from '../towns/nearestTown.js';
 import { printCorrections, printPlace } from './fixing/print.js';
 import { toHours, toName, toPlaceId } from './fixing/typed.js';
 import { toOneOf, toPoint } from './optionTypes.js';
-import { counted, figure, printBadFiles } from './output.js';
+import { counted, figure } from '../figures.js';
+import { printBadFiles } from './output.js';
 import { runCommand } from './runCommand.js';
 import { withScratchDir } from './scratchDir.js';
 

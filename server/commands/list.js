@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { listRegions } from '../places/folder.js';
 import { withoutPassword } from './importing/source.js';
-import { counted, dateOf, figure, printBadFiles, printTable } from './output.js';
+import { counted, figure } from '../figures.js';
+import { dateOf, printBadFiles, printTable } from './output.js';
 import { runCommand } from './runCommand.js';
 
 const HEADINGS = ['Region', 'Places', 'Data date', 'Area (LAT,LNG)', 'File', 'Source'];

@@ -1,7 +1,3 @@
-export const figure = (count) => count.toLocaleString('en');
-
-export const counted = (count, noun) => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
-
 export const dateOf = (instant) => instant?.slice(0, 10) ?? 'unknown';
 
 /** Prints rows in columns. A name from the map cannot start a new line or steer the terminal. */

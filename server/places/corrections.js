@@ -1,5 +1,5 @@
-// The operator's corrections. Each is a small JSON file beside the place files, which is added whole and never rewritten,
-// so commands that run at once or are killed cannot spoil one another's.
+// The operator's corrections. Each is a small JSON file beside the place files, which is added whole and never
+// rewritten, so commands that run at once or are killed cannot spoil one another's.
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, readdir, rename, rm, writeFile } from 'node:fs/promises';

@@ -1,10 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
+import { counted } from '../figures.js';
 import { logFailure } from '../log.js';
 
 // Polling, since change events are lost on network disks and in containers, and the folder may not exist yet.
 const POLL_MS = 1000;
-
-const counted = (count, noun) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The figures in GET /health. */
 export function countsOf({ regions, starterCount, badFiles }) {

@@ -26,8 +26,8 @@ function failedWith(sentence) {
 }
 
 /**
- * Saves an address at `path`, and resolves to the validators that tell this version of it from a later one. Given `known`
- * validators, it resolves to null when the address has not changed.
+ * Saves an address at `path`, and resolves to the validators that tell this version of it from a later one. Given
+ * `known` validators, it resolves to null when the address has not changed.
  */
 export async function download(address, path, { known, signal, onProgress }) {
     const response = await request(address, known, signal).catch(failedWith('The address could not be reached'));

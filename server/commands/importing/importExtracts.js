@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { CATEGORY_IDS } from '../../../rules/categories.js';
-import { counted, dateOf, figure } from '../output.js';
+import { counted, figure } from '../../figures.js';
+import { dateOf } from '../output.js';
 import { withScratchDir } from '../scratchDir.js';
 import { download } from './download.js';
 import { importApart } from './importApart.js';
@@ -35,8 +36,8 @@ async function importExtract({ source, name, validators: known }, { placesDir, s
 }
 
 /**
- * Imports each `{ source, name }` in turn. One that has the `validators` of an earlier download is skipped when it has not
- * changed. One that fails is named and sets the exit code, and the rest go on.
+ * Imports each `{ source, name }` in turn. One that has the `validators` of an earlier download is skipped when it has
+ * not changed. One that fails is named and sets the exit code, and the rest go on.
  */
 export async function importExtracts(extracts, placesDir, { isQuiet = false } = {}) {
     const inform = isQuiet ? () => {} : console.log;
