@@ -1,5 +1,5 @@
 // The scratch layer is a square of thin rows, and each row holds the stretches of foil still on it. The picture and
-// the cleared share both come from those stretches, so they agree, and no stroke costs more than the one before.
+// the cleared share both come from those stretches, so they agree. A stroke replaces only the rows that it changes.
 
 export const FOIL_SIZE = 300;
 export const REVEAL_SHARE = 0.6;
@@ -29,6 +29,7 @@ function strokeReach(from, to) {
 
 function cutRow(stretches, reach) {
     const [left, right] = reach.map((x) => Math.round(x * STEPS_PER_UNIT) / STEPS_PER_UNIT);
+    if (!stretches.some(([start, end]) => start < right && end > left)) return stretches;
     return stretches
         .flatMap(([start, end]) => [
             [start, Math.min(end, left)],

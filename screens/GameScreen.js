@@ -10,11 +10,16 @@ import usePickHaptic from '../hooks/usePickHaptic.js';
 import useServices from '../hooks/useServices.js';
 import useSettings from '../hooks/useSettings.js';
 import useStores from '../hooks/useStores.js';
-import { currentIndex, FINAL_INDEX } from '../rules/bracket.js';
 import { GAME_MS } from '../rules/soloPlay.js';
 import createSoloStore from '../stores/soloStore.js';
 
 const URGENT_MS = 10000;
+
+function hintFor(matchups) {
+    const unplayed = matchups.filter(({ pickedId }) => pickedId === null).length;
+    if (matchups.every(({ decisionMs }) => decisionMs === null)) return 'Swipe up or tap your pick';
+    return unplayed > 1 ? `${unplayed + 1} still standing` : 'This pick decides it';
+}
 
 export default function GameScreen({ navigation, route }) {
     const { deal } = route.params;
@@ -33,8 +38,8 @@ export default function GameScreen({ navigation, route }) {
     useLayoutEffect(() => solo.run(), [solo]);
 
     useEffect(() => {
-        if (outcome && isFocused) openOverHome('Reveal', outcome);
-    }, [outcome, isFocused, openOverHome]);
+        if (outcome && isFocused) openOverHome('Reveal', { ...outcome, lastPick });
+    }, [outcome, lastPick, isFocused, openOverHome]);
 
     return (
         <>
@@ -43,12 +48,11 @@ export default function GameScreen({ navigation, route }) {
                 matchups={play.matchups}
                 category={deal.category}
                 unit={unit}
+                measuredFrom={deal.measuredFrom}
                 now={services.clock.now}
                 countdown={{ deadline: play.deadline, totalMs: GAME_MS, urgentMs: URGENT_MS, onUrgent: handleUrgent }}
                 lastPick={lastPick}
-                hint={
-                    currentIndex(play.matchups) === FINAL_INDEX ? 'This pick decides it' : 'Swipe up or tap your pick'
-                }
+                hint={hintFor(play.matchups)}
                 onPick={solo.pick}
                 onLeave={navigation.goBack}
             />

@@ -2,23 +2,21 @@ import * as Haptics from 'expo-haptics';
 import { logFailure } from '../utils/logger.js';
 import { wait } from '../utils/time.js';
 
-const DRUM_ROLL_GAP_MS = 70;
-
-const impact = (style) => Haptics.impactAsync(Haptics.ImpactFeedbackStyle[style]);
 const signal = (kind) => Haptics.notificationAsync(Haptics.NotificationFeedbackType[kind]);
 
-async function drumRoll() {
-    for (let hit = 0; hit < 3; hit += 1) {
-        await impact('Heavy');
-        await wait(DRUM_ROLL_GAP_MS);
+async function beat(styles, gapMs) {
+    for (const style of styles) {
+        await Haptics.impactAsync(Haptics.ImpactFeedbackStyle[style]);
+        await wait(gapMs);
     }
 }
 
+// Many motors have one strength, so the reactions differ in rhythm too: a crack, a heartbeat and a drum roll.
 const PATTERNS = {
-    pick: () => impact('Soft'),
-    LIGHTNING: () => impact('Rigid'),
-    GUT_INSTINCT: () => impact('Medium'),
-    ZERO_HESITATION: drumRoll,
+    pick: () => beat(['Soft'], 0),
+    LIGHTNING: () => beat(['Rigid', 'Rigid'], 60),
+    GUT_INSTINCT: () => beat(['Heavy', 'Soft'], 170),
+    ZERO_HESITATION: () => beat(['Light', 'Medium', 'Heavy', 'Heavy'], 75),
     urgent: () => signal('Warning'),
     reveal: () => signal('Success'),
 };

@@ -17,3 +17,5 @@ export const REACTION_LOOKS = {
     GUT_INSTINCT: { name: 'GUT INSTINCT', icon: Target, hue: palette.pink },
     ZERO_HESITATION: { name: 'ZERO HESITATION', icon: Flame, hue: palette.teal },
 };
+
+export const ROUND_HUES = { 1: palette.textSoft, 2: palette.accentText, 3: palette.amber };

@@ -3,6 +3,7 @@ export const palette = {
     card: '#2A1E30',
     dialog: '#1A1625',
     scrim: 'rgba(0, 0, 0, 0.75)',
+    shade: 'rgba(18, 12, 24, 0.55)',
     wash: 'rgba(255, 255, 255, 0.06)',
     border: 'rgba(255, 255, 255, 0.1)',
     track: 'rgba(255, 255, 255, 0.16)',
@@ -10,6 +11,7 @@ export const palette = {
 
     text: '#FFFFFF',
     textSoft: '#B8A5C4',
+    slate: '#857A8F',
     ink: '#1A1625',
 
     accent: '#CC31E8',
@@ -37,8 +39,6 @@ export const cardTint = ({ seed }) => CARD_TINTS[seed - 1];
 export const gradients = {
     button: [palette.violet, palette.violetDeep],
     rim: [palette.accent, palette.periwinkle, palette.accent],
-    gold: [palette.lemon, palette.amber, palette.lemon],
-    voted: [palette.teal, palette.mint, palette.teal],
     bar: [palette.periwinkle, palette.accent],
     urgent: [palette.amber, palette.coral],
     foil: [palette.violet, palette.orchid, palette.periwinkle],

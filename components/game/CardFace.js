@@ -1,74 +1,93 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { teaserParts } from '../../rules/card.js';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
-import { gradients, palette } from '../../styles/palette.js';
-import { space } from '../../styles/spacing.js';
-import { FIXED_BOX_SCALE } from '../../styles/type.js';
+import { cardTint, palette } from '../../styles/palette.js';
+import { radius } from '../../styles/spacing.js';
 import { cardChips } from '../../utils/cardWords.js';
 import AppText from '../AppText.js';
-import Chip from '../Chip.js';
-import Disc from '../Disc.js';
-import HeroCard from '../HeroCard.js';
+import Emoji from '../Emoji.js';
+import layOutCard, { CHIP, RIM_WIDTH } from './cardLayout.js';
+import CardPicture from './CardPicture.js';
 
-const LONG_TEASER = 44;
+// The layout has already applied the system's text size.
+const CardText = (props) => <AppText allowFontScaling={false} {...props} />;
 
-const CardTop = memo(function CardTop({ category, warning, isCompact, isVoted }) {
-    const { emoji, hue } = CATEGORY_LOOKS[category];
+function VoteStamp({ hue }) {
+    return (
+        <View style={[styles.chip, styles.row, { backgroundColor: hue }]}>
+            <Check size={16} strokeWidth={3} color={palette.ink} />
+            <CardText variant="chip" color={palette.ink}>
+                Your vote
+            </CardText>
+        </View>
+    );
+}
+
+/** `look` is what all of a game's cards share: `{ category, unit, measuredFrom, width, height, fontScale }`. */
+export default memo(function CardFace({ card, look, isVoted, teaserTestID }) {
+    const { lead, hook } = teaserParts(card);
+    const chips = cardChips(card, look);
+    const { padding, pictureSize, leadType, hookType, chipType } = layOutCard({ lead, hook, chips }, look);
+    const hue = cardTint(card);
+    const categoryEmoji = CATEGORY_LOOKS[look.category].emoji;
 
     return (
-        <View style={styles.top}>
-            <Disc emoji={emoji} hue={hue} size={isCompact ? 34 : 52} />
-            {isVoted && <Chip label="Your vote" icon={Check} hue={palette.teal} />}
-            {!isVoted && warning && <Chip label={warning} icon={Clock} hue={palette.coral} />}
-            {!isVoted && !warning && <ChevronsUp size={22} color={palette.textSoft} />}
+        <View style={[styles.card, { padding, borderColor: hue }]}>
+            <View style={styles.top}>
+                <CardPicture emoji={card.emoji ?? categoryEmoji} hue={hue} size={pictureSize} />
+                <View style={[styles.row, styles.corner]}>
+                    {card.emoji && <Emoji size={20}>{categoryEmoji}</Emoji>}
+                    {isVoted && <VoteStamp hue={hue} />}
+                </View>
+            </View>
+            <View testID={teaserTestID}>
+                {lead && (
+                    <>
+                        <CardText variant="headline" style={leadType}>
+                            {lead}
+                        </CardText>
+                        {/* The line break stands for the comma, which stays in the text. */}
+                        <CardText style={styles.unseen}>{card.teaser.slice(lead.length, -hook.length)}</CardText>
+                    </>
+                )}
+                <CardText variant={lead ? 'strong' : 'title'} style={hookType}>
+                    {hook}
+                </CardText>
+            </View>
+            <View style={[styles.row, styles.chips]}>
+                {chips.map(({ label, isWarning }, at) => (
+                    <View key={at} style={[styles.chip, isWarning && styles.warning]}>
+                        <CardText variant="chip" color={isWarning ? palette.ink : palette.text} style={chipType}>
+                            {label}
+                        </CardText>
+                    </View>
+                ))}
+            </View>
         </View>
     );
 });
 
-export default memo(function CardFace({
-    card,
-    category,
-    unit,
-    isCompact,
-    cardTextScale,
-    isFinal,
-    isVoted,
-    teaserTestID,
-}) {
-    const chipFit = { maxScale: Math.min(cardTextScale, FIXED_BOX_SCALE), style: isCompact && styles.chipCompact };
-    const roundRim = isFinal ? gradients.gold : gradients.rim;
-    const isLong = card.teaser.length > LONG_TEASER;
-    const teaserSize = [null, styles.teaserSmaller, styles.teaserSmallest][Number(isCompact) + Number(isLong)];
-
-    return (
-        <HeroCard
-            rim={isVoted ? gradients.voted : roundRim}
-            style={styles.card}
-            faceStyle={[styles.face, isCompact && styles.faceCompact]}
-        >
-            <CardTop category={category} isCompact={isCompact} isVoted={isVoted} />
-            <AppText variant="title" testID={teaserTestID} maxFontSizeMultiplier={cardTextScale} style={teaserSize}>
-                {card.teaser}
-            </AppText>
-            <View style={styles.facts}>
-                {cardChips(card, { unit }).map(({ label }) => (
-                    <Chip key={label} label={label} {...chipFit} />
-                ))}
-            </View>
-        </HeroCard>
-    );
-});
-
 const styles = StyleSheet.create({
-    card: { flex: 1, userSelect: 'none' },
-    face: { flex: 1, justifyContent: 'space-between', gap: space.hair },
-    faceCompact: { padding: space.gap },
-    top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.tight },
-    teaserSmaller: { fontSize: 20, lineHeight: 25 },
-    teaserSmallest: { fontSize: 17, lineHeight: 21 },
-    chipCompact: { paddingHorizontal: space.tight },
-    facts: { flexDirection: 'row', gap: 6 },
+    card: {
+        flex: 1,
+        overflow: 'hidden',
+        borderWidth: RIM_WIDTH,
+        borderRadius: radius.hero,
+        backgroundColor: palette.card,
+        userSelect: 'none',
+    },
+    top: { flex: 1, flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between' },
+    corner: { alignSelf: 'flex-start' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: CHIP.gap },
+    unseen: { display: 'none' },
+    chips: { flexWrap: 'wrap', marginTop: CHIP.marginTop },
+    chip: {
+        paddingHorizontal: CHIP.paddingHorizontal,
+        paddingVertical: CHIP.paddingVertical,
+        borderRadius: radius.round,
+        backgroundColor: palette.shade,
+    },
+    warning: { backgroundColor: palette.amber },
 });

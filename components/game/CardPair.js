@@ -1,83 +1,51 @@
-import Trophy from 'lucide-react-native/icons/trophy';
-import { memo, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { cardIdOn, currentIndex, FINAL_INDEX, withoutByes } from '../../rules/bracket.js';
-import { palette } from '../../styles/palette.js';
-import { radius, space } from '../../styles/spacing.js';
-import useRoom from '../../styles/useRoom.js';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { cardIdOn, currentIndex, withoutByes } from '../../rules/bracket.js';
+import { space } from '../../styles/spacing.js';
+import useSize from '../../styles/useSize.js';
 import { stageName } from '../../utils/stageNames.js';
-import AppText from '../AppText.js';
 import LiveRegion from '../LiveRegion.js';
-import createCardMotion from './cardMotion.js';
 import CardSlot from './CardSlot.js';
 
-function createMotions() {
-    const [a, b] = [createCardMotion(), createCardMotion()];
-    return { a, b, medal: Animated.multiply(a.stillness, b.stillness) };
-}
+const SMALLEST_CARD = { width: 280, height: 200 };
 
-const Medal = memo(function Medal({ opacity, isCompact, isFinal }) {
-    return (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.seam]}>
-            <Animated.View
-                style={[styles.medal, isCompact && styles.medalCompact, isFinal && styles.medalFinal, { opacity }]}
-            >
-                {isFinal ? (
-                    <Trophy size={18} color={palette.ink} />
-                ) : (
-                    <AppText variant="chip" allowFontScaling={false}>
-                        VS
-                    </AppText>
-                )}
-            </Animated.View>
-        </View>
+/** The two cards, with `children` between them. */
+export default function CardPair({ cards, matchups, category, unit, measuredFrom, children, ...slotProps }) {
+    const { fontScale } = useWindowDimensions();
+    const [{ width, height }, measured] = useSize(SMALLEST_CARD);
+    const look = useMemo(
+        () => ({ category, unit, measuredFrom, width, height, fontScale }),
+        [category, unit, measuredFrom, width, height, fontScale],
     );
-});
 
-export default memo(function CardPair({ cards, matchups, category, unit, ...slotProps }) {
-    const [motions] = useState(createMotions);
-    const { isCompact, cardTextScale } = useRoom();
     const index = currentIndex(matchups);
     const open = matchups[index];
     const last = withoutByes(matchups).findLast((matchup) => matchup.pickedId !== null);
-    const isFinal = index === FINAL_INDEX || !open;
-
     const cardOn = (side, matchup) => (matchup ? cards.find((card) => card.placeId === cardIdOn(side, matchup)) : null);
     const spoken = open && `${stageName(matchups, index)}. ${cardOn('a', open).teaser}, or ${cardOn('b', open).teaser}`;
 
+    const renderSlot = (side) => (
+        <CardSlot
+            side={side}
+            index={index}
+            card={cardOn(side, open)}
+            previous={cardOn(side, last)}
+            didAdvance={last ? cardIdOn(side, last) === last.pickedId : null}
+            look={look}
+            {...(side === 'a' && measured)}
+            {...slotProps}
+        />
+    );
+
     return (
         <LiveRegion text={spoken} style={styles.pair}>
-            {['a', 'b'].map((side) => (
-                <CardSlot
-                    key={side}
-                    side={side}
-                    motion={motions[side]}
-                    index={index}
-                    card={cardOn(side, open)}
-                    departed={cardOn(side, last)}
-                    didAdvance={last && cardIdOn(side, last) === last.pickedId}
-                    look={{ category, unit, isCompact, cardTextScale, isFinal }}
-                    {...slotProps}
-                />
-            ))}
-            <Medal opacity={motions.medal} isCompact={isCompact} isFinal={isFinal} />
+            {renderSlot('a')}
+            {children}
+            {renderSlot('b')}
         </LiveRegion>
     );
-});
+}
 
 const styles = StyleSheet.create({
-    pair: { flex: 1, gap: space.gap },
-    seam: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-    medal: {
-        width: 42,
-        height: 42,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.round,
-        borderWidth: 2,
-        borderColor: palette.periwinkle,
-        backgroundColor: palette.dialog,
-    },
-    medalCompact: { width: 34, height: 34 },
-    medalFinal: { borderColor: palette.amber, backgroundColor: palette.lemon },
+    pair: { flex: 1, marginTop: space.gap },
 });

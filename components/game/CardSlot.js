@@ -1,50 +1,48 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { memo, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { radius } from '../../styles/spacing.js';
 import assistivePress from '../../utils/assistivePress.js';
 import { spokenCard } from '../../utils/cardWords.js';
 import CardFace from './CardFace.js';
+import createCardMotion, { FLIGHT_MS } from './cardMotion.js';
 import createPickGesture from './pickGesture.js';
+import useIsRecent from './useIsRecent.js';
 
-/** The copy that flies or drops away. Once it has gone, it dresses as the live card, so that a pick need not draw it. */
-function StuntDouble({ motion, index, card, departed, didAdvance, look }) {
-    const [readyFor, setReadyFor] = useState(null);
-    const hasExit = departed !== null;
-    const isStandingBy = readyFor === index;
-    const played = isStandingBy ? card : departed;
-
-    useLayoutEffect(() => {
-        if (hasExit) motion.handOver();
-        return motion.afterExit(() => setReadyFor(index));
-    }, [motion, hasExit, index]);
+/** The chosen card as it flies away. Between flights it is an unseen copy of the live card, so a pick need not draw it. */
+function FlyingCard({ motion, index, card, previous, didAdvance, look }) {
+    const isChanging = useIsRecent(index, FLIGHT_MS);
+    const drawn = isChanging ? previous : card;
 
     return (
-        <Animated.View
-            aria-hidden
-            needsOffscreenAlphaCompositing
-            style={[StyleSheet.absoluteFill, styles.double, didAdvance ? motion.winnerStyle : motion.loserStyle]}
-        >
-            {played && <CardFace card={played} {...look} isFinal={look.isFinal && (isStandingBy || !card)} />}
-        </Animated.View>
+        <View aria-hidden style={[styles.overlay, !(isChanging && didAdvance) && styles.unseen]}>
+            <Animated.View needsOffscreenAlphaCompositing style={[styles.fill, motion.flightStyle]}>
+                {drawn && <CardFace card={drawn} look={look} />}
+            </Animated.View>
+        </View>
     );
 }
 
 /**
  * One side of the pair, 'a' or 'b'. It stays mounted for the whole game. `card` is null once the game is over, and
- * `departed` is the card that stood here in the last pair.
+ * `previous` is the card that stood here in the last pair.
  */
-export default function CardSlot({ side, votedFor, now, onPick, ...scene }) {
-    const { motion, card, look } = scene;
+export default memo(function CardSlot({ side, votedFor, now, onPick, ref, onLayout, ...cards }) {
+    const { index, card, didAdvance, look } = cards;
     const name = `card-${side}`;
     const isVoted = card?.placeId === votedFor;
+    const [motion] = useState(() => createCardMotion(side));
     const gesture = useMemo(
         () => createPickGesture({ name, motion, now, onPick: (touchedAt) => onPick({ side, touchedAt }) }),
         [name, side, motion, now, onPick],
     );
 
+    useLayoutEffect(() => {
+        if (didAdvance !== null) motion.changeCard(didAdvance);
+    }, [motion, index, didAdvance]);
+
     return (
-        <View style={styles.fill}>
+        <View ref={ref} onLayout={onLayout} style={styles.slot}>
             {card && (
                 <GestureDetector gesture={gesture}>
                     <Animated.View collapsable={false} style={[styles.fill, motion.liveStyle]}>
@@ -54,18 +52,21 @@ export default function CardSlot({ side, votedFor, now, onPick, ...scene }) {
                             style={[styles.fill, votedFor && !isVoted && styles.passedOver]}
                             {...assistivePress(() => onPick({ side, touchedAt: now() }))}
                         >
-                            <CardFace card={card} isVoted={isVoted} teaserTestID="teaser" {...look} />
+                            <CardFace card={card} look={look} isVoted={isVoted} teaserTestID="teaser" />
                         </View>
                     </Animated.View>
                 </GestureDetector>
             )}
-            <StuntDouble {...scene} />
+            <FlyingCard motion={motion} {...cards} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
+    // Above the lane, so that nothing in it can cover a card.
+    slot: { flex: 1, zIndex: 1 },
     fill: { flex: 1, borderRadius: radius.hero },
-    passedOver: { transform: [{ scale: 0.92 }] },
-    double: { pointerEvents: 'none' },
+    passedOver: { transform: [{ scale: 0.9 }] },
+    overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    unseen: { opacity: 0 },
 });

@@ -1,12 +1,15 @@
 import { Animated } from 'react-native';
 import { between, DRIVER, glide, spring } from '../../styles/motion.js';
 
-const EXIT_MS = 260;
-const SETTLED_MS = 320;
-const FLIGHT = -520;
-const DROP = 160;
-const NUDGE = 40;
+export const FLIGHT_MS = 240;
+const ARRIVAL_MS = 160;
+const PRESS_MS = 80;
+const PRESSED_SCALE = 0.97;
+const ARRIVAL_SCALE = 0.95;
 const ORIGIN = { x: 0, y: 0 };
+
+// Far enough to reach the progress marks.
+const FLIGHT_HEIGHTS = { a: 200, b: 540 };
 
 function carriedBy({ x, y }) {
     const rotate = x.interpolate({ inputRange: [-300, 300], outputRange: ['-10deg', '10deg'] });
@@ -14,62 +17,62 @@ function carriedBy({ x, y }) {
 }
 
 /**
- * The moving parts of one card's place on the screen. The live card never leaves it: when the pair changes, a copy of
- * the old card takes over from where the finger let go, so the new one can be picked at once.
+ * The moving parts of one side of the pair. The live card never leaves its place: when the pair changes, a copy of the
+ * chosen card flies on from where the finger let go, so the new one can be picked at once.
  */
-export default function createCardMotion() {
+export default function createCardMotion(side) {
     // On the native driver from the start, so that following a finger renders nothing.
     const drag = new Animated.ValueXY(ORIGIN, DRIVER);
-    const handover = new Animated.ValueXY(ORIGIN, DRIVER);
-    const exit = new Animated.Value(1, DRIVER);
+    const scale = new Animated.Value(1, DRIVER);
+    const takeOff = new Animated.ValueXY(ORIGIN, DRIVER);
+    const flight = new Animated.Value(1, DRIVER);
     let heldAt = ORIGIN;
-
-    const leaving = (distance, scale, fadeFrom) => ({
-        opacity: exit.interpolate({ inputRange: [fadeFrom, 1], outputRange: [1, 0], extrapolate: 'clamp' }),
-        transform: [
-            ...carriedBy(handover),
-            { translateY: between(exit, 0, distance) },
-            { scale: between(exit, 1, scale) },
-        ],
-    });
+    let isHeld = false;
+    const unpress = () => glide(scale, 1, PRESS_MS).start();
 
     return {
-        /** 1 while the card sits in its place, and 0 while it is carried off. */
-        stillness: Animated.multiply(
-            drag.y.interpolate({ inputRange: [-NUDGE, 0, NUDGE], outputRange: [0, 1, 0], extrapolate: 'clamp' }),
-            exit.interpolate({ inputRange: [0.6, 1], outputRange: [0, 1], extrapolate: 'clamp' }),
-        ),
-        liveStyle: { transform: carriedBy(drag) },
-        winnerStyle: leaving(FLIGHT, 1.04, 0.5),
-        loserStyle: leaving(DROP, 0.8, 0),
+        liveStyle: { transform: [...carriedBy(drag), { scale }] },
+        flightStyle: {
+            opacity: flight.interpolate({ inputRange: [0.6, 1], outputRange: [1, 0], extrapolate: 'clamp' }),
+            transform: [
+                ...carriedBy(takeOff),
+                { translateY: between(flight, 0, -FLIGHT_HEIGHTS[side]) },
+                { scale: flight.interpolate({ inputRange: [0, 0.4, 1], outputRange: [1, 0.4, 0.1] }) },
+            ],
+        },
+
+        grab() {
+            isHeld = true;
+            glide(scale, PRESSED_SCALE, PRESS_MS).start();
+        },
+
+        unpress,
 
         follow(offset) {
+            if (!isHeld) return;
             heldAt = offset;
             drag.setValue(offset);
         },
 
         springBack() {
+            isHeld = false;
+            unpress();
             spring(drag, ORIGIN, { friction: 6, tension: 120 }).start(({ finished }) => {
                 if (finished) heldAt = ORIGIN;
             });
         },
 
-        handOver() {
-            handover.setValue(heldAt);
+        /** Brings on the next card. A finger that is still down has no hold on it. */
+        changeCard(didAdvance) {
+            if (didAdvance) {
+                takeOff.setValue(heldAt);
+                flight.setValue(0);
+                glide(flight, 1, FLIGHT_MS).start();
+            }
             if (heldAt !== ORIGIN) drag.setValue(ORIGIN);
-            heldAt = ORIGIN;
-            exit.setValue(0);
-            glide(exit, 1, EXIT_MS).start();
-        },
-
-        /** Returns a function that cancels the call. */
-        afterExit(callback) {
-            const timer = setTimeout(() => {
-                // A browser animates by the wall clock. If that is set back, the old card must still get out of the way.
-                exit.setValue(1);
-                callback();
-            }, SETTLED_MS);
-            return () => clearTimeout(timer);
+            [heldAt, isHeld] = [ORIGIN, false];
+            scale.setValue(ARRIVAL_SCALE);
+            glide(scale, 1, ARRIVAL_MS).start();
         },
     };
 }

@@ -1,44 +1,42 @@
-import { useEffect, useState } from 'react';
+import Pointer from 'lucide-react-native/icons/pointer';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clearedShare, FOIL_SIZE, freshFoil, REVEAL_SHARE, scratchFoil } from '../../rules/foil.js';
+import { palette } from '../../styles/palette.js';
+import { radius, space } from '../../styles/spacing.js';
 import assistivePress from '../../utils/assistivePress.js';
+import AppText from '../AppText.js';
 import Foil from './Foil.js';
 
-function createScraper(onStroke) {
-    let side = FOIL_SIZE;
-    let last;
+/** Each finger draws its own stroke, across a layer that is `side` points wide. A tap draws none. */
+function createScratchGesture(side, onStroke) {
+    const fingers = new Map();
+    const onFoil = ({ x, y }) => ({ x: (x * FOIL_SIZE) / side, y: (y * FOIL_SIZE) / side });
+    const place = (touch) => fingers.set(touch.id, onFoil(touch));
 
-    function moveTo({ x, y }) {
-        const point = { x: (x * FOIL_SIZE) / side, y: (y * FOIL_SIZE) / side };
-        onStroke(last ?? point, point);
-        last = point;
+    function move(touch) {
+        onStroke(fingers.get(touch.id) ?? onFoil(touch), onFoil(touch));
+        place(touch);
     }
 
-    return {
-        handleLayout({ nativeEvent }) {
-            side = nativeEvent.layout.width;
-        },
-        gesture: Gesture.Pan()
-            .withTestId('scratch')
-            .runOnJS(true)
-            .minDistance(0)
-            .maxPointers(1)
-            .onBegin(moveTo)
-            .onUpdate(moveTo)
-            .onFinalize(() => {
-                last = null;
-            }),
-    };
+    return Gesture.Pan()
+        .withTestId('scratch')
+        .runOnJS(true)
+        .minDistance(0)
+        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(place))
+        .onTouchesMove(({ changedTouches }) => changedTouches.forEach(move));
 }
 
 /** Covers its square parent, and calls `onCleared` once enough has been scratched off. */
-export default function ScratchLayer({ onCleared }) {
+export default function ScratchLayer({ side, onCleared }) {
     const [foil, setFoil] = useState(freshFoil);
-    const [{ gesture, handleLayout }] = useState(() =>
-        createScraper((from, to) => setFoil((before) => scratchFoil(before, from, to))),
+    const gesture = useMemo(
+        () => createScratchGesture(side, (from, to) => setFoil((before) => scratchFoil(before, from, to))),
+        [side],
     );
-    const isCleared = clearedShare(foil) >= REVEAL_SHARE;
+    const share = clearedShare(foil);
+    const isCleared = share >= REVEAL_SHARE;
 
     useEffect(() => {
         if (isCleared) onCleared();
@@ -50,12 +48,33 @@ export default function ScratchLayer({ onCleared }) {
                 testID="scratch-layer"
                 aria-label="Scratch to reveal the winner"
                 collapsable={false}
-                onLayout={handleLayout}
-                style={StyleSheet.absoluteFill}
+                style={[StyleSheet.absoluteFill, styles.layer]}
                 {...assistivePress(onCleared)}
             >
                 <Foil foil={foil} />
+                {share === 0 && (
+                    <View style={styles.prompt}>
+                        <Pointer size={20} color={palette.text} />
+                        <AppText variant="button" allowFontScaling={false}>
+                            Scratch to reveal
+                        </AppText>
+                    </View>
+                )}
             </View>
         </GestureDetector>
     );
 }
+
+const styles = StyleSheet.create({
+    layer: { alignItems: 'center', justifyContent: 'center' },
+    prompt: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.tight,
+        paddingHorizontal: space.inset,
+        paddingVertical: space.gap,
+        borderRadius: radius.round,
+        backgroundColor: palette.ink,
+        pointerEvents: 'none',
+    },
+});

@@ -8,9 +8,9 @@ import { hasPoint } from '../../utils/placeLinks.js';
 import AppText from '../AppText.js';
 import Disc from '../Disc.js';
 import HeroCard from '../HeroCard.js';
-import PlaceName from '../PlaceName.js';
 import MapPreview from './MapPreview.js';
 import PlaceChips from './PlaceChips.js';
+import PlaceName from './PlaceName.js';
 import WaysToCheck from './WaysToCheck.js';
 
 const FACTS_SHOWN = 3;
@@ -29,7 +29,7 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
     return (
         <HeroCard faceStyle={styles.face}>
             <View style={styles.heading}>
-                <PlaceName place={place} selectable />
+                <PlaceName place={place} />
                 <View style={styles.what}>
                     <Disc emoji={emoji} hue={cardTint(card)} size={44} />
                     <View style={styles.words}>

@@ -1,18 +1,13 @@
-import { expect, STAGES, test, todayAt } from './harness.js';
+import { storedRow } from '../support/playedGames.js';
+import { expect, NOON, STAGES, test, todayAt } from './harness.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const expectPicks = (player, count) => expect(player.id('stage')).toHaveText(STAGES[count]);
 
 async function fingersOn(player) {
-    const session = await player.context.newCDPSession(player.page);
-    const [a, b] = [
-        { ...(await player.centreOf('card-a')), id: 0 },
-        { ...(await player.centreOf('card-b')), id: 1 },
-    ];
-    const send =
-        (type) =>
-        (...touchPoints) =>
-            session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    return { a, b, down: send('touchStart'), move: send('touchMove'), lift: send('touchEnd') };
+    const [a, b] = [await player.centreOf('card-a'), await player.centreOf('card-b')];
+    return { a: { ...a, id: 0 }, b: { ...b, id: 1 }, ...(await player.fingers()) };
 }
 
 const setVisibility = (player, state) =>
@@ -65,33 +60,72 @@ test('a swipe, a tap and a slow press each pick, by touch', async ({ atFirstPair
     expect((await player.teasers())[0]).toBe(swiped);
 });
 
+test('a tap that drifts 16 pt any way picks, and so does a slow 55 pt swipe', async ({ atFirstPair }) => {
+    const player = await atFirstPair();
+    const { a, down, move, lift } = await fingersOn(player);
+    const ends = [
+        [16, 0],
+        [0, 16],
+        [-16, -16],
+        [0, -55],
+    ];
+
+    for (const [picks, [right, below]] of ends.entries()) {
+        await player.wait(400);
+        await down(a);
+        for (const share of [0.3, 0.6, 0.98, 1]) {
+            await player.wait(150);
+            await move({ ...a, x: a.x + right * share, y: a.y + below * share });
+        }
+        await lift();
+        await expectPicks(player, picks + 1);
+    }
+});
+
+test('a card that is lifted and put back is not picked', async ({ atFirstPair }) => {
+    const player = await atFirstPair();
+    const { x, y } = await player.centreOf('card-b');
+    await player.wait(400);
+    await player.drag('b', [0, -90]);
+    await player.page.mouse.move(x, y, { steps: 6 });
+    await player.page.mouse.up();
+    await player.pick();
+    await expectPicks(player, 1);
+});
+
 test('a touch within 200 ms of a new pair is ignored, however long it is held', async ({ atFirstPair }) => {
     const player = await atFirstPair();
-    await player.pick();
-    await player.pick('a', 120);
-    await player.wait(79);
-    await player.page.mouse.down();
+    await player.pick('a');
+    await player.wait(199);
+    await player.drag('b', [0, 0]);
     await player.wait(900);
     await player.page.mouse.up();
     await player.wait(50);
     await expectPicks(player, 1);
 
     await player.pick('a', 1);
-    await player.pick('a', 200);
+    await player.pick('b', 200);
     await expectPicks(player, 3);
 });
 
-test('two fingers on both cards make one pick', async ({ atFirstPair }) => {
+test('a finger held down across a change of pair neither moves nor picks the new card', async ({ atFirstPair }) => {
     const player = await atFirstPair();
-    const { a, b, down, lift } = await fingersOn(player);
-    await player.wait(300);
-    await down(a);
-    await down(a, b);
-    await lift(a);
-    await player.wait(800);
-    await lift();
-    await player.wait(50);
-    await expectPicks(player, 1);
+    const { a, b, down, move, lift } = await fingersOn(player);
+
+    for (const [picks, rise] of [0, 120].entries()) {
+        await player.wait(400);
+        await down(a);
+        await down(a, b);
+        await lift(a);
+        await expectPicks(player, picks + 1);
+        await player.wait(800);
+        for (const share of [0.5, 1]) await move({ ...b, y: b.y - rise * share });
+        await player.wait(50);
+        expect((await player.centreOf('card-b')).y).toBe(b.y);
+        await lift();
+        await player.wait(50);
+        await expectPicks(player, picks + 1);
+    }
 });
 
 test("the deadline ignores the device's clock, and counts time away", async ({ atFirstPair }) => {
@@ -133,23 +167,19 @@ test('the bar drains with the clock, and the last ten seconds turn urgent', asyn
     await expect.poll(player.vibrations).toHaveLength(1);
 });
 
-test('a double tap on a dialog, or on the final, never reaches what lies beneath', async ({ atFirstPair }) => {
-    const player = await atFirstPair();
-    const doubleTap = async ({ x, y }, landmark) => {
-        await player.page.touchscreen.tap(x, y);
-        await landmark();
-        await player.wait(120);
-        await player.page.touchscreen.tap(x, y);
-        await player.wait(50);
-    };
-    await player.wait(300);
-    await player.press('back');
-    await doubleTap(await player.centreOf('cancel'), () => expect(player.id('cancel')).toHaveCount(0));
-    await expectPicks(player, 0);
+test('a game that times out in the background ended at its deadline, and keeps the streak', async ({ arrive }) => {
+    const dayAt = (days) => new Date(Date.parse(NOON) + days * DAY_MS).toISOString();
+    const player = await arrive({ tier: 'pro', frozenAt: todayAt('23:00') });
+    const streak = { current: 4, best: 4, lastPlayedDate: dayAt(-1).slice(0, 10) };
+    await player.install(storedRow('progress', { streak }));
+    await player.start();
 
-    for (let pick = 0; pick < 6; pick += 1) await player.pick();
-    await player.wait(300);
-    await doubleTap({ x: 195, y: 695 }, () => player.id('scratch-layer').waitFor());
-    await player.wait(1000);
-    await expect(player.id('reveal-next')).toHaveText('Reveal it for me');
+    await setVisibility(player, 'hidden');
+    await player.page.clock.setSystemTime(dayAt(1));
+    await setVisibility(player, 'visible');
+    await expect(player.text('The clock chose')).toBeVisible();
+
+    await expect.poll(async () => (await player.records('progress'))[0].streak.current).toBe(5);
+    const [{ startedAt, endedAt }] = await player.records('game');
+    expect(Date.parse(endedAt) - Date.parse(startedAt)).toBe(50000);
 });

@@ -62,3 +62,29 @@ test('reduced motion and the haptics switch are respected', async ({ arrive }) =
     await expect(player.id('gut-score')).toHaveText('100');
     expect(await player.vibrations()).toEqual([]);
 });
+
+test('two fingers each scratch their own stroke', async ({ atFirstPair }) => {
+    const player = await atFirstPair();
+    await player.pickAll();
+    const { x, y, width, height } = await player.id('scratch-layer').boundingBox();
+    const { down, move, lift } = await player.fingers();
+    const bothAt = (across) => [0.2, 0.8].map((below, id) => ({ id, x: x + width * across, y: y + height * below }));
+
+    await down(...bothAt(0.03));
+    for (const across of [0.3, 0.6, 0.97]) await move(...bothAt(across));
+    await lift();
+    await expect.poll(() => clearedPixels(player)).toBeCloseTo(0.35, 1);
+});
+
+test('Reveal waits for the player, and a scratched winner no longer waits on Home', async ({ atFirstPair }) => {
+    const player = await atFirstPair();
+    const waiting = async () => (await player.records('progress'))[0].unrevealedGame;
+    await player.pickAll();
+    await expect.poll(waiting).not.toBeNull();
+    await player.scratch();
+    await expect.poll(waiting).toBeNull();
+
+    await player.wait(60000);
+    await expect(player.id('reveal-next')).toHaveText('See the details');
+    await expect(player.id('play-again')).toHaveCount(0);
+});

@@ -62,14 +62,15 @@ export default class Player {
         await locator.click();
     }
 
-    /** Taps through whichever of Location, the ad and the first-game lesson show before `goal`. */
+    /** Taps through whichever of Location, "Play anyway", the ad and the first-game lesson show before `goal`. */
     async carryOnTo(goal = this.id('card-a')) {
-        const steps = ['use-location', 'ad-continue', 'intro-start'].map(this.id);
+        const steps = ['use-location', 'play-anyway', 'ad-continue', 'intro-start'].map(this.id);
         while (steps.length > 0) {
             await steps
                 .reduce((any, step) => any.or(step), goal)
                 .first()
                 .waitFor();
+            if (await goal.isVisible()) return;
             const step = steps.shift();
             // The lesson may move on by itself first.
             if (await step.isVisible()) await Promise.any([this.tap(step), goal.waitFor()]);
@@ -106,6 +107,16 @@ export default class Player {
         await this.page.mouse.move(x + right, y + down, { steps: 6 });
     }
 
+    /** Touches with several fingers. Each call takes the `{ id, x, y }` of every finger that it is about. */
+    async fingers() {
+        const session = await this.context.newCDPSession(this.page);
+        const send =
+            (type) =>
+            (...touchPoints) =>
+                session.send('Input.dispatchTouchEvent', { type, touchPoints });
+        return { down: send('touchStart'), move: send('touchMove'), lift: send('touchEnd') };
+    }
+
     /** One stroke across the foil at each height, given as a share of it. */
     async scratch(heights = [0.1, 0.28, 0.46, 0.64]) {
         const { x, y, width, height } = await this.id('scratch-layer').boundingBox();
@@ -120,7 +131,7 @@ export default class Player {
     async reveal() {
         await this.scratch();
         await this.id('winner-name').waitFor();
-        await this.wait(2300);
+        await this.press('reveal-next');
         await this.id('gut-score').waitFor();
         await this.wait(800);
     }

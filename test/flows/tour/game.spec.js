@@ -1,25 +1,114 @@
+import { CUISINES, KINDS, SUBJECTS } from '../../../rules/kinds.js';
+import { widthInEms } from '../../../utils/textSize.js';
 import { inspect, inspectOnce, onEachPhone } from '../../support/inspect.js';
-import { test } from '../harness.js';
+import { askToJoin, expect, hostGroup, NOON, test } from '../harness.js';
 import { LONG_NAMES } from '../world.js';
 
-const LONGEST_TEASER = 'Homemade dumplings, mammoth noodle bowls and mugs of warm oolong, wow!';
+const CROWDED = { distanceM: 300, priceBand: 'free', usuallyShut: true };
+const LONGEST_CARD = {
+    ...CROWDED,
+    lead: 'Mediterranean museum',
+    teaser: 'Mediterranean museum, with mammoth windows and warm welcomes',
+};
+const FOREIGN_CARD = {
+    ...CROWDED,
+    lead: null,
+    emoji: null,
+    teaser: 'Homemade dumplings, mammoth noodle bowls and mugs of warm oolong, wow!',
+};
+
+/** A browser has no text size setting: react-native-web always reports 1. */
+async function setTextScale(player, scale) {
+    await player.page.route('**/*.js', async (route) => {
+        const bundle = await (await route.fetch()).text();
+        expect(bundle.includes('fontScale:1,')).toBe(true);
+        await route.fulfill({
+            contentType: 'text/javascript',
+            body: bundle.replaceAll('fontScale:1,', `fontScale:${scale},`),
+        });
+    });
+    await player.install({});
+}
+
+/** Runs in the page. */
+function findBrokenWords(teasers) {
+    const texts = teasers.flatMap((teaser) => [...teaser.children].map((line) => line.firstChild));
+    return texts.flatMap((text) =>
+        [...text.data.matchAll(/[^\s-]+/g)].filter(({ 0: word, index }) => {
+            const range = document.createRange();
+            range.setStart(text, index);
+            range.setEnd(text, index + word.length);
+            return range.getClientRects().length > 1;
+        }),
+    );
+}
+
+test('no letter or lead is wider than the layout of a card allows for', async ({ arrive }) => {
+    const letters = Array.from({ length: 95 }, (_, at) => `n${String.fromCharCode(32 + at)}n`);
+    const leads = [KINDS, CUISINES, SUBJECTS].flatMap(Object.values).flatMap((entry) => entry.leads);
+    const texts = [...letters, ...leads];
+    const { page } = await arrive();
+    const ems = await page.evaluate((all) => {
+        const pen = document.createElement('canvas').getContext('2d');
+        pen.font = '1000px Montserrat_700Bold';
+        return all.map((text) => pen.measureText(text).width / 1000);
+    }, texts);
+
+    expect(texts.filter((text, at) => ems[at] > widthInEms(text))).toEqual([]);
+});
 
 onEachPhone((viewport) => {
     test('game and reveal', async ({ arrive }) => {
-        const player = await arrive({ tier: 'pro', device: { viewport, at: LONG_NAMES, locale: 'en-US' } });
+        const player = await arrive({
+            tier: 'pro',
+            frozenAt: NOON,
+            device: { viewport, at: LONG_NAMES, locale: 'en-US' },
+        });
         await player.start();
-        await player
-            .id('teaser')
-            .first()
-            .evaluate((node, text) => (node.firstChild.data = text), LONGEST_TEASER);
         await inspect(player, 'game');
         await player.press('back');
         await inspectOnce(player, 'Leave this game?', 'leave');
         await player.press('cancel');
-        await player.pickAll();
+
+        for (const [name, afterMs] of [
+            ['zero-hesitation', 350],
+            ['final', 900],
+        ]) {
+            for (let pick = 0; pick < 3; pick += 1) await player.pick();
+            await player.wait(afterMs);
+            await inspect(player, name);
+        }
+        await player.pick();
         await player.scratch([0.4, 0.55]);
+        await player.wait(900);
         await inspect(player, 'reveal');
         await player.press('reveal-next');
+        await player.wait(3000);
         await inspect(player, 'revealed');
+    });
+
+    test('the fullest cards, at the usual text size and at double', async ({ arrive }) => {
+        const [host, guest] = [
+            await arrive({ tier: 'pro', device: { viewport } }),
+            await arrive({ device: { viewport } }),
+        ];
+        await setTextScale(guest, 2);
+        await host.page.route('**/sessions', (route) => {
+            const body = route.request().postDataJSON();
+            const cards = body.cards.map((card) => ({ ...card, ...(card.seed % 2 ? LONGEST_CARD : FOREIGN_CARD) }));
+            return route.continue({ postData: { ...body, cards } });
+        });
+        await askToJoin(guest, await hostGroup(host), 'Guest');
+        await host.press('start-group');
+        await guest.id('card-a').waitFor();
+        await guest.pick('a');
+
+        for (const [player, name] of [
+            [host, 'fullest'],
+            [guest, 'fullest-large-text'],
+        ]) {
+            await inspectOnce(player, 'under 500 m from the host', name);
+            expect(await player.id('teaser').evaluateAll(findBrokenWords)).toEqual([]);
+        }
     });
 });
