@@ -6,6 +6,8 @@ import { searchTowns } from './search.js';
 
 const METRES_PER_UNIT = (EARTH_RADIUS_M * RADIANS) / UNITS_PER_DEGREE;
 const NEAREST_TOWN_M = 100000;
+const CITY_TIMES = 4;
+const SURE_CITY_POPULATION = 30000;
 // The world has a name of its own for a famous town. Up to this many are only spellings in other scripts.
 const ORDINARY_NAME_COUNT = 30;
 const MIN_PROMINENCE = 100;
@@ -36,10 +38,16 @@ export function loadTowns(path = GAZETTEER_PATH) {
 
     const areaNames = (area) => (area < 0 ? [] : [...areaNames(areas.parents[area]), areas.names.at(area)]);
 
+    /** A town's city, or else itself. A suburb is no part of a neighbour of about its own size. */
+    function cityOf(index) {
+        const city = cityIndexes[index];
+        return populations[city] >= Math.min(CITY_TIMES * populations[index], SURE_CITY_POPULATION) ? city : index;
+    }
+
     /** The area is "Oregon, United States" for Portland, "Japan" for Tokyo, and "Berlin, Germany" for Kreuzberg. */
     function townAt(index) {
         const name = names.at(index);
-        const city = cityIndexes[index] >= 0 && names.at(cityIndexes[index]);
+        const city = cityOf(index) !== index && names.at(cityOf(index));
         const [country, region = '', county] = areaNames(areaIndexes[index]);
         const isRegionNews = fold(region) !== fold(city || name);
         const parts = new Set([
@@ -55,7 +63,7 @@ export function loadTowns(path = GAZETTEER_PATH) {
 
     /** A district stands for its city here. `state` is an ISO 3166-2 code, or the country's where none is known. */
     function recordAt(index) {
-        const city = cityIndexes[index] < 0 ? index : cityIndexes[index];
+        const city = cityOf(index);
         const state = areas.codes.at(areaIndexes[index]);
         return { ...pointAt(index), city, name: names.at(city), country: state.slice(0, 2), state };
     }

@@ -3,10 +3,10 @@
 const AFTER_NEWLINE = ' '.charCodeAt(0);
 const ALPHABET_CODES = 128;
 const ONE_TYPO_LETTERS = 4;
-const TWO_TYPOS_LETTERS = 7;
+const TWO_TYPOS_LETTERS = 6;
 
 // There is one way to drop, double or swap a letter, but many letters to hit by mistake.
-const LIKELIHOOD = { dropped: 1, doubled: 1, swapped: 1, vowel: 0.3, stray: 0.1, wrong: 0.1, second: 0.02 };
+const LIKELIHOOD = { dropped: 1, doubled: 1, swapped: 1, vowel: 0.5, stray: 0.1, wrong: 0.1, second: 0.02 };
 const VOWELS = new Set([...'aeiouy'].map((vowel) => vowel.charCodeAt(0)));
 
 /** Among rows whose keys agree before `depth`, the first whose character there is at least `code`. */
@@ -44,8 +44,8 @@ function findRows(keys, key, typos) {
                 likelihood,
             });
         }
-        // The trie is widest at its root, so a key with two slips must start well.
-        if (left === 0 || (typos > 1 && at < typos)) return;
+        // The trie is widest at its root, so a key with two slips must have its first letter right.
+        if (left === 0 || (typos > 1 && at === 0)) return;
 
         if (at < key.length) {
             const slip = key[at] === key[at - 1] ? LIKELIHOOD.doubled : LIKELIHOOD.stray;

@@ -15,18 +15,19 @@ const NAMESAKE_LIMITS = [Infinity, 40000, 8000];
 // Further weights, each with a case of it.
 const CHANCE = 1 / 20; // "can", which is Guangzhou's airport
 const WHEREABOUTS_FIRST = 1 / 100; // "Berlin Kreuzberg"
-const CORRECTED = 1 / 300; // "Lodnon"
+const CORRECTED = 1 / 100; // "Lodnon"
 const CORRECTED_PREFIX = 1 / 100; // "San Fransi"
-const CUT = 1 / 1000; // the Oxford of "Oxford Street, Bath"
+const CUT = 1 / 100000; // the Oxford of "Oxford Street, Bath"
 const FURTHER_NAME_WORD = 10 * UNKNOWN_WORD; // the Old Town, Maine, of "Edinburgh Old Town"
 const LATER_CITY = 100; // the Pittsburgh of "Manchester, Pittsburgh"
 const COVERED = 3; // Cambridge by Boston, when only that has places
 
 const CHANCE_LETTERS = 4;
+const TWO_TYPOS_WORDS = 3;
 const LATER_CITY_POPULATION = 250000;
 const ABOVE_ANY_PROMINENCE = 1e12;
 const SURE_PROMINENCE = 100000;
-const FAR_FETCHED_SCORE = 0.02;
+const FAR_FETCHED_SCORE = 0.06;
 
 /** Offers each town in some rows of keys, if the words around its name fit it. `scoreOf` turns its worth to a score. */
 function offerRows({ gazetteer, shortlist }, { start, exactEnd, end }, fitOf, scoreOf) {
@@ -109,7 +110,8 @@ function matchCorrected(search, query, maxTypos) {
                 return worth > floor && score > FAR_FETCHED_SCORE ? 1 / (1 / score + 1 / ceiling) : 0;
             });
         for (const rows of rowsAsTyped(keys, name.key)) offer(wholeKeys(rows), 1);
-        for (const rows of rowsCorrected(keys, name.key, maxTypos)) {
+        const isWorthTwo = matches.length === 0 && name.to <= TWO_TYPOS_WORDS;
+        for (const rows of rowsCorrected(keys, name.key, isWorthTwo ? maxTypos : 1)) {
             offer(name.to === query.length ? rows : wholeKeys(rows), rows.likelihood * CORRECTED);
         }
     }
@@ -124,7 +126,7 @@ function matchLoosely(search, query) {
         if (!rows) continue;
         const fitAfter = fitterOf(to, query.length);
         const lift = (town) => (from > 0 && towns.populations[town] >= LATER_CITY_POPULATION ? LATER_CITY : 1);
-        const weight = UNKNOWN_WORD ** from * FURTHER_NAME_WORD ** (to - from - 1) * CUT ** cuts;
+        const weight = UNKNOWN_WORD ** from * CUT ** cuts * FURTHER_NAME_WORD ** (to - from - 1);
         offerKnownNames(search, rows, (town) => fitAfter(town) * lift(town), weight);
     }
 }

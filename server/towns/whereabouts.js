@@ -12,9 +12,10 @@ const AREA_FITS = [1, 0.3, 0.1];
 const HALF_TYPED = 0.001;
 const BESIDE = 0.02;
 const CORRECTED = 0.05;
-export const UNKNOWN_WORD = 1e-4;
+export const UNKNOWN_WORD = 1e-6;
 
-const MISTYPED_WORDS = 3;
+// By its count of words. A longer phrase is seldom one name, and a second typo is costly to try.
+const PHRASE_TYPOS = { 1: 2, 2: 1, 3: 1, 4: 1 };
 export const CITY_POPULATION = 20000;
 const CITIES_WEIGHED = 4;
 const MIN_CITY_REACH_M = 15000;
@@ -93,7 +94,7 @@ export function whereaboutsIn(gazetteer, query, { hasTypos = false, isLoose = fa
     const fitterOfPhrase = memoize(
         query.phrases.length,
         ({ key, mayBeHalfTyped, from, to }) =>
-            phraseFitter(gazetteer, { key, mayBeHalfTyped, maxTypos: hasTypos && to - from <= MISTYPED_WORDS ? 2 : 0 }),
+            phraseFitter(gazetteer, { key, mayBeHalfTyped, maxTypos: (hasTypos && PHRASE_TYPOS[to - from]) || 0 }),
         ({ key, mayBeHalfTyped }) => `${key} ${mayBeHalfTyped}`,
     );
 

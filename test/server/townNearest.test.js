@@ -20,6 +20,7 @@ const POINTS = [
     ['Surry Hills', -33.884, 151.212, 'Sydney'],
     ['Belgrano', -34.562, -58.457, 'Buenos Aires'],
     ['Umeda', 34.703, 135.497, 'Osaka'],
+    ['a suburb of Melbourne', -37.8189, 145.1255, 'Box Hill'],
     ['Harvard Square', 42.3736, -71.119, 'Cambridge'],
     ['Santa Monica Pier', 34.0094, -118.4973, 'Santa Monica'],
     ['Washington Street', 40.744, -74.029, 'Hoboken'],

@@ -62,6 +62,7 @@ const SAYINGS = {
         '221B Baker Street, London NW1 6XE, UK': 'London, England',
         'Oxford Street, Bath': 'Bath, England',
         '12 Oak Ave, Tacoma, Washington': 'Tacoma',
+        '3 Elm St, Rochester, New York': 'Rochester, New York',
         'downtown Portland Maine': 'Portland, Maine',
         'Bath city centre': 'Bath, England',
         'Edinburgh Old Town': 'Edinburgh, Scotland',
