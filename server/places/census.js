@@ -4,6 +4,7 @@ import { CATEGORY_IDS } from '../../rules/categories.js';
 import { forEachRun } from './grid.js';
 import { concatenated, lowerBound } from './lists.js';
 
+// Place files hold these counts, so another category would be another format.
 const WIDTH = CATEGORY_IDS.length;
 
 /** `groups` is the result of `groupByCell`. */

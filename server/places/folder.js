@@ -31,7 +31,8 @@ function examine(path, known) {
         if (stamp === known?.stamp) return known;
         return stats.isFile() ? { stamp, region: openPlaceFile(path) } : { stamp, fault: 'It is not a file.' };
     } catch (error) {
-        return { stamp, fault: error.message };
+        // What the system refuses, unlike what a file holds, may come right by itself.
+        return { stamp: error.code ? null : stamp, fault: error.message };
     }
 }
 

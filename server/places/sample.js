@@ -2,7 +2,7 @@ import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { isDealable, statusAt } from '../../rules/hours.js';
 import Urn from './Urn.js';
 
-export const SAMPLE_SIZE = 60;
+const SAMPLE_SIZE = 60;
 // Once this many of one variety are drawn, another is half as likely as it was.
 const PLENTY_OF_ONE_VARIETY = 4;
 
@@ -17,8 +17,10 @@ function pickOf({ tiles, tileIndexes, rows }, match, nowMs) {
 function dealableTogether(nowMs) {
     const chains = new Set();
     return ({ tile, row, spans }) => {
-        if (spans && !isDealable(statusAt(spans, nowMs))) return false;
-        return !tile.chains[row] || (!chains.has(tile.chains[row]) && Boolean(chains.add(tile.chains[row])));
+        const chain = tile.chains[row];
+        if (chains.has(chain) || (spans && !isDealable(statusAt(spans, nowMs)))) return false;
+        if (chain) chains.add(chain);
+        return true;
     };
 }
 
