@@ -27,6 +27,7 @@ const profileOf = memoize(CACHED_PROFILES, (_key, readExample) => {
 export default class Tile {
     #scores;
     #scoredUntil = [];
+    #clocks = { atMs: NaN, byZone: [] };
 
     constructor(packed) {
         Object.assign(this, packed);
@@ -51,7 +52,9 @@ export default class Tile {
     }
 
     clockAt(row, nowMs) {
-        return zoneClock(this.zones.values[this.zones.ids[row]], nowMs);
+        if (this.#clocks.atMs !== nowMs) this.#clocks = { atMs: nowMs, byZone: [] };
+        const zone = this.zones.ids[row];
+        return (this.#clocks.byZone[zone] ??= zoneClock(this.zones.values[zone], nowMs));
     }
 
     #scheduleAt(row) {

@@ -3,11 +3,12 @@ export default class Urn {
     #sums = new Float64Array(0);
     #count = 0;
 
-    /** Starts again with the numbers below `count`, in the memory that it already has. */
-    refill(count, weightOf) {
+    /** Starts again with the indexes of these weights, in the memory that it already has. */
+    refill(weights) {
+        const count = weights.length;
         if (this.#sums.length < 2 * count) this.#sums = new Float64Array(4 * count);
         const sums = this.#sums;
-        for (let number = 0; number < count; number += 1) sums[count + number] = weightOf(number);
+        sums.set(weights, count);
         for (let node = count - 1; node > 0; node -= 1) sums[node] = sums[2 * node] + sums[2 * node + 1];
         this.#count = count;
     }
@@ -22,9 +23,10 @@ export default class Urn {
         let point = random() * sums[1];
         let node = 1;
         while (node < this.#count) {
-            node *= 2;
-            // Rounding must never lead into an empty branch.
-            if (point >= sums[node] && sums[node + 1] > 0) point -= sums[node++];
+            // Arithmetic, since a processor cannot predict this turn. Rounding must never lead into an empty branch.
+            const right = Number(point >= sums[2 * node]) & Number(sums[2 * node + 1] > 0);
+            point -= right * sums[2 * node];
+            node = 2 * node + right;
         }
         return node - this.#count;
     }

@@ -26,8 +26,7 @@ function dealableTogether(nowMs) {
 
 function drawDealable(matches, nowMs, random) {
     const { count, tiles, tileIndexes, rows, scores } = matches;
-    // The phone draws by the score again, so the root is enough here, and leaves it fresh cards for game after game.
-    urn.refill(count, (match) => Math.sqrt(scores[match]));
+    urn.refill(scores.subarray(0, count));
 
     const picks = [];
     const canJoin = dealableTogether(nowMs);
