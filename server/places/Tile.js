@@ -1,67 +1,65 @@
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { momentAt } from '../../rules/moment.js';
 import { MUST_HAVE_IDS } from '../../rules/mustHaves.js';
-import { timeliness, varietyOf } from '../../rules/suitability.js';
 import { couldBeOpen, spansOf } from '../hours/spans.js';
 import { zoneClock } from '../hours/zoneClock.js';
-import { memoize } from '../memoize.js';
+import { profileOf, timelinessAt } from './profiles.js';
 
 // A place that can be dealt stays open for longer than this, so it is still open when the period ends.
 const SCORING_PERIOD_MS = 15 * 60 * 1000;
-const CACHED_PROFILES = 20_000;
 // Beside its JSON.
 const BYTES_PER_PLACE = 100;
 const BYTES_PER_TILE = 5000;
 
 const utf8 = new TextDecoder();
 
-export const mustHaveBits = (ids) => ids.reduce((bits, id) => bits | (1 << MUST_HAVE_IDS.indexOf(id)), 0);
+/** A place's row of the table. Its columns lie together, so a search that has measured it has fetched them all. */
+export const [X, Y, Z, MUST_HAVE_BITS, CHAIN, PROFILE, ZONE, DATES, JSON_END, STEPS_END] = Array(10).keys();
+export const ROW_SIZE = STEPS_END + 1;
 
-/** One place stands for all of its profile, in every tile. Well-known places are a variety of their own. */
-const profileOf = memoize(CACHED_PROFILES, (_key, readExample) => {
-    const example = readExample();
-    return { example, variety: Symbol.for(`${varietyOf(example)} ${Boolean(example.notable)}`) };
-});
+export const mustHaveBits = (ids) => ids.reduce((bits, id) => bits | (1 << MUST_HAVE_IDS.indexOf(id)), 0);
 
 /** The served places of one cell (packTile.js). Each is known by its row, and stays as bytes until it is sent. */
 export default class Tile {
     #scores;
     #scoredUntil = [];
-    #clocks = { atMs: NaN, byZone: [] };
 
-    constructor(packed) {
+    constructor({ profiles, ...packed }) {
         Object.assign(this, packed);
-        const { ids, values } = packed.profiles;
-        const exampleOf = (id) => JSON.parse(`${utf8.decode(this.jsonAt(ids.indexOf(id)))}}`);
-        this.profiles = { ids, values: values.map((key, id) => profileOf(key, () => exampleOf(id))) };
+        this.count = packed.table.length / ROW_SIZE;
+        this.bytes = BYTES_PER_TILE + BYTES_PER_PLACE * this.count + packed.json.length;
+        this.profiles = profiles.map(([key, row]) =>
+            profileOf(key, () => JSON.parse(`${utf8.decode(this.jsonAt(row))}}`)),
+        );
         this.#scores = new Float32Array(packed.listings.rows.length);
     }
 
-    get bytes() {
-        return BYTES_PER_TILE + BYTES_PER_PLACE * this.chains.length + this.json.length;
+    #valueAt(row, column) {
+        return row < 0 ? 0 : this.table[row * ROW_SIZE + column];
     }
 
     /** A view of the place's JSON, which lacks its closing brace. */
     jsonAt(row) {
-        return this.json.subarray(this.jsonStarts[row], this.jsonStarts[row + 1]);
+        return this.json.subarray(this.#valueAt(row - 1, JSON_END), this.#valueAt(row, JSON_END));
     }
 
-    /** `{ example, variety }`. */
+    /** A number that the branches of a chain share, or 0. */
+    chainAt(row) {
+        return this.#valueAt(row, CHAIN);
+    }
+
     profileAt(row) {
-        return this.profiles.values[this.profiles.ids[row]];
+        return this.profiles[this.#valueAt(row, PROFILE)];
     }
 
     clockAt(row, nowMs) {
-        if (this.#clocks.atMs !== nowMs) this.#clocks = { atMs: nowMs, byZone: [] };
-        const zone = this.zones.ids[row];
-        return (this.#clocks.byZone[zone] ??= zoneClock(this.zones.values[zone], nowMs));
+        return zoneClock(this.zones[this.#valueAt(row, ZONE)], nowMs);
     }
 
     #scheduleAt(row) {
-        const { ids, steps, starts, dates } = this.schedules;
-        const start = starts[ids[row]];
-        const end = starts[ids[row] + 1];
-        return start < end ? { steps, start, end, dates: dates[ids[row]], point: this.middle } : null;
+        const [start, end] = [this.#valueAt(row - 1, STEPS_END), this.#valueAt(row, STEPS_END)];
+        if (start === end) return null;
+        return { steps: this.steps, start, end, dates: this.dateLists[this.#valueAt(row, DATES)], point: this.middle };
     }
 
     /** `{ openSpans, unknownSpans }`, or null for a place with no hours. */
@@ -79,25 +77,28 @@ export default class Tile {
     }
 
     #score(categoryIndex, untilMs) {
+        const category = CATEGORY_IDS[categoryIndex];
         const { starts, rows, merits } = this.listings;
-        const zones = this.zones.values.map((zone) => {
+        const zones = this.zones.map((zone) => {
             const clock = zoneClock(zone, untilMs);
             const moment = momentAt(
                 { ...this.middle, utcOffsetMinutes: clock.offset },
                 untilMs - SCORING_PERIOD_MS / 2,
             );
-            return { clock, moment, ifOpen: [], ifUnknown: [] };
+            return {
+                clock,
+                ifOpen: timelinessAt(category, moment, true),
+                ifUnknown: timelinessAt(category, moment, false),
+            };
         });
 
         for (let listing = starts[categoryIndex]; listing < starts[categoryIndex + 1]; listing += 1) {
             const row = rows[listing];
-            const { clock, moment, ifOpen, ifUnknown } = zones[this.zones.ids[row]];
+            const { clock, ifOpen, ifUnknown } = zones[this.#valueAt(row, ZONE)];
             const schedule = this.#scheduleAt(row);
-            const profile = this.profiles.ids[row];
-            const judged = schedule ? ifOpen : ifUnknown;
-            const { example } = this.profiles.values[profile];
-            judged[profile] ??= timeliness(example, CATEGORY_IDS[categoryIndex], moment, schedule !== null);
-            this.#scores[listing] = schedule && !couldBeOpen(schedule, clock) ? 0 : merits[listing] * judged[profile];
+            const isShut = schedule && !couldBeOpen(schedule, clock);
+            const timelinessOf = schedule ? ifOpen : ifUnknown;
+            this.#scores[listing] = isShut ? 0 : merits[listing] * timelinessOf(this.profileAt(row));
         }
     }
 }

@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { nearness } from '../../rules/suitability.js';
-import { mustHaveBits } from './Tile.js';
+import { MUST_HAVE_BITS, ROW_SIZE, X, Y, Z, mustHaveBits } from './Tile.js';
 import { CM_PER_METRE, chordOf, toVector } from './vector.js';
 
 // One search ends before the next begins, so they all write into the same columns.
@@ -19,7 +19,7 @@ function columnsFor(capacity) {
  * of `tiles[tileIndexes[n]]`, and suits the player by `scores[n]`. The result lasts until the next search.
  */
 export function findMatches(tiles, { lat, lng, radius, category, mustHaves }, nowMs) {
-    const capacity = tiles.reduce((sum, tile) => sum + tile.chains.length, 0);
+    const capacity = tiles.reduce((sum, tile) => sum + tile.count, 0);
     if (capacity > columns.rows.length) columns = columnsFor(2 * capacity);
     const { tileIndexes, rows, scores } = columns;
 
@@ -30,16 +30,17 @@ export function findMatches(tiles, { lat, lng, radius, category, mustHaves }, no
     let count = 0;
 
     for (let tileIndex = 0; tileIndex < tiles.length; tileIndex += 1) {
-        const { listings, vectors, mustHaves: held } = tiles[tileIndex];
+        const { listings, table } = tiles[tileIndex];
         const scoresAtDoor = tiles[tileIndex].scoresAt(categoryIndex, nowMs);
         const end = listings.starts[categoryIndex + 1];
         for (let listing = listings.starts[categoryIndex]; listing < end; listing += 1) {
             const row = listings.rows[listing];
-            const dx = vectors[3 * row] - x;
-            const dy = vectors[3 * row + 1] - y;
-            const dz = vectors[3 * row + 2] - z;
+            const at = row * ROW_SIZE;
+            const dx = table[at + X] - x;
+            const dy = table[at + Y] - y;
+            const dz = table[at + Z] - z;
             const chordSquared = dx * dx + dy * dy + dz * dz;
-            if (chordSquared > limit || (held[row] & needed) !== needed) continue;
+            if (chordSquared > limit || (table[at + MUST_HAVE_BITS] & needed) !== needed) continue;
             tileIndexes[count] = tileIndex;
             rows[count] = row;
             scores[count] = scoresAtDoor[listing] * nearness(Math.sqrt(chordSquared) / CM_PER_METRE);
@@ -51,7 +52,7 @@ export function findMatches(tiles, { lat, lng, radius, category, mustHaves }, no
 
 /** How many matches there are, when a chain counts once. */
 export function countDistinct({ count, tiles, tileIndexes, rows }) {
-    const chains = Array.from({ length: count }, (_, match) => tiles[tileIndexes[match]].chains[rows[match]]).filter(
+    const chains = Array.from({ length: count }, (_, match) => tiles[tileIndexes[match]].chainAt(rows[match])).filter(
         Boolean,
     );
     return count - chains.length + new Set(chains).size;

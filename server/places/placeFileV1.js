@@ -2,6 +2,7 @@
 // without its closing brace. It has no header, and keeps hours only in their compiled form.
 import { Deserializer } from 'node:v8';
 import { RADIANS } from '../../rules/geo.js';
+import { DATES, STEP_SIZE } from '../hours/steps.js';
 import { survey } from './batch.js';
 import { groupByCell } from './grid.js';
 import { idTableOf } from './idTable.js';
@@ -23,17 +24,26 @@ function outlinesOf({ vectors, idHashes, chains, chainIds, categories }) {
     return outlines;
 }
 
+/** The file has one list of dates for all its steps, where a schedule has its own. */
+function scheduleAt(tables, row, lines) {
+    const steps = tables.steps.slice(tables.stepStarts[row], tables.stepStarts[row + 1]);
+    const dates = [''];
+    for (let at = DATES; at < steps.length; at += STEP_SIZE) {
+        if (steps[at] > 0) steps[at] = dates.push(tables.dates[steps[at]]) - 1;
+    }
+    return steps.length > 0 ? { steps, start: 0, end: steps.length, dates, lines } : null;
+}
+
 export function readVersion1(name, body, tablesSize) {
     const tables = unpack(body.subarray(0, tablesSize));
-    const { jsonStarts, stepStarts, steps, dates, zones, zoneIds } = tables;
+    const { jsonStarts, zones, zoneIds } = tables;
     const json = body.subarray(tablesSize);
 
     function recordOf({ row, categories }) {
         const { id, hoursText, ...fields } = JSON.parse(
             `${json.toString('utf8', jsonStarts[row], jsonStarts[row + 1])}}`,
         );
-        const schedule = { steps, start: stepStarts[row], end: stepStarts[row + 1], dates, lines: hoursText };
-        return { ...fields, categories, zone: zones[zoneIds[row]], ...(schedule.start < schedule.end && { schedule }) };
+        return { ...fields, categories, zone: zones[zoneIds[row]], schedule: scheduleAt(tables, row, hoursText) };
     }
 
     const groups = groupByCell(outlinesOf(tables));

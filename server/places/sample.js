@@ -17,7 +17,7 @@ function pickOf({ tiles, tileIndexes, rows }, match, nowMs) {
 function dealableTogether(nowMs) {
     const chains = new Set();
     return ({ tile, row, spans }) => {
-        const chain = tile.chains[row];
+        const chain = tile.chainAt(row);
         if (chains.has(chain) || (spans && !isDealable(statusAt(spans, nowMs)))) return false;
         if (chain) chains.add(chain);
         return true;
