@@ -16,8 +16,12 @@ const ANY_FACT = {
     quips: [],
     /** Words that put it in the lead, before one of the kind's `nouns`. */
     modifiers: [],
-    /** A picture of it. */
+    /** Whole leads, for a kind that is known by its contents. */
+    leads: [],
+    /** The picture of a card that leads with it. */
     emoji: null,
+    /** The cuisine that it names. */
+    cuisine: null,
     /** Its name in a list of what lies in a park. */
     item: null,
     /** The parts of the day in which it holds. Null for all of them. */
@@ -30,6 +34,7 @@ const HECTARE_M2 = 10000;
 const PITCH_M2 = 7140;
 const POCKET_UNDER_M2 = 4000;
 const BIG_FROM_M2 = 5 * HECTARE_M2;
+const DECADES_FROM_YEAR = 1000;
 const OLD_BEFORE_YEAR = 1990;
 const TALL_FROM_M = 4;
 const HIGH_FROM_M = 40;
@@ -46,8 +51,8 @@ function size({ areaM2 }, kind) {
         return { ...sized, hooks, quips: ['too small to get lost'], modifiers: ['Pocket', 'Tiny'], emoji: '🍀' };
     }
     const pitches = rounded(Math.round(areaM2 / PITCH_M2));
-    if (pitches === '1') return { ...sized, hooks: ['about one football pitch big'] };
-    const hooks = [`${pitches} football pitches big`, `room for ${pitches} football pitches`];
+    if (pitches === '1') return { ...sized, hooks: ['a football pitch in size'] };
+    const hooks = [`big as ${pitches} football pitches`, `room for ${pitches} football pitches`];
     return { ...sized, hooks, ...(areaM2 >= BIG_FROM_M2 && { interest: 7, modifiers: ['Big', 'Large'], emoji: '🏞️' }) };
 }
 
@@ -59,7 +64,7 @@ function founding({ foundedYear: year }, kind) {
         label: `${isBusiness ? 'Since' : 'From'} ${year}`,
         interest: year < OLD_BEFORE_YEAR ? 9 : 3,
         hooks: [isBusiness ? `going since ${year}` : `dating from ${year}`, `since ${year}`],
-        quips: [`class of ${year}`],
+        modifiers: year >= DECADES_FROM_YEAR && year < OLD_BEFORE_YEAR ? [`${year - (year % 10)}s`] : [],
     };
 }
 
@@ -87,14 +92,15 @@ function renown({ notable, types }) {
         id: 'fame',
         label: 'Well known',
         interest: 2,
-        hooks: ['a well-known one', 'of some renown', 'a noted spot'],
+        hooks: ['a well-known one', 'known around town', 'with a reputation'],
+        modifiers: ['Well-known'],
     };
 }
 
 /** Each cuisine is a fact for a card that leads with something else. */
 function menu(cuisine) {
     const food = cuisine.isDish ? cuisine.leads[0].toLowerCase() : `${cuisine.label} food`;
-    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `plus ${food}`], emoji: cuisine.emoji[0] };
+    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `plus ${food}`] };
 }
 
 /** The facts that hold at any hour, the most telling first. */

@@ -21,6 +21,8 @@ const ANY_KIND = {
     leads: [],
     /** What a card calls it after a fact's modifier, as in "Rooftop bar". */
     nouns: [],
+    /** What a card calls it after a nation's cuisine, where "Italian food" would promise too much. */
+    cuisineNoun: null,
     /** What goes on there while it is open, as in "slurped until midnight". */
     verb: 'open',
     /** The traits that go without saying. */
@@ -37,7 +39,7 @@ const ANY_KIND = {
     suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
     /** How well it repays setting off, against 1 for most kinds. */
     worth: 1,
-    /** 'cuisine' or 'subject', where that trait says more than the kind does. */
+    /** 'cuisine', 'subject' or 'contents', where those traits say more than the kind does. */
     knownBy: null,
     /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
     afterDark: null,

@@ -2,7 +2,7 @@
 // and `fetchPlaces(radius, mustHaves)` resolves to the Places around its origin.
 import { DECK_SIZE, MIN_DECK_SIZE } from './bracket.js';
 import { dealDeck } from './deck.js';
-import { candidatesIn, isResting, likelyOpen } from './deck/candidates.js';
+import { candidatesIn, contendersAmong, isResting, likelyOpen } from './deck/candidates.js';
 import { reachOf } from './mustHaves.js';
 
 export const SEARCH_RADII_M = [3000, 8000, 20000];
@@ -11,9 +11,11 @@ export const TOWN_QUERY_MAX = 100;
 
 function isEnough(candidates, radius) {
     const open = likelyOpen(candidates);
+    const contenders = contendersAmong(open);
+    const rested = contenders.filter((candidate) => !isResting(candidate));
     // Rested cards are worth one step further out, and no more.
-    const counted = radius > SEARCH_RADII_M[0] ? open : open.filter((candidate) => !isResting(candidate));
-    return counted.length >= DECK_SIZE;
+    const isFresh = rested.length >= Math.min(DECK_SIZE, contenders.length) || radius > SEARCH_RADII_M[0];
+    return open.length >= DECK_SIZE && isFresh;
 }
 
 const canPlay = ({ candidates }) => candidates.length >= MIN_DECK_SIZE;

@@ -8,30 +8,40 @@ const NEEDS_TICKET = 0.04;
 const WORLD_CHAIN = 1e-6;
 const LOCAL_CHAIN = 0.5;
 const WELL_KNOWN = 1.8;
+const UNEXPLAINED = 0.2;
+const ROMANTIC = 2.5;
+const ROMANTIC_TRAITS = /^(rooftop|view|historic|fireplace|live_music|bookings|outdoor_seating|beside:.+)$/;
 const NO_CUISINE = 0.35;
 // By how many of hours, a website and a phone the record has.
-const STILL_TRADING = [0.12, 0.6, 0.85, 1];
+const STILL_TRADING = [0.05, 0.65, 0.85, 1];
 const KEPT_EACH_YEAR = 0.88;
 const ASSUMED_AGE_YEARS = 3;
 
 const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
-const WRONG_TIME_OF_DAY = 0.02;
+const WRONG_TIME_OF_DAY = 0.006;
 const USUALLY_SHUT = 0.001;
 const UNSURE_OPEN = { morning: 0.4, lunch: 0.6, afternoon: 0.5, evening: 0.5, late: 0.1 };
 const IN_THE_DARK = { unlit: 0.03, shines: 3 };
 
-const HALF_AS_NEAR_M = 750;
+// Half of all players would set off on foot for this, and a few would go any distance.
+const WALK_M = 700;
+const WOULD_RIDE = 0.005;
+const RIDE_M = 1500;
 
 /** What is true at any hour: whether it is worth setting off for, and likely to be still there. */
 export function meritOf(place, category, year) {
     const kind = kindOf(place);
-    const signsOfLife = [place.hoursText, place.website, place.phone].filter(Boolean).length;
+    // A starter place has none of these, but was chosen for being long-standing.
+    const signsOfLife = place.providerId.startsWith('starter:')
+        ? 1
+        : [place.hoursText, place.website, place.phone].filter(Boolean).length;
     return (
         kind.worth *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
         (place.types.includes('world_chain') ? WORLD_CHAIN : place.chain ? LOCAL_CHAIN : 1) *
-        (place.notable ? WELL_KNOWN : 1) *
+        (category === 'date_night' && place.types.some((type) => ROMANTIC_TRAITS.test(type)) ? ROMANTIC : 1) *
+        (place.notable ? WELL_KNOWN : kind.isVague ? UNEXPLAINED : 1) *
         (kind.knownBy === 'cuisine' && specialitiesOf(place).length === 0 ? NO_CUISINE : 1) *
         (kind.usualHours ? STILL_TRADING[signsOfLife] : 1) *
         KEPT_EACH_YEAR ** (place.updatedYear ? year - place.updatedYear : ASSUMED_AGE_YEARS)
@@ -60,10 +70,10 @@ export function timeliness(place, category, moment, isKnownOpen) {
     );
 }
 
-/** It falls faster than the count of places grows with distance, so a deck stays near wherever there is plenty. */
+/** It drops sharply at the end of a short walk, so a deck stays near wherever there is plenty, and gently after. */
 export function nearness(distanceM) {
-    const steps = distanceM / HALF_AS_NEAR_M;
-    return 1 / (1 + steps * steps * steps);
+    const [walk, ride] = [(distanceM * distanceM) / WALK_M ** 2, (distanceM * distanceM) / RIDE_M ** 2];
+    return 1 / (1 + walk * walk * walk * walk * walk) + WOULD_RIDE / (1 + ride * ride);
 }
 
 /** What a sample and a deck vary: the kind, with its main cuisine or subject. */

@@ -8,6 +8,8 @@ import { meritOf, timeliness } from '../suitability.js';
 import { isLikelyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
+const CONTENDS_FROM = 1 / 40;
+
 /**
  * The places of a pool that may be dealt, each with its `appeal`: its score, distance aside.
  * A chain is one candidate, which stands for its nearest branch that is likely to be open, and rests if any branch does.
@@ -38,3 +40,9 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
 export const likelyOpen = (candidates) => candidates.filter(({ usuallyShut }) => !usuallyShut);
 
 export const isResting = ({ wonAt, dealtAt }) => wonAt > 0 || dealtAt > 0;
+
+/** A place with a tiny share of the best one's appeal is not in the running, however near it lies. */
+export function contendersAmong(candidates) {
+    const best = Math.max(...candidates.map(({ appeal }) => appeal));
+    return candidates.filter(({ appeal }) => appeal >= best * CONTENDS_FROM);
+}

@@ -1,12 +1,11 @@
 import { kindOf } from '../kinds.js';
 import { nearness, varietyOf } from '../suitability.js';
 import { meaningOf, subjectOf } from '../teasers/leads.js';
-import { isResting } from './candidates.js';
+import { TRAIT_FACTS } from '../traits.js';
+import { contendersAmong, isResting } from './candidates.js';
 import { pickWeighted } from './draw.js';
 
 const MAX_OF_A_VARIETY = 2;
-// A place with less than this share of the best appeal left is not in the running, however near it lies.
-const CONTENDS_FROM = 1 / 40;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
 
@@ -15,9 +14,12 @@ function familyOf(place) {
     return (isShop && 'shop') || (needsTicket && 'show') || (isArtwork && 'artwork') || null;
 }
 
+const canLead = (trait) => TRAIT_FACTS.get(trait)?.modifiers ?? TRAIT_FACTS.get(trait)?.leads;
+
 // Each chosen card that shares a candidate's value multiplies the candidate's chance by `echo`.
 const LIKENESSES = [
     { echo: 0.12, of: (place) => meaningOf(subjectOf(place)) },
+    { echo: 0.1, of: (place) => `${meaningOf(subjectOf(place))} ${place.types.find(canLead)}` },
     { echo: 0.3, of: familyOf },
     { echo: 0.6, of: (place) => subjectOf(place).emoji[0] },
     { echo: 0.85, of: ({ notable }) => Boolean(notable) },
@@ -45,8 +47,7 @@ function chanceOf({ candidate, appeal, values }, chosen) {
 }
 
 function drawOne(left, chosen, random) {
-    const best = Math.max(...left.map(({ appeal }) => appeal));
-    const contenders = left.filter(({ appeal }) => appeal >= best * CONTENDS_FROM);
+    const contenders = contendersAmong(left);
     const hasRoom = ({ variety }) => chosen.filter((other) => other.variety === variety).length < MAX_OF_A_VARIETY;
     const varied = contenders.filter(hasRoom);
     return pickWeighted(varied.length > 0 ? varied : contenders, (entry) => chanceOf(entry, chosen), random);

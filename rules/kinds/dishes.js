@@ -53,7 +53,7 @@ export default {
         emoji: ['🥞'],
         leads: ['Pancakes', 'Crêpes', 'Hot batter'],
         verb: 'flipped',
-        suits: ['morning', 'lunch', 'afternoon'],
+        suits: ['lunch', 'afternoon'],
         isCasual: true,
         isVeggie: true,
     },

@@ -123,6 +123,7 @@ export default {
         emoji: ['☕', '🍰'],
         leads: ['Café', 'Coffee break', 'Light bites'],
         nouns: ['café', 'coffee'],
+        cuisineNoun: 'café',
         categories: ['feed_me'],
         setting: 'indoor',
         usualHours: [7, 20],

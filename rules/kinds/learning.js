@@ -55,7 +55,7 @@ export default {
     odd_museum: {
         label: 'Offbeat museum',
         emoji: ['🧐', '🔮'],
-        leads: ['Odd museum', 'Strange exhibits', 'Quirky collection'],
+        leads: ['Odd museum', 'Quirky exhibits', 'Strange collection'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [9, 18],
@@ -93,7 +93,7 @@ export default {
     museum: {
         label: 'Museum',
         emoji: ['🏛️', '🏺', '📜'],
-        leads: ['Museum', 'Exhibits', 'Collection'],
+        leads: ['Museum', 'Exhibition halls', 'Collection'],
         nouns: ['museum', 'exhibits'],
         categories: ['big_brain'],
         setting: 'indoor',
@@ -104,7 +104,7 @@ export default {
     gallery: {
         label: 'Art gallery',
         emoji: ['🖼️', '🎨'],
-        leads: ['Art gallery', 'Exhibition', 'Works on show'],
+        leads: ['Art gallery', 'Art show', 'Exhibition'],
         nouns: ['gallery', 'art space'],
         categories: ['big_brain'],
         setting: 'indoor',
@@ -114,7 +114,7 @@ export default {
     arts_centre: {
         label: 'Arts centre',
         emoji: ['🎨', '🎭'],
-        leads: ['Arts centre', 'Culture hub', 'Creative venue'],
+        leads: ['Arts centre', 'Arts venue', 'Culture hub'],
         categories: ['big_brain'],
         setting: 'indoor',
         usualHours: [10, 20],

@@ -2,7 +2,7 @@ export default {
     escape_room: {
         label: 'Escape room',
         emoji: ['🗝️', '🧩'],
-        leads: ['Escape room', 'Locked-in puzzles', 'Code cracking'],
+        leads: ['Escape room', 'Puzzle challenge', 'Locked-in game'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
@@ -116,7 +116,7 @@ export default {
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 19],
-        worth: 0.7,
+        worth: 0.4,
         isShop: true,
     },
     antique_shop: {

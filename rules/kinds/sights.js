@@ -11,7 +11,7 @@ export default {
     bridge: {
         label: 'Bridge',
         emoji: ['🌉'],
-        leads: ['Bridge', 'Grand crossing', 'Long span'],
+        leads: ['Bridge', 'Scenic crossing', 'Long span'],
         nouns: ['bridge', 'crossing'],
         categories: ['touch_grass', 'get_weird'],
         setting: 'outdoor',
@@ -27,8 +27,10 @@ export default {
         categories: ['touch_grass'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.8,
+        worth: 0.55,
         afterDark: 'shines',
+        implies: ['on_square', 'car_free_street'],
+        knownBy: 'contents',
     },
     marina: {
         label: 'Marina',
@@ -45,9 +47,9 @@ export default {
     },
     monument: {
         label: 'Monument',
-        emoji: ['🏛️', '🕊️'],
+        emoji: ['🏛️', '🕊️', '🏵️'],
         leads: ['Monument', 'Historic marker', 'Commemorative site'],
-        nouns: ['monument'],
+        nouns: ['monument', 'marker'],
         implies: ['historic'],
         categories: ['big_brain'],
         setting: 'outdoor',
@@ -62,7 +64,7 @@ export default {
         nouns: ['landmark'],
         categories: ['big_brain'],
         setting: 'outdoor',
-        worth: 0.4,
+        worth: 0.3,
         isVague: true,
     },
     curiosity: {
@@ -72,7 +74,7 @@ export default {
         nouns: ['sight'],
         categories: ['get_weird'],
         setting: 'outdoor',
-        worth: 0.5,
+        worth: 0.25,
         isVague: true,
     },
 };

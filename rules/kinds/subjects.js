@@ -1,5 +1,5 @@
 export default {
-    art: { label: 'Art', emoji: ['🖼️', '🎨'], leads: ['Art museum', 'Art collection', 'Creative works'] },
+    art: { label: 'Art', emoji: ['🖼️', '🎨'], leads: ['Art museum', 'Art collection', 'Creative exhibits'] },
     modern_art: {
         label: 'Modern art',
         emoji: ['🎨', '🔶'],

@@ -13,7 +13,7 @@ function untilWords(hour) {
     if (hour >= DAWN) return ['all night', 'right through tonight'];
     const word = HOUR_WORDS[Math.floor(hour) % NOON];
     const time = hour >= MIDNIGHT + 1 ? `${word} tonight` : word;
-    return (Number.isInteger(hour) ? ['until', 'till'] : ['past', 'till gone']).map((until) => `${until} ${time}`);
+    return (Number.isInteger(hour) ? ['until', 'till'] : ['past', 'till after']).map((until) => `${until} ${time}`);
 }
 
 /** How late a place stays open, as a list of no fact or one. */
@@ -28,5 +28,6 @@ export function closingFacts(place, nowMs) {
     const ends = untilWords(closes);
     const matters = closes >= LATE && (now >= EVENING || now < DAWN - MIDNIGHT);
     const [hooks, quips] = ['open', verb].map((doing) => ends.map((end) => `${doing} ${end}`));
-    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips })];
+    const modifiers = matters && closes > MIDNIGHT ? [closes >= DAWN ? 'All-night' : 'Late-night'] : [];
+    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips, modifiers })];
 }

@@ -18,7 +18,9 @@ function pairedHooks(fact, facts) {
 
 /** The facts that a card can state beside its lead, each with the `texts` that fit. */
 function statable({ facts, isSolemn }, angle, fits) {
-    const unsaid = facts.filter((fact) => fact !== angle.fact && fact.cuisine?.leads[0] !== meaningOf(angle));
+    const isLead = ({ cuisine }) =>
+        cuisine && (cuisine === angle.speciality || meaningOf(cuisine) === meaningOf(angle));
+    const unsaid = facts.filter((fact) => fact !== angle.fact && !isLead(fact));
     return unsaid
         .map((fact) => {
             const texts = [...pairedHooks(fact, unsaid), ...(isSolemn ? [] : fact.quips), ...fact.hooks];

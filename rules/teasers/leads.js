@@ -8,21 +8,30 @@ export const subjectOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
 /** The `leads` of one angle are synonyms, so the first stands for what they all mean. */
 export const meaningOf = ({ leads }) => leads[0];
 
-/** "Rooftop bar", "Pocket park": the angles that tell two places of one kind apart. */
+/** "Rooftop bar", "Pocket park", "Pond": the angles that tell two places of one kind apart. */
 function factAngles({ place, facts }) {
-    const { nouns } = kindOf(place);
+    const { nouns, knownBy } = kindOf(place);
+    const modified = ({ modifiers }) => modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`));
     return facts.map((fact) => ({
         fact,
-        leads: fact.modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`)),
+        leads: [...(knownBy === 'contents' ? fact.leads : []), ...modified(fact)],
         emoji: fact.emoji ? [fact.emoji] : [],
     }));
+}
+
+function specialityAngles(place) {
+    const { cuisineNoun } = kindOf(place);
+    return specialitiesOf(place).map((speciality) => {
+        const { label, leads, emoji, isDish } = speciality;
+        return { speciality, emoji, leads: cuisineNoun && !isDish ? [`${label} ${cuisineNoun}`, ...leads] : leads };
+    });
 }
 
 /** Every true way to lead, the best first. A fact comes first only when it has a rival, and a hook to spare. */
 function anglesOf(draft, hasRival) {
     const kind = kindOf(draft.place);
     const byKind = hasRival && draft.facts.length > 1 ? [...factAngles(draft), kind] : [kind, ...factAngles(draft)];
-    return [...specialitiesOf(draft.place), ...byKind].filter(({ leads }) => leads.some(draft.hidesName));
+    return [...specialityAngles(draft.place), ...byKind].filter(({ leads }) => leads.some(draft.hidesName));
 }
 
 /** An angle for each draft, with the `lead` that words it. No two mean the same while a place has another to take. */

@@ -30,10 +30,10 @@ function draftOf(place, category, nowMs) {
 }
 
 /** The pictures that show what a card says, the best first. */
-function picturesOf({ place, isSolemn: isQuiet }, angle, { fact }) {
-    const { emoji } = kindOf(place);
-    if (isQuiet) return isMemorial(place) ? MEMORIAL_PICTURES : emoji;
-    return [...angle.emoji, ...(angle.fact || angle.emoji.length === 0 ? emoji : []), fact?.emoji].filter(Boolean);
+function picturesOf({ place, isSolemn: isQuiet }, angle) {
+    const { emoji, knownBy } = kindOf(place);
+    if (isQuiet) return isMemorial(place) && !knownBy ? MEMORIAL_PICTURES : emoji;
+    return angle.fact || angle.emoji.length === 0 ? [...angle.emoji, ...emoji] : angle.emoji;
 }
 
 /** One picture from each list. Those with the least choice choose first, so that few cards share one. */
@@ -50,7 +50,7 @@ export function writeTeasers({ places, category, nowMs, random }) {
     const drafts = places.map((place) => draftOf(place, category, nowMs));
     const angles = chooseLeads(drafts, category);
     const hooks = chooseHooks(drafts, angles, random);
-    const pictures = choosePictures(drafts.map((draft, at) => picturesOf(draft, angles[at], hooks[at])));
+    const pictures = choosePictures(drafts.map((draft, at) => picturesOf(draft, angles[at])));
     return angles.map(({ lead }, at) => ({
         teaser: teaserOf(lead, hooks[at].hook),
         lead,

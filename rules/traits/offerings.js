@@ -3,8 +3,7 @@ export default {
     outdoor_seating: {
         label: 'Seats outside',
         interest: 6,
-        hooks: ['with seats outside', 'with open-air tables'],
-        quips: ['al fresco, if you like'],
+        hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
         emoji: '⛱️',
     },
@@ -55,7 +54,6 @@ export default {
         interest: 8,
         hooks: ['roasts its own beans', 'house-roasted'],
         modifiers: ['House-roasted'],
-        emoji: '🔥',
     },
     wood_fired: {
         label: 'Wood-fired oven',
@@ -94,8 +92,8 @@ export default {
         modifiers: ['Cocktail'],
         emoji: '🍹',
     },
-    wine: { label: 'Wine', interest: 3, hooks: ['with wine to pour', 'with a wine list'], emoji: '🍷' },
-    happy_hour: { label: 'Happy hour', interest: 5, hooks: ['has a happy hour'] },
+    wine: { label: 'Wine', interest: 3, hooks: ['with wine to pour', 'with a wine list'] },
+    happy_hour: { label: 'Happy hour', interest: 5, hooks: ['has a happy hour'], modifiers: ['Happy-hour'] },
     own_bar: { label: 'Has a bar', interest: 3, hooks: ['with its own bar', 'with a drinks counter'] },
     pub_games: {
         label: 'Games',
@@ -109,8 +107,6 @@ export default {
         label: 'Dancing',
         interest: 7,
         hooks: ['with dancing', 'with a dance floor'],
-        modifiers: ['Dance'],
-        emoji: '💃',
     },
     fireplace: {
         label: 'Fireplace',
@@ -142,13 +138,12 @@ export default {
         modifiers: ['Dog-friendly'],
         emoji: '🐕',
     },
-    cash_only: { label: 'Cash only', interest: 3, hooks: ['cash only'], quips: ['cash only, so bring some'] },
+    cash_only: { label: 'Cash only', interest: 3, hooks: ['cash only'] },
     bookings: { label: 'Takes bookings', interest: 2, hooks: ['takes bookings', 'you can reserve ahead'] },
     takeaway: {
         label: 'Takeaway',
         interest: 2,
         hooks: ['also to take away', 'available to go'],
-        quips: ['portable, if you prefer'],
     },
     wifi: { label: 'Wi-Fi', interest: 1, hooks: ['with Wi-Fi', 'with internet on tap'] },
     step_free: { label: 'Step-free', interest: 1, hooks: ['with step-free access', 'wheelchair-friendly'] },
