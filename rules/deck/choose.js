@@ -9,18 +9,15 @@ const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
 
-function familyOf(place) {
-    const { isShop, needsTicket, isArtwork } = kindOf(place);
-    return (isShop && 'shop') || (needsTicket && 'show') || (isArtwork && 'artwork') || null;
-}
-
 const canLead = (trait) => TRAIT_FACTS.get(trait)?.modifiers ?? TRAIT_FACTS.get(trait)?.leads;
 
-// Each chosen card that shares a candidate's value multiplies the candidate's chance by `echo`.
+// Each chosen card that shares a candidate's value, null aside, multiplies the candidate's chance by `echo`.
 const LIKENESSES = [
     { echo: 0.12, of: (place) => meaningOf(subjectOf(place)) },
     { echo: 0.1, of: (place) => `${meaningOf(subjectOf(place))} ${place.types.find(canLead)}` },
-    { echo: 0.3, of: familyOf },
+    { echo: 0.03, of: (place) => kindOf(place).isShop || null },
+    { echo: 0.03, of: (place) => kindOf(place).needsTicket || null },
+    { echo: 0.3, of: (place) => kindOf(place).isArtwork || null },
     { echo: 0.6, of: (place) => subjectOf(place).emoji[0] },
     { echo: 0.85, of: ({ notable }) => Boolean(notable) },
 ];

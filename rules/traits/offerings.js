@@ -143,7 +143,7 @@ export default {
     takeaway: {
         label: 'Takeaway',
         interest: 2,
-        hooks: ['also to take away', 'available to go'],
+        hooks: ['also to take away', 'available to go', 'does takeaway'],
     },
     wifi: { label: 'Wi-Fi', interest: 1, hooks: ['with Wi-Fi', 'with internet on tap'] },
     step_free: { label: 'Step-free', interest: 1, hooks: ['with step-free access', 'wheelchair-friendly'] },

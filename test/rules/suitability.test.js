@@ -48,7 +48,9 @@ test('world chains only fill a deck', () => {
 });
 
 test('Big Brain deals museums before bookshops', () => {
-    const museums = ['art', 'history', 'science', 'music'].flatMap((id) => ofKinds(id, 'museum', `subject:${id}`));
+    const museums = ['art', 'history', 'science', 'music', 'film', 'money'].flatMap((id) =>
+        ofKinds(id, 'museum', `subject:${id}`),
+    );
     const decks = decksOf([...museums, ...many(16, 'shop', { types: ['bookshop'] })], at(14, 'big_brain'));
     assert.ok(shareOf('shop', decks) <= 1 / 8);
 });
@@ -71,7 +73,7 @@ test('after dark, Touch Grass leads with viewpoints, promenades and squares', ()
 
 test('a show is rare, and says that it needs a ticket', () => {
     const decks = decksOf(
-        [...meals('meal'), ...ofKinds('show', 'theatre concert_hall', 'historic')],
+        [...meals('meal'), ...ofKinds('show', 'theatre concert_hall', 'step_free')],
         at(19, 'date_night'),
     );
     const shows = decks.flat().filter(({ placeId }) => placeId.startsWith('show'));
