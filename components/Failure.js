@@ -6,23 +6,14 @@ import Button from './Button.js';
 import StateView from './StateView.js';
 import SupportLink from './support/SupportLink.js';
 
-/** A whole screen's worth of failure: its `error` or a sentence for its `cause`, a retry, and Support about `topic`. */
-export default function Failure({
-    icon,
-    topic,
-    title,
-    error,
-    cause,
-    text = cause ?? error.message,
-    onRetry,
-    onSupport,
-}) {
+/** A whole screen's worth of failure: its cause, a retry, and Support about `topic`. */
+export default function Failure({ icon, topic, title, error, text = error.message, onRetry, onSupport }) {
     return (
         <>
             <StateView icon={icon} hue={palette.amber} title={title} text={text} />
             <View>
                 <Button label="Retry" icon={RotateCcw} onPress={onRetry} testID="retry" />
-                <SupportLink onPress={() => onSupport(aboutFailure(topic, error ?? cause))} />
+                <SupportLink onPress={() => onSupport(aboutFailure(topic, error))} />
             </View>
         </>
     );

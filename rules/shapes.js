@@ -21,7 +21,11 @@ export const orNull = (shape) => v.nullish(shape, null);
 
 export const Category = v.picklist(CATEGORY_IDS);
 export const PlaceId = filledText(200);
-export const Instant = v.pipe(text(40), v.regex(/^\d{4}-\d\d-\d\dT/));
+export const Instant = v.pipe(
+    text(40),
+    v.regex(/^\d{4}-\d\d-\d\dT/),
+    v.check((time) => !Number.isNaN(Date.parse(time))),
+);
 export const Point = v.object({ lat: number(-90, 90), lng: number(-180, 180) });
 
 const Setting = v.picklist(['indoor', 'outdoor']);

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import Notice from '../components/Notice.js';
-import SupportDialog from '../components/support/SupportDialog.js';
+import Sheet from '../components/Sheet.js';
+import MailDetails from '../components/support/MailDetails.js';
 import SupportLink from '../components/support/SupportLink.js';
 import TextButton from '../components/TextButton.js';
 import Toast from '../components/Toast.js';
@@ -37,7 +38,11 @@ export default function Overlays() {
                 </SafeAreaView>
             )}
             {toast && <Toast text={toast} />}
-            {supportMail && <SupportDialog mail={supportMail} onCopy={handoff.copy} onClose={overlay.hideSupport} />}
+            {supportMail && (
+                <Sheet title="Write to us" onClose={overlay.hideSupport}>
+                    <MailDetails mail={supportMail} onCopy={handoff.copy} onDone={overlay.hideSupport} />
+                </Sheet>
+            )}
         </>
     );
 }

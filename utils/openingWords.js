@@ -2,14 +2,14 @@ import { DAY_MS } from '../rules/calendar.js';
 import { closesAt, openStatus } from '../rules/hours.js';
 import { localHour } from '../rules/moment.js';
 import { isLikelyShut } from '../rules/usualHours.js';
-import { clockTime } from './time.js';
+import { clockTime, phoneTime } from './time.js';
 
 const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
 
 /** A moment on the place's own clock. Null when its zone is not known, or the time alone would not say which day. */
 function timeThere(place, atMs, nowMs) {
     if (place.utcOffsetMinutes == null || !(atMs - nowMs < DAY_MS)) return null;
-    const isElsewhere = place.utcOffsetMinutes + new Date(nowMs).getTimezoneOffset() !== 0;
+    const isElsewhere = localHour(place, nowMs) !== phoneTime(nowMs).hour;
     return endTime(localHour(place, atMs)) + (isElsewhere ? ' local time' : '');
 }
 

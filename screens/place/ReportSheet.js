@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Sheet from '../../components/Sheet.js';
+import MailDetails from '../../components/support/MailDetails.js';
 import NextBest from '../../components/support/NextBest.js';
 import ReasonList from '../../components/support/ReasonList.js';
-import SupportDialog from '../../components/support/SupportDialog.js';
 import TextButton from '../../components/TextButton.js';
 import { REASON_WORDS } from '../../constants/hideReasons.js';
 import useHandoff from '../../hooks/useHandoff.js';
@@ -26,7 +26,7 @@ export default function ReportSheet({ entrant, view, onOpenPlace, onClose }) {
     const { copy } = useServices().handoff;
     const handoff = useHandoff();
     const [reason, setReason] = useState(null);
-    // iOS shows a second modal only from inside the first, so the mail's details open here.
+    // iOS presents one modal at a time, so the mail's details show in this one.
     const [mail, setMail] = useState(null);
     const contactSupport = useSupport(setMail);
 
@@ -49,6 +49,14 @@ export default function ReportSheet({ entrant, view, onOpenPlace, onClose }) {
         return (
             <Sheet title="What's wrong with it?" onClose={onClose}>
                 <ReasonList onChoose={handleChoose} />
+            </Sheet>
+        );
+    }
+
+    if (mail) {
+        return (
+            <Sheet title="Write to us" onClose={onClose}>
+                <MailDetails mail={mail} onCopy={copy} onDone={() => setMail(null)} />
             </Sheet>
         );
     }
@@ -87,7 +95,6 @@ export default function ReportSheet({ entrant, view, onOpenPlace, onClose }) {
                     testID="open-osm"
                 />
             )}
-            {mail && <SupportDialog mail={mail} onCopy={copy} onClose={() => setMail(null)} />}
         </Sheet>
     );
 }

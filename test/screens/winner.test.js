@@ -69,6 +69,7 @@ test('a place of which an old game kept only the name says so, and is found by t
     await press(/Fixture Diner 8/);
 
     expect(screen.getByTestId('place-address')).toHaveTextContent(/weren't kept/);
+    expect(screen.getByTestId('place-facts')).toHaveTextContent('Teaser number 8 · $');
     expect(screen.queryByText('No hours listed')).toBeNull();
     await press('directions');
     expect(lastOpenedLink().searchParams.get('q')).toBe('Fixture Diner 8');

@@ -97,11 +97,10 @@ export function storedOldGames(length) {
         const seedOf = (id) => cards.find(({ placeId }) => placeId === id).seed;
         return storedRow(recordNameOf(facts), {
             ...facts,
-            cards: places.map(({ id, name, ...rest }, at) => [
-                ...Object.values(cards[at]),
-                name,
-                id === winnerPlaceId ? rest : {},
-            ]),
+            cards: cards.map(({ placeId, seed, teaser, distanceM, priceBand }, at) => {
+                const { id, name, ...rest } = places[at];
+                return [placeId, seed, teaser, distanceM, priceBand, name, id === winnerPlaceId ? rest : {}];
+            }),
             picks: matchups.map(({ pickedId, decisionMs }) => [seedOf(pickedId), decisionMs, 0, 0]),
         });
     });

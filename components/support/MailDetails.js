@@ -6,11 +6,10 @@ import { palette } from '../../styles/palette.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ChipButton from '../ChipButton.js';
-import Dialog from '../Dialog.js';
 import Panel from '../Panel.js';
 
 /** Waits behind the mail app, since no platform says whether a composer really opened. */
-export default function SupportDialog({ mail, onCopy, onClose }) {
+export default function MailDetails({ mail, onCopy, onDone }) {
     const [copied, setCopied] = useState(null);
 
     async function handleCopy(part) {
@@ -18,11 +17,8 @@ export default function SupportDialog({ mail, onCopy, onClose }) {
     }
 
     return (
-        <Dialog
-            title="Write to us"
-            text="If your mail app didn't open, copy these into any mail you like."
-            onClose={onClose}
-        >
+        <>
+            <AppText>If your mail app didn't open, copy these into any mail you like.</AppText>
             {['address', 'details'].map((part) => (
                 <Panel key={part} style={styles.part}>
                     <View style={styles.heading}>
@@ -40,8 +36,8 @@ export default function SupportDialog({ mail, onCopy, onClose }) {
                     </AppText>
                 </Panel>
             ))}
-            <Button label="Done" look="quiet" onPress={onClose} />
-        </Dialog>
+            <Button label="Done" look="quiet" onPress={onDone} />
+        </>
     );
 }
 
