@@ -2,8 +2,9 @@ import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
 import { boxesOf } from './area.js';
 import { cellsIn } from './census.js';
-import { cellsOfId, idsOf } from './idTable.js';
+import { cellsOfId } from './idTable.js';
 import { lowerBound } from './lists.js';
+import { idsOf } from './record.js';
 
 // Merging a cell looks into its neighbours, which are often the next to be merged themselves.
 const CACHED_RECORDS = 50_000;

@@ -12,6 +12,7 @@ const BYTES_PER_PLACE = 100;
 const BYTES_PER_TILE = 5000;
 
 const utf8 = new TextDecoder();
+const endOfPeriod = (nowMs) => (Math.floor(nowMs / SCORING_PERIOD_MS) + 1) * SCORING_PERIOD_MS;
 
 /** A place's row of the table. Its columns lie together, so a search that has measured it has fetched them all. */
 export const [X, Y, Z, MUST_HAVE_BITS, CHAIN, PROFILE, ZONE, DATES, JSON_END, STEPS_END] = Array(10).keys();
@@ -22,7 +23,7 @@ export const mustHaveBits = (ids) => ids.reduce((bits, id) => bits | (1 << MUST_
 /** The served places of one cell (packTile.js). Each is known by its row, and stays as bytes until it is sent. */
 export default class Tile {
     #scores;
-    #scoredUntil = [];
+    #scoredUntil = CATEGORY_IDS.map(() => NaN);
 
     constructor({ profiles, ...packed }) {
         Object.assign(this, packed);
@@ -68,16 +69,20 @@ export default class Tile {
         return schedule && spansOf(schedule, this.clockAt(row, nowMs));
     }
 
+    /** Whether a category's scores hold at this time. */
+    isScored(category, nowMs) {
+        return this.#scoredUntil[CATEGORY_IDS.indexOf(category)] === endOfPeriod(nowMs);
+    }
+
     /** By listing, the score of a category's places for a player at their door. A place that is shut has 0. */
-    scoresAt(categoryIndex, nowMs) {
-        const untilMs = (Math.floor(nowMs / SCORING_PERIOD_MS) + 1) * SCORING_PERIOD_MS;
-        if (this.#scoredUntil[categoryIndex] !== untilMs) this.#score(categoryIndex, untilMs);
-        this.#scoredUntil[categoryIndex] = untilMs;
+    scoresAt(category, nowMs) {
+        if (!this.isScored(category, nowMs)) this.score(category, nowMs);
         return this.#scores;
     }
 
-    #score(categoryIndex, untilMs) {
-        const category = CATEGORY_IDS[categoryIndex];
+    score(category, nowMs) {
+        const untilMs = endOfPeriod(nowMs);
+        const categoryIndex = CATEGORY_IDS.indexOf(category);
         const { starts, rows, merits } = this.listings;
         const zones = this.zones.map((zone) => {
             const clock = zoneClock(zone, untilMs);
@@ -100,5 +105,6 @@ export default class Tile {
             const timelinessOf = schedule ? ifOpen : ifUnknown;
             this.#scores[listing] = isShut ? 0 : merits[listing] * timelinessOf(this.profileAt(row));
         }
+        this.#scoredUntil[categoryIndex] = untilMs;
     }
 }

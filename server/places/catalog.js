@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Piscina } from 'piscina';
 import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
@@ -14,6 +15,18 @@ import { createTileCache } from './tileCache.js';
 const CACHE_BYTES = 700e6;
 // Every cell that the area of this radius touches lies inside the widest search.
 const WELL_INSIDE_M = 8000;
+const PLACES_BETWEEN_PAUSES = 10_000;
+
+/** Scoring the whole of a large city in one go would hold up other requests. */
+async function scoreWithPauses(tiles, category, nowMs) {
+    let sincePause = 0;
+    for (const tile of tiles) {
+        if (tile.isScored(category, nowMs)) continue;
+        tile.score(category, nowMs);
+        sincePause += tile.count;
+        if (sincePause >= PLACES_BETWEEN_PAUSES) sincePause = await setImmediate(0);
+    }
+}
 
 /** What the routes ask of the places in a folder and the starter set. Each cell is read when it is first needed. */
 export async function loadPlaces(directory, { cacheBytes = CACHE_BYTES } = {}) {
@@ -46,6 +59,7 @@ export async function loadPlaces(directory, { cacheBytes = CACHE_BYTES } = {}) {
         const mustHaves = mustHavesIn(category, need);
         const query = { lat, lng, radius: Math.min(radius, reachOf(mustHaves)), category, mustHaves };
         const found = await tiles.get(cellsIn(census, areaAround(query, query.radius)), nowMs);
+        await scoreWithPauses(found, category, nowMs);
         return withCalendar(() => judge(findMatches(found, query, nowMs)));
     }
 

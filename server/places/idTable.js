@@ -2,11 +2,9 @@
 // above the number of a cell.
 import { crc32 } from 'node:zlib';
 import { lowerBound } from './lists.js';
+import { idsOf } from './record.js';
 
 const entryOf = (hash, cell) => (BigInt(hash) << 32n) | BigInt(cell);
-
-/** Every id that a record answers to. */
-export const idsOf = ({ providerId, formerIds }) => [providerId, ...(formerIds ?? [])];
 
 /** `groups` is the result of `groupByCell`. */
 export function idTableOf(groups, hashesOf = (record) => idsOf(record).map((id) => crc32(id))) {

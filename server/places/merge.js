@@ -3,7 +3,7 @@ import { metresBetween } from '../../rules/geo.js';
 import { areaAround, overlap, widen } from './area.js';
 import { cellsIn } from './census.js';
 import { areaOfCell } from './grid.js';
-import { isStarter } from './record.js';
+import { idsOf, isStarter } from './record.js';
 import { TWIN_RADIUS_M, areTwins, twinReachM, withFactsOf } from './twins.js';
 
 /** Two extracts can each clip a large park and put its middle far apart, so an id is looked for this far away. */
@@ -22,9 +22,9 @@ function twinIn(region, record, area) {
 function successorOf(record, regions) {
     if (regions.length === 0) return null;
     const area = twinAreaOf(record);
+    const ids = isStarter(record) ? [] : idsOf(record);
     for (const region of regions) {
-        const successor =
-            (!isStarter(record) && region.find(record.providerId)?.record) || twinIn(region, record, area);
+        const successor = ids.map((id) => region.find(id)).find(Boolean)?.record ?? twinIn(region, record, area);
         if (successor) return { region, id: successor.providerId };
     }
     return null;
