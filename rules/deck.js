@@ -1,16 +1,9 @@
 import { DECK_SIZE, MIN_DECK_SIZE } from './bracket.js';
 import { likelyOpen } from './deck/candidates.js';
-import { groupByChain } from './deck/chains.js';
 import { chooseCandidates } from './deck/choose.js';
-import { canBeDealt } from './hours.js';
 import { writeTeasers } from './teasers/write.js';
 
 const PRICE_BANDS = ['free', '$', '$$', '$$$', '$$$'];
-
-/** The places that count toward a deck for anyone: not closed or closing, and one for each chain. */
-export function eligiblePlaces(places, nowMs) {
-    return groupByChain(places.filter((place) => canBeDealt(place, nowMs))).map(([branch]) => branch);
-}
 
 const winnersLast = (pool) => [pool.filter(({ wonAt }) => !wonAt), pool.filter(({ wonAt }) => wonAt)];
 

@@ -1,10 +1,10 @@
 import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
+import { idsOf } from '../../rules/hiding.js';
 import { boxesOf } from './area.js';
 import { cellsIn } from './census.js';
 import { cellsOfId } from './idTable.js';
 import { lowerBound } from './lists.js';
-import { idsOf } from './record.js';
 
 // Merging a cell looks into its neighbours, which are often the next to be merged themselves.
 const CACHED_RECORDS = 50_000;

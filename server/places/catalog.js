@@ -12,7 +12,7 @@ import { countDistinct, findMatches } from './matches.js';
 import { drawSample } from './sample.js';
 import { createTileCache } from './tileCache.js';
 
-const CACHE_BYTES = 700e6;
+const CACHE_BYTES = 600e6;
 // Every cell that the area of this radius touches lies inside the widest search.
 const WELL_INSIDE_M = 8000;
 const PLACES_BETWEEN_PAUSES = 10_000;
@@ -77,7 +77,7 @@ export async function loadPlaces(directory, { cacheBytes = CACHE_BYTES } = {}) {
         /** Resolves to the body of GET /places, as bytes. */
         answer: (query, nowMs, random) =>
             search(query, nowMs, (matches) => answerJson(drawSample(matches, nowMs, random), nowMs)),
-        /** The categories with enough for a game around a point, hours aside. It reads no place, so it is a cell out. */
+        /** The categories with enough for a game around a point, hours aside. It goes by whole cells, and reads none. */
         stockedNear,
         /** A quick guess at `isCovered`. */
         hasPlacesNear: (point) => stockedNear(point, WIDEST_RADIUS_M).length > 0,

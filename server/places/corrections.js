@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { readFile, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as v from 'valibot';
+import { idsOf } from '../../rules/hiding.js';
 import { KINDS } from '../../rules/kinds.js';
 import { Instant, Place, PlaceId, Point } from '../../rules/shapes.js';
 
@@ -71,8 +72,8 @@ export async function readCorrections(directory) {
 }
 
 /** Those made under any of a place's ids, oldest first. */
-export function correctionsOf({ providerId, formerIds }, byId) {
-    const found = [providerId, ...(formerIds ?? [])].flatMap((id) => byId.get(id) ?? []);
+export function correctionsOf(place, byId) {
+    const found = idsOf(place).flatMap((id) => byId.get(id) ?? []);
     return found.length > 1 ? [...new Set(found)].sort(oldestFirst) : found;
 }
 
@@ -103,7 +104,7 @@ export function applyCorrections(record, corrections) {
 export async function saveCorrection(directory, scratchDir, place, changes) {
     const correction = v.parse(Correction, {
         version: VERSION,
-        ids: [place.providerId, ...(place.formerIds ?? [])],
+        ids: idsOf(place),
         placeName: place.name,
         madeAt: new Date().toISOString(),
         changes,

@@ -1,8 +1,8 @@
 // An id table says in which cell to look for a providerId. It is a sorted list of 64-bit numbers, each a hash of an id
 // above the number of a cell.
 import { crc32 } from 'node:zlib';
+import { idsOf } from '../../rules/hiding.js';
 import { lowerBound } from './lists.js';
-import { idsOf } from './record.js';
 
 const entryOf = (hash, cell) => (BigInt(hash) << 32n) | BigInt(cell);
 

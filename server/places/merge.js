@@ -1,9 +1,10 @@
 // Where regions overlap, each real place is served once, by the newest region that knows of it.
 import { metresBetween } from '../../rules/geo.js';
+import { idsOf } from '../../rules/hiding.js';
 import { areaAround, overlap, widen } from './area.js';
 import { cellsIn } from './census.js';
 import { areaOfCell } from './grid.js';
-import { idsOf, isStarter } from './record.js';
+import { isStarter } from './record.js';
 import { TWIN_RADIUS_M, areTwins, twinReachM, withFactsOf } from './twins.js';
 
 /** Two extracts can each clip a large park and put its middle far apart, so an id is looked for this far away. */

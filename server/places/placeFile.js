@@ -47,6 +47,7 @@ function readVersion2(read, fileSize) {
     }
 
     let next = SECTIONS_AT;
+    /** Moves past a section, and gives its position. */
     function pass(size = read(next, SECTION_HEAD_SIZE).readUInt32LE(0)) {
         const start = next;
         next += SECTION_HEAD_SIZE + size;

@@ -41,6 +41,3 @@ export function placeOf(record) {
 }
 
 export const isStarter = ({ providerId }) => providerId.startsWith('starter:');
-
-/** Every id that a record answers to. */
-export const idsOf = ({ providerId, formerIds }) => [providerId, ...(formerIds ?? [])];

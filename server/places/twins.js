@@ -2,6 +2,7 @@ import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
 import { FORMER_IDS_MAX } from '../../rules/shapes.js';
 import { fold } from '../../rules/text.js';
+import { isStarter } from './record.js';
 
 const SAME_DOOR_M = 30;
 const VENUE_REACH_M = 100;
@@ -32,7 +33,6 @@ export const withoutKindWords = (words) => words.filter((word) => !KIND_WORDS.ha
 /** The words of a name that do more than say what kind of place it is. */
 export const ownWords = (name) => withoutKindWords(nameWords(name));
 
-const isStarter = (place) => place.providerId.startsWith('starter:');
 const isVenue = (place) => kindOf(place).isVenue;
 const union = (...lists) => [...new Set(lists.flatMap((list) => list ?? []))];
 
