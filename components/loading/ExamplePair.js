@@ -6,13 +6,15 @@ import useRoom from '../../styles/useRoom.js';
 import AppText from '../AppText.js';
 import Columns from '../Columns.js';
 import Emoji from '../Emoji.js';
+import Touchable from '../Touchable.js';
 
 const EXAMPLES = [
     { seed: 1, emoji: '🍜', lead: 'Ramen', hook: 'open till late' },
     { seed: 8, emoji: '🌮', lead: 'Tacos', hook: 'up on a roof' },
 ];
 
-export default function ExamplePair() {
+/** Two cards in miniature. A newcomer is bound to try one, so they can be picked. */
+export default function ExamplePair({ onPick }) {
     const { isCompact } = useRoom();
 
     return (
@@ -20,7 +22,11 @@ export default function ExamplePair() {
             <AppText variant="label">For example</AppText>
             <Columns>
                 {EXAMPLES.map((card) => (
-                    <View key={card.seed} style={[styles.card, tint(cardTint(card)), { borderColor: cardTint(card) }]}>
+                    <Touchable
+                        key={card.seed}
+                        onPress={onPick}
+                        style={[styles.card, tint(cardTint(card)), { borderColor: cardTint(card) }]}
+                    >
                         <View style={styles.picture}>
                             <Emoji size={isCompact ? 32 : 60}>{card.emoji}</Emoji>
                         </View>
@@ -30,7 +36,7 @@ export default function ExamplePair() {
                         <AppText variant="chip" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
                             {card.hook}
                         </AppText>
-                    </View>
+                    </Touchable>
                 ))}
             </Columns>
         </View>

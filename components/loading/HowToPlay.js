@@ -39,7 +39,7 @@ export default function HowToPlay({ onDone }) {
         <>
             <View style={styles.centre}>
                 <PointsCard title="Trust your gut" points={STEPS} />
-                <ExamplePair />
+                <ExamplePair onPick={onDone} />
             </View>
             <Button
                 label={secondsLeft ? `Start now (${secondsLeft})` : 'Start'}
