@@ -1,17 +1,21 @@
-// Everything between asking for a game and its first pair. The steps on the right wait for the player.
+// Everything between asking for a game and its first pair. The steps run down the left, and can halt at those beside them.
 //
-//   gate        locked, paywall, thanks (a plan was just bought), setup (a host has yet to pick a category)
-//   locating    location, approximate (too rough a position for Walkable)
-//   searching   shortfall, failed
-//   solo        ad, lesson, and then play
-//   opening     refused, and otherwise lobby or unreachable
+//   gate               locked, paywall, thanks (a plan was just bought), setup (a host has yet to pick a category)
+//   locating           location, approximate (too rough a position for Walkable)
+//   searching          shortfall, failed
+//   ad, lesson, play
+//
+// A host's last steps are instead:
+//
+//   opening, lobby     refused, unreachable
 import { createStore } from 'zustand/vanilla';
 import { startGate, tierAt } from '../rules/access.js';
 import { mustHavesIn } from '../rules/mustHaves.js';
-import { phoneTime } from '../utils/time.js';
+import { phoneTime, within } from '../utils/time.js';
 
 // Places close, so a deck that was left waiting is dealt again.
 const DECK_KEEPS_MS = 10 * 60 * 1000;
+const COVERAGE_WAIT_MS = 2000;
 
 /** A `request` is `{ category }` for a solo game. A host's has `hosting`, and gains its category and `nickname` in setup. */
 export default function createStartMachine(firstRequest, stores, { places, AdSlot }) {
@@ -58,12 +62,19 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
             const position = measuredFrom === 'player' ? point : null;
             store.setState({ deal: { ...deck, measuredFrom, position }, dealtAt: Date.now() });
 
-            if (!shortfall || acceptedShortfalls.has(shortfall.cause)) return advance();
-            const coverage = await places.coverage(point, category, settings.getState().mustHaves).catch(() => null);
-            enter('shortfall', { shortfall, coverage });
+            if (!shortfall || acceptedShortfalls.has(shortfall.cause)) advance();
+            else explain(shortfall, places.coverage(point, category, settings.getState().mustHaves));
         } catch (error) {
             enter('failed', { error });
         }
+    }
+
+    /** What else can be played is worth a short wait. On a weak signal it follows the explanation. */
+    async function explain(shortfall, coverageRequest) {
+        const answer = coverageRequest.catch(() => null);
+        enter('shortfall', { shortfall, coverage: await within(COVERAGE_WAIT_MS, answer) });
+        const coverage = await answer;
+        if (store.getState().shortfall === shortfall) store.setState({ coverage });
     }
 
     function advance() {

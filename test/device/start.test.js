@@ -26,16 +26,21 @@ function freeze(t, hour = 12, minute = 0) {
     return clock;
 }
 
-/** A phone with no screen. `world` holds what its GPS and its dealer answer, and a test may change it at any time. */
+/** A phone with no screen. `world` holds what its GPS, dealer and server answer, and a test may change it. */
 async function launch(clock, { tier = 'pro', isNew = false, groups = createFakeGroups(), ...answers } = {}) {
-    const world = { reading: () => ({ point: HERE }), shortfall: () => null, ...answers };
+    const world = {
+        reading: () => ({ point: HERE }),
+        shortfall: () => null,
+        coverage: () => Promise.reject(refusal(null)),
+        ...answers,
+    };
     const locate = mock.fn(async () => world.reading());
     const deal = mock.fn(async (asked) => ({ ...FEED_ME, cards, places, shortfall: await world.shortfall(asked) }));
     const stores = await launchStores({
         billing: billingWith(tier),
         AdSlot: () => null,
         location: { locate },
-        places: { coverage: () => Promise.reject(refusal(null)) },
+        places: { coverage: world.coverage },
         groups,
     });
     if (!isNew) {
@@ -160,6 +165,18 @@ test('shut places are asked about before the ad, and not again in a launch after
     asked.stop();
 
     assert.deepEqual((await phone.start({ category: 'get_weird' })).steps, ['locating', 'searching', 'ad']);
+});
+
+test('on a weak signal a shortfall is explained first, and what else can be played follows', async (t) => {
+    const clock = freeze(t, 23);
+    const coverage = () => after(15000, { playable: ['feed_me'] });
+    const phone = await launch(clock, { coverage, shortfall: () => ({ cause: 'shut' }) });
+    const { state } = await phone.start({ category: 'big_brain' });
+    await clock.tickAsync(2000);
+    assert.deepEqual([state().step, state().coverage], ['shortfall', null]);
+
+    await clock.tickAsync(13000);
+    assert.deepEqual(state().coverage.playable, ['feed_me']);
 });
 
 test('an approximate position deals with no position, and never for Walkable', async (t) => {

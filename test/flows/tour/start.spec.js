@@ -54,9 +54,10 @@ onEachPhone((viewport) => {
         await inspectOnce(lost, "Couldn't save", 'save-failed');
         await lost.button('Dismiss').click();
         await inspect(lost, 'home-town');
-        await lost.page.route('**/places?*', () => {});
+        const search = new Promise((resolve) => lost.page.route('**/places?*', resolve));
         await lost.press('category-date_night');
         await inspect(lost, 'loading');
+        await (await search).abort();
         await inspectOnce(lost, "You're offline", 'offline');
     });
 
