@@ -27,15 +27,15 @@ export default function Sheet({ title, onClose, children }) {
             <View style={[styles.scrim, { paddingTop: top }]}>
                 <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
                 <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
-                    <View style={styles.heading}>
-                        <LiveRegion text={title} style={styles.title}>
-                            <AppText variant="title" role="heading" style={styles.titleText}>
-                                {title}
-                            </AppText>
-                        </LiveRegion>
-                        <IconButton icon={X} label="Close" bare onPress={onClose} testID="close-sheet" />
-                    </View>
                     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+                        <View style={styles.heading}>
+                            <LiveRegion text={title} style={styles.title}>
+                                <AppText variant="title" role="heading" style={styles.titleText}>
+                                    {title}
+                                </AppText>
+                            </LiveRegion>
+                            <IconButton icon={X} label="Close" bare onPress={onClose} testID="close-sheet" />
+                        </View>
                         {children}
                     </ScrollView>
                 </Animated.View>
@@ -55,15 +55,8 @@ const styles = StyleSheet.create({
         borderTopRightRadius: radius.hero,
         backgroundColor: palette.dialog,
     },
-    heading: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingTop: space.gap,
-        paddingBottom: space.hair,
-        paddingLeft: space.side,
-        paddingRight: space.tight,
-    },
+    heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.gap, marginBottom: -space.hair },
     title: { flex: 1 },
     titleText: { fontSize: 20, lineHeight: 26 },
-    body: { gap: space.tight, paddingHorizontal: space.side, paddingBottom: space.side },
+    body: { gap: space.tight, padding: space.side, paddingTop: space.gap },
 });

@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { StyleSheet } from 'react-native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import AppText from '../components/AppText.js';
+import ChipButton from '../components/ChipButton.js';
 import Emoji from '../components/Emoji.js';
 import Header from '../components/Header.js';
-import Row from '../components/Row.js';
+import Panel from '../components/Panel.js';
 import Screen from '../components/Screen.js';
 import StateView from '../components/StateView.js';
-import TextButton from '../components/TextButton.js';
 import { REASON_WORDS } from '../constants/hideReasons.js';
 import useStores from '../hooks/useStores.js';
 import { space } from '../styles/spacing.js';
@@ -21,21 +23,20 @@ export default function HiddenScreen({ navigation }) {
     function renderRow({ item: place }) {
         const title = fullName({ name: place.providerId, ...place });
         return (
-            <Row
-                start={<Emoji size={26}>{place.emoji}</Emoji>}
-                title={title}
-                subtitle={dotted([REASON_WORDS[place.reason]?.label, place.town])}
-                end={
-                    <TextButton
+            <Panel testID="hidden-place" style={styles.place}>
+                <Emoji size={26}>{place.emoji}</Emoji>
+                <View style={styles.words}>
+                    <AppText variant="strong">{title}</AppText>
+                    <AppText variant="small">{dotted([REASON_WORDS[place.reason]?.label, place.town])}</AppText>
+                    <ChipButton
                         label="Bring back"
+                        icon={Undo2}
                         aria-label={`Bring back ${title}`}
                         onPress={() => hidden.unhide(place)}
                         testID="unhide"
                     />
-                }
-                testID="hidden-place"
-                style={styles.row}
-            />
+                </View>
+            </Panel>
         );
     }
 
@@ -59,5 +60,6 @@ export default function HiddenScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    row: { marginBottom: space.tight },
+    place: { flexDirection: 'row', marginBottom: space.tight, paddingBottom: space.hair },
+    words: { flex: 1, alignItems: 'flex-start' },
 });

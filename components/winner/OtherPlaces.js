@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { labelOf } from '../../rules/facts.js';
 import { isHidden } from '../../rules/hiding.js';
+import { subjectOf } from '../../rules/teasers/leads.js';
 import { space } from '../../styles/spacing.js';
 import { distanceTo, ORIGINS } from '../../utils/distanceWords.js';
 import { dotted, fullName } from '../../utils/format.js';
@@ -23,7 +23,7 @@ export default function OtherPlaces({ view, onOpen }) {
         return dotted([
             isHidden(place, view.hiddenIds) && 'Hidden',
             defeat?.round > 1 && placing,
-            place.types.length > 0 && labelOf(place),
+            place.types.length > 0 && subjectOf(place).label,
             showsDistances && distanceTo(entrant, view)?.replaceAll(' ', '\u00A0'),
         ]);
     }

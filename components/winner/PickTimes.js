@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     bars: { flexDirection: 'row', alignItems: 'flex-end' },
     pick: { flex: 1, maxWidth: 40, alignItems: 'center', gap: space.hair },
     bar: { width: '78%', borderRadius: 5 },
-    time: { letterSpacing: -0.2 },
+    time: { fontSize: 10, letterSpacing: 0 },
 });
