@@ -106,6 +106,15 @@ test('location switched off says so at each press, over typed text too, and goes
     expectLesson();
 });
 
+onAndroid("Android's own dialog can switch location on", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    Location.enableNetworkProviderAsync.mockImplementation(async () => {
+        Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    });
+    await askForPosition();
+    expectLesson();
+});
+
 test('blocked location leads to the settings, and a return from them prompts for nothing', async () => {
     setLocationPermission(BLOCKED);
     await askForPosition();
