@@ -1,5 +1,6 @@
 import { inspect, inspectOnce, onEachPhone } from '../../support/inspect.js';
-import { askToJoin, hostGroup, test, voteToTheEnd } from '../harness.js';
+import { AFTER_PATIENCE, test } from '../groupHarness.js';
+import { askToJoin, hostGroup, voteToTheEnd } from '../harness.js';
 
 onEachPhone((viewport) => {
     test('groups', async ({ arrive }) => {
@@ -30,5 +31,20 @@ onEachPhone((viewport) => {
         await host.reveal();
         await host.id('ranked-player').last().scrollIntoViewIfNeeded();
         await inspect(host, 'result');
+    });
+
+    test('a group with no signal', async ({ gather }) => {
+        const { host, guests } = await gather(['Waiting', 'Offline'], { device: { viewport } });
+        const [waiting, offline] = guests;
+        for (const player of [host, offline]) await player.context.setOffline(true);
+        await inspectOnce(host, 'Reconnecting…', 'reconnecting');
+        await waiting.id('stop-waiting').waitFor(AFTER_PATIENCE);
+        await inspect(waiting, 'host-away');
+        await offline.id('rejoin').waitFor(AFTER_PATIENCE);
+        await inspect(offline, 'rejoin');
+        await offline.press('join');
+        await inspectOnce(offline, 'Joining another group', 'join-another');
+        await host.context.setOffline(false);
+        await inspectOnce(host, 'Your group is open again', 'reopened');
     });
 });
