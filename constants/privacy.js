@@ -9,7 +9,7 @@ export const PRIVACY = [
     },
     {
         heading: 'Group Sessions',
-        text: "The server holds a group's cards, nicknames and votes in memory, and deletes them when the group closes. A result waits for absent players until the group is 30 minutes old. Players see each other's nicknames and scores. Guests learn the eight places and roughly how far each is from the host, which shows the host's neighbourhood. A host's store receipt is checked and not kept.",
+        text: "The server holds a group's cards, nicknames and votes in memory, and deletes them when the group closes. A result waits for absent players until the group is 30 minutes old. A lobby whose host goes missing keeps only its code, for 5 minutes. Players see each other's nicknames and scores. Guests learn the eight places and roughly how far each is from the host, which can show where the host is to within a block or two. A host's store receipt is checked and not kept.",
     },
     {
         heading: 'Maps and mail',
