@@ -1,8 +1,8 @@
 import axios from 'axios';
 
-// A search is large, and a weak signal needs time for it. A group's calls are small, and are tried again.
+// A search is large, and a weak signal needs time for it. A group's calls are smaller.
 const GET_TIMEOUT_MS = 20000;
-const POST_TIMEOUT_MS = 4000;
+const POST_TIMEOUT_MS = 10000;
 
 /** `message` is a sentence for the player, and `detail` is for Support. `status` is null unless our server refused. */
 class BackendError extends Error {
@@ -33,7 +33,7 @@ export default function createHttpService(baseURL) {
 
     return {
         get: (url, params) => send({ url, params, timeout: GET_TIMEOUT_MS }),
-        post: (url, data) => send({ method: 'post', url, data, timeout: POST_TIMEOUT_MS }),
+        post: (url, data, timeout = POST_TIMEOUT_MS) => send({ method: 'post', url, data, timeout }),
         openSocket: (url, params) => new WebSocket(client.getUri({ url, params }).replace(/^http/, 'ws')),
     };
 }

@@ -59,6 +59,8 @@ export default function keepSocketOpen(openSocket, { onMessage, onLink }) {
     function dial() {
         silentBeats = 0;
         socket = openSocket();
+        // Until the first ping, the server would count a phone whose app is away as present.
+        socket.onopen = () => socket.send('ping');
         socket.onmessage = handleMessage;
         socket.onclose = redial;
         timer = setTimeout(beat, HEARTBEAT_MS);

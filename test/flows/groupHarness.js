@@ -13,7 +13,13 @@ export const test = base.extend({
             const code = await hostGroup(host);
             const guests = [];
             for (const nickname of nicknames) {
-                guests.push(await askToJoin(await arrive({ ...opening, device: { ...opening?.device, permissions: [] } }), code, nickname));
+                guests.push(
+                    await askToJoin(
+                        await arrive({ ...opening, device: { ...opening?.device, permissions: [] } }),
+                        code,
+                        nickname,
+                    ),
+                );
                 await expect(guests.at(-1).id('player')).toHaveCount(guests.length + 1);
             }
             return { host, code, guests, players: [host, ...guests] };

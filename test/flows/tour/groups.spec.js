@@ -40,6 +40,7 @@ onEachPhone((viewport) => {
         await inspectOnce(host, 'Reconnecting…', 'reconnecting');
         await waiting.id('stop-waiting').waitFor(AFTER_PATIENCE);
         await inspect(waiting, 'host-away');
+        await waiting.press('stop-waiting');
         await offline.id('rejoin').waitFor(AFTER_PATIENCE);
         await inspect(offline, 'rejoin');
         await offline.press('join');
