@@ -9,9 +9,9 @@ import IconButton from './IconButton.js';
 import LiveRegion from './LiveRegion.js';
 
 /** An inline message. Its children are text buttons that offer a way on. */
-export default function Notice({ icon: Icon = Info, title, text, onDismiss, style, children }) {
+export default function Notice({ icon: Icon = Info, title, text, onDismiss, children }) {
     return (
-        <LiveRegion role="alert" text={`${title}. ${text}`} style={[styles.notice, style]}>
+        <LiveRegion role="alert" text={`${title}. ${text}`} style={styles.notice}>
             <View style={styles.icon}>
                 <Icon size={20} color={palette.amber} />
             </View>

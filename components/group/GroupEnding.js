@@ -1,6 +1,4 @@
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet } from 'react-native';
-import { space } from '../../styles/spacing.js';
 import { aboutFailure } from '../../utils/supportMail.js';
 import Notice from '../Notice.js';
 import SupportLink from '../support/SupportLink.js';
@@ -23,12 +21,8 @@ export default function GroupEnding({ cause, reason, onSupport, onDismiss }) {
     const { title, text = reason, isFault } = ENDINGS[cause] ?? ENDINGS['not-found'];
 
     return (
-        <Notice icon={Users} title={title} text={text} onDismiss={onDismiss} style={styles.notice}>
+        <Notice icon={Users} title={title} text={text} onDismiss={onDismiss}>
             {isFault && <SupportLink onPress={() => onSupport(aboutFailure('Group Session', title, cause))} />}
         </Notice>
     );
 }
-
-const styles = StyleSheet.create({
-    notice: { marginTop: space.inset, marginBottom: -space.gap },
-});

@@ -13,7 +13,7 @@ export default function Roster({ players, ownSeat }) {
                     key={seat}
                     icon={host ? Crown : User}
                     title={nickname}
-                    subtitle={[seat === ownSeat && 'You', host && 'Host', !connected && 'Away']
+                    subtitle={[seat === ownSeat && 'You', host && 'Hosting', !connected && 'Away']
                         .filter(Boolean)
                         .join(' · ')}
                     testID="player"
