@@ -124,8 +124,8 @@ test('a vote that arrives late is called late, and a finger held into the next p
     const guest = await relaySocket(await arrive(), (deliver) => setTimeout(deliver, 300));
     await askToJoin(guest, code, 'Far');
     await expect(guest.id('player')).toHaveCount(2);
-    const holdUp = (route) => host.next({ type: 'matchup', index: 1 }).then(() => route.continue());
-    await guest.page.route(/vote$/, holdUp, { times: 1 });
+    const secondPair = host.next({ type: 'matchup', index: 1 });
+    await guest.page.route(/vote$/, (route) => secondPair.then(() => route.continue()));
     await host.call('start');
     await expect(guest.id('stage')).toHaveText(STAGES[0]);
     await guest.pick('b', 2500);
