@@ -1,3 +1,4 @@
+import { blurCoordinates } from '../rules/coordinates.js';
 import { blurPoint } from '../rules/geo.js';
 import salvage from '../rules/salvage.js';
 import { Place } from '../rules/shapes.js';
@@ -18,6 +19,6 @@ export default function createPlacesService(http) {
         coverage: (origin, category, mustHaves) => http.get('/coverage', queryOf(origin, category, mustHaves)),
 
         /** Resolves to `{ towns }`, with a `hint` for the player when the text names no town at all. */
-        suggestTowns: (q) => http.get('/geocode', { q }),
+        suggestTowns: (text) => http.get('/geocode', { q: blurCoordinates(text) }),
     };
 }

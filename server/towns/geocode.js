@@ -1,5 +1,5 @@
+import { readPoints } from '../../rules/coordinates.js';
 import { metresBetween } from '../../rules/geo.js';
-import { readPoints } from './coordinates.js';
 import { isPostcode } from './query.js';
 
 // A label is shown in mail to Support, so it never holds a position.

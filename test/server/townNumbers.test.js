@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { readPoints } from '../../server/towns/coordinates.js';
+import { blurCoordinates, readPoints } from '../../rules/coordinates.js';
 import { startBackend } from '../support/backend.js';
 
 async function geocoderFor(t) {
@@ -83,4 +83,13 @@ test('a postcode alone asks for a town name, and a name that is not found does n
         assert.deepEqual([towns, hint?.slice(0, 16)], [[], 'Type a town name'], postcode);
     }
     assert.deepEqual(await geocode('zzzzqqq'), { towns: [] });
+});
+
+test('a pasted point leaves the phone rounded, and other text as it was typed', () => {
+    const typed = [`51°30'26.6"N 0°07'40.1"W`, '-33,86882 151,20929', '04109 Leipzig'];
+    assert.deepEqual(typed.map(blurCoordinates), ['51.507, -0.128', '-33.869, 151.209', '04109 Leipzig']);
+    assert.deepEqual(readPoints(blurCoordinates('34.6037 S, 58.3816 O')), [
+        { lat: -34.604, lng: 58.382 },
+        { lat: -34.604, lng: -58.382 },
+    ]);
 });

@@ -44,3 +44,11 @@ export function readPoints(text) {
         .filter((lng) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180)
         .map((lng) => ({ lat, lng }));
 }
+
+/** A town query as it may leave the phone: a pasted point is rounded like any other position. */
+export function blurCoordinates(text) {
+    const [point, mirrored] = readPoints(text) ?? [];
+    if (!point) return text;
+    const [lat, lng] = [point.lat.toFixed(3), point.lng.toFixed(3)];
+    return mirrored ? `${lat} N, ${lng} O` : `${lat}, ${lng}`;
+}
