@@ -1,6 +1,6 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { nameWords, withoutKindWords } from '../places/twins.js';
+import { nameWords, namesOf, withoutKindWords } from '../places/twins.js';
 import { addTo } from './addTo.js';
 import { knownBrand } from './brands/knownBrands.js';
 import { indexNearby } from './nearby.js';
@@ -22,10 +22,7 @@ const strongestFirst = (a, b) => b.rank - a.rank || (a.key < b.key ? -1 : Number
 const isBusiness = (kind) => kind.isVenue || kind.isShop || PASTIME_CHAINS.includes(kind.id);
 
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
-function chainKey(brand) {
-    const words = nameWords(brand);
-    return withoutKindWords(words).join('') || words.join('');
-}
+const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
 
 /**
  * Puts a record in the chain that it declares: by its name or web page, or by the map's word that it `isBranch`, perhaps
@@ -34,13 +31,14 @@ function chainKey(brand) {
 export function declareChain(record, { isBranch, brand, brandId, country }) {
     const { name, website } = record;
     const known = knownBrand(brandId, brand ?? (kindOf(record).isVenue ? name : ''), country);
-    if (!isBranch && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return record;
-    const chain = chainKey(known?.name ?? brand ?? name.replace(BRANCH_NAME, ''));
-    return { ...record, chain, types: known?.isWorldwide ? [...record.types, 'world_chain'] : record.types };
+    if (!isBranch && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return;
+    record.chain = chainKey(nameWords(known?.name ?? brand ?? name.replace(BRANCH_NAME, '')));
+    if (known?.isWorldwide) record.types.push('world_chain');
 }
 
-export function claimOf({ name, chain, types }) {
-    if (!chain) return { key: chainKey(name), rank: NAMESAKE };
+export function claimOf(record) {
+    const { chain, types } = record;
+    if (!chain) return { key: chainKey(namesOf(record)[0]), rank: NAMESAKE };
     return { key: chain, rank: types.includes('world_chain') ? WORLD_BRAND : BRAND };
 }
 
@@ -52,15 +50,15 @@ function leadingBrands(words, kind) {
 
 /** What a business would have in common with another branch: a name, a brand, or a website named after its first word. */
 export function marksOf(record) {
-    if (record.isClosed || !isBusiness(kindOf(record))) return [];
-    const { name, nameEn, chain, website } = record;
-    const allWords = nameWords(name);
+    if (!isBusiness(kindOf(record))) return [];
+    const { chain, website } = record;
+    const [allWords, latinWords] = namesOf(record);
     const words = withoutKindWords(allWords);
     if (words.length === 0) return [];
     const host = website?.split('/')[2].replace(/^www\./, '');
     return [
         allWords.join(''),
-        nameEn && nameWords(nameEn).join(''),
+        latinWords?.join(''),
         `${record.types[0]}:${words.join('')}`,
         words[0].length > 2 && host?.includes(words[0]) && host,
         ...(chain ? [chain] : leadingBrands(words, kindOf(record))).map((key) => BRAND_MARK + key),
@@ -80,6 +78,7 @@ function witnessesAmong(businesses) {
 
 /** Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be branches. */
 export function* chainsAmong(businesses, mark) {
+    if (businesses.every(({ rank }) => rank >= BRAND)) return;
     const witnesses = mark.startsWith(BRAND_MARK) ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
     const witnessesNear = indexNearby(witnessesAmong(witnesses));
     for (const business of businesses) {

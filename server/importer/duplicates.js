@@ -25,12 +25,12 @@ function shareArticle(a, b) {
     return a.article && a.article === b.article && isOneKind && !a.chain && metresBetween(a, b) <= twinReachM(a);
 }
 
-/** Gives the records near one that share a name or an article with it, so that a crowd of other names costs nothing. */
+/** For each record that shares a name or an article, searches among its namesakes. So a crowd of other names costs nothing. */
 function indexNamesakes(records) {
     const byKey = new Map();
     for (const record of records) {
-        for (const key of new Set([record.article ?? record.providerId, ...twinKeys(record)]))
-            addTo(byKey, key, record);
+        addTo(byKey, record.article ?? record.providerId, record);
+        for (const key of twinKeys(record)) addTo(byKey, key, record);
     }
     const searches = new Map();
     for (const namesakes of byKey.values()) {
@@ -38,7 +38,7 @@ function indexNamesakes(records) {
         const search = indexNearby(namesakes);
         for (const record of namesakes) addTo(searches, record, search);
     }
-    return (record, reachM) => searches.get(record)?.flatMap((search) => search(record, reachM)) ?? [];
+    return searches;
 }
 
 /** A place mapped twice is often marked closed or private only once. One that was mapped afresh since has reopened. */
@@ -52,13 +52,14 @@ function closes(closure, record) {
 
 /** One record for each real place: the best described, with the facts that only its duplicates have. Closures stay. */
 export function mergeDuplicates(records) {
-    const namesakesOf = indexNamesakes(records.filter(({ name }) => name));
-    const merged = records.filter(({ isClosed }) => isClosed);
-    const settled = new Set(merged);
-    for (const record of ranked(records.filter(({ isClosed }) => !isClosed))) {
+    const searches = indexNamesakes(records);
+    const mayMerge = (record) => searches.has(record) && !record.isClosed;
+    const merged = records.filter((record) => !mayMerge(record));
+    const settled = new Set(records.filter(({ isClosed }) => isClosed));
+    for (const record of ranked(records.filter(mayMerge))) {
         if (settled.has(record)) continue;
         settled.add(record);
-        const namesakes = namesakesOf(record, twinReachM(record));
+        const namesakes = searches.get(record).flatMap((search) => search(record, twinReachM(record)));
         const isDuplicate = (other) => !settled.has(other) && (shareArticle(record, other) || areTwins(record, other));
         const duplicates = ranked([...new Set(namesakes)].filter(isDuplicate));
         for (const duplicate of duplicates) settled.add(duplicate);

@@ -2,17 +2,19 @@
 import { join } from 'node:path';
 import { twinReachM } from '../places/twins.js';
 import { addTo } from './addTo.js';
-import { eachRow, partitionOf, writeSpill } from './spill.js';
+import { SpillWriter, eachRow, partitionOf } from './spill.js';
 import { eachTileNear } from './tiles.js';
 
 /** Files each record under its own tile, and any other that could hold its twin. */
 export function writeRecords(scratch, records) {
-    writeSpill(join(scratch, 'records'), (add) => {
-        for (const record of records) {
-            const json = JSON.stringify(record);
-            eachTileNear(record, record.types ? twinReachM(record) : 0, (tile) => add(partitionOf(tile), [tile], json));
-        }
-    });
+    const spill = new SpillWriter(scratch, 'records');
+    for (const record of records) {
+        const json = JSON.stringify(record);
+        eachTileNear(record, record.types ? twinReachM(record) : 0, (tile) =>
+            spill.add(partitionOf(tile), [tile], json),
+        );
+    }
+    spill.close();
 }
 
 /** `[tile, records]` for each tile of a batch. */

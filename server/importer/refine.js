@@ -6,33 +6,37 @@ import { addTo } from './addTo.js';
 import { asBranch, chainsAmong, claimOf, marksOf } from './chains.js';
 import { mergeDuplicates } from './duplicates.js';
 import { readRecords } from './records.js';
-import { eachRow, writeSpill } from './spill.js';
+import { SpillWriter, eachRow } from './spill.js';
 import { tileAt } from './tiles.js';
 
 const MARK_PARTITIONS = 1024;
 
+function fileUnderMarks(spill, record, [home, row]) {
+    const marks = marksOf(record);
+    if (marks.length === 0) return;
+    const { rank, key } = claimOf(record);
+    for (const mark of marks)
+        spill.add(crc32(mark) % MARK_PARTITIONS, [home, row, record.lat, record.lng, rank], `${mark}\t${key}`);
+}
+
 /** Merges the duplicates in a batch of tiles, and files each business under its marks, where its namesakes will be. */
 export function mergeTiles({ scratch, batch }) {
-    const merged = [];
-    let duplicates = 0;
+    const [merged, marks] = [new SpillWriter(scratch, 'merged', `${batch.from}`), new SpillWriter(scratch, 'marks')];
+    const counts = { duplicates: 0, closed: 0 };
+    let row = 0;
     for (const [tile, records] of readRecords(scratch, batch)) {
         const isOwn = (record) => tileAt(record) === tile;
         const kept = mergeDuplicates(records).filter(isOwn);
-        duplicates += records.filter(isOwn).length - kept.length;
-        for (const record of kept) merged.push(record);
+        counts.duplicates += records.filter(isOwn).length - kept.length;
+        for (const record of kept) {
+            merged.add(0, [++row], JSON.stringify(record));
+            if (record.isClosed) counts.closed++;
+            else fileUnderMarks(marks, record, [batch.from, row]);
+        }
     }
-    writeSpill(join(scratch, 'merged', `${batch.from}`), (add) => {
-        merged.forEach((record, row) => add(0, [row], JSON.stringify(record)));
-    });
-    writeSpill(join(scratch, 'marks'), (add) => {
-        merged.forEach((record, row) => {
-            const marks = marksOf(record);
-            const claim = marks.length > 0 && claimOf(record);
-            const numbers = [batch.from, row, record.lat, record.lng, claim.rank];
-            for (const mark of marks) add(crc32(mark) % MARK_PARTITIONS, numbers, `${mark}\t${claim.key}`);
-        });
-    });
-    return { duplicates, closed: merged.filter(({ isClosed }) => isClosed).length };
+    merged.close();
+    marks.close();
+    return counts;
 }
 
 /** Finds the chains among businesses that share a mark, and tells each branch's batch. */
@@ -42,12 +46,13 @@ export function linkBranches({ scratch, batch }) {
         const [mark, key] = text.split('\t');
         addTo(byMark, mark, { home, row, lat, lng, rank, key });
     });
-    writeSpill(join(scratch, 'branches'), (add) => {
-        for (const [mark, businesses] of byMark) {
-            if (businesses.length < 2) continue;
-            for (const [{ home, row }, { rank, key }] of chainsAmong(businesses, mark)) add(home, [row, rank], key);
-        }
-    });
+    const branches = new SpillWriter(scratch, 'branches');
+    for (const [mark, businesses] of byMark) {
+        if (businesses.length < 2) continue;
+        for (const [{ home, row }, { rank, key }] of chainsAmong(businesses, mark))
+            branches.add(home, [row, rank], key);
+    }
+    branches.close();
 }
 
 export function finishPlaces({ scratch, batch }) {

@@ -1,13 +1,16 @@
 // A spill is a folder through which one stage of an import hands its rows to the next, so that no thread holds them all.
 // A row is some numbers and perhaps a line of text, filed under a partition. Any number of threads may write at once.
 import { randomUUID } from 'node:crypto';
-import { closeSync, mkdirSync, openSync, readSync, readdirSync, writeFileSync } from 'node:fs';
+import { appendFileSync, closeSync, mkdirSync, openSync, readSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { addTo } from './addTo.js';
+import Column from './Column.js';
 
 const FILE_BYTES = 16 * 2 ** 20;
 const BATCH_BYTES = 8 * 2 ** 20;
 const LEAST_BATCHES = 32;
 const HASHED_PARTITIONS = 16381;
+const NEWLINE = 0x0a;
 const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
 // A file is its count of partitions, where each one's numbers and text start, all the numbers, and all the text.
 const ENTRY_BYTES = 2 * Uint32Array.BYTES_PER_ELEMENT;
@@ -15,50 +18,75 @@ const ENTRY_BYTES = 2 * Uint32Array.BYTES_PER_ELEMENT;
 /** The partition for an integer key, where keys are too many to have one each. */
 export const partitionOf = (key) => Math.abs(key) % HASHED_PARTITIONS;
 
-function encode(partitions, numberCount, textBytes) {
-    const count = Math.max(...partitions.keys()) + 1;
-    let numbersAt = (count + 2) * ENTRY_BYTES;
-    let textAt = numbersAt + numberCount * NUMBER_BYTES;
-    const bytes = Buffer.allocUnsafeSlow(textAt + textBytes);
-    const index = new Uint32Array(bytes.buffer, 0, 2 * (count + 2)).fill(count, 0, 2);
-    for (let at = 0; at <= count; at++) {
-        index[2 * at + 2] = numbersAt;
-        index[2 * at + 3] = textAt;
-        const rows = partitions.get(at);
-        if (!rows) continue;
-        new Float64Array(bytes.buffer, numbersAt, rows.numbers.length).set(rows.numbers);
-        numbersAt += rows.numbers.length * NUMBER_BYTES;
-        textAt += bytes.write(rows.text, textAt);
+const idleColumns = [];
+const sorted = new Column();
+
+/** The `numbers` of a writer's rows in the order of their partitions, and where each partition `starts`. */
+function byPartition(rows, count) {
+    const starts = new Uint32Array(count + 2);
+    for (let at = 0; at < rows.length; at += 2 + rows[at + 1]) starts[rows[at] + 1] += rows[at + 1];
+    for (let at = 0; at <= count; at++) starts[at + 1] += starts[at];
+    sorted.reserve(starts[count]);
+    const [numbers, ends] = [sorted.values.subarray(0, starts[count]), starts.slice()];
+    for (let at = 0; at < rows.length;) {
+        const partition = rows[at] | 0;
+        const end = (at + 2 + rows[at + 1]) | 0;
+        for (at += 2; at < end; at++) numbers[ends[partition]++] = rows[at];
     }
-    return bytes;
+    return { starts, numbers };
 }
 
-/** Calls `write(add)`, and stores the row of each `add(partition, numbers, text)`. Gives what `write` gives. */
-export function writeSpill(folder, write) {
-    const partitions = new Map();
-    let [numberCount, textLength] = [0, 0];
+export class SpillWriter {
+    #folder;
+    /** Each row's partition, its count of numbers, and those numbers. */
+    #rows = idleColumns.pop() ?? new Column();
+    #texts = new Map();
+    #textLength = 0;
+    #count = 0;
 
-    function flush() {
-        const textBytes = [...partitions.values()].reduce((sum, { text }) => sum + Buffer.byteLength(text), 0);
-        mkdirSync(folder, { recursive: true });
-        writeFileSync(join(folder, randomUUID()), encode(partitions, numberCount, textBytes));
-        partitions.clear();
-        [numberCount, textLength] = [0, 0];
+    constructor(...path) {
+        this.#folder = join(...path);
     }
 
-    const result = write((partition, numbers, text) => {
-        let rows = partitions.get(partition);
-        if (!rows) partitions.set(partition, (rows = { numbers: [], text: '' }));
-        for (let at = 0; at < numbers.length; at++) rows.numbers.push(numbers[at]);
-        numberCount += numbers.length;
+    add(partition, numbers, text) {
+        const rows = this.#rows;
+        rows.reserve(2 + numbers.length);
+        const { values, length } = rows;
+        values[length] = partition;
+        values[length + 1] = numbers.length;
+        for (let at = 0; at < numbers.length; at++) values[length + 2 + at] = numbers[at];
+        rows.length += 2 + numbers.length;
+        this.#count = Math.max(this.#count, partition + 1);
         if (text !== undefined) {
-            rows.text += `${text}\n`;
-            textLength += text.length;
+            addTo(this.#texts, partition, text);
+            this.#textLength += text.length;
         }
-        if (numberCount * NUMBER_BYTES + textLength > FILE_BYTES) flush();
-    });
-    if (partitions.size > 0) flush();
-    return result;
+        if (rows.length * NUMBER_BYTES + this.#textLength > FILE_BYTES) this.#flush();
+    }
+
+    #flush() {
+        const { starts, numbers } = byPartition(this.#rows.view(), this.#count);
+        const index = new Uint32Array(2 * (this.#count + 2)).fill(this.#count, 0, 2);
+        const texts = [];
+        let textAt = index.byteLength + numbers.byteLength;
+        for (let at = 0; at <= this.#count; at++) {
+            index[2 * at + 2] = index.byteLength + starts[at] * NUMBER_BYTES;
+            index[2 * at + 3] = textAt;
+            if (starts[at] === starts[at + 1] || !this.#texts.has(at)) continue;
+            texts.push(Buffer.from(`${this.#texts.get(at).join('\n')}\n`));
+            textAt += texts.at(-1).length;
+        }
+        mkdirSync(this.#folder, { recursive: true });
+        const path = join(this.#folder, randomUUID());
+        for (const piece of [index, numbers, Buffer.concat(texts)]) appendFileSync(path, piece);
+        this.#texts.clear();
+        this.#rows.length = this.#textLength = this.#count = 0;
+    }
+
+    close() {
+        if (this.#count > 0) this.#flush();
+        idleColumns.push(this.#rows);
+    }
 }
 
 function* filesIn(folder, from, to) {
@@ -80,13 +108,24 @@ function* filesIn(folder, from, to) {
     }
 }
 
+// Decoded together, one kanji would make every line a two-byte string, and all later work on them slower.
+function linesOf(bytes) {
+    const lines = [];
+    for (let start = 0; start < bytes.length;) {
+        const end = bytes[start] === NEWLINE ? start : bytes.indexOf(NEWLINE, start);
+        lines.push(bytes.toString('utf8', start, end));
+        start = end + 1;
+    }
+    return lines;
+}
+
 /** The rows of the partitions `from` up to `to`, in chunks of `{ numbers, texts }` that come in no set order. */
 export function* readSpill(folder, { from, to = from + 1 }) {
     for (const { read, index } of filesIn(folder, from, to)) {
         if (index[0] === index.at(-2)) continue;
         yield {
             numbers: new Float64Array(read(index[0], index.at(-2)).buffer),
-            texts: read(index[1], index.at(-1)).toString().split('\n').slice(0, -1),
+            texts: linesOf(read(index[1], index.at(-1))),
         };
     }
 }

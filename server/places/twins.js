@@ -69,7 +69,9 @@ function isShortFor(short, long, isLoose) {
 
 // Each place meets many neighbours, so its names are split once.
 const splitNames = new WeakMap();
-function namesOf(place) {
+
+/** The `nameWords` of its name, and of any Latin one. */
+export function namesOf(place) {
     if (!splitNames.has(place)) splitNames.set(place, [place.name, place.nameEn].filter(Boolean).map(nameWords));
     return splitNames.get(place);
 }
@@ -100,10 +102,10 @@ export function areTwins(a, b) {
 
 /** Two imported places whose names make them twins have one of these in common. */
 export function twinKeys(place) {
-    return namesOf(place).flatMap((words) => [
-        words.join(''),
-        withoutKindWords(words).sort().join('') || words.join(''),
-    ]);
+    const keys = new Set();
+    for (const words of namesOf(place)) keys.add(words.join('')).add(withoutKindWords(words).sort().join(''));
+    keys.delete('');
+    return keys;
 }
 
 /** A kind can only suggest that a place is free, so any word of a price outweighs it. */

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 import { Place } from '../../rules/shapes.js';
 import { importRegion } from '../../server/importer/importRegion.js';
-import { batchesOf, eachRow, writeSpill } from '../../server/importer/spill.js';
+import { SpillWriter, batchesOf, eachRow } from '../../server/importer/spill.js';
 import { loadTowns } from '../../server/towns/gazetteer.js';
 import { createMap, square, tagsOf } from '../support/osmMap.js';
 import { encodeOsmPbf } from '../support/osmPbf.js';
@@ -119,9 +119,9 @@ test('a file cut anywhere inside a block is refused', async () => {
 test('a spill too large for one file gives each row back once', async () => {
     const folder = createFolder();
     const textOf = (row) => `é${row}`.padEnd(20000, '鯨');
-    writeSpill(folder, (add) => {
-        for (let row = 0; row < 1000; row++) add(row % 70, [row], textOf(row));
-    });
+    const spill = new SpillWriter(folder);
+    for (let row = 0; row < 1000; row++) spill.add(row % 70, [row], textOf(row));
+    spill.close();
     const rows = [];
     for (const batch of batchesOf(folder))
         eachRow(folder, batch, ([row], text) => text === textOf(row) && rows.push(row));

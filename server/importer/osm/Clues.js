@@ -42,7 +42,9 @@ export default class Clues {
     #water;
 
     constructor(tags, shape, surroundings) {
-        Object.assign(this, { tags, shape, surroundings });
+        this.tags = tags;
+        this.shape = shape;
+        this.surroundings = surroundings;
         this.areas = surroundings.areasAround(shape);
         this.says = new Wording([
             tags.name,

@@ -3,6 +3,7 @@ import { addTo } from '../addTo.js';
 import { indexNearby } from '../nearby.js';
 import { NEIGHBOURHOOD_M } from './roles.js';
 import { boxOf, encloses, metresToEdge } from './shape.js';
+import { Wording } from './wording.js';
 
 const WATERSIDE_M = 50;
 const [DOORSTEP_M, FRONTAGE_M, STONES_THROW_M] = [12, 30, 100];
@@ -14,6 +15,8 @@ const LIVED_IN_FROM_REFRESHMENTS = 5;
 // What it takes for a card to speak of "woods" or "benches". A park is lit with a lamp for each 40 m across it.
 const LEAST_SPAN_M = { lake: 60, pond: 12, woods: 100, lawns: 20 };
 const leastCount = (id, spanM) => ({ benches: 2, trees: 3, lamps: Math.max(2, spanM / 40) })[id] ?? 1;
+
+const isPavedStreet = ({ role, note }) => role.id === 'square' && note && !new Wording([note]).has('square');
 
 function samplesOf({ points }) {
     const step = 2 * Math.ceil(points.length / 2 / SHORE_SAMPLES);
@@ -28,7 +31,7 @@ export default class Surroundings {
     #searches = {};
 
     constructor(features) {
-        for (const feature of features) addTo(this.#layers, feature.role.layer, feature);
+        for (const feature of features) if (!isPavedStreet(feature)) addTo(this.#layers, feature.role.layer, feature);
     }
 
     get places() {
@@ -61,7 +64,7 @@ export default class Surroundings {
         if (waters.length === 0) return undefined;
         const shore = samplesOf(shape);
         const isBeside = (water) => shore.some((point) => metresToEdge(water, point) <= WATERSIDE_M);
-        return waters.sort((a, b) => a.role.index - b.role.index).find(isBeside)?.role.id;
+        return waters.toSorted((a, b) => a.role.index - b.role.index).find(isBeside)?.role.id;
     }
 
     /** The roles of what lies inside it. */
@@ -106,15 +109,14 @@ export default class Surroundings {
     nearestStreetName(point) {
         for (const reachM of STREET_SEARCHES_M) {
             const street = this.#nearestStreet(point, reachM);
-            if (street) return JSON.parse(street.note);
+            if (street) return street.note;
         }
         return undefined;
     }
 
     /** The role of the street that its door is on: the one that its address names, or else the nearest. */
-    streetAtDoor(point, streetName) {
-        const note = JSON.stringify(streetName);
-        return this.#nearestStreet(point, note ? FRONTAGE_M : DOORSTEP_M, (street) => !note || street.note === note)
+    streetAtDoor(point, name) {
+        return this.#nearestStreet(point, name ? FRONTAGE_M : DOORSTEP_M, (street) => !name || street.note === name)
             ?.role.id;
     }
 }

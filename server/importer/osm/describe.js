@@ -6,18 +6,19 @@ import { declareChain } from '../chains.js';
 import { addressOf } from './address.js';
 import Clues from './Clues.js';
 import { phoneOf, websiteOf } from './contact.js';
-import { figuresOf, traitsOf, updatedYearOf } from './facts.js';
+import { addFigures, traitsOf, updatedYearOf } from './facts.js';
+import { entityOf } from './features.js';
 import { KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
 import { formerTags } from './lifecycle.js';
 import { latinNameOf, nameOf, oneLine } from './names.js';
-import { matcherFor, tableOf } from './selectors.js';
+import { Table, matcherFor, withTags } from './selectors.js';
 import { isShut, withoutNotice } from './shut.js';
 
 const UNITS_PER_DEGREE = 1e6;
 const HASH_BYTES = 6;
 
-const [KIND_TABLE, SETTING_TABLE] = [KIND_SELECTORS, SETTING_SELECTORS].map((rows) => tableOf(Object.entries(rows)));
-const isLeftOut = tableOf([[true, LEFT_OUT]]).first;
+const [KIND_TABLE, SETTING_TABLE] = [KIND_SELECTORS, SETTING_SELECTORS].map((rows) => new Table(Object.entries(rows)));
+const isLeftOut = matcherFor(LEFT_OUT);
 const isFree = matcherFor(['fee=no|free|donation|0']);
 
 const rounded = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
@@ -31,15 +32,14 @@ function providerIdOf({ type, id }, { name, lat, lng }) {
 
 /** A place inside an area with a gate takes that area's fee, and its hours unless it has shorter ones of its own. */
 function behindGates(tags, kind, areas) {
-    const gates = areas
-        .filter(({ role }) => role.id === 'gated')
-        .map(({ note }) => JSON.parse(note).tags)
-        // A museum's café or shop mostly lies before the ticket desk.
-        .map((gate) => (gate.building && (kind.isVenue || kind.isShop) ? { opening_hours: gate.opening_hours } : gate));
+    const gates = areas.filter(({ role }) => role.id === 'gated').map((area) => entityOf(area).tags);
     if (gates.length === 0) return tags;
     const shuts = ({ opening_hours: hours }) => hours && hours.trim() !== '24/7';
-    const { fee, charge } = gates.find((gate) => (gate.fee || gate.charge) && !isFree(gate)) ?? tags;
-    return { ...tags, fee, charge, opening_hours: ([tags, ...gates].find(shuts) ?? tags).opening_hours };
+    // A museum's café or shop mostly lies before the ticket desk.
+    const charges = (gate) =>
+        (gate.fee || gate.charge) && !isFree(gate) && !(gate.building && (kind.isVenue || kind.isShop));
+    const { fee, charge } = gates.find(charges) ?? tags;
+    return withTags(tags, { fee, charge, opening_hours: ([tags, ...gates].find(shuts) ?? tags).opening_hours });
 }
 
 function priceLevelOf(tags, kind, types) {
@@ -48,69 +48,61 @@ function priceLevelOf(tags, kind, types) {
     return types.includes('ticketed') ? null : kind.priceLevel;
 }
 
-function describePlace(identity, ownTags, clues, { nearestTown, statesAround, today }) {
-    const kind = KINDS[identity.types[0]];
-    const tags = behindGates(ownTags, kind, clues.areas);
-    if (isShut(tags, today)) return { ...identity, name: withoutNotice(identity.name), isClosed: true };
-
-    const { shape, surroundings, notable } = clues;
-    const town = nearestTown(shape);
-    const isNearBorder = () => statesAround(shape).some((state) => !state.startsWith(town.country));
-    const types = [kind.id, ...traitsOf(kind.id, tags, clues)];
-    const { hours } = readHours(tags.opening_hours);
-    const record = {
-        ...identity,
-        address: oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(shape))),
-        town: town.name,
-        categories: kind.categories,
-        types,
-        setting: SETTING_TABLE.first(tags, clues) ?? kind.setting,
-        priceLevel: priceLevelOf(tags, kind, types),
-        notable: notable || undefined,
-        article: notable ? tags.wikidata : undefined,
-        ...figuresOf(kind.id, tags, shape, parseInt(today)),
-        hours: hours ?? undefined,
-        rawHours: tags.opening_hours === hours ? undefined : tags.opening_hours,
-        zone: zoneOf({ lat: identity.lat, lng: identity.lng, hours }, statesAround),
-        website: websiteOf(tags),
-        phone: phoneOf(tags, tags['addr:country']?.toUpperCase() ?? town.country, isNearBorder),
+/** What places and closures both have. */
+function identify(entity, tags, kind, shape, thisYear) {
+    const [name, lat, lng] = [nameOf(tags), rounded(shape.lat), rounded(shape.lng)];
+    return {
+        providerId: providerIdOf(entity, { name, lat, lng }),
+        name,
+        nameEn: name && latinNameOf(name, tags),
+        lat,
+        lng,
+        types: kind && [kind],
+        updatedYear: updatedYearOf(entity, thisYear),
     };
-    const { brand, 'brand:wikidata': brandId, branch } = tags;
-    return declareChain(record, {
-        isBranch: Boolean(brand || brandId || branch),
-        brand,
-        brandId,
-        country: town.country,
-    });
 }
 
-/**
- * The record of an entity, `{ type, id, editSeconds, tags }`: a place, or a closure for one that is gone or private. There
- * is none for what was never worth dealing.
- */
-export function describe(entity, shape, surroundings, context) {
-    function identify(tags, kind) {
-        const name = nameOf(tags);
-        const spot = { name, lat: rounded(shape.lat), lng: rounded(shape.lng) };
-        return {
-            providerId: providerIdOf(entity, spot),
-            ...spot,
-            nameEn: name && latinNameOf(name, tags),
-            types: kind && [kind],
-            updatedYear: updatedYearOf(entity, parseInt(context.today)),
-        };
-    }
+function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }) {
+    const { shape, surroundings } = clues;
+    const kind = KINDS[record.types[0]];
+    const town = nearestTown(shape);
+    const isNearBorder = () => statesAround(shape).some((state) => !state.startsWith(town.country));
+    record.types.push(...traitsOf(kind.id, tags, clues));
+    record.address = oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(shape)));
+    record.town = town.name;
+    record.categories = kind.categories;
+    record.setting = SETTING_TABLE.first(tags, clues) ?? kind.setting;
+    record.priceLevel = priceLevelOf(tags, kind, record.types);
+    record.notable = clues.notable || undefined;
+    record.article = record.notable && tags.wikidata;
+    record.hours = readHours(tags.opening_hours).hours ?? undefined;
+    record.rawHours = tags.opening_hours === record.hours ? undefined : tags.opening_hours;
+    record.zone = zoneOf(record, statesAround);
+    record.website = websiteOf(tags);
+    record.phone = phoneOf(tags, tags['addr:country']?.toUpperCase() ?? town.country, isNearBorder);
+    addFigures(record, tags, shape, thisYear);
+    const { brand, 'brand:wikidata': brandId, branch } = tags;
+    declareChain(record, { isBranch: Boolean(brand || brandId || branch), brand, brandId, country: town.country });
+    return record;
+}
 
+/** The record of a feature: a place, or a closure for one that is gone or private. What was never worth dealing has none. */
+export function describe(feature, surroundings, context) {
+    const entity = entityOf(feature);
+    const recordOf = (tags, kind) => identify(entity, tags, kind, feature, context.thisYear);
     const { tags } = entity;
     if (!tags.name?.trim()) tags.name = nameOf(tags);
-    const clues = new Clues(tags, shape, surroundings);
+    const clues = new Clues(tags, feature, surroundings);
     const kind = KIND_TABLE.first(tags, clues);
     if (kind) {
-        const identity = identify(tags, kind);
-        return identity.name && !isLeftOut(tags, clues) ? describePlace(identity, tags, clues, context) : undefined;
+        const record = recordOf(tags, kind);
+        if (!record.name || isLeftOut(tags, clues)) return undefined;
+        const inherited = behindGates(tags, KINDS[kind], clues.areas);
+        if (isShut(inherited, context.today)) return { ...record, name: withoutNotice(record.name), isClosed: true };
+        return addDetails(record, inherited, clues, context);
     }
     const former = formerTags(tags);
-    const formerKind = former && KIND_TABLE.first(former, new Clues(former, shape, surroundings));
-    if (formerKind) return { ...identify(former, formerKind), isClosed: true };
-    return tags.shop === 'vacant' ? { ...identify({}), isClosed: true } : undefined;
+    const formerKind = former && KIND_TABLE.first(former, new Clues(former, feature, surroundings));
+    if (formerKind) return { ...recordOf(former, formerKind), isClosed: true };
+    return tags.shop === 'vacant' ? { ...recordOf({}), isClosed: true } : undefined;
 }

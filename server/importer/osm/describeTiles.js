@@ -7,9 +7,9 @@ import Surroundings from './Surroundings.js';
 function* recordsIn({ folder, batch, townsByTile, today }) {
     for (const [tile, features] of readFeatures(folder, batch, townsByTile)) {
         const surroundings = new Surroundings(features);
-        const context = { ...townFinder(townsByTile.get(tile)), today };
+        const context = { ...townFinder(townsByTile.get(tile)), today, thisYear: parseInt(today) };
         for (const feature of surroundings.places) {
-            const record = describe(JSON.parse(feature.note), feature, surroundings, context);
+            const record = describe(feature, surroundings, context);
             if (record) yield record;
         }
     }

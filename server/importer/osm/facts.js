@@ -1,6 +1,6 @@
 // What makes a place itself. A tag counts only where it is about the place, and not the building that the place is in.
 import { peopleIn } from './names.js';
-import { tableOf } from './selectors.js';
+import { Table } from './selectors.js';
 import { areaM2Of } from './shape.js';
 import { ARTWORK_SELECTORS, GROUNDS_SELECTORS, SPOT_SELECTORS, TRAIT_SELECTORS } from './traitSelectors.js';
 
@@ -26,7 +26,7 @@ const [TALLEST_M, HIGHEST_M] = [1000, 9000];
 const FIRST_SURVEY_YEAR = 2004;
 const SURVEY_KEYS = ['check_date', 'check_date:opening_hours', 'survey:date'];
 
-const traitTable = (...tables) => tableOf(tables.flatMap(Object.entries));
+const traitTable = (...tables) => new Table(tables.flatMap(Object.entries));
 const GROUNDS_TRAITS = traitTable(TRAIT_SELECTORS, GROUNDS_SELECTORS);
 const CRAFTED_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS, ARTWORK_SELECTORS);
 const SPOT_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS);
@@ -55,20 +55,20 @@ function makerOf(kind, tags) {
     return BUILDINGS.has(kind) || GROUNDS.has(kind) ? peopleIn(tags, 'architect') : undefined;
 }
 
-/** The fields of a Place that give its age, size and maker. */
-export function figuresOf(kind, tags, shape, thisYear) {
+/** Gives a record its age, size and maker. */
+export function addFigures(record, tags, shape, thisYear) {
+    const [kind] = record.types;
     const isStructure = BUILDINGS.has(kind) || CRAFTED.has(kind);
     const isTenant =
         !isStructure &&
         !GROUNDS.has(kind) &&
         (tags.building || tags['building:part'] || tags.heritage || tags.historic);
-    return {
-        foundedYear: (isTenant ? undefined : yearIn(tags.start_date, thisYear)) ?? yearIn(tags.established, thisYear),
-        areaM2: (MEASURED_GROUNDS.has(kind) && Math.round(areaM2Of(shape))) || undefined,
-        heightM: isStructure || TALL_BY_NATURE.has(kind) ? metresIn(tags.height, TALLEST_M) : undefined,
-        elevationM: UP_HIGH.has(kind) ? metresIn(tags.ele, HIGHEST_M) : undefined,
-        maker: makerOf(kind, tags),
-    };
+    record.foundedYear =
+        (isTenant ? undefined : yearIn(tags.start_date, thisYear)) ?? yearIn(tags.established, thisYear);
+    record.areaM2 = (MEASURED_GROUNDS.has(kind) && Math.round(areaM2Of(shape))) || undefined;
+    record.heightM = isStructure || TALL_BY_NATURE.has(kind) ? metresIn(tags.height, TALLEST_M) : undefined;
+    record.elevationM = UP_HIGH.has(kind) ? metresIn(tags.ele, HIGHEST_M) : undefined;
+    record.maker = makerOf(kind, tags);
 }
 
 /** The last year in which a mapper checked or edited it. */

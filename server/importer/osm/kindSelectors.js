@@ -97,7 +97,7 @@ export const KIND_SELECTORS = {
     ],
     shipwreck: ['historic=wreck tourism', 'historic=wreck !@remote !seamark:type'],
     war_relic: ['historic=bunker|cannon|tank @documented'],
-    famous_tree: ['natural=tree tourism=attraction', 'natural=tree name @notable'],
+    famous_tree: ['natural=tree tourism=attraction', 'natural=tree @notable'],
     cave: ['natural=cave_entrance tourism', 'natural=cave_entrance @notable'],
     windmill: ['man_made=windmill tourism', 'man_made=windmill @notable'],
     watermill: ['man_made=watermill tourism', 'man_made=watermill @notable'],

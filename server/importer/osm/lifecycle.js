@@ -1,4 +1,6 @@
 // Mappers record that a place is gone by putting a state before its keys, as in "disused:amenity=cafe".
+import { matcherFor, withTags } from './selectors.js';
+
 const PLACE_KEYS = ['amenity', 'shop', 'tourism', 'leisure'];
 
 export const PAST_STATES = ['disused', 'abandoned', 'demolished', 'destroyed', 'razed', 'removed', 'closed'];
@@ -19,10 +21,13 @@ export function formerTags(tags) {
     const revived = Object.fromEntries(former.map((key) => [key.replace(PREFIX, ''), tags[key]]));
     // Where there is a new tenant, the name is theirs.
     const isTaken = PLACE_KEYS.some((key) => tags[key] && tags[key] !== 'vacant');
-    return isTaken ? { name: tags.old_name, ...revived } : { name: tags.old_name, ...tags, ...revived };
+    return withTags({ name: tags.old_name, ...(isTaken ? {} : tags) }, revived);
 }
+
+const hasPast = matcherFor(FORMER_PLACES);
 
 /** "disused:amenity=bank" on a restaurant only names the last tenant. */
 export function isRetired(tags) {
-    return PLACE_KEYS.some((key) => tags[key] && PAST_STATES.some((state) => tags[`${state}:${key}`] === tags[key]));
+    const isRepeated = (key) => tags[key] && PAST_STATES.some((state) => tags[`${state}:${key}`] === tags[key]);
+    return hasPast(tags) && PLACE_KEYS.some(isRepeated);
 }

@@ -5,10 +5,11 @@ const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
 // Alphabets can be spelled out letter by letter. Kanji need a dictionary, and Arabic or Hebrew the vowels they leave out.
 const NOT_AN_ALPHABET =
     /(?![\p{sc=Latin}\p{sc=Common}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Georgian}\p{sc=Armenian}])\p{L}/u;
-const NAME_KEY = /^(name(:[a-z]{2,3}([-_]\w+)?)?|int_name|official_name)$/;
+export const NAME_KEY = /^(name(:[a-z]{2,3}([-_]\w+)?)?|int_name|official_name)$/;
 const ROMANISED_KEY = /^name:[a-z]{2,3}(-Latn.*|_rm|_pinyin)$/;
+const ODD_SPACING = /(?! [^\s\p{Cc}\u200b])[\s\p{Cc}\u200b]+/gu;
 
-export const oneLine = (text) => text.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
+export const oneLine = (text) => text.replace(ODD_SPACING, ' ').trim();
 
 const listed = (text) => text?.split(';').map(oneLine).filter(Boolean) ?? [];
 const underKeys = (tags, pattern) => Object.keys(tags).flatMap((key) => (pattern.test(key) ? listed(tags[key]) : []));

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { addTo } from '../addTo.js';
 import { batchesOf, partitionOf } from '../spill.js';
 import { TILE_RADIUS_M, middleOf } from '../tiles.js';
-import { NODE, RELATION, WAY } from './dataBlock.js';
+import { NODE, RELATION, WAY } from './Group.js';
 import { OUT_OF_ORDER, directoryOf, presumedSpans, splitIntoRuns } from './runs.js';
 
 // Of the time that a whole import takes.

@@ -1,9 +1,8 @@
 // Everything that an import keeps from the map: places, and what tells something about the places near it.
 import { KIND_SELECTORS } from './kindSelectors.js';
 import { FORMER_PLACES } from './lifecycle.js';
-import { hasName } from './names.js';
-import { tableOf, withoutClues } from './selectors.js';
-import { Wording } from './wording.js';
+import { NAME_KEY, hasName } from './names.js';
+import { Table, withoutClues } from './selectors.js';
 
 const ROADS = 'trunk|primary|secondary|tertiary|unclassified|residential|living_street';
 const GROUNDS = [
@@ -41,14 +40,12 @@ const AREAS = {
     campus: ['amenity=university|college|school|hospital'],
     lodging: ['tourism=hotel|camp_site|caravan_site', 'leisure=resort'],
     park: ['leisure=park name', 'leisure=garden name'],
-    square: [
-        'place=square',
-        'highway=pedestrian area @says=square',
-        'highway=pedestrian type=multipolygon @says=square',
-    ],
+    square: ['place=square'],
     listed_building: ['heritage building', 'listed_status building', 'historic=building|yes|castle|manor building'],
     hallowed: ['landuse=cemetery', 'amenity=grave_yard', 'historic=memorial'],
 };
+// A paved area is a square when its name says so, and otherwise a street drawn at its full width.
+const PAVED = { square: ['highway=pedestrian area name', 'highway=pedestrian type=multipolygon name'] };
 const GATES = {
     gated: GROUNDS.flatMap((grounds) => ['opening_hours', 'fee', 'charge'].map((key) => `${grounds} ${key}`)),
 };
@@ -102,6 +99,7 @@ const roles = (table, fields) => Object.entries(table).map(([id, selectors]) => 
 export const ROLES = [
     ...roles(PLACES, { layer: 'places', form: 'place', keeps: 'tags' }),
     ...roles(AREAS, { layer: 'areas', form: 'area' }),
+    ...roles(PAVED, { layer: 'areas', form: 'area', keeps: 'name' }),
     ...roles(GATES, { layer: 'areas', form: 'area', keeps: 'tags' }),
     ...roles(STREETS, { layer: 'streets', form: 'edge', keeps: 'name', reachM: NEIGHBOURHOOD_M }),
     ...roles(WATERS, { layer: 'waters', form: 'edge' }),
@@ -110,24 +108,12 @@ export const ROLES = [
     ...roles(SIGNS_OF_LIFE, { layer: 'refreshments', form: 'point', reachM: NEIGHBOURHOOD_M }),
 ].map((role, index) => ({ index, keeps: null, reachM: 100, ...role }));
 
-const TABLE = tableOf(ROLES.map((role) => [role, role.selectors]));
+const TABLE = new Table(ROLES.map((role) => [role, role.selectors]));
 
 /** An entity with none of these tags has no role. */
 export const ROLE_KEYS = TABLE.keys;
 
-/** The clues that need no shape. */
-class NameClues {
-    constructor(tags) {
-        this.tags = tags;
-    }
+/** Whether a role may turn on a key's 'value', or only on its 'presence'. */
+export const roleReadsOf = (key) => TABLE.reads.get(key) ?? (NAME_KEY.test(key) && 'presence');
 
-    get named() {
-        return hasName(this.tags);
-    }
-
-    get says() {
-        return new Wording([this.tags.name]);
-    }
-}
-
-export const rolesOf = (tags) => TABLE.all(tags, new NameClues(tags));
+export const rolesOf = (tags) => TABLE.all(tags, { named: hasName(tags) });

@@ -1,6 +1,7 @@
 // A run is the stretch of an extract that a thread reads at one go. Its `spans` give, for each type of entity that it may
 // hold, the `[low, high]` of their ids. So any thread can tell which run to ask for a way or a node.
-import { NODE, RELATION, WAY, groupsIn } from './dataBlock.js';
+import { lowerBound } from '../../places/lists.js';
+import { NODE, RELATION, WAY, groupsIn } from './Group.js';
 import { contentOf } from './extractFile.js';
 
 const LEAST_RUNS = 48;
@@ -20,8 +21,9 @@ export function splitIntoRuns({ path, size, blocks }) {
 }
 
 export function firstEntityIn({ path, blocks }) {
-    const [group] = groupsIn(contentOf(path, blocks[0]));
-    return group && { type: group.type, id: group.ids[0] };
+    let first;
+    for (const { type, ids } of groupsIn(contentOf(path, blocks[0]))) first = { type, id: ids[0] };
+    return first;
 }
 
 /** A run's spans if the extract is sorted, as nearly all are: from its `first` entity to the next run's. */
@@ -46,43 +48,44 @@ export function spansIn({ path, blocks }) {
     return spans;
 }
 
+function checkSpan(ids, [low, high]) {
+    for (let at = 0; at < ids.length; at++) if (!(low <= ids[at] && ids[at] <= high)) throw new Error(OUT_OF_ORDER);
+}
+
 /**
- * A run's groups of one type, last first. "osmium merge" leaves the versions of an entity side by side, oldest first, so
- * each group gains `isLatest(at)`. Throws OUT_OF_ORDER when the run's spans prove wrong.
+ * Calls `visit(group, isLatest)` for a run's groups of one type, last first. "osmium merge" leaves the versions of an entity
+ * side by side, oldest first, and `isLatest(at)` tells them apart. Throws OUT_OF_ORDER when the run's spans prove wrong.
  */
-export function* groupsOf({ path, blocks, spans, next }, type, wantedKeys) {
-    let following = next;
+export function eachGroup({ path, blocks, spans, next }, type, visit) {
+    let nextId = next?.type === type ? next.id : NaN;
     for (const block of blocks.toReversed()) {
-        for (const group of groupsIn(contentOf(path, block), wantedKeys).reverse()) {
+        for (const group of groupsIn(contentOf(path, block))) {
             const { ids } = group;
-            const [low, high] = spans[group.type] ?? [];
-            if (!ids.every((id) => low <= id && id <= high)) throw new Error(OUT_OF_ORDER);
-            const nextId = following?.type === type && following.id;
-            if (group.type === type) yield { ...group, isLatest: (at) => ids[at] !== (ids[at + 1] ?? nextId) };
-            following = { type: group.type, id: ids[0] };
+            checkSpan(ids, spans[group.type] ?? []);
+            if (group.type !== type) continue;
+            visit(group, (at) => ids[at] !== (at + 1 < ids.length ? ids[at + 1] : nextId));
+            nextId = ids[0];
         }
     }
 }
 
-/** Where the entities of one type lie: `{ index, low, high }` for each run, with the `highest` id up to there. */
+/** Where the entities of one type lie: each run's index and span in the order of `lows`, with the highest id up to there. */
 export function directoryOf(runs, type) {
+    const holders = runs.filter(({ spans }) => spans[type]).sort((a, b) => a.spans[type][0] - b.spans[type][0]);
+    const column = (valueOf) => Float64Array.from(holders, valueOf);
     let highest = -Infinity;
-    return runs
-        .flatMap(({ index, spans }) => (spans[type] ? { index, low: spans[type][0], high: spans[type][1] } : []))
-        .sort((a, b) => a.low - b.low)
-        .map((entry) => ({ ...entry, highest: (highest = Math.max(highest, entry.high)) }));
+    return {
+        indexes: column(({ index }) => index),
+        lows: column(({ spans }) => spans[type][0]),
+        highs: column(({ spans }) => spans[type][1]),
+        highests: column(({ spans }) => (highest = Math.max(highest, spans[type][1]))),
+    };
 }
 
 /** Files a request, which starts with an id, with each run in the directory that may hold that id. */
-export function request(add, directory, row) {
+export function request(spill, { indexes, lows, highs, highests }, row) {
     const id = row[0];
-    let [from, to] = [0, directory.length];
-    while (from < to) {
-        const middle = (from + to) >>> 1;
-        if (directory[middle].low <= id) from = middle + 1;
-        else to = middle;
-    }
-    for (let at = from - 1; at >= 0 && directory[at].highest >= id; at--) {
-        if (directory[at].high >= id) add(directory[at].index, row);
+    for (let at = lowerBound(highests, id); at < lows.length && lows[at] <= id; at++) {
+        if (id <= highs[at]) spill.add(indexes[at], row);
     }
 }

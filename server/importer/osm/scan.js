@@ -1,13 +1,13 @@
 // Reads the runs of an extract, wholes before their parts: relations request their ways, and ways their nodes.
 import { join } from 'node:path';
 import { addTo } from '../addTo.js';
-import { partitionOf, readSpill, writeSpill } from '../spill.js';
-import { NODE, RELATION, TYPE_NAMES, WAY } from './dataBlock.js';
-import { writeFeatures } from './features.js';
-import { indexNodes } from './nodeIndex.js';
-import { ROLE_KEYS, rolesOf } from './roles.js';
-import { groupsOf, request } from './runs.js';
+import { SpillWriter, partitionOf, readSpill } from '../spill.js';
+import { FeatureWriter, noteFor } from './features.js';
+import { NODE, RELATION, WAY } from './Group.js';
+import NodeRequests from './NodeRequests.js';
+import { eachGroup, request } from './runs.js';
 import { shapeOfPoint } from './shape.js';
+import { eachWithRole, tagAt } from './sieve.js';
 
 const [OUTLINE_RELATIONS, SITE_RELATION] = [['multipolygon', 'boundary'], 'site'];
 // Enough to tell where a lawn or a wood lies, and roughly how large it is.
@@ -16,113 +16,100 @@ const SKETCH_NODES = 6;
 /** In place of a role, for a way that is traced as part of a relation. */
 export const MEMBER = -1;
 
-/** Calls `visit(group)` for each group of one type. Gives the time of their latest edit, when the job asks for that. */
+const needsOutline = (roles) => roles.some(({ form }) => form !== 'point');
+
+/** As `eachGroup`, and gives the time of the latest edit when the job asks for that. */
 function scan({ part, findsLatestEdit }, type, visit) {
     let editSeconds = 0;
-    for (const group of groupsOf(part, type, ROLE_KEYS)) {
-        visit(group);
-        for (let at = 0; findsLatestEdit && at < group.ids.length; at++) {
-            editSeconds = Math.max(editSeconds, group.editSecondsAt(at));
-        }
-    }
-    return { editSeconds };
-}
-
-/** As much of an entity as its role needs, as a line of JSON. */
-function noteFor(role, group, at, tags) {
-    if (role.keeps === 'name') return JSON.stringify(tags.name);
-    if (role.keeps !== 'tags') return '';
-    return JSON.stringify({
-        type: TYPE_NAMES[group.type],
-        id: group.ids[at],
-        editSeconds: group.editSecondsAt(at),
-        tags,
+    eachGroup(part, type, (group, isLatest) => {
+        visit(group, isLatest);
+        if (findsLatestEdit) editSeconds = Math.max(editSeconds, group.latestEditSeconds());
     });
+    return editSeconds;
 }
 
 export function scanRelations(job) {
-    const keepWanted = (addRelation, addRequest) => (group) =>
-        group.eachWanted((at, tags) => {
-            const isOutline = OUTLINE_RELATIONS.includes(tags.type);
-            const roles = (isOutline || tags.type === SITE_RELATION) && group.isLatest(at) ? rolesOf(tags) : [];
-            if (roles.length === 0) return;
+    const [relations, requests] = [
+        new SpillWriter(job.folder, 'relations'),
+        new SpillWriter(job.folder, 'wayRequests'),
+    ];
+    const editSeconds = scan(job, RELATION, (group, isLatest) =>
+        eachWithRole(group, (at, roles, start) => {
+            const type = tagAt(group, start, 'type');
+            const isOutline = OUTLINE_RELATIONS.includes(type);
+            if (!(isOutline || type === SITE_RELATION) || !isLatest(at)) return;
             const [id, wayIds] = [group.ids[at], new Set(group.partIdsAt(at))];
-            for (const wayId of wayIds) request(addRequest, job.directory, [wayId, id]);
+            for (const wayId of wayIds) request(requests, job.directory, [wayId, id, Number(needsOutline(roles))]);
             for (const role of roles) {
-                addRelation(
+                relations.add(
                     partitionOf(id),
                     [id, role.index, isOutline ? wayIds.size : 0],
-                    noteFor(role, group, at, tags),
+                    noteFor(role, group, at, start),
                 );
             }
-        });
-    return writeSpill(join(job.folder, 'relations'), (addRelation) =>
-        writeSpill(join(job.folder, 'wayRequests'), (addRequest) =>
-            scan(job, RELATION, keepWanted(addRelation, addRequest)),
-        ),
+        }),
     );
+    relations.close();
+    requests.close();
+    return { editSeconds };
+}
+
+function relationsByWayIn(folder, run) {
+    const relationsByWay = new Map();
+    for (const { numbers } of readSpill(join(folder, 'wayRequests'), { from: run.index })) {
+        for (let at = 0; at < numbers.length; at += 3) {
+            addTo(relationsByWay, numbers[at], { id: numbers[at + 1], isOutlined: numbers[at + 2] === 1 });
+        }
+    }
+    return relationsByWay;
 }
 
 /** Gives each node of a wanted way a slot, in which its position will come back. */
 export function scanWays(job) {
     const { folder, part: run, directory } = job;
-    const relationsByWay = new Map();
-    for (const { numbers } of readSpill(join(folder, 'wayRequests'), { from: run.index })) {
-        for (let at = 0; at < numbers.length; at += 2) addTo(relationsByWay, numbers[at], numbers[at + 1]);
+    const relationsByWay = relationsByWayIn(folder, run);
+    const [ways, requests] = [new SpillWriter(folder, 'ways', `${run.index}`), new SpillWriter(folder, 'nodeRequests')];
+    let slot = 0;
+
+    function requestNodes(ids, isOutlined) {
+        const [first, last] = [slot, ids.length - 1];
+        const step = isOutlined ? 1 : Math.ceil(ids.length / SKETCH_NODES);
+        for (let at = 0; at < last + step; at += step)
+            request(requests, directory, [ids[Math.min(at, last)], run.index, slot++]);
+        return first;
     }
 
-    let slot = 0;
-    const keepWanted = (addWay, addRequest) => (group) => {
-        function requestNodes(at, isSketched) {
-            const [first, ids] = [slot, group.partIdsAt(at)];
-            const step = isSketched ? Math.ceil(ids.length / SKETCH_NODES) : 1;
-            for (let node = 0; node < ids.length; node += step)
-                request(addRequest, directory, [ids[node], run.index, slot++]);
-            return first;
-        }
-        group.eachWanted((at, tags) => {
-            const roles = group.isLatest(at) ? rolesOf(tags) : [];
-            if (roles.length === 0) return;
+    const editSeconds = scan(job, WAY, (group, isLatest) => {
+        eachWithRole(group, (at, roles, start) => {
+            if (!isLatest(at)) return;
+            const first = requestNodes(group.partIdsAt(at), needsOutline(roles));
+            for (const role of roles) ways.add(0, [role.index, first, slot, 0, 0], noteFor(role, group, at, start));
+        });
+        group.ids.forEach((wayId, at) => {
+            const relations = relationsByWay.get(wayId);
+            if (!relations || !isLatest(at)) return;
             const first = requestNodes(
-                at,
-                roles.every(({ form }) => form === 'point'),
+                group.partIdsAt(at),
+                relations.some(({ isOutlined }) => isOutlined),
             );
-            for (const role of roles) addWay(0, [role.index, first, slot, 0, 0], noteFor(role, group, at, tags));
+            for (const { id } of relations) ways.add(0, [MEMBER, first, slot, id, wayId], '');
         });
-        group.ids.forEach((id, at) => {
-            if (!relationsByWay.has(id) || !group.isLatest(at)) return;
-            const first = requestNodes(at, false);
-            for (const relationId of relationsByWay.get(id)) addWay(0, [MEMBER, first, slot, relationId, id], '');
-        });
-    };
-    return writeSpill(join(folder, 'ways', `${run.index}`), (addWay) =>
-        writeSpill(join(folder, 'nodeRequests'), (addRequest) => scan(job, WAY, keepWanted(addWay, addRequest))),
-    );
+    });
+    ways.close();
+    requests.close();
+    return { editSeconds };
 }
 
 export function scanNodes(job) {
-    const { folder, part: run } = job;
-    const groups = [];
-    const found = writeFeatures(folder, (addFeature) =>
-        scan(job, NODE, (group) => {
-            const { ids, lats, lngs } = group;
-            groups.push({ ids, lats, lngs });
-            group.eachWanted((at, tags) => {
-                for (const role of group.isLatest(at) ? rolesOf(tags) : []) {
-                    addFeature(role, shapeOfPoint(lats[at], lngs[at]), noteFor(role, group, at, tags));
-                }
-            });
-        }),
-    );
-
-    const { find, lats, lngs } = indexNodes(groups.reverse());
-    writeSpill(join(folder, 'positions'), (add) => {
-        for (const { numbers } of readSpill(join(folder, 'nodeRequests'), { from: run.index })) {
-            for (let at = 0; at < numbers.length; at += 3) {
-                const node = find(numbers[at]);
-                if (node >= 0) add(numbers[at + 1], [numbers[at + 2], lngs[node], lats[node]]);
-            }
-        }
+    const [features, requests] = [new FeatureWriter(job.folder), new NodeRequests(job.folder, job.part)];
+    const editSeconds = scan(job, NODE, (group, isLatest) => {
+        requests.lookIn(group, isLatest);
+        eachWithRole(group, (at, roles, start) => {
+            if (!isLatest(at)) return;
+            const shape = shapeOfPoint(group.latAt(at), group.lngAt(at));
+            for (const role of roles) features.addShape(role, shape, noteFor(role, group, at, start));
+        });
     });
-    return found;
+    requests.answer();
+    return { editSeconds, tiles: features.close() };
 }

@@ -5,7 +5,8 @@ import { addTo } from '../addTo.js';
 
 const CACHED_VALUES = 5000;
 const TERM = /^(!?)(@?)([^=!]+)(?:(!?)=(.+))?$/;
-const ANY_VALUE = '*';
+const SAYS_NO = /^ ?no ?$/i;
+const TOKENS = Symbol('tokens');
 
 /** A tag's values as the tables spell them: "Fish and Chips; Tex-Mex" gives fish_and_chips and tex_mex. */
 export const valuesOf = memoize(CACHED_VALUES, (text = '') => {
@@ -13,16 +14,49 @@ export const valuesOf = memoize(CACHED_VALUES, (text = '') => {
     return values.map((value) => value.replace(/^[\s_]+|\s+$/g, '').replace(/[\s-]+/g, '_')).filter(Boolean);
 });
 
-function readTerm(term) {
-    const [, lacks, at, key, differs, values] = term.match(TERM);
-    return { key, isClue: Boolean(at), values: values?.split('|'), isNegated: Boolean(lacks || differs) };
+// Each key and key=value that a selector names has a number, its token, so that matching compares no text.
+const vocabulary = new Map();
+let tokenCount = 0;
+
+function tokenFor(key, value) {
+    if (!vocabulary.has(key)) vocabulary.set(key, { token: tokenCount++, byValue: new Map() });
+    const { token, byValue } = vocabulary.get(key);
+    if (value && !byValue.has(value)) byValue.set(value, tokenCount++);
+    return value ? byValue.get(value) : token;
 }
 
-function isFound({ key, isClue, values }, tags, clues) {
-    const found = isClue ? clues[key] : tags[key];
-    if (!found) return false;
-    if (isClue) return !values || values.some((value) => found.has(value));
-    return values ? valuesOf(found).some((value) => values.includes(value)) : valuesOf(found)[0] !== 'no';
+/** Tags that selectors can test, from their keys and values in turn. */
+export function tagsFrom(list) {
+    const tags = Object.create(null);
+    const tokens = (tags[TOKENS] = []);
+    for (let at = 0; at < list.length; at += 2) {
+        const [key, text] = [list[at], list[at + 1]];
+        if (!text) continue;
+        tags[key] = text;
+        const known = vocabulary.get(key);
+        if (!known) continue;
+        if (!SAYS_NO.test(text)) tokens.push(known.token);
+        if (known.byValue.size === 0) continue;
+        for (const value of known.byValue.has(text) ? [text] : valuesOf(text))
+            tokens.push(known.byValue.get(value) ?? -1);
+    }
+    return tags;
+}
+
+/** The tags with some changed, or with `undefined` removed. */
+export const withTags = (tags, changes) => tagsFrom(Object.entries({ ...tags, ...changes }).flat());
+
+function readTerm(term) {
+    const [, lacks, at, key, differs, alternatives] = term.match(TERM);
+    const values = alternatives?.split('|') ?? null;
+    const tokens = at ? null : (values ?? ['']).map((value) => tokenFor(key, value));
+    return { key, values, tokens, isNegated: Boolean(lacks || differs) };
+}
+
+function isFound({ key, values, tokens }, tags, clues) {
+    if (tokens) return tokens.some((token) => tags[TOKENS].includes(token));
+    const clue = clues[key];
+    return Boolean(clue) && (!values || values.some((value) => clue.has(value)));
 }
 
 const termsOf = (selector) => selector.split(' ').map(readTerm);
@@ -30,50 +64,57 @@ const allHold = (terms, tags, clues) => terms.every((term) => isFound(term, tags
 
 /** A test of tags and their clues, which passes when any of the selectors does. */
 export function matcherFor(selectors) {
-    const alternatives = selectors.map(termsOf);
-    return (tags, clues) => alternatives.some((terms) => allHold(terms, tags, clues));
+    const table = new Table([[true, selectors]]);
+    return (tags, clues) => table.first(tags, clues) ?? false;
 }
 
 /** The selector as far as tags alone can tell, so it lets too many through. */
 export const withoutClues = (selector) => selector.replace(/ !?@\S+/g, '');
 
-/**
- * For `[answer, selectors]` rows, gives the `first` or `all` of the answers that match, in order. Selectors are looked up
- * by their first term, which should be their rarest, and never a negation. `keys` are the tags that those terms name.
- */
-export function tableOf(rows) {
-    const byKey = new Map();
-    const byClue = [];
-    rows.forEach(([answer, selectors], order) => {
-        for (const terms of selectors.map(termsOf)) {
-            const { key, isClue, values = [ANY_VALUE] } = terms[0];
-            const entry = { answer, order, terms };
-            if (isClue) byClue.push(entry);
-            else for (const value of values) addTo(byKey.get(key) ?? byKey.set(key, new Map()).get(key), value, entry);
-        }
-    });
+/** Rows of `[answer, selectors]`. A selector is looked up by its first term, which should be its rarest and no negation. */
+export class Table {
+    /** The keys that those first terms name. */
+    keys = new Set();
+    /** For each key that any term names, whether its 'value' is read or only its 'presence'. */
+    reads = new Map();
+    #byToken = new Map();
+    #byClue = [];
 
-    function entriesFor(tags) {
-        const entries = [...byClue];
-        for (const key in tags) {
-            const byValue = byKey.get(key);
-            if (!byValue) continue;
-            for (const value of [ANY_VALUE, ...valuesOf(tags[key])]) entries.push(...(byValue.get(value) ?? []));
-        }
-        return entries;
+    constructor(rows) {
+        rows.forEach(([answer, selectors], order) => {
+            for (const terms of selectors.map(termsOf)) {
+                for (const { key, values } of terms.filter(({ tokens }) => tokens)) {
+                    this.reads.set(key, values ? 'value' : (this.reads.get(key) ?? 'presence'));
+                }
+                const [{ key, tokens }] = terms;
+                if (tokens) this.keys.add(key);
+                else this.#byClue.push({ answer, order, terms });
+                for (const token of tokens ?? []) addTo(this.#byToken, token, { answer, order, terms: terms.slice(1) });
+            }
+        });
     }
 
-    const inOrder = (entries) => entries.sort((a, b) => a.order - b.order);
-    return {
-        keys: new Set(byKey.keys()),
-        first: (tags, clues) => inOrder(entriesFor(tags)).find(({ terms }) => allHold(terms, tags, clues))?.answer,
-        all(tags, clues) {
-            const matches = [];
-            for (const entry of entriesFor(tags)) {
-                const isNew = !matches.some(({ order }) => order === entry.order);
-                if (isNew && allHold(entry.terms, tags, clues)) matches.push(entry);
-            }
-            return inOrder(matches).map(({ answer }) => answer);
-        },
-    };
+    #eachEntry(tags, visit) {
+        for (const token of tags[TOKENS]) this.#byToken.get(token)?.forEach(visit);
+        this.#byClue.forEach(visit);
+    }
+
+    /** The answer of the first row that matches. */
+    first(tags, clues) {
+        let first;
+        this.#eachEntry(tags, (entry) => {
+            if (!(first?.order <= entry.order) && allHold(entry.terms, tags, clues)) first = entry;
+        });
+        return first?.answer;
+    }
+
+    /** The answer of every row that matches, in order. */
+    all(tags, clues) {
+        const matches = [];
+        this.#eachEntry(tags, (entry) => {
+            const isNew = !matches.some(({ order }) => order === entry.order);
+            if (isNew && allHold(entry.terms, tags, clues)) matches.push(entry);
+        });
+        return matches.sort((a, b) => a.order - b.order).map(({ answer }) => answer);
+    }
 }

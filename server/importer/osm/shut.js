@@ -1,7 +1,7 @@
 import { fold } from '../../../rules/text.js';
 import { readHours } from '../../hours/read.js';
 import { PAST_STATES, isRetired } from './lifecycle.js';
-import { tableOf } from './selectors.js';
+import { matcherFor } from './selectors.js';
 
 /** A regular expression's source for a list of words in folded text. `_` is a space and `*` any further letters. */
 const anyOf = (list) => `(?:${fold(list).match(/\S+/g).join('|').replaceAll('*', '[a-z]*').replaceAll('_', '[ _-]?')})`;
@@ -38,29 +38,24 @@ const FOR_INSIDERS = new RegExp(
 const PRIVATE_NAME =
     /\((private|privat[oa]?|privee?|privad[oa])\)|[(-] ?(members|staff|students) only|students?.? union|\b(staff|employees?|school) (canteen|cafeteria|restaurant|dining)/;
 
-const TAGGED = tableOf([
-    ['closed', [...PAST_STATES, 'construction=yes', 'proposed=yes', 'shop=vacant']],
-    [
-        'closed',
-        ['status', 'state', 'operational_status'].map(
-            (key) =>
-                `${key}=${PAST_STATES.join('|')}|inactive|defunct|non_operational|permanently_closed|temporarily_closed`,
-        ),
-    ],
-    [
-        'private',
-        [
-            'access=private|no|permit|members|residents|employees|staff|students|military',
-            'access=customers !amenity !shop !fee tourism!=museum|gallery|zoo|aquarium|theme_park|viewpoint !sport',
-            'garden:type=private|residential',
-            'fast_food=cafeteria access!=yes|public|permissive|customers',
-            'delivery=only',
-            'drive_through=only',
-            'membership=required',
-            'public=no',
-            'private',
-        ],
-    ],
+const STOPPED = `${PAST_STATES.join('|')}|inactive|defunct|non_operational|permanently_closed|temporarily_closed`;
+const isTaggedClosed = matcherFor([
+    ...PAST_STATES,
+    ...['status', 'state', 'operational_status'].map((key) => `${key}=${STOPPED}`),
+    'construction=yes',
+    'proposed=yes',
+    'shop=vacant',
+]);
+const isTaggedPrivate = matcherFor([
+    'access=private|no|permit|members|residents|employees|staff|students|military',
+    'access=customers !amenity !shop !sport !fee tourism!=museum|gallery|zoo|aquarium|theme_park|viewpoint',
+    'garden:type=private|residential',
+    'fast_food=cafeteria access!=yes|public|permissive|customers',
+    'delivery=only',
+    'drive_through=only',
+    'membership=required',
+    'public=no',
+    'private',
 ]);
 
 const isNotice = (word) => ONLY_A_NOTICE.test(fold(word));
@@ -94,7 +89,8 @@ const remarkBars = (remark) => [REMARK_NOTICE, FOR_INSIDERS].some((pattern) => p
 export function isShut(tags, today) {
     const hoursRemark = tags.opening_hours?.replaceAll('"', '');
     return Boolean(
-        TAGGED.first(tags) ||
+        isTaggedClosed(tags) ||
+        isTaggedPrivate(tags) ||
         isRetired(tags) ||
         hasEnded(tags, today) ||
         dateIn(tags.opening_date) > today ||

@@ -1,10 +1,9 @@
 // Puts the answers to scan.js's requests together: positions into ways, and ways into relations.
 import { join } from 'node:path';
-import { eachRow, partitionOf, readSpill, writeSpill } from '../spill.js';
-import { writeFeatures } from './features.js';
+import { SpillWriter, eachRow, partitionOf, readSpill } from '../spill.js';
+import { FeatureWriter } from './features.js';
 import { ROLES } from './roles.js';
 import { MEMBER } from './scan.js';
-import { shapeOf } from './shape.js';
 
 export function traceWays({ folder, part: run }) {
     const eachWay = (visit) => eachRow(join(folder, 'ways', `${run.index}`), { from: 0 }, visit);
@@ -18,15 +17,14 @@ export function traceWays({ folder, part: run }) {
         }
     }
 
-    const trace = (addFeature, addMember) =>
-        eachWay(([role, first, end, relationId, wayId], note) => {
-            const line = points.subarray(2 * first, 2 * end);
-            if (role !== MEMBER) return addFeature(ROLES[role], shapeOf([line], true), note);
-            addMember(partitionOf(relationId), [relationId, wayId, line.length, ...line]);
-        });
-    return writeFeatures(folder, (addFeature) =>
-        writeSpill(join(folder, 'members'), (addMember) => trace(addFeature, addMember)),
-    );
+    const [features, members] = [new FeatureWriter(folder), new SpillWriter(folder, 'members')];
+    eachWay(([role, first, end, relationId, wayId], note) => {
+        const line = points.subarray(2 * first, 2 * end);
+        if (role === MEMBER) members.add(partitionOf(relationId), [relationId, wayId, line.length, ...line]);
+        else features.addLines(ROLES[role], [line], true, note);
+    });
+    members.close();
+    return { tiles: features.close() };
 }
 
 export function traceRelations({ folder, part: batch }) {
@@ -38,10 +36,10 @@ export function traceRelations({ folder, part: batch }) {
             linesByRelation.get(relationId).set(wayId, numbers.subarray(at, (at += length)));
         }
     }
-    return writeFeatures(folder, (addFeature) =>
-        eachRow(join(folder, 'relations'), batch, ([id, role, outlineWayCount], note) => {
-            const lines = [...(linesByRelation.get(id)?.values() ?? [])];
-            addFeature(ROLES[role], shapeOf(lines, lines.length === outlineWayCount), note);
-        }),
-    );
+    const features = new FeatureWriter(folder);
+    eachRow(join(folder, 'relations'), batch, ([id, role, outlineWayCount], note) => {
+        const lines = [...(linesByRelation.get(id)?.values() ?? [])];
+        features.addLines(ROLES[role], lines, lines.length === outlineWayCount, note);
+    });
+    return { tiles: features.close() };
 }

@@ -87,6 +87,6 @@ export class Wording {
     }
 
     has(topic) {
-        return PATTERNS.get(topic).test((this.words ??= spacedWords(this.texts.join(' '))));
+        return PATTERNS.get(topic).test((this.words ??= spacedWords(this.texts.join(' ').trimEnd())));
     }
 }
