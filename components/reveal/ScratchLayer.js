@@ -1,5 +1,5 @@
 import Pointer from 'lucide-react-native/icons/pointer';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clearedShare, FOIL_SIZE, freshFoil, REVEAL_SHARE, scratchFoil } from '../../rules/foil.js';
@@ -9,14 +9,13 @@ import assistivePress from '../../utils/assistivePress.js';
 import AppText from '../AppText.js';
 import Foil from './Foil.js';
 
-/** Each finger draws its own stroke, across a layer that is `side` points wide. A tap draws none. */
-function createScratchGesture(side, onStroke) {
+/** Each finger draws its own stroke. A tap draws none. */
+function createScratchGesture(onStroke) {
     const fingers = new Map();
-    const onFoil = ({ x, y }) => ({ x: (x * FOIL_SIZE) / side, y: (y * FOIL_SIZE) / side });
-    const place = (touch) => fingers.set(touch.id, onFoil(touch));
+    const place = (touch) => fingers.set(touch.id, touch);
 
     function move(touch) {
-        onStroke(fingers.get(touch.id) ?? onFoil(touch), onFoil(touch));
+        onStroke({ from: fingers.get(touch.id) ?? touch, to: touch });
         place(touch);
     }
 
@@ -28,13 +27,12 @@ function createScratchGesture(side, onStroke) {
         .onTouchesMove(({ changedTouches }) => changedTouches.forEach(move));
 }
 
-/** Covers its square parent, and calls `onCleared` once enough has been scratched off. */
+/** Covers its parent, a square of this `side`, and calls `onCleared` once enough has been scratched off. */
 export default function ScratchLayer({ side, onCleared }) {
-    const [foil, setFoil] = useState(freshFoil);
-    const gesture = useMemo(
-        () => createScratchGesture(side, (from, to) => setFoil((before) => scratchFoil(before, from, to))),
-        [side],
-    );
+    const onFoil = ({ x, y }) => ({ x: (x * FOIL_SIZE) / side, y: (y * FOIL_SIZE) / side });
+    const afterStroke = (before, { from, to }) => scratchFoil(before, onFoil(from), onFoil(to));
+    const [foil, scratch] = useReducer(afterStroke, null, freshFoil);
+    const [gesture] = useState(() => createScratchGesture(scratch));
     const share = clearedShare(foil);
     const isCleared = share >= REVEAL_SHARE;
 

@@ -19,7 +19,7 @@ test('a double tap on the bin does not confirm the delete', async ({ arrive }) =
     await player.install(storedGames(8));
     await player.press('open-history');
     await player.wait(400);
-    const bins = player.page.getByRole('button', { name: /^Delete / });
+    const bins = player.id('delete-game');
     await player.tap(bins.first());
     const confirm = await player.id('confirm').boundingBox();
     await player.press('cancel');

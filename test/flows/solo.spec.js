@@ -29,7 +29,7 @@ test('a newcomer goes from Feed Me to a winner and the bracket as played', async
 test('check 2: Night Moves is locked at 15:30, and playable once the clock is set to 16:00', async ({ arrive }) => {
     const player = await arrive({ frozenAt: todayAt('15:30') });
     await expect(player.id('category-night_moves')).toBeDisabled();
-    await expect(player.id('category-night_moves')).toContainText('Unlocks at 4 PM');
+    await expect(player.id('category-night_moves')).toContainText('Unlocks at 16:00');
 
     await player.page.clock.setSystemTime(todayAt('16:00'));
     await player.wait(1000);
@@ -68,7 +68,8 @@ test('check 6: a teaser that would give the name away falls back', async ({ atFi
     const [harmless] = await (await atFirstPair({ at: QUIET_HARBOR })).teasers();
     const [revealing] = await (await atFirstPair({ at: HARBOR })).teasers();
 
-    expect(harmless).toMatch(/harbor/);
+    expect(harmless).toMatch(/harbor/i);
+    expect(revealing).not.toMatch(/harbor/i);
     expect(CATEGORY_HOOKS.feed_me.filter((hook) => revealing.endsWith(hook))).toHaveLength(1);
 });
 
