@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
         borderWidth: 3,
         borderColor: palette.accent,
         borderRadius: FOCUS_RADIUS,
-        backgroundColor: palette.text,
+        backgroundColor: palette.card,
         boxShadow: `0 0 14px ${palette.accent}`,
     },
 });

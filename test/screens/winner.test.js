@@ -33,7 +33,7 @@ test('a winner from History says what it is, and dates its distance', async () =
     expect(chips()).toHaveTextContent(/^100 m away on .*202[56]$/);
     expect(screen.getByTestId('opening-hours')).toHaveTextContent(/Sat–Sun/);
     expect(screen.getAllByTestId('pick-time')).toHaveLength(7);
-    expect(screen.getAllByTestId('other-place')[0]).toHaveTextContent(/Fixture Diner 2Runner-up · Ramen restaurant$/);
+    expect(screen.getAllByTestId('other-place')[0]).toHaveTextContent(/Fixture Diner 2Runner-up · Ramen$/);
 });
 
 test('only the reactions that were earned are listed', async () => {
