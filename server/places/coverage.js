@@ -14,7 +14,7 @@ const TOWNS_TRIED = 15;
 const IN_TOWN_M = 3000;
 // A town this close to a larger one with places counts as its suburb.
 const SUBURB_M = 25_000;
-const TOWNS_BETWEEN_PAUSES = 4000;
+const TOWNS_BETWEEN_PAUSES = 1000;
 
 const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
 

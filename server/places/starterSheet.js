@@ -44,6 +44,8 @@ export function numbersIn(row) {
     return numbers;
 }
 
+const tidy = (cell) => cell.normalize().replace(/\s+/g, ' ').trim();
+
 /** Calls `onRow` with each row of a starter file, by column name. Any error is given the file and the line. */
 export function readSheet(path, onRow) {
     let line = 1;
@@ -53,8 +55,7 @@ export function readSheet(path, onRow) {
             // No column's name holds any of these, so the first is the one that the spreadsheet chose.
             delimiter: /[,;\t]/.exec(text)?.[0],
             record_delimiter: ['\r\n', '\n', '\r'],
-            columns: readHeader,
-            cast: (cell) => cell.normalize().replace(/\s+/g, ' ').trim(),
+            columns: (cells) => readHeader(cells.map(tidy)),
             info: true,
             trim: true,
             relax_column_count_less: true,
@@ -63,7 +64,7 @@ export function readSheet(path, onRow) {
         });
         for (const { record, info } of rows) {
             line = info.lines;
-            onRow(record);
+            onRow(Object.fromEntries(Object.entries(record).map(([column, cell]) => [column, tidy(cell)])));
         }
     } catch (cause) {
         throw new Error(`${path}, line ${cause.lines ?? line}: ${cause.message}`, { cause });
