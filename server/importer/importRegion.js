@@ -13,7 +13,7 @@ const MAX_THREADS = 4;
 // A thread takes as long to start as this much takes to import.
 const BYTES_A_THREAD = 2 * 2 ** 20;
 // Of the time that an import takes. The reader has the rest.
-const SHARES = { merge: 0.09, link: 0.03, finish: 0.06 };
+const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
 
 /** Takes a reader's records, whatever their source, through duplicates and chains to the region's writer. */
 async function refine(pool, scratch, writer) {

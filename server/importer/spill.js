@@ -7,9 +7,9 @@ import { addTo } from './addTo.js';
 import Column from './Column.js';
 
 const FILE_BYTES = 16 * 2 ** 20;
-const BATCH_BYTES = 8 * 2 ** 20;
+const [MIN_BATCH_BYTES, MAX_BATCH_BYTES] = [2 ** 19, 8 * 2 ** 20];
 const LEAST_BATCHES = 32;
-const HASHED_PARTITIONS = 16381;
+const HASHED_PARTITIONS = 8191;
 const NEWLINE = 0x0a;
 const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
 // A file is its count of partitions, where each one's numbers and text start, all the numbers, and all the text.
@@ -113,7 +113,7 @@ function linesOf(bytes) {
     const lines = [];
     for (let start = 0; start < bytes.length;) {
         const end = bytes[start] === NEWLINE ? start : bytes.indexOf(NEWLINE, start);
-        lines.push(bytes.toString('utf8', start, end));
+        lines.push(end === start ? '' : bytes.toString('utf8', start, end));
         start = end + 1;
     }
     return lines;
@@ -146,7 +146,7 @@ export function batchesOf(folder) {
             sizes[at / 2 - 1] += index[at] - index[at - 2] + index[at + 1] - index[at - 1];
         }
     }
-    const most = Math.min(BATCH_BYTES, sizes.reduce((sum, size) => sum + size) / LEAST_BATCHES);
+    const most = Math.min(MAX_BATCH_BYTES, MIN_BATCH_BYTES + sizes.reduce((sum, size) => sum + size) / LEAST_BATCHES);
     const batches = [];
     sizes.forEach((size, partition) => {
         if (size === 0) return;

@@ -7,7 +7,7 @@ const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'speci
 const BEFORE_1800 = /^\D*(1[0-7]\d\d|\d{3}|C\d|C1[0-8])\b/;
 const [KNOWN_ABROAD_FROM_LANGUAGES, FAMOUS_FROM_LANGUAGES] = [4, 7];
 const [HIGHLAND_FROM_M, ALPINE_FROM_M] = [1000, 2000];
-const [TINY_UNDER_M, SMALL_UNDER_M, LARGE_FROM_M, VAST_FROM_M] = [40, 200, 600, 25000];
+const [TINY_UNDER_M, SMALL_UNDER_M, LARGE_FROM_M, VAST_FROM_M] = [40, 300, 600, 25000];
 const HIGH_FROM_LEVEL = 10;
 
 const takesBookings = matcherFor(['reservation']);
@@ -40,6 +40,7 @@ export default class Clues {
     #neighbours;
     #street;
     #water;
+    #within;
 
     constructor(tags, shape, surroundings) {
         this.tags = tags;
@@ -127,7 +128,7 @@ export default class Clues {
     }
 
     get within() {
-        return this.areas.length > 0 && new Set(this.areas.map(({ role }) => role.id));
+        return this.areas.length > 0 && (this.#within ??= new Set(this.areas.map(({ role }) => role.id)));
     }
 
     get faces() {

@@ -3,6 +3,7 @@ import { PhoneNumber, isSupportedCountry, parsePhoneNumberFromString } from 'lib
 // A semicolon or a space can be part of an address, so it ends one only where another begins.
 const NEXT_ADDRESS =
     /[\s;,|]+(?=https?:\/\/|www\.)|[\s;]+(?=[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.(?!pdf|html?|php)\p{L}{2,}(?:$|[\s;/]))|;\s|;$/iu;
+const MAX_ADDRESS_LENGTH = 2000;
 const DIALLED = /^(?:tel[.:]*\s*)?(\(?\+?[\d ()./-]+)/i;
 const NOT_DIALLED = /[^+\d/]/g;
 const WITH_COUNTRY_CODE = /^\+\d{8,12}$/;
@@ -13,7 +14,13 @@ const [LEAST_DIGITS, USUAL_DIGITS] = [6, 11];
 export function websiteOf(tags) {
     const [text] = (tags.website || tags['contact:website'] || tags.url)?.trim().split(NEXT_ADDRESS, 1) ?? [];
     const url = text && URL.parse(/^[a-z]+:/i.test(text) ? text : `http://${text}`);
-    return url && /^https?:$/.test(url.protocol) && url.hostname.includes('.') && !url.username ? url.href : undefined;
+    return url &&
+        /^https?:$/.test(url.protocol) &&
+        url.hostname.includes('.') &&
+        !url.username &&
+        url.href.length <= MAX_ADDRESS_LENGTH
+        ? url.href
+        : undefined;
 }
 
 function parse(text, country) {

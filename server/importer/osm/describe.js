@@ -30,7 +30,7 @@ function providerIdOf({ type, id }, { name, lat, lng }) {
     return `osm:${type}/${number}`;
 }
 
-/** A place inside an area with a gate takes that area's fee, and its hours unless it has shorter ones of its own. */
+/** A place inside an area with a gate takes that area's fee, and its hours unless it has its own. */
 function behindGates(tags, kind, areas) {
     const gates = areas.filter(({ role }) => role.id === 'gated').map((area) => entityOf(area).tags);
     if (gates.length === 0) return tags;
@@ -67,7 +67,7 @@ function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }
     const kind = KINDS[record.types[0]];
     const town = nearestTown(shape);
     const isNearBorder = () => statesAround(shape).some((state) => !state.startsWith(town.country));
-    record.types.push(...traitsOf(kind.id, tags, clues));
+    record.types.push(...traitsOf(kind, tags, clues));
     record.address = oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(shape)));
     record.town = town.name;
     record.categories = kind.categories;

@@ -1,23 +1,39 @@
 // What makes a place itself. A tag counts only where it is about the place, and not the building that the place is in.
+import { kindOf } from '../../../rules/kinds.js';
 import { peopleIn } from './names.js';
-import { Table } from './selectors.js';
+import { Table, matcherFor } from './selectors.js';
 import { areaM2Of } from './shape.js';
 import { ARTWORK_SELECTORS, GROUNDS_SELECTORS, SPOT_SELECTORS, TRAIT_SELECTORS } from './traitSelectors.js';
 
-const kinds = (list) => new Set(list.split(/\s+/));
+const isGreenOrBlue = matcherFor([
+    'leisure=park|garden|common|nature_reserve',
+    'boundary=national_park',
+    'natural=wood|beach',
+    'landuse=forest|cemetery',
+    'amenity=grave_yard',
+    'water=lake',
+    'tourism=zoo',
+]);
+const isWalkedOn = matcherFor(['place=square', 'highway', 'man_made=pier|bridge', 'leisure=marina']);
+const isCrafted = matcherFor([
+    'tourism=artwork',
+    'amenity=fountain|clock',
+    'historic=monument|memorial !building',
+    'man_made=obelisk',
+]);
+const isVisitedForItsWalls = matcherFor(['amenity=place_of_worship', 'historic=castle|house|manor !amenity']);
+const standsUp = matcherFor([
+    'building',
+    'man_made',
+    'historic',
+    'attraction',
+    'natural=tree|rock|stone',
+    'waterway=waterfall',
+]);
+const liesHigh = matcherFor(['tourism=viewpoint|picnic_site !building', 'natural=peak|hill', 'water=lake']);
 
-const GROUNDS =
-    kinds(`park garden botanical_garden community_garden nature_reserve forest beach lake cemetery square zoo
-    city_farm picnic_spot promenade trail pier marina bridge stairway`);
-const MEASURED_GROUNDS = kinds(
-    'park garden botanical_garden community_garden nature_reserve forest beach lake cemetery zoo',
-);
-const CRAFTED = kinds('mural art_installation statue sculpture fountain monument obelisk clock');
-const BUILDINGS =
-    kinds(`palace castle historic_house cathedral church mosque synagogue shrine temple tower lighthouse windmill
-    watermill folly ferris_wheel landmark historic_ship ruins`);
-const TALL_BY_NATURE = kinds('waterfall famous_tree odd_rock');
-const UP_HIGH = kinds('viewpoint hill lake picnic_spot');
+const isOutdoors = (kind) => kind.setting === 'outdoor' && !kind.isVenue;
+const isGrounds = (kind, tags) => isOutdoors(kind) && (isGreenOrBlue(tags) || isWalkedOn(tags));
 
 const EXACT_DATE = /^(\d{4})(-\d\d){0,2}$/;
 const LENGTH = /^(\d+(?:\.\d+|,\d\d?)?) ?(m|ft|')?$/;
@@ -32,7 +48,11 @@ const CRAFTED_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS, ARTWORK_SELEC
 const SPOT_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS);
 
 export function traitsOf(kind, tags, clues) {
-    const table = GROUNDS.has(kind) ? GROUNDS_TRAITS : CRAFTED.has(kind) ? CRAFTED_TRAITS : SPOT_TRAITS;
+    const table = isGrounds(kind, tags)
+        ? GROUNDS_TRAITS
+        : isOutdoors(kind) && isCrafted(tags)
+          ? CRAFTED_TRAITS
+          : SPOT_TRAITS;
     const traits = new Set(table.all(tags, clues));
     if (traits.has('has:lake')) traits.delete('beside:lake');
     return [...clues.cuisines.map(({ id }) => `cuisine:${id}`), ...traits];
@@ -50,25 +70,19 @@ function metresIn(text, most) {
     return metres > 0 && metres <= most ? Number(metres.toFixed(1)) : undefined;
 }
 
-function makerOf(kind, tags) {
-    if (CRAFTED.has(kind)) return peopleIn(tags, 'artist_name') ?? peopleIn(tags, 'sculptor');
-    return BUILDINGS.has(kind) || GROUNDS.has(kind) ? peopleIn(tags, 'architect') : undefined;
-}
-
 /** Gives a record its age, size and maker. */
 export function addFigures(record, tags, shape, thisYear) {
-    const [kind] = record.types;
-    const isStructure = BUILDINGS.has(kind) || CRAFTED.has(kind);
-    const isTenant =
-        !isStructure &&
-        !GROUNDS.has(kind) &&
-        (tags.building || tags['building:part'] || tags.heritage || tags.historic);
-    record.foundedYear =
-        (isTenant ? undefined : yearIn(tags.start_date, thisYear)) ?? yearIn(tags.established, thisYear);
-    record.areaM2 = (MEASURED_GROUNDS.has(kind) && Math.round(areaM2Of(shape))) || undefined;
-    record.heightM = isStructure || TALL_BY_NATURE.has(kind) ? metresIn(tags.height, TALLEST_M) : undefined;
-    record.elevationM = UP_HIGH.has(kind) ? metresIn(tags.ele, HIGHEST_M) : undefined;
-    record.maker = makerOf(kind, tags);
+    const kind = kindOf(record);
+    const isTheStructure = isOutdoors(kind) || (!kind.isVenue && !kind.isShop && isVisitedForItsWalls(tags));
+    const isTenant = !isTheStructure && (tags.building || tags['building:part'] || tags.heritage || tags.historic);
+    record.foundedYear = yearIn(tags.established ?? (isTenant ? undefined : tags.start_date), thisYear);
+    if (!isTheStructure) return;
+
+    record.maker = peopleIn(tags, isCrafted(tags) ? 'artist_name' : 'architect');
+    if (isGreenOrBlue(tags)) record.areaM2 = Math.round(areaM2Of(shape)) || undefined;
+    if (liesHigh(tags)) record.elevationM = metresIn(tags.ele, HIGHEST_M);
+    if (!isGrounds(kind, tags) && (isCrafted(tags) || standsUp(tags)))
+        record.heightM = metresIn(tags.height, TALLEST_M);
 }
 
 /** The last year in which a mapper checked or edited it. */

@@ -133,7 +133,7 @@ export const KIND_SELECTORS = {
     trail: ['highway=path|footway tourism=attraction'],
     promenade: [
         'highway=pedestrian|footway @says=promenade @notable',
-        'highway=pedestrian|footway !footway !tunnel @size=medium|large @says=promenade @beside=harbor|sea|river|canal|lake',
+        'highway=pedestrian|footway !footway !tunnel @size!=tiny @says=promenade @beside=harbor|sea|river|canal|lake',
         'highway=pedestrian !bridge !tunnel @size=medium|large @says!=square @beside=harbor|sea|lake',
     ],
     picnic_spot: ['tourism=picnic_site'],

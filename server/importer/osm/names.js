@@ -44,7 +44,7 @@ export function latinNameOf(name, tags) {
 /** The one or two people that a tag names, in Latin letters. A longer list has no one maker. */
 export function peopleIn(tags, key) {
     const people = listed(tags[`${key}:en`] ?? tags[key]).filter(
-        (name) => !/^(unknown|anonymous|yes|no)$|\?/i.test(name),
+        (name) => !/^(unknown|anonymous|yes|no)$|[?\d]/i.test(name),
     );
     return people.length === 1 || people.length === 2 ? spelledOut(people.join(' and ')) : undefined;
 }

@@ -9,7 +9,7 @@ import { NODE, RELATION, WAY } from './Group.js';
 import { OUT_OF_ORDER, directoryOf, presumedSpans, splitIntoRuns } from './runs.js';
 
 // Of the time that a whole import takes.
-const SHARES = { survey: 0.03, relations: 0.02, ways: 0.15, nodes: 0.19, trace: 0.07, describe: 0.34 };
+const SHARES = { survey: 0.01, relations: 0.02, ways: 0.13, nodes: 0.19, trace: 0.05, describe: 0.42 };
 // An extract without dates gives 1970.
 const EARLIEST_SECONDS = Date.UTC(2004) / 1000;
 

@@ -4,7 +4,7 @@ import { lowerBound } from '../../places/lists.js';
 import { NODE, RELATION, WAY, groupsIn } from './Group.js';
 import { contentOf } from './extractFile.js';
 
-const LEAST_RUNS = 48;
+const LEAST_RUNS = 40;
 const [MAX_RUN_BYTES, MAX_RUN_BLOCKS] = [12 * 2 ** 20, 192];
 
 export const OUT_OF_ORDER = 'The extract is not sorted.';

@@ -1,12 +1,16 @@
 // A selector is terms that must all hold: `key`, `!key`, `key=a|b` or `key!=a|b`. A key that starts with @ names a clue,
 // which is true or false, or else anything that `has` values.
 import { memoize } from '../../memoize.js';
-import { addTo } from '../addTo.js';
 
 const CACHED_VALUES = 5000;
 const TERM = /^(!?)(@?)([^=!]+)(?:(!?)=(.+))?$/;
+const ONE_PLAIN_VALUE = /^[a-z][a-z_]*$/;
 const SAYS_NO = /^ ?no ?$/i;
+const NONE = [];
 const TOKENS = Symbol('tokens');
+
+/** A longer value than this cannot be a "no". */
+export const LONGEST_NO = 4;
 
 /** A tag's values as the tables spell them: "Fish and Chips; Tex-Mex" gives fish_and_chips and tex_mex. */
 export const valuesOf = memoize(CACHED_VALUES, (text = '') => {
@@ -30,15 +34,18 @@ export function tagsFrom(list) {
     const tags = Object.create(null);
     const tokens = (tags[TOKENS] = []);
     for (let at = 0; at < list.length; at += 2) {
-        const [key, text] = [list[at], list[at + 1]];
+        const key = list[at];
+        const text = list[at + 1];
         if (!text) continue;
         tags[key] = text;
         const known = vocabulary.get(key);
         if (!known) continue;
-        if (!SAYS_NO.test(text)) tokens.push(known.token);
+        if (text.length > LONGEST_NO || !SAYS_NO.test(text)) tokens.push(known.token);
         if (known.byValue.size === 0) continue;
-        for (const value of known.byValue.has(text) ? [text] : valuesOf(text))
-            tokens.push(known.byValue.get(value) ?? -1);
+        for (const value of ONE_PLAIN_VALUE.test(text) ? [text] : valuesOf(text)) {
+            const token = known.byValue.get(value);
+            if (token !== undefined) tokens.push(token);
+        }
     }
     return tags;
 }
@@ -53,14 +60,26 @@ function readTerm(term) {
     return { key, values, tokens, isNegated: Boolean(lacks || differs) };
 }
 
-function isFound({ key, values, tokens }, tags, clues) {
-    if (tokens) return tokens.some((token) => tags[TOKENS].includes(token));
-    const clue = clues[key];
-    return Boolean(clue) && (!values || values.some((value) => clue.has(value)));
+function hasAny(found, tokens) {
+    for (let at = 0; at < found.length; at++) if (tokens.includes(found[at])) return true;
+    return false;
+}
+
+function isTold(clue, values) {
+    if (!clue || !values) return Boolean(clue);
+    for (let at = 0; at < values.length; at++) if (clue.has(values[at])) return true;
+    return false;
+}
+
+function allHold(terms, found, clues) {
+    for (let at = 0; at < terms.length; at++) {
+        const { key, values, tokens, isNegated } = terms[at];
+        if ((tokens ? hasAny(found, tokens) : isTold(clues[key], values)) === isNegated) return false;
+    }
+    return true;
 }
 
 const termsOf = (selector) => selector.split(' ').map(readTerm);
-const allHold = (terms, tags, clues) => terms.every((term) => isFound(term, tags, clues) !== term.isNegated);
 
 /** A test of tags and their clues, which passes when any of the selectors does. */
 export function matcherFor(selectors) {
@@ -77,7 +96,7 @@ export class Table {
     keys = new Set();
     /** For each key that any term names, whether its 'value' is read or only its 'presence'. */
     reads = new Map();
-    #byToken = new Map();
+    #byToken = [];
     #byClue = [];
 
     constructor(rows) {
@@ -89,32 +108,34 @@ export class Table {
                 const [{ key, tokens }] = terms;
                 if (tokens) this.keys.add(key);
                 else this.#byClue.push({ answer, order, terms });
-                for (const token of tokens ?? []) addTo(this.#byToken, token, { answer, order, terms: terms.slice(1) });
+                for (const token of tokens ?? [])
+                    (this.#byToken[token] ??= []).push({ answer, order, terms: terms.slice(1) });
             }
         });
     }
 
-    #eachEntry(tags, visit) {
-        for (const token of tags[TOKENS]) this.#byToken.get(token)?.forEach(visit);
-        this.#byClue.forEach(visit);
+    /** The entries that match, one for each row, in order. Past `most` of them, later rows are not tried. */
+    #matches(tags, clues, most) {
+        const found = tags[TOKENS];
+        const matches = [];
+        for (let at = 0; at <= found.length; at++) {
+            for (const entry of (at < found.length ? this.#byToken[found[at]] : this.#byClue) ?? NONE) {
+                let place = 0;
+                while (place < matches.length && matches[place].order < entry.order) place++;
+                const isNew = place < most && (place === matches.length || matches[place].order !== entry.order);
+                if (isNew && allHold(entry.terms, found, clues)) matches.splice(place, 0, entry);
+            }
+        }
+        return matches;
     }
 
     /** The answer of the first row that matches. */
     first(tags, clues) {
-        let first;
-        this.#eachEntry(tags, (entry) => {
-            if (!(first?.order <= entry.order) && allHold(entry.terms, tags, clues)) first = entry;
-        });
-        return first?.answer;
+        return this.#matches(tags, clues, 1).at(0)?.answer;
     }
 
     /** The answer of every row that matches, in order. */
     all(tags, clues) {
-        const matches = [];
-        this.#eachEntry(tags, (entry) => {
-            const isNew = !matches.some(({ order }) => order === entry.order);
-            if (isNew && allHold(entry.terms, tags, clues)) matches.push(entry);
-        });
-        return matches.sort((a, b) => a.order - b.order).map(({ answer }) => answer);
+        return this.#matches(tags, clues, Infinity).map(({ answer }) => answer);
     }
 }

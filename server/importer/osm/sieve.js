@@ -1,12 +1,10 @@
 // Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag that a
 // role reads, so the tags of only the first of each sort are decoded and judged.
 import { ROLE_KEYS, roleReadsOf, rolesOf } from './roles.js';
-import { tagsFrom } from './selectors.js';
+import { LONGEST_NO, tagsFrom } from './selectors.js';
 
 // OpenStreetMap allows 255 characters. Only a hand-made file has more.
 const MAX_VALUE_LENGTH = 300;
-// Where a tag only has to be there, a longer value than this cannot be a "no".
-const LONGEST_NO = 4;
 const [UNREAD, READ_FOR_PRESENCE, READ_FOR_VALUE, STARTS_A_ROLE] = [1, 2, 3, 4];
 
 function readingOf(key) {
@@ -46,8 +44,7 @@ export function eachWithRole(group, visit) {
             const size = reading === READ_FOR_PRESENCE ? block.stringBytes(pairs[at + 1]) : 0;
             const isAnyValue = size > LONGEST_NO && size <= MAX_VALUE_LENGTH;
             const tag = pairs[at] * stringCount + (isAnyValue ? 0 : pairs[at + 1]);
-            if (!sort.narrower.has(tag)) sort.narrower.set(tag, { narrower: new Map(), roles: null });
-            sort = sort.narrower.get(tag);
+            sort = sort.narrower.get(tag) ?? sort.narrower.set(tag, { narrower: new Map(), roles: null }).get(tag);
         }
         return (sort.roles ??= rolesOf(tagsFrom(tagListAt(group, start))));
     }

@@ -96,7 +96,7 @@ export const GROUNDS_SELECTORS = {
     ...each('has', 'viewpoint picnic_tables animals bandstand benches lawns trees', (id) => [`@holds=${id}`]),
     lit: ['lit', '@holds=lamps lit!=no'],
     // A large park is more than the memorial in one corner of it.
-    solemn: ['@size=tiny|small @holds=memorial'],
+    solemn: ['@size=tiny|small @holds=memorial', 'leisure=garden @size=medium @holds=memorial'],
 };
 
 /** For a work of art, a fountain or a monument. */
