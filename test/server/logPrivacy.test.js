@@ -31,7 +31,9 @@ test('searches, games, refusals and 404s add nothing to the log', async (t) => {
     lobby.host.socket.send(lobby.host.playerId.repeat(20));
     await lobby.host.closed;
 
-    assert.equal((await api.stop()).output, `Whimbout backend listening at ${api.url}\n`);
+    const [serving, ...rest] = (await api.stop()).output.trimEnd().split('\n');
+    assert.match(serving, /^Serving 0 regions .* starter places\.$/);
+    assert.deepEqual(rest, [`Whimbout backend listening at ${api.url}`]);
 });
 
 test('a failure is logged by route and stack, without what its message or fields quote', async (t) => {
