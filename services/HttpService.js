@@ -1,4 +1,5 @@
 import axios from 'axios';
+import salvage from '../rules/salvage.js';
 
 // A search is large, and a weak signal needs time for it. A group's calls are smaller.
 const GET_TIMEOUT_MS = 20000;
@@ -23,16 +24,18 @@ export default function createHttpService(baseURL) {
         transitional: { silentJSONParsing: false },
     });
 
-    async function send(request) {
+    async function send(request, read = (data) => data) {
         const response = await client.request(request).catch((error) => {
             throw new BackendError(error);
         });
-        if (!response.data) throw new BackendError({ response, code: 'empty reply' });
-        return response.data;
+        const reply = read(response.data);
+        if (!reply) throw new BackendError({ response, code: 'unreadable reply' });
+        return reply;
     }
 
     return {
-        get: (url, params) => send({ url, params, timeout: GET_TIMEOUT_MS }),
+        /** Resolves to as much of the reply as fits `shape`. */
+        get: (url, params, shape) => send({ url, params, timeout: GET_TIMEOUT_MS }, (data) => salvage(shape, data)),
         post: (url, data, timeout = POST_TIMEOUT_MS) => send({ method: 'post', url, data, timeout }),
         openSocket: (url, params) => new WebSocket(client.getUri({ url, params }).replace(/^http/, 'ws')),
     };

@@ -1,7 +1,6 @@
 import { blurCoordinates } from '../rules/coordinates.js';
 import { blurPoint } from '../rules/geo.js';
-import salvage from '../rules/salvage.js';
-import { Place } from '../rules/shapes.js';
+import { CoverageReply, GeocodeReply, PlacesReply } from '../rules/replyShapes.js';
 
 const queryOf = (origin, category, mustHaves) => ({
     ...blurPoint(origin),
@@ -12,13 +11,13 @@ const queryOf = (origin, category, mustHaves) => ({
 export default function createPlacesService(http) {
     return {
         async nearby(origin, category, radius, mustHaves) {
-            const { places } = await http.get('/places', { ...queryOf(origin, category, mustHaves), radius });
-            return places.flatMap((place) => salvage(Place, place) ?? []);
+            const query = { ...queryOf(origin, category, mustHaves), radius };
+            return (await http.get('/places', query, PlacesReply)).places;
         },
 
-        coverage: (origin, category, mustHaves) => http.get('/coverage', queryOf(origin, category, mustHaves)),
+        coverage: (origin, category, mustHaves) =>
+            http.get('/coverage', queryOf(origin, category, mustHaves), CoverageReply),
 
-        /** Resolves to `{ towns }`, with a `hint` for the player when the text names no town at all. */
-        suggestTowns: (text) => http.get('/geocode', { q: blurCoordinates(text) }),
+        suggestTowns: (text) => http.get('/geocode', { q: blurCoordinates(text) }, GeocodeReply),
     };
 }
