@@ -36,14 +36,29 @@ export default function LocationScreen({ navigation, withoutPrecision }) {
     const { icon, hue, title, isFault, isApproximate } = situation;
 
     useEffect(() => {
-        if (isLocating || !(isFault || isApproximate)) return undefined;
+        if (isLocating || isTyping || !(isFault || isApproximate)) return undefined;
         // The player may be back from the settings. On Android a prompt is itself a return, so this one shows none.
         return clock.onResume(() => locator.locate(null));
-    }, [isLocating, isFault, isApproximate, clock, locator]);
+    }, [isLocating, isTyping, isFault, isApproximate, clock, locator]);
 
-    async function handleLocate() {
+    function handleType(typed) {
+        // A position that came late would take the screen from under the player's thumbs.
+        if (isLocating || situation.isListening) locator.stop();
+        setField({ text: typed, isTyping: typed.trim() !== '' });
+    }
+
+    function endTyping() {
         Keyboard.dismiss();
         setField({ text, isTyping: false });
+    }
+
+    function handleOpenSettings() {
+        endTyping();
+        handoff.openAppSettings();
+    }
+
+    async function handleLocate() {
+        endTyping();
         await locator.locate(isApproximate ? 'precision' : 'access');
         if (situation.again && situationOf(locator.getState()) === situation) overlay.toast(situation.again);
     }
@@ -51,7 +66,7 @@ export default function LocationScreen({ navigation, withoutPrecision }) {
     const subtitle = manualLocation ? `Set to ${townName(manualLocation)}` : 'Type a town or use your location';
     const header = <Header title="Where are you?" subtitle={subtitle} onBack={navigation.goBack} />;
     const action = situation.needsSettings
-        ? { label: 'Open settings', icon: Settings, onPress: handoff.openAppSettings, testID: 'open-app-settings' }
+        ? { label: 'Open settings', icon: Settings, onPress: handleOpenSettings, testID: 'open-app-settings' }
         : {
               label: isApproximate ? 'Use precise location' : 'Use my location',
               icon: LocateFixed,
@@ -80,7 +95,7 @@ export default function LocationScreen({ navigation, withoutPrecision }) {
                 enterKeyHint="go"
                 value={text}
                 maxLength={TOWN_QUERY_MAX}
-                onChangeText={(typed) => setField({ text: typed, isTyping: typed.trim() !== '' })}
+                onChangeText={handleType}
                 onSubmitEditing={() => !search.isSearching && search.towns[0] && locator.chooseTown(search.towns[0])}
                 testID="town-input"
             />

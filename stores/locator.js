@@ -45,6 +45,9 @@ export default function createLocator(settings, { location }) {
         /** Asks the device, and resolves at its first answer. A fix that is slow to come is still listened for. */
         locate,
 
+        /** Ends any wait for the device. */
+        stop,
+
         chooseTown(town) {
             settings.chooseTown(town);
             settleOn(town);

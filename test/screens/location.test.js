@@ -79,6 +79,35 @@ test('a town typed during a cold fix is played, and the GPS is let go', async ()
     expect(gps.remove).toHaveBeenCalled();
 });
 
+test('a position that comes while a town is being typed starts nothing until it is asked for', async () => {
+    const gps = startCold();
+    const { places } = await askForPosition();
+    await wait(4000);
+    await typeTown('fa');
+    await gps.deliver();
+    expect(places.nearby).not.toHaveBeenCalled();
+    expect(screen.getAllByTestId('town-suggestion')).toHaveLength(2);
+
+    Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+    await press('use-location');
+    expectLesson();
+});
+
+test('a return to a half-typed town keeps it, unless the player left for the settings', async () => {
+    setLocationPermission(BLOCKED);
+    const { places } = await askForPosition();
+    await typeTown('fa');
+    setLocationPermission(PRECISE);
+    await returnToApp();
+    expect(places.nearby).not.toHaveBeenCalled();
+
+    setLocationPermission(BLOCKED);
+    await press('open-app-settings');
+    setLocationPermission(PRECISE);
+    await returnToApp();
+    expectLesson();
+});
+
 test('the GPS is let go after two minutes, and when the player leaves', async () => {
     const gps = startCold();
     await askForPosition();
