@@ -20,7 +20,7 @@ export default function Header({ title, subtitle, titleVariant = 'title', onBack
                 <AppText variant={titleVariant} role="heading" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
                     {title}
                 </AppText>
-                {subtitle && (
+                {Boolean(subtitle) && (
                     <AppText variant="small" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
                         {subtitle}
                     </AppText>

@@ -9,14 +9,14 @@ import PlacePage from './place/PlacePage.js';
 export default function PlaceScreen({ navigation, route }) {
     const view = useGameView(route.params);
     const entrant = entrantOf(view.game, route.params.placeId);
-    const { id, card, place, placing, defeat } = entrant;
+    const { id, card, place, defeat } = entrant;
 
     return (
         <PlacePage
             key={id}
             entrant={entrant}
             view={view}
-            header={{ title: placing, onBack: navigation.goBack }}
+            onBack={navigation.goBack}
             onOpenPlace={(other) => navigation.setParams({ placeId: other.id })}
         >
             <Panel>

@@ -7,7 +7,6 @@ import PlaceSource from '../components/winner/PlaceSource.js';
 import ScorePanel from '../components/winner/ScorePanel.js';
 import useGameView from '../hooks/useGameView.js';
 import useStartGame from '../hooks/useStartGame.js';
-import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { winnerOf } from '../utils/gameSummary.js';
 import PlacePage from './place/PlacePage.js';
 
@@ -16,7 +15,6 @@ export default function WinnerScreen({ navigation, route }) {
     const { game, isNewBest } = route.params;
     const view = useGameView(route.params);
     const startGame = useStartGame();
-    const category = CATEGORY_LOOKS[game.category];
 
     const handleOpenPlace = ({ id }) => navigation.navigate('Place', { ...route.params, placeId: id });
 
@@ -26,7 +24,7 @@ export default function WinnerScreen({ navigation, route }) {
         else navigation.navigate('Join');
     }
 
-    const playAgain = category && (
+    const playAgain = game.category && (
         <Button label="Play again" icon={RotateCcw} look="quiet" onPress={handlePlayAgain} testID="play-again" />
     );
 
@@ -34,7 +32,7 @@ export default function WinnerScreen({ navigation, route }) {
         <PlacePage
             entrant={winnerOf(game)}
             view={view}
-            header={{ title: category ? `${category.name} winner` : 'Winner', onClose: navigation.goBack }}
+            onClose={navigation.goBack}
             action={playAgain}
             onOpenPlace={handleOpenPlace}
         >

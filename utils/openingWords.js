@@ -1,10 +1,13 @@
 import { DAY_MS } from '../rules/calendar.js';
 import { closesAt, openStatus } from '../rules/hours.js';
+import { kindOf } from '../rules/kinds.js';
 import { localHour } from '../rules/moment.js';
 import { isLikelyShut } from '../rules/usualHours.js';
 import { clockTime, phoneTime } from './time.js';
 
 const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
+
+const isGateless = (place) => place.setting === 'outdoor' && place.priceLevel === 0 && !kindOf(place).usualHours;
 
 /** A moment on the place's own clock. Null when its zone is not known, or the time alone would not say which day. */
 function timeThere(place, atMs, nowMs) {
@@ -35,7 +38,8 @@ export function openingWords({ place, card }, phoneMs) {
     if (isLikelyShut(place, phoneMs) && (card.usuallyShut || !place.hoursText)) {
         return { status: 'likelyShut', text: 'Usually shut now' };
     }
-    return place.hoursText === null ? { status, text: 'No hours listed' } : null;
+    if (place.hoursText !== null) return null;
+    return { status, text: isGateless(place) ? 'Outdoors' : 'No hours listed' };
 }
 
 /** A place's hours, with their times as the phone writes them. */

@@ -3,10 +3,11 @@ import { factLabels, labelOf } from '../../rules/facts.js';
 import { cardTint, palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
 import useRoom from '../../styles/useRoom.js';
-import { capitalised, dotted } from '../../utils/format.js';
+import { capitalised } from '../../utils/format.js';
 import { hasPoint } from '../../utils/placeLinks.js';
 import AppText from '../AppText.js';
 import Disc from '../Disc.js';
+import DottedText from '../DottedText.js';
 import HeroCard from '../HeroCard.js';
 import MapPreview from './MapPreview.js';
 import PlaceChips from './PlaceChips.js';
@@ -18,7 +19,7 @@ const FACTS_SHOWN = 3;
 /** An old game kept no kind, so its teaser has to say what the place is. */
 function whatItIs({ place, card }) {
     const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
-    return dotted([kind, capitalised(card.priceBand ?? ''), ...factLabels(place).slice(0, FACTS_SHOWN)]);
+    return [kind, capitalised(card.priceBand ?? ''), ...factLabels(place).slice(0, FACTS_SHOWN)];
 }
 
 export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
@@ -33,9 +34,12 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
                 <View style={styles.what}>
                     <Disc emoji={emoji} hue={cardTint(card)} size={44} />
                     <View style={styles.words}>
-                        <AppText variant="chip" color={palette.accentText} testID="place-facts">
-                            {whatItIs(entrant)}
-                        </AppText>
+                        <DottedText
+                            parts={whatItIs(entrant)}
+                            variant="chip"
+                            color={palette.accentText}
+                            testID="place-facts"
+                        />
                         <AppText variant="small" selectable testID="place-address">
                             {place.address ?? "Its address and hours weren't kept with this game."}
                         </AppText>

@@ -17,6 +17,7 @@ import useHandoff from '../../hooks/useHandoff.js';
 import useServices from '../../hooks/useServices.js';
 import useStores from '../../hooks/useStores.js';
 import { isHidden } from '../../rules/hiding.js';
+import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { palette } from '../../styles/palette.js';
 import { calendarDate } from '../../utils/format.js';
 import { shareText } from '../../utils/gameSummary.js';
@@ -25,8 +26,8 @@ import ReportSheet from './ReportSheet.js';
 
 const NARROW_UNDER = 375;
 
-/** What the winner's page and every other place's share. `header` goes to Header, and `action` sits beside Share. */
-export default function PlacePage({ entrant, view, header, action, onOpenPlace, children }) {
+/** What the winner's page and every other place's share. It takes `onBack` or `onClose`, and `action` sits beside Share. */
+export default function PlacePage({ entrant, view, action, onOpenPlace, onBack, onClose, children }) {
     const { place } = entrant;
     const { PlaceMap } = useServices();
     const { hidden } = useStores();
@@ -34,6 +35,7 @@ export default function PlacePage({ entrant, view, header, action, onOpenPlace, 
     const { width, fontScale } = useWindowDimensions();
     const [isReporting, setReporting] = useState(false);
     const isNarrow = width / fontScale < NARROW_UNDER;
+    const category = CATEGORY_LOOKS[view.game.category];
 
     const report = (
         <ChipButton
@@ -42,6 +44,16 @@ export default function PlacePage({ entrant, view, header, action, onOpenPlace, 
             hue={palette.accentText}
             onPress={() => setReporting(true)}
             testID="report-place"
+        />
+    );
+    const header = (
+        <Header
+            title={entrant.placing}
+            titleVariant={isNarrow ? 'chip' : 'button'}
+            subtitle={category && (isNarrow ? category.name : `${category.emoji} ${category.name}`)}
+            onBack={onBack}
+            onClose={onClose}
+            end={report}
         />
     );
     const footer = (
@@ -67,7 +79,7 @@ export default function PlacePage({ entrant, view, header, action, onOpenPlace, 
 
     return (
         <>
-            <Screen header={<Header titleVariant="label" end={report} {...header} />} footer={footer} hasFooterRule>
+            <Screen header={header} footer={footer} hasFooterRule>
                 {view.isPast && (
                     <AppText
                         variant="small"

@@ -54,6 +54,19 @@ test('unknown hours are never called open, and keep the warning of a kind that i
     assert.equal(wordsAt(23, doubtful, { usuallyShut: true }), 'Usually shut now');
 });
 
+test('a free open-air place has no hours to miss, and one with a gate or a roof does', () => {
+    const beach = { ...MUSEUM, types: ['beach'], setting: 'outdoor', priceLevel: 0 };
+    assert.deepEqual(openingWords({ place: beach, card: {} }, inTokyo(12)), { status: 'unknown', text: 'Outdoors' });
+
+    const gated = [
+        { types: ['park', 'ticketed'], priceLevel: null },
+        { types: ['lighthouse'], priceLevel: null },
+        { types: ['garden'] },
+        { types: ['mural'], setting: 'indoor' },
+    ];
+    for (const fields of gated) assert.equal(wordsAt(12, { ...beach, ...fields }), 'No hours listed');
+});
+
 test("a time of day, and a place's hours, follow the phone's 24-hour switch", () => {
     assert.deepEqual([16, 19.5].map(clockTime), ['16:00', '19:30']);
     setPhoneClock({ uses24hourClock: false });

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText.js';
+
+const DOT = '\u00A0·\u00A0';
+
+/** Those of `parts` that there are, with dots between. A line breaks inside a part only when that part fills it. */
+export default function DottedText({ parts, testID, ...textProps }) {
+    const shown = parts.filter(Boolean);
+
+    return (
+        <View accessible testID={testID} style={styles.line}>
+            {shown.map((part, at) => (
+                <AppText key={at} style={styles.part} {...textProps}>
+                    {at < shown.length - 1 ? part + DOT : part}
+                </AppText>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', flexWrap: 'wrap' },
+    part: { flexShrink: 1 },
+});
