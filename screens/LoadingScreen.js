@@ -20,6 +20,7 @@ import useSupport from '../hooks/useSupport.js';
 import { CATEGORY_IDS, isCategoryLocked, NIGHT_CLOSES_HOUR, NIGHT_OPENS_HOUR } from '../rules/categories.js';
 import { MUST_HAVES, mustHavesIn } from '../rules/mustHaves.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
+import { dotted } from '../utils/format.js';
 import { clockTime } from '../utils/time.js';
 
 export default function LoadingScreen({ navigation, machine }) {
@@ -95,11 +96,11 @@ export default function LoadingScreen({ navigation, machine }) {
         return <Button label="Try another town" icon={MapPin} look="quiet" onPress={machine.changeLocation} />;
     }
 
-    const subtitle = mustHavesIn(category, mustHaves).map((id) => MUST_HAVES[id].label);
+    const subtitle = dotted(mustHavesIn(category, mustHaves).map((id) => MUST_HAVES[id].label));
 
     return (
         <Screen
-            header={<Header title={name} subtitle={subtitle.join(' · ') || null} onClose={navigation.goBack} />}
+            header={<Header title={name} subtitle={subtitle} onClose={navigation.goBack} />}
             footer={step === 'shortfall' && renderWayOn(shortfall)}
         >
             {renderStep()}

@@ -1,6 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import User from 'lucide-react-native/icons/user';
 import { MAX_PLAYERS } from '../../rules/group.js';
+import { dotted } from '../../utils/format.js';
 import Row from '../Row.js';
 import SectionLabel from '../SectionLabel.js';
 
@@ -13,9 +14,7 @@ export default function Roster({ players, ownSeat }) {
                     key={seat}
                     icon={host ? Crown : User}
                     title={nickname}
-                    subtitle={[seat === ownSeat && 'You', host && 'Hosting', !connected && 'Away']
-                        .filter(Boolean)
-                        .join(' · ')}
+                    subtitle={dotted([seat === ownSeat && 'You', host && 'Hosting', !connected && 'Away'])}
                     testID="player"
                 />
             ))}
