@@ -14,11 +14,12 @@ import Row from './Row.js';
 const UNREADABLE = { icon: TriangleAlert, title: "This game can't be read", subtitle: 'Your other games are safe' };
 const UNFINISHED = { abandoned: 'Abandoned', playing: 'Result not saved' };
 
-function describe(game, onOpen) {
+function describe(game, isUnrevealed, onOpen) {
     const category = CATEGORY_LOOKS[game.category];
     const subtitle = dotted([category?.name, game.mode === 'group' && 'Group', calendarDate(game.startedAt)]);
     const picture = (emoji) => <Disc emoji={emoji ?? category?.emoji} hue={category?.hue} size={40} />;
     if (game.state !== 'done') return { start: picture(), title: UNFINISHED[game.state], subtitle };
+    if (isUnrevealed) return { start: picture(), title: 'Your winner is waiting', subtitle, onPress: onOpen };
 
     const { place, card } = winnerOf(game);
     const title = fullName(place);
@@ -32,12 +33,12 @@ function describe(game, onOpen) {
                 {game.gutScore}
             </AppText>
         ),
-        onPress: () => onOpen(game),
+        onPress: onOpen,
     };
 }
 
-export default function HistoryRow({ game, onOpen, onDelete }) {
-    const row = game ? describe(game, onOpen) : UNREADABLE;
+export default function HistoryRow({ game, isUnrevealed, onOpen, onDelete }) {
+    const row = game ? describe(game, isUnrevealed, onOpen) : UNREADABLE;
 
     return (
         <View style={styles.frame}>

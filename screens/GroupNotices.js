@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import GroupEnding from '../components/group/GroupEnding.js';
 import Notice from '../components/Notice.js';
@@ -9,7 +8,6 @@ import TextButton from '../components/TextButton.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
 import { isInGroup } from '../stores/groupStore.js';
-import { space } from '../styles/spacing.js';
 
 /** Home's part in a Group Session: it leads back to a group in hand, or says what became of one. */
 export default function GroupNotices() {
@@ -28,10 +26,9 @@ export default function GroupNotices() {
     useEffect(() => (ending && isFocused ? group.acknowledgeEnd : undefined), [ending, isFocused, group]);
 
     const isLost = Boolean(code) && !isInHand;
-    if (!ending && !isLost) return null;
 
     return (
-        <View style={styles.notices}>
+        <>
             {ending && <GroupEnding {...ending} onSupport={contactSupport} onDismiss={group.acknowledgeEnd} />}
             {isLost && (
                 <Notice icon={WifiOff} title={`Can't reach group ${code}`} text="Check your connection.">
@@ -39,10 +36,6 @@ export default function GroupNotices() {
                     <TextButton label="Leave" onPress={group.leave} />
                 </Notice>
             )}
-        </View>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    notices: { gap: space.tight, marginTop: space.gap, marginBottom: -space.tight },
-});

@@ -13,12 +13,14 @@ import StateView from '../components/StateView.js';
 import TextButton from '../components/TextButton.js';
 import useStores from '../hooks/useStores.js';
 import useSupport from '../hooks/useSupport.js';
+import useWaitingWinner from '../hooks/useWaitingWinner.js';
 import { counted } from '../utils/format.js';
 
 export default function HistoryScreen({ navigation }) {
     const { history } = useStores();
     const { status, rows, unread, error } = useStore(history);
     const contactSupport = useSupport();
+    const { unrevealedGame, openReveal } = useWaitingWinner();
     const [deletion, setDeletion] = useState(null);
     const count = rows.length + unread.length;
 
@@ -32,13 +34,19 @@ export default function HistoryScreen({ navigation }) {
         setDeletion(null);
     }
 
-    const renderRow = ({ item }) => (
-        <HistoryRow
-            game={item.game}
-            onOpen={(game) => navigation.navigate('Winner', { game, isFromHistory: true })}
-            onDelete={() => setDeletion({ title: 'Delete this game?', run: () => history.remove(item) })}
-        />
-    );
+    function renderRow({ item }) {
+        const { name, game } = item;
+        const isUnrevealed = name === unrevealedGame?.name;
+        return (
+            <HistoryRow
+                game={game}
+                isUnrevealed={isUnrevealed}
+                onOpen={isUnrevealed ? openReveal : () => navigation.navigate('Winner', { game, isFromHistory: true })}
+                onDelete={() => setDeletion({ title: 'Delete this game?', run: () => history.remove(item) })}
+            />
+        );
+    }
+
     const clearAll = (
         <TextButton
             label="Clear all"

@@ -15,15 +15,17 @@ import useNow from '../hooks/useNow.js';
 import useSettings from '../hooks/useSettings.js';
 import useStartGame from '../hooks/useStartGame.js';
 import useStores from '../hooks/useStores.js';
+import useWaitingWinner from '../hooks/useWaitingWinner.js';
 import { freeGamesLeft } from '../rules/access.js';
 import { livingStreak } from '../rules/streak.js';
 import GroupNotices from './GroupNotices.js';
 import LapseNotice from './LapseNotice.js';
 
 export default function HomeScreen({ navigation }) {
-    const { settings, progress, gameLog, locator } = useStores();
+    const { settings, progress, locator } = useStores();
     const { manualLocation, mustHaves } = useSettings();
-    const { usage, streak, bestScore, unrevealedGame } = useStore(progress);
+    const { usage, streak, bestScore } = useStore(progress);
+    const { unrevealedGame, openReveal } = useWaitingWinner();
     const isApproximate = useStore(locator, ({ origin }) => origin?.measuredFrom === 'approximate');
     const isLeavingTown = useStore(locator, ({ isLocating }) => isLocating && manualLocation !== null);
     const isPro = useIsPro();
@@ -33,11 +35,6 @@ export default function HomeScreen({ navigation }) {
     async function handleUseDevice() {
         await locator.locate();
         if (locator.getState().problem && navigation.isFocused()) navigation.navigate('Location');
-    }
-
-    async function handleWaitingWinner() {
-        const outcome = await gameLog.waitingOutcome();
-        if (outcome) navigation.navigate('Reveal', outcome);
     }
 
     const header = (
@@ -70,8 +67,6 @@ export default function HomeScreen({ navigation }) {
 
     return (
         <Screen header={header} footer={footer}>
-            <GroupNotices />
-            <LapseNotice />
             <OriginBar
                 town={manualLocation}
                 isApproximate={isApproximate}
@@ -85,7 +80,9 @@ export default function HomeScreen({ navigation }) {
                 streak={livingStreak(streak, now.date)}
                 bestScore={bestScore}
             />
-            {unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={handleWaitingWinner} />}
+            <GroupNotices />
+            <LapseNotice />
+            {unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={openReveal} />}
             <CategoryGrid now={now} town={manualLocation} onPress={(category) => startGame({ category })} />
         </Screen>
     );

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { recordNameOf } from '../../stores/gameRecord.js';
 import { detailedGame, guestGame, storedGame, storedOldGames, storedRow } from '../support/playedGames.js';
-import { lastOpenedLink, launch, playToWinner, press } from './phone.js';
+import { lastOpenedLink, launch, playToWinner, press, skipReveal } from './phone.js';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 const chips = () => screen.getByTestId('place-chips');
@@ -34,6 +34,19 @@ test('a winner from History says what it is, and dates its distance', async () =
     expect(screen.getByTestId('opening-hours')).toHaveTextContent(/Sat–Sun/);
     expect(screen.getAllByTestId('pick-time')).toHaveLength(7);
     expect(screen.getAllByTestId('other-place')[0]).toHaveTextContent(/Fixture Diner 2Runner-up · Ramen$/);
+});
+
+test('History keeps an unscratched winner secret, and leads to its scratch card', async () => {
+    const game = detailedGame();
+    const unrevealedGame = { name: recordNameOf(game), category: game.category };
+    await openFromHistory({ ...storedGame(game), ...storedRow('progress', { unrevealedGame }, 1) });
+    expect(screen.queryByText(/Fixture Diner/, HIDDEN_TOO)).toBeNull();
+
+    await skipReveal();
+    await press('back');
+    expect(screen.queryByTestId('waiting-winner')).toBeNull();
+    await press('open-history');
+    expect(screen.getByTestId('history-row')).toHaveTextContent(/Fixture Diner 1/);
 });
 
 test('only the reactions that were earned are listed', async () => {
