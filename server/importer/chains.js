@@ -25,8 +25,8 @@ const isBusiness = (kind) => kind.isVenue || kind.isShop || PASTIME_CHAINS.inclu
 const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
 
 /**
- * Puts a record in the chain that it declares: by its name or web page, or by the map's word that it `isBranch`, perhaps
- * of a `brand` with the Wikidata item `brandId`.
+ * Puts a record in the chain that it declares: by its name or web page, or by the map's word that it `isBranch`,
+ * perhaps of a `brand` with the Wikidata item `brandId`.
  */
 export function declareChain(record, { isBranch, brand, brandId, country }) {
     const { name, website } = record;
@@ -48,7 +48,9 @@ function leadingBrands(words, kind) {
     return kind.isVenue ? leads.slice(1) : leads;
 }
 
-/** What a business would have in common with another branch: a name, a brand, or a website named after its first word. */
+/**
+ * What a business would have in common with another branch: a name, a brand, or a website named after its first word.
+ */
 export function marksOf(record) {
     if (!isBusiness(kindOf(record))) return [];
     const { chain, website } = record;
@@ -76,7 +78,10 @@ function witnessesAmong(businesses) {
     return [...byTile.values()].flat();
 }
 
-/** Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be branches. */
+/**
+ * Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be
+ * branches.
+ */
 export function* chainsAmong(businesses, mark) {
     if (businesses.every(({ rank }) => rank >= BRAND)) return;
     const witnesses = mark.startsWith(BRAND_MARK) ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;

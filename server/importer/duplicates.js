@@ -25,7 +25,10 @@ function shareArticle(a, b) {
     return a.article && a.article === b.article && isOneKind && !a.chain && metresBetween(a, b) <= twinReachM(a);
 }
 
-/** For each record that shares a name or an article, searches among its namesakes. So a crowd of other names costs nothing. */
+/**
+ * For each record that shares a name or an article, searches among its namesakes. So a crowd of other names costs
+ * nothing.
+ */
 function indexNamesakes(records) {
     const byKey = new Map();
     for (const record of records) {

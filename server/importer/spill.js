@@ -1,5 +1,6 @@
-// A spill is a folder through which one stage of an import hands its rows to the next, so that no thread holds them all.
-// A row is some numbers and perhaps a line of text, filed under a partition. Any number of threads may write at once.
+// A spill is a folder through which one stage of an import hands its rows to the next, so that no thread holds them
+// all. A row is some numbers and perhaps a line of text, filed under a partition. Any number of threads may write at
+// once.
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, closeSync, mkdirSync, openSync, readSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';

@@ -26,7 +26,9 @@ export function middleOf(tile) {
     };
 }
 
-/** Calls `visit(tile, shift)` for each tile in reach of a point. `shift` takes a longitude to that tile's side of 180°. */
+/**
+ * Calls `visit(tile, shift)` for each tile in reach of a point. `shift` takes a longitude to that tile's side of 180°.
+ */
 export function eachTileNear({ lat, lng }, reachM, visit) {
     const up = reachM / METRES_PER_DEGREE;
     const across = up / narrowingAt(lat);

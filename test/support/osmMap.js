@@ -18,8 +18,8 @@ export function square(sideM, [east, north] = [0, 0]) {
 }
 
 /**
- * Draws a made-up map. Positions are `[east, north]` in metres from `origin`, where by default four of an import's tiles meet.
- * `layout` is for encodeOsmPbf.
+ * Draws a made-up map. Positions are `[east, north]` in metres from `origin`, where by default four of an import's
+ * tiles meet. `layout` is for encodeOsmPbf.
  */
 export function createMap(origin = { lat: 10, lng: 20 }, layout) {
     const entities = [];

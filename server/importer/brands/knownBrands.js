@@ -18,7 +18,9 @@ for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     for (const name of names) addTo(byName, keyOf(name), brand);
 }
 
-/** The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under this very name in the country. */
+/**
+ * The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under this very name in the country.
+ */
 export function knownBrand(id, name, country) {
     return (
         byId.get(id) ?? byName.get(keyOf(name))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))

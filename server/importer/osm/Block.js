@@ -7,7 +7,10 @@ const NANODEGREES = 1e9;
 /** No message of a block has a field number this high. */
 export const FIELD_COUNT = 11;
 
-/** Most of an extract is packed integers, and this loop reads them twice as fast as a call to pbf for each. Gives the count. */
+/**
+ * Most of an extract is packed integers, and this loop reads them twice as fast as a call to pbf for each. Gives the
+ * count.
+ */
 function unpack(bytes, start, end, values, isDifferences) {
     let count = 0;
     let sum = 0;

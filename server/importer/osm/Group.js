@@ -1,5 +1,5 @@
-// General parsers build an object for every node and way, which takes several times the CPU. A group keeps its entities in
-// columns, and decodes only what is asked for. Field numbers are from osmformat.proto.
+// General parsers build an object for every node and way, which takes several times the CPU. A group keeps its entities
+// in columns, and decodes only what is asked for. Field numbers are from osmformat.proto.
 import Column from '../Column.js';
 import Block, { FIELD_COUNT } from './Block.js';
 

@@ -20,7 +20,9 @@ function streetLine(street, number, country) {
     return COMMA_BEFORE_NUMBER.has(country) ? `${street}, ${number}` : `${street} ${number}`;
 }
 
-/** An address as it is written where the place is, or else what it is near. `town` is the nearest `{ name, country }`. */
+/**
+ * An address as it is written where the place is, or else what it is near. `town` is the nearest `{ name, country }`.
+ */
 export function addressOf(tags, town, findNearestStreet) {
     const part = (key) => tags[key]?.trim();
     const country = part('addr:country')?.toUpperCase() ?? town.country;

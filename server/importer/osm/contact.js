@@ -55,8 +55,8 @@ function firstNumber(groups, country) {
 }
 
 /**
- * The first number, without an extension or any character that a dialler would act on. It gains its country's code, unless
- * `isNearBorder()` leaves the country in doubt.
+ * The first number, without an extension or any character that a dialler would act on. It gains its country's code,
+ * unless `isNearBorder()` leaves the country in doubt.
  */
 export function phoneOf(tags, country, isNearBorder) {
     const text = tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile;

@@ -23,7 +23,9 @@ const isFree = matcherFor(['fee=no|free|donation|0']);
 
 const rounded = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
-/** Every hand-drawn file counts down from -1, and again each time it is saved. A name and a spot tell its places apart. */
+/**
+ * Every hand-drawn file counts down from -1, and again each time it is saved. A name and a spot tell its places apart.
+ */
 function providerIdOf({ type, id }, { name, lat, lng }) {
     const number =
         id > 0 ? id : -createHash('sha256').update(`${name} ${lat} ${lng}`).digest().readUIntBE(0, HASH_BYTES);
@@ -86,7 +88,10 @@ function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }
     return record;
 }
 
-/** The record of a feature: a place, or a closure for one that is gone or private. What was never worth dealing has none. */
+/**
+ * The record of a feature: a place, or a closure for one that is gone or private. What was never worth dealing has
+ * none.
+ */
 export function describe(feature, surroundings, context) {
     const entity = entityOf(feature);
     const recordOf = (tags, kind) => identify(entity, tags, kind, feature, context.thisYear);

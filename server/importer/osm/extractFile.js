@@ -2,7 +2,8 @@ import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import { constants, inflateSync } from 'node:zlib';
 import Pbf from 'pbf';
 
-// From fileformat.proto: each block is a 4-byte length, a header of that length, and a blob whose size the header gives.
+// From fileformat.proto: each block is a 4-byte length, a header of that length, and a blob whose size the header
+// gives.
 const LENGTH_BYTES = 4;
 const [TYPE_FIELD, DATA_SIZE_FIELD] = [1, 3];
 const [RAW_FIELD, RAW_SIZE_FIELD, ZLIB_FIELD] = [1, 2, 3];

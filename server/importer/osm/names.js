@@ -2,7 +2,8 @@ import anyAscii from 'any-ascii';
 import { fold } from '../../../rules/text.js';
 
 const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
-// Alphabets can be spelled out letter by letter. Kanji need a dictionary, and Arabic or Hebrew the vowels they leave out.
+// Alphabets can be spelled out letter by letter. Kanji need a dictionary, and Arabic or Hebrew the vowels they leave
+// out.
 const NOT_AN_ALPHABET =
     /(?![\p{sc=Latin}\p{sc=Common}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Georgian}\p{sc=Armenian}])\p{L}/u;
 export const NAME_KEY = /^(name(:[a-z]{2,3}([-_]\w+)?)?|int_name|official_name)$/;

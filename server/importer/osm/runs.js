@@ -1,5 +1,5 @@
-// A run is the stretch of an extract that a thread reads at one go. Its `spans` give, for each type of entity that it may
-// hold, the `[low, high]` of their ids. So any thread can tell which run to ask for a way or a node.
+// A run is the stretch of an extract that a thread reads at one go. Its `spans` give, for each type of entity that it
+// may hold, the `[low, high]` of their ids. So any thread can tell which run to ask for a way or a node.
 import { lowerBound } from '../../places/lists.js';
 import { NODE, RELATION, WAY, groupsIn } from './Group.js';
 import { contentOf } from './extractFile.js';
@@ -53,8 +53,9 @@ function checkSpan(ids, [low, high]) {
 }
 
 /**
- * Calls `visit(group, isLatest)` for a run's groups of one type, last first. "osmium merge" leaves the versions of an entity
- * side by side, oldest first, and `isLatest(at)` tells them apart. Throws OUT_OF_ORDER when the run's spans prove wrong.
+ * Calls `visit(group, isLatest)` for a run's groups of one type, last first. "osmium merge" leaves the versions of an
+ * entity side by side, oldest first, and `isLatest(at)` tells them apart. Throws OUT_OF_ORDER when the run's spans
+ * prove wrong.
  */
 export function eachGroup({ path, blocks, spans, next }, type, visit) {
     let nextId = next?.type === type ? next.id : NaN;
@@ -69,7 +70,10 @@ export function eachGroup({ path, blocks, spans, next }, type, visit) {
     }
 }
 
-/** Where the entities of one type lie: each run's index and span in the order of `lows`, with the highest id up to there. */
+/**
+ * Where the entities of one type lie: each run's index and span in the order of `lows`, with the highest id up to
+ * there.
+ */
 export function directoryOf(runs, type) {
     const holders = runs.filter(({ spans }) => spans[type]).sort((a, b) => a.spans[type][0] - b.spans[type][0]);
     const column = (valueOf) => Float64Array.from(holders, valueOf);

@@ -1,5 +1,5 @@
-// A selector is terms that must all hold: `key`, `!key`, `key=a|b` or `key!=a|b`. A key that starts with @ names a clue,
-// which is true or false, or else anything that `has` values.
+// A selector is terms that must all hold: `key`, `!key`, `key=a|b` or `key!=a|b`. A key that starts with @ names a
+// clue, which is true or false, or else anything that `has` values.
 import { memoize } from '../../memoize.js';
 
 const CACHED_VALUES = 5000;
@@ -90,7 +90,9 @@ export function matcherFor(selectors) {
 /** The selector as far as tags alone can tell, so it lets too many through. */
 export const withoutClues = (selector) => selector.replace(/ !?@\S+/g, '');
 
-/** Rows of `[answer, selectors]`. A selector is looked up by its first term, which should be its rarest and no negation. */
+/**
+ * Rows of `[answer, selectors]`. A selector is looked up by its first term, which should be its rarest and no negation.
+ */
 export class Table {
     /** The keys that those first terms name. */
     keys = new Set();

@@ -82,7 +82,9 @@ function pointOn(points, outline, lat, lng) {
 
 export const shapeOfPoint = (lat, lng) => ({ lat, lng, spanM: 0, outline: OPEN, points: [lng, lat] });
 
-/** The shape of some lines, which may or may not be all that a feature has. Null when none of them is in the extract. */
+/**
+ * The shape of some lines, which may or may not be all that a feature has. Null when none of them is in the extract.
+ */
 export function shapeOf(lines, hasEveryLine) {
     const present = lines.filter((line) => line.some((degrees) => !Number.isNaN(degrees)));
     if (present.length === 0) return null;

@@ -1,5 +1,5 @@
-// Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag that a
-// role reads, so the tags of only the first of each sort are decoded and judged.
+// Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag
+// that a role reads, so the tags of only the first of each sort are decoded and judged.
 import { ROLE_KEYS, roleReadsOf, rolesOf } from './roles.js';
 import { LONGEST_NO, tagsFrom } from './selectors.js';
 
