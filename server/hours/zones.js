@@ -2,7 +2,8 @@
 import { find, setCache } from 'geo-tz/all';
 import { LruMap } from 'toad-cache';
 
-const CACHED_TILES = 500;
+// A border tile takes about a third of a megabyte, and an import stays in one neighbourhood at a time.
+const CACHED_TILES = 50;
 
 setCache({ store: new LruMap(CACHED_TILES) });
 

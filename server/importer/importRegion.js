@@ -51,6 +51,8 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
         const counts = await refine(pool, scratch, writer);
         if (![counts.closed, ...Object.values(counts.byCategory)].some(Boolean))
             throw new Error('It holds no places that Whimbout can deal.');
+        // The writer needs the threads' memory to sort a large region's ids.
+        await pool.close();
         const saved = writer.finish({ name, dataDate, source, validators });
         onProgress(1);
         return { ...saved, counts };

@@ -28,10 +28,8 @@ export function nameWords(name) {
     return telling.map((word) => SPELLINGS.get(word) ?? word.replace(/(?<=..)['’]?s$/, ''));
 }
 
+/** Those of a name's words that do more than say what kind of place it is. */
 export const withoutKindWords = (words) => words.filter((word) => !KIND_WORDS.has(word));
-
-/** The words of a name that do more than say what kind of place it is. */
-export const ownWords = (name) => withoutKindWords(nameWords(name));
 
 const isVenue = (place) => kindOf(place).isVenue;
 const union = (...lists) => [...new Set(lists.flatMap((list) => list ?? []))];

@@ -5,7 +5,7 @@ import { SpillWriter, readSpill } from '../spill.js';
 
 const REQUEST_NUMBERS = 3;
 
-/** What ways have asked of one run: rows of a node's id, the asking run, and its slot there. */
+/** What ways have asked of one run: rows of a node's id, the asking run, and its number for that point. */
 export default class NodeRequests {
     #folder;
     #range;

@@ -66,6 +66,7 @@ export async function readExtract(extract, { pool, scratch, towns, today }) {
         }
         return pool.run('describeTiles', { folder, scratch, batch, townsByTile, today });
     });
+    await rm(folder, { recursive: true });
 
     const seconds = findsLatestEdit ? editSeconds : extract.dateSeconds;
     return { dataDate: seconds < EARLIEST_SECONDS ? undefined : new Date(seconds * 1000).toISOString() };

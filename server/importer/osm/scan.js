@@ -64,18 +64,18 @@ function relationsByWayIn(folder, run) {
     return relationsByWay;
 }
 
-/** Gives each node of a wanted way a slot, in which its position will come back. */
+/** Gives each node of a wanted way a number, under which its position will come back. */
 export function scanWays(job) {
     const { folder, part: run, directory } = job;
     const relationsByWay = relationsByWayIn(folder, run);
     const [ways, requests] = [new SpillWriter(folder, 'ways', `${run.index}`), new SpillWriter(folder, 'nodeRequests')];
-    let slot = 0;
+    let pointCount = 0;
 
     function requestNodes(ids, isOutlined) {
-        const [first, last] = [slot, ids.length - 1];
+        const [first, last] = [pointCount, ids.length - 1];
         const step = isOutlined ? 1 : Math.ceil(ids.length / SKETCH_NODES);
         for (let at = 0; at < last + step; at += step)
-            request(requests, directory, [ids[Math.min(at, last)], run.index, slot++]);
+            request(requests, directory, [ids[Math.min(at, last)], run.index, pointCount++]);
         return first;
     }
 
@@ -83,7 +83,8 @@ export function scanWays(job) {
         eachWithRole(group, (at, roles, start) => {
             if (!isLatest(at)) return;
             const first = requestNodes(group.partIdsAt(at), needsOutline(roles));
-            for (const role of roles) ways.add(0, [role.index, first, slot, 0, 0], noteFor(role, group, at, start));
+            for (const role of roles)
+                ways.add(0, [role.index, first, pointCount, 0, 0], noteFor(role, group, at, start));
         });
         group.ids.forEach((wayId, at) => {
             const relations = relationsByWay.get(wayId);
@@ -92,7 +93,7 @@ export function scanWays(job) {
                 group.partIdsAt(at),
                 relations.some(({ isOutlined }) => isOutlined),
             );
-            for (const { id } of relations) ways.add(0, [MEMBER, first, slot, id, wayId], '');
+            for (const { id } of relations) ways.add(0, [MEMBER, first, pointCount, id, wayId], '');
         });
     });
     ways.close();

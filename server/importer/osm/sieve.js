@@ -1,5 +1,5 @@
 // Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag
-// that a role reads, so the tags of only the first of each sort are decoded and judged.
+// that a role reads, so the tags of only the first of each pattern are decoded and judged.
 import { ROLE_KEYS, roleReadsOf, rolesOf } from './roles.js';
 import { LONGEST_NO, tagsFrom } from './selectors.js';
 
@@ -34,19 +34,20 @@ export function eachWithRole(group, visit) {
     const { block, pairs } = group;
     const stringCount = block.strings.length;
     const readings = new Uint8Array(stringCount);
-    const anySort = { narrower: new Map(), roles: null };
+    const anyPattern = { narrower: new Map(), roles: null };
 
     function rolesAt(start) {
-        let sort = anySort;
+        let pattern = anyPattern;
         for (let at = start; pairs[at] > 0; at += 2) {
             const reading = readings[pairs[at]];
             if (reading === UNREAD) continue;
             const size = reading === READ_FOR_PRESENCE ? block.stringBytes(pairs[at + 1]) : 0;
             const isAnyValue = size > LONGEST_NO && size <= MAX_VALUE_LENGTH;
             const tag = pairs[at] * stringCount + (isAnyValue ? 0 : pairs[at + 1]);
-            sort = sort.narrower.get(tag) ?? sort.narrower.set(tag, { narrower: new Map(), roles: null }).get(tag);
+            pattern =
+                pattern.narrower.get(tag) ?? pattern.narrower.set(tag, { narrower: new Map(), roles: null }).get(tag);
         }
-        return (sort.roles ??= rolesOf(tagsFrom(tagListAt(group, start))));
+        return (pattern.roles ??= rolesOf(tagsFrom(tagListAt(group, start))));
     }
 
     for (let at = 0, next = 0; next < pairs.length; at++, next++) {

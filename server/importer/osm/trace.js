@@ -7,9 +7,9 @@ import { MEMBER } from './scan.js';
 
 export function traceWays({ folder, part: run }) {
     const eachWay = (visit) => eachRow(join(folder, 'ways', `${run.index}`), { from: 0 }, visit);
-    let slotCount = 0;
-    eachWay((row) => (slotCount = Math.max(slotCount, row[2])));
-    const points = new Float64Array(2 * slotCount).fill(NaN);
+    let pointCount = 0;
+    eachWay((row) => (pointCount = Math.max(pointCount, row[2])));
+    const points = new Float64Array(2 * pointCount).fill(NaN);
     for (const { numbers } of readSpill(join(folder, 'positions'), { from: run.index })) {
         for (let at = 0; at < numbers.length; at += 3) {
             points[2 * numbers[at]] = numbers[at + 1];
