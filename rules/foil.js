@@ -45,5 +45,7 @@ export function scratchFoil(foil, from, to) {
 }
 
 export function clearedShare(foil) {
-    return 1 - foil.flat().reduce((area, [start, end]) => area + end - start, 0) / FOIL_SIZE ** 2;
+    let area = 0;
+    for (const stretches of foil) for (const [start, end] of stretches) area += end - start;
+    return 1 - area / FOIL_SIZE ** 2;
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { currentIndex, FINAL_INDEX } from '../../rules/bracket.js';
 import IconButton from '../IconButton.js';
 import Screen from '../Screen.js';
@@ -14,23 +14,43 @@ const LeaveButton = memo(function LeaveButton({ onPress }) {
     return <IconButton icon={X} label="Leave the game" onPress={onPress} testID="back" />;
 });
 
-/** The playing field of solo and group games. `lastPick` comes from `judgePick`, and `warning` replaces the hint. */
-export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...pair }) {
-    const open = currentIndex(pair.matchups);
-    const stage = { matchups: pair.matchups, index: open === -1 ? FINAL_INDEX : open };
-    const header = (
-        <Countdown now={pair.now} {...countdown}>
+function stageOf(matchups) {
+    const open = currentIndex(matchups);
+    return { matchups, index: open === -1 ? FINAL_INDEX : open };
+}
+
+const Scoreboard = memo(function Scoreboard({ matchups, onLeave, ...countdown }) {
+    return (
+        <Countdown {...countdown}>
             <LeaveButton onPress={onLeave} />
-            <StageMarker {...stage} />
+            <StageMarker {...stageOf(matchups)} />
         </Countdown>
     );
+});
+
+const BetweenCards = memo(function BetweenCards({ pick, matchups, ...words }) {
+    return (
+        <ReactionLane pick={pick}>
+            <RoundCall {...words} {...stageOf(matchups)} />
+        </ReactionLane>
+    );
+});
+
+/** The playing field of solo and group games. `lastPick` comes from `judgePick`, and `warning` replaces the hint. */
+export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...pair }) {
+    // The next pair is drawn first, and all that is round it just after.
+    const matchups = useDeferredValue(pair.matchups);
+    const pick = useDeferredValue(lastPick);
+    const shownHint = useDeferredValue(hint);
 
     return (
-        <Screen backdrop={<ReactionGlow pick={lastPick} />} header={header} fixed>
+        <Screen
+            fixed
+            backdrop={<ReactionGlow pick={pick} />}
+            header={<Scoreboard matchups={matchups} now={pair.now} onLeave={onLeave} {...countdown} />}
+        >
             <CardPair {...pair}>
-                <ReactionLane pick={lastPick}>
-                    <RoundCall hint={hint} warning={warning} {...stage} />
-                </ReactionLane>
+                <BetweenCards pick={pick} matchups={matchups} hint={shownHint} warning={warning} />
             </CardPair>
         </Screen>
     );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { REACTION_LOOKS } from '../../styles/looks.js';
 import { drain, isMotionReduced } from '../../styles/motion.js';
@@ -24,7 +24,7 @@ function Glow({ reaction }) {
 }
 
 /** Lights the screen's edge in the hue of a pick's reaction. */
-export default function ReactionGlow({ pick }) {
+export default memo(function ReactionGlow({ pick }) {
     const reaction = useShownReaction(pick);
     return reaction && !isMotionReduced() && <Glow key={pick.index} reaction={reaction} />;
-}
+});

@@ -1,5 +1,4 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { FINAL_INDEX } from '../../rules/bracket.js';
 import { ROUND_HUES } from '../../styles/looks.js';
@@ -25,7 +24,7 @@ function RoundPlate({ round, children }) {
     );
 }
 
-export default memo(function StageMarker({ matchups, index }) {
+export default function StageMarker({ matchups, index }) {
     const { round } = matchups[index];
     const name = (
         <AppText
@@ -53,7 +52,7 @@ export default memo(function StageMarker({ matchups, index }) {
             <ProgressMarks matchups={matchups} />
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     marker: { flex: 1, alignItems: 'center', gap: 5 },

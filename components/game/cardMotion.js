@@ -2,10 +2,8 @@ import { Animated } from 'react-native';
 import { between, DRIVER, glide, spring } from '../../styles/motion.js';
 
 export const FLIGHT_MS = 240;
-const ARRIVAL_MS = 160;
 const PRESS_MS = 80;
 const PRESSED_SCALE = 0.97;
-const ARRIVAL_SCALE = 0.95;
 const ORIGIN = { x: 0, y: 0 };
 
 // Far enough to reach the progress marks.
@@ -70,9 +68,8 @@ export default function createCardMotion(side) {
                 glide(flight, 1, FLIGHT_MS).start();
             }
             if (heldAt !== ORIGIN) drag.setValue(ORIGIN);
+            if (isHeld) unpress();
             [heldAt, isHeld] = [ORIGIN, false];
-            scale.setValue(ARRIVAL_SCALE);
-            glide(scale, 1, ARRIVAL_MS).start();
         },
     };
 }
