@@ -15,7 +15,10 @@ const letterWidth = (letter) => LETTER_WIDTHS.find(([pattern]) => pattern.test(l
 
 export const widthInEms = (text) => [...text].reduce((width, letter) => width + letterWidth(letter), 0);
 
-const wordWidths = (text) => text.split(' ').map(widthInEms);
+// Chinese and Japanese have no spaces, and a line may end after any character.
+const WORD_BREAK = / |(?=[\u3040-\u9FFF])/;
+
+const wordWidths = (text) => text.split(WORD_BREAK).map(widthInEms);
 
 /** How many rows a list of widths wraps into. One that is wider than the room breaks across rows. */
 export function countRows(widths, gap, room) {

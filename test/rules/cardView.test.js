@@ -6,6 +6,7 @@ import { bandOf, DISTANCE_BANDS } from '../../rules/distance.js';
 import { cardTint } from '../../styles/palette.js';
 import { cardChips, distanceBand, spokenCard } from '../../utils/cardWords.js';
 import { stageName } from '../../utils/stageNames.js';
+import { fitText } from '../../utils/textSize.js';
 
 const bandsOf = (distances, measure) => distances.map((metres) => distanceBand(metres, measure));
 const seeded = (size) => Array.from({ length: size }, (_, at) => ({ seed: at + 1, placeId: `p${at + 1}` }));
@@ -84,4 +85,10 @@ test('large text enlarges the words of a card, and the picture gives way', () =>
     for (const type of ['leadType', 'hookType', 'chipType'])
         assert.ok(large[type].fontSize >= 1.4 * usual[type].fontSize, type);
     assert.ok(usual.pictureSize >= 96 && large.pictureSize < usual.pictureSize);
+});
+
+test('one long word shrinks to stay whole, but a Japanese name wraps', () => {
+    const sizeOf = (name) => fitText(name, 32, { width: 314, height: 120 }).fontSize;
+    assert.ok(sizeOf('Kunstgewerbemuseumscafe') <= 21);
+    assert.equal(sizeOf('東京都江戸東京博物館ミュージアム'), 32);
 });
