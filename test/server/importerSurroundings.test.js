@@ -117,7 +117,7 @@ test('a place inside an area with a gate takes its hours and fee', async () => {
     );
 });
 
-test('what lies in a private or closed garden is not served, nor is the garden of a hotel', async () => {
+test('a sight in a private or closed garden is not served, nor is the garden of a hotel', async () => {
     const map = createMap();
     map.way(tagsOf('leisure=garden, access=private'), square(200));
     map.way(tagsOf('leisure=park, opening_hours=closed'), square(200, [500, 0]));
@@ -125,7 +125,8 @@ test('what lies in a private or closed garden is not served, nor is the garden o
     map.node(tagsOf('tourism=viewpoint, name=Private'));
     map.node(tagsOf('tourism=viewpoint, name=Fenced'), [500, 0]);
     map.way(tagsOf('leisure=garden, name=Lawn'), square(100, [1000, 0]));
-    assert.deepEqual(await map.records(), []);
+    map.node(tagsOf('amenity=restaurant, name=Villa'), [50, 50]);
+    assert.deepEqual(Object.keys(await map.byName()), ['Villa']);
 });
 
 test('a ticketed garden is not free, though its duplicate has no fee', async () => {

@@ -163,6 +163,7 @@ export const KIND_SELECTORS = {
 /** Left out, whatever row it matches. */
 export const LEFT_OUT = [
     '@within=off_limits tourism!=museum',
+    '@within=private_garden tourism!=museum amenity!=restaurant|cafe|bar|pub',
     '@within=campus tourism!=museum|gallery|attraction amenity!=theatre|planetarium garden:type!=botanical',
     'leisure=park|garden @within=lodging !@notable',
     '@size=vast',

@@ -30,13 +30,8 @@ const PLACES = {
 
 // Outlines, for what lies inside them. The tables read these as `@within`.
 const AREAS = {
-    off_limits: [
-        'tourism=zoo|theme_park',
-        'aeroway=terminal',
-        'landuse=military',
-        'amenity=prison',
-        'leisure=park|garden access=private|no',
-    ],
+    off_limits: ['tourism=zoo|theme_park', 'aeroway=terminal', 'landuse=military', 'amenity=prison'],
+    private_garden: ['leisure=park|garden access=private|no'],
     campus: ['amenity=university|college|school|hospital'],
     lodging: ['tourism=hotel|camp_site|caravan_site', 'leisure=resort'],
     park: ['leisure=park name', 'leisure=garden name'],
