@@ -100,7 +100,7 @@ function renown({ notable, types }) {
 /** Each cuisine is a fact for a card that leads with something else. */
 function menu(cuisine) {
     const food = cuisine.isDish ? cuisine.leads[0].toLowerCase() : `${cuisine.label} food`;
-    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `plus ${food}`] };
+    return { id: 'menu', cuisine, interest: 5, hooks: [`serving ${food}`, `with ${food} too`] };
 }
 
 /** The facts that hold at any hour, the most telling first. */
