@@ -1,5 +1,5 @@
 // The one score of how well a place suits the moment: its merit, times its timeliness, times its nearness.
-// The server's sample and the phone's deal both draw by it. Each factor is 1 for a place that lacks nothing.
+// The server's sample and the phone's deal both draw by it. Only ratios between places matter.
 import { kindOf, specialitiesOf } from './kinds.js';
 import { isUsuallyShut } from './usualHours.js';
 
@@ -7,6 +7,7 @@ const AWAY_FROM_HOME = 0.6;
 const NEEDS_TICKET = 0.04;
 const WORLD_CHAIN = 1e-6;
 const LOCAL_CHAIN = 0.5;
+const FAMOUS = 3.5;
 const WELL_KNOWN = 1.8;
 const UNEXPLAINED = 0.2;
 const ROMANTIC = 2.5;
@@ -16,6 +17,8 @@ const NO_CUISINE = 0.35;
 const STILL_TRADING = [0.05, 0.65, 0.85, 1];
 const KEPT_EACH_YEAR = 0.88;
 const ASSUMED_AGE_YEARS = 3;
+// On a par with a business that has every sign of life and was mapped a few years ago.
+const STILL_STANDING = 0.55;
 
 const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
 const WRONG_TIME_OF_DAY = 0.006;
@@ -28,25 +31,38 @@ const WALK_M = 700;
 const WOULD_RIDE = 0.005;
 const RIDE_M = 1500;
 
-/** What is true at any hour: whether it is worth setting off for, and likely to be still there. */
-export function meritOf(place, category, year) {
+function renownOf(place) {
+    if (place.types.includes('world_chain')) return WORLD_CHAIN;
+    if (place.chain) return LOCAL_CHAIN;
+    if (place.types.includes('famous')) return FAMOUS;
+    if (place.notable) return WELL_KNOWN;
+    return kindOf(place).isVague ? UNEXPLAINED : 1;
+}
+
+function worthOf(place, category) {
     const kind = kindOf(place);
-    // A starter place has none of these, but was chosen for being long-standing.
-    const signsOfLife = place.providerId.startsWith('starter:')
-        ? 1
-        : [place.hoursText, place.website, place.phone].filter(Boolean).length;
     return (
         kind.worth *
+        renownOf(place) *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
-        (place.types.includes('world_chain') ? WORLD_CHAIN : place.chain ? LOCAL_CHAIN : 1) *
-        (category === 'date_night' && place.types.some((type) => ROMANTIC_TRAITS.test(type)) ? ROMANTIC : 1) *
-        (place.notable ? WELL_KNOWN : kind.isVague ? UNEXPLAINED : 1) *
         (kind.knownBy === 'cuisine' && specialitiesOf(place).length === 0 ? NO_CUISINE : 1) *
-        (kind.usualHours ? STILL_TRADING[signsOfLife] : 1) *
-        KEPT_EACH_YEAR ** (place.updatedYear ? year - place.updatedYear : ASSUMED_AGE_YEARS)
+        (category === 'date_night' && place.types.some((type) => ROMANTIC_TRAITS.test(type)) ? ROMANTIC : 1)
     );
 }
+
+function chanceStillThere(place, year) {
+    const { providerId, hoursText, website, phone, updatedYear } = place;
+    // A starter place has none of these, but was chosen for being long-standing.
+    const signsOfLife = providerId.startsWith('starter:') ? 1 : [hoursText, website, phone].filter(Boolean).length;
+    // What has no door does not go out of business.
+    return kindOf(place).usualHours
+        ? STILL_TRADING[signsOfLife] * KEPT_EACH_YEAR ** (updatedYear ? year - updatedYear : ASSUMED_AGE_YEARS)
+        : STILL_STANDING;
+}
+
+/** What is true at any hour: whether it is worth setting off for, and likely to be still there. */
+export const meritOf = (place, category, year) => worthOf(place, category) * chanceStillThere(place, year);
 
 function suits(place, part) {
     if (ALSO_SUITS[part]?.some((trait) => place.types.includes(trait))) return true;

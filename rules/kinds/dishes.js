@@ -60,7 +60,7 @@ export default {
     curry: { label: 'Curry', emoji: ['🍛'], leads: ['Curry', 'Spiced sauces', 'Rice and spice'], verb: 'simmering' },
     dim_sum: { label: 'Dim sum', emoji: ['🥟', '🥢'], leads: ['Dim sum', 'Steamed baskets', 'Cantonese bites'] },
     diner: {
-        label: 'Diner-style',
+        label: 'Diner',
         emoji: ['🥓', '🍳'],
         leads: ['Diner food', 'Comfort food', 'Short orders'],
         suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],

@@ -154,8 +154,8 @@ export default {
     },
     church: {
         label: 'Church',
-        emoji: ['⛪', '🔔'],
-        leads: ['Church', 'Sacred building', 'House of prayer'],
+        emoji: ['⛪', '🕯️'],
+        leads: ['Church', 'Place of worship', 'Sacred building'],
         nouns: ['church'],
         categories: ['big_brain'],
         setting: 'indoor',

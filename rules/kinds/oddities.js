@@ -63,7 +63,7 @@ export default {
     ferris_wheel: {
         label: 'Ferris wheel',
         emoji: ['🎡'],
-        leads: ['Ferris wheel', 'Sky ride', 'Giant spinner'],
+        leads: ['Ferris wheel', 'Sky ride', 'Fairground giant'],
         categories: ['get_weird', 'date_night'],
         setting: 'outdoor',
         usualHours: [10, 22],
@@ -248,7 +248,7 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.5,
+        worth: 0.3,
         isArtwork: true,
     },
     sculpture: {

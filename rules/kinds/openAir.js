@@ -35,7 +35,7 @@ export default {
     },
     garden: {
         label: 'Garden',
-        emoji: ['🌷', '🌸', '🌼'],
+        emoji: ['🌸', '🌼', '🌷'],
         leads: ['Garden', 'Green retreat', 'Planted corner'],
         nouns: ['garden', 'green retreat'],
         implies: ['has:flowers', 'by_park'],
@@ -48,7 +48,7 @@ export default {
     },
     park: {
         label: 'Park',
-        emoji: ['🌳', '🍃', '🌲'],
+        emoji: ['🌳', '🌲', '🍃'],
         leads: ['Park', 'Green space', 'Open air'],
         nouns: ['park', 'green space'],
         categories: ['touch_grass'],

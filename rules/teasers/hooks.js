@@ -1,6 +1,7 @@
 // What a card says about why this one.
 import { teaserOf } from '../card.js';
 import { lowest, pickWeighted } from '../deck/draw.js';
+import { kindOf } from '../kinds.js';
 import { TEASER_MAX } from '../shapes.js';
 import { LAST_HOOK } from './fallbacks.js';
 import { meaningOf } from './leads.js';
@@ -17,9 +18,9 @@ function pairedHooks(fact, facts) {
 }
 
 /** The facts that a card can state beside its lead, each with the `texts` that fit. */
-function statable({ facts, isSolemn }, angle, fits) {
-    const isLead = ({ cuisine }) =>
-        cuisine && (cuisine === angle.speciality || meaningOf(cuisine) === meaningOf(angle));
+function statable({ place, facts, isSolemn }, angle, fits) {
+    const said = [angle, kindOf(place)].map(meaningOf);
+    const isLead = ({ cuisine }) => cuisine && (cuisine === angle.speciality || said.includes(meaningOf(cuisine)));
     const unsaid = facts.filter((fact) => fact !== angle.fact && !isLead(fact));
     return unsaid
         .map((fact) => {

@@ -5,7 +5,6 @@ export default {
         interest: 6,
         hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
-        emoji: '⛱️',
     },
     vegan: {
         label: 'Vegan',

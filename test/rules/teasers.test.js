@@ -40,6 +40,7 @@ test('a hook claims only what the record says, and what holds at this hour', () 
     const factOf = (fields, options) => deal([barePlace('a', fields)], options)[0].fact;
     assert.equal(factOf({ types: ['bar'] }, EVENING), null);
     assert.equal(factOf({ types: ['restaurant', 'cuisine:ramen'] }), null);
+    assert.equal(factOf({ types: ['coffee_shop', 'cuisine:coffee'] }), null);
     assert.equal(factOf({ types: ['beer_garden', 'outdoor_seating'] }), null);
     assert.equal(factOf({ types: ['restaurant', 'breakfast'] }, EVENING), null);
     assert.equal(factOf({ types: ['restaurant', 'breakfast'] }, { nowMs: hoursAfterNoon(21) }), 'breakfast');
@@ -72,7 +73,7 @@ test('solemn places stay quiet, by kind, tag or name', () => {
     for (const fields of places) {
         for (const [card] of decksOf([barePlace('a', fields)], { category: 'get_weird' })) {
             assert.ok(QUIET_HOOKS.includes(teaserParts(card).hook), card.teaser);
-            assert.match(card.emoji, /🕊️|🌷/);
+            assert.match(card.emoji, /🕊️|🌸/);
         }
         for (const teaser of teasersOf({ ...fields, foundedYear: 1950 })) assert.match(teaser, /(from|since) 1950/);
     }
