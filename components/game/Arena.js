@@ -9,6 +9,15 @@ import ReactionGlow from './ReactionGlow.js';
 import ReactionLane from './ReactionLane.js';
 import RoundCall from './RoundCall.js';
 import StageMarker from './StageMarker.js';
+import useIsRecent from './useIsRecent.js';
+
+const LONGEST_DEFERRAL_MS = 50;
+
+/** React starts a deferred render again after each urgent one, so on a slow device it could wait for seconds. */
+function useBrieflyDeferred(value) {
+    const deferred = useDeferredValue(value);
+    return useIsRecent(value, LONGEST_DEFERRAL_MS) ? deferred : value;
+}
 
 const LeaveButton = memo(function LeaveButton({ onPress }) {
     return <IconButton icon={X} label="Leave the game" onPress={onPress} testID="back" />;
@@ -39,9 +48,9 @@ const BetweenCards = memo(function BetweenCards({ pick, matchups, ...words }) {
 /** The playing field of solo and group games. `lastPick` comes from `judgePick`, and `warning` replaces the hint. */
 export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...pair }) {
     // The next pair is drawn first, and all that is round it just after.
-    const matchups = useDeferredValue(pair.matchups);
-    const pick = useDeferredValue(lastPick);
-    const shownHint = useDeferredValue(hint);
+    const matchups = useBrieflyDeferred(pair.matchups);
+    const pick = useBrieflyDeferred(lastPick);
+    const shownHint = useBrieflyDeferred(hint);
 
     return (
         <Screen
