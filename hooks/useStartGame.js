@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 /**
- * Every way into a game calls the returned function, with `{ category }` or `{ hosting: true }`. The caller's screen
+ * Every way into a game calls the returned function, with a `category`, `hosting`, or both. The caller's screen
  * stays beneath until the game begins, so a start that fails or is called off returns to it.
  */
 export default function useStartGame() {

@@ -12,10 +12,10 @@ import useSettings from '../hooks/useSettings.js';
 import useStores from '../hooks/useStores.js';
 import { CATEGORY_IDS } from '../rules/categories.js';
 
-export default function HostScreen({ navigation, onCreate }) {
+export default function HostScreen({ navigation, request, onCreate }) {
     const { settings } = useStores();
     const { mustHaves, manualLocation } = useSettings();
-    const [category, setCategory] = useState(CATEGORY_IDS[0]);
+    const [category, setCategory] = useState(request.category ?? CATEGORY_IDS[0]);
     const { field, accept } = useNickname({ isHost: true });
     const now = useNow();
 

@@ -37,7 +37,7 @@ export default function StartScreen({ navigation, route }) {
         case 'thanks':
             return <ThanksScreen navigation={navigation} request={request} onPlay={() => machine.restart()} />;
         case 'setup':
-            return <HostScreen navigation={navigation} onCreate={machine.restart} />;
+            return <HostScreen navigation={navigation} request={request} onCreate={machine.restart} />;
         case 'location':
             return <LocationScreen navigation={navigation} />;
         case 'approximate':

@@ -19,8 +19,7 @@ export default function WinnerScreen({ navigation, route }) {
     const handleOpenPlace = ({ id }) => navigation.navigate('Place', { ...route.params, placeId: id });
 
     function handlePlayAgain() {
-        if (game.mode === 'solo') startGame({ category: game.category });
-        else if (game.hosted) startGame({ hosting: true });
+        if (game.mode === 'solo' || game.hosted) startGame({ category: game.category, hosting: game.hosted });
         else navigation.navigate('Join');
     }
 

@@ -1,6 +1,6 @@
 // Everything between asking for a game and its first pair. The steps run down the left, and can halt at those beside them.
 //
-//   gate               locked, paywall, thanks (a plan was just bought), setup (a host has yet to pick a category)
+//   gate               locked, paywall, thanks (a plan was just bought), setup (a host has yet to give a nickname)
 //   locating           location, approximate (too rough a position for Walkable)
 //   searching          shortfall, failed
 //   ad, lesson, play
@@ -17,7 +17,7 @@ import { phoneTime, within } from '../utils/time.js';
 const DECK_KEEPS_MS = 10 * 60 * 1000;
 const COVERAGE_WAIT_MS = 2000;
 
-/** A `request` is `{ category }` for a solo game. A host's has `hosting`, and gains its category and `nickname` in setup. */
+/** A `request` is `{ category }` for a solo game. A host's has `hosting`, and setup settles its category and `nickname`. */
 export default function createStartMachine(firstRequest, stores, { places, AdSlot }) {
     const { settings, progress, entitlement, hidden, locator, dealer, group, acceptedShortfalls } = stores;
     const store = createStore(() => ({ step: 'gate', request: firstRequest }));
@@ -41,7 +41,8 @@ export default function createStartMachine(firstRequest, stores, { places, AdSlo
     function begin(changes) {
         store.setState(({ request }) => ({ request: { ...request, ...changes } }));
         if (!passesGate()) return;
-        if (!store.getState().request.category) return enter('setup');
+        const { hosting, nickname } = store.getState().request;
+        if (hosting && !nickname) return enter('setup');
         if (!settings.getState().locationChosen) return enter('location');
         enter('locating');
         locator.refresh();

@@ -1,6 +1,7 @@
 import { bandOf } from '../../rules/distance.js';
 import { AFTER_PATIENCE, test, voteIn } from './groupHarness.js';
 import { askToJoin, expect, STAGES, voteToTheEnd } from './harness.js';
+import { PARKS_ONLY } from './world.js';
 
 test('checks 7 and 8: a host gets a code, and two votes of three advance a card', async ({ gather }) => {
     const { host, code, guests, players } = await gather(['Sam', ' sam ']);
@@ -24,6 +25,23 @@ test('checks 7 and 8: a host gets a code, and two votes of three advance a card'
     await expect(guests[0].id('streak')).toContainText('1 day');
     for (const player of players)
         expect(await player.records('game')).toMatchObject([{ sessionCode: code, state: 'done' }]);
+});
+
+test("a host hides the group's winner, and Play again deals the same mood without it", async ({ arrive }) => {
+    const [host, guest] = [await arrive({ tier: 'pro', device: { at: PARKS_ONLY } }), await arrive()];
+    for (const step of ['host', 'choose-touch_grass', 'create-group']) await host.press(step);
+    await host.carryOnTo(host.id('group-code'));
+    await askToJoin(guest, await host.id('group-code').textContent(), 'Guest');
+    await host.press('start-group');
+    await Promise.all([host, guest].map((player) => voteToTheEnd(player, 'a')));
+    await host.reveal();
+    for (const step of ['report-place', 'reason-closed', 'close-sheet', 'play-again']) await host.press(step);
+
+    await expect(host.id('choose-touch_grass')).toBeChecked();
+    const [request] = await Promise.all([host.page.waitForRequest(/sessions$/), host.press('create-group')]);
+    const [{ places, winnerPlaceId }] = await host.records('game');
+    const idsOf = (some) => some.map(({ providerId }) => providerId).sort();
+    expect(idsOf(request.postDataJSON().places)).toEqual(idsOf(places.filter(({ id }) => id !== winnerPlaceId)));
 });
 
 test('check 8: a 1–1 split goes to the lower seed', async ({ gather }) => {
@@ -55,7 +73,7 @@ test('a host who relaunches keeps their seat, and leaving closes the group at on
     const { host, code, guests } = await gather(['Guest']);
     await host.page.reload();
     await expect(host.id('group-code')).toHaveText(code);
-    await expect(host.id('player')).toHaveText([/You · Host/, 'Guest']);
+    await expect(host.id('player')).toHaveText([/You\s·\sHosting/, 'Guest']);
 
     await host.press('back');
     await host.press('confirm');
