@@ -2,6 +2,7 @@ import AppText from '../components/AppText.js';
 import Panel from '../components/Panel.js';
 import PlaceSource from '../components/winner/PlaceSource.js';
 import useGameView from '../hooks/useGameView.js';
+import { fullName } from '../utils/format.js';
 import { entrantOf } from '../utils/gameSummary.js';
 import PlacePage from './place/PlacePage.js';
 
@@ -23,7 +24,7 @@ export default function PlaceScreen({ navigation, route }) {
                 <AppText variant="label">Its card said</AppText>
                 <AppText variant="heading">{card.teaser}</AppText>
                 {defeat && (
-                    <AppText variant="small">{`It lost to ${entrantOf(view.game, defeat.pickedId).place.name}.`}</AppText>
+                    <AppText variant="small">{`It lost to ${fullName(entrantOf(view.game, defeat.pickedId).place)}.`}</AppText>
                 )}
             </Panel>
             <PlaceSource places={[place]} />

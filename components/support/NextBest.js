@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/spacing.js';
 import { distanceWords } from '../../utils/distanceWords.js';
+import { fullName } from '../../utils/format.js';
 import { openingWords } from '../../utils/openingWords.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -9,9 +10,10 @@ import Button from '../Button.js';
 function pitchFor(entrant, view) {
     const { status, text } = openingWords(entrant, view.nowMs) ?? {};
     const facts = [!view.isPast && distanceWords(entrant, view), status === 'open' && text.replace('Open', 'open')];
-    const pitch = facts.filter(Boolean).join(' and ') || 'next in line';
-    const doubt = status === 'likelyShut' ? ', but places like it are usually shut now' : '';
-    return `Your ${entrant.placing.toLowerCase()} is ${pitch}${doubt}.`;
+    const known = facts.filter(Boolean).join(' and ');
+    const placing = entrant.placing.toLowerCase();
+    const pitch = known ? `Your ${placing} is ${known}` : `You could try your ${placing}`;
+    return status === 'likelyShut' ? `${pitch}, but places like it are usually shut now.` : `${pitch}.`;
 }
 
 /** Offers another place of the same bracket. `entrant` is null when none is left. */
@@ -22,8 +24,8 @@ export default function NextBest({ entrant, view, onOpen }) {
         <>
             <AppText style={styles.pitch}>{pitchFor(entrant, view)}</AppText>
             <Button
-                label={`${entrant.emoji}  See ${entrant.place.name}`}
-                aria-label={`See ${entrant.place.name}`}
+                label={`${entrant.emoji}  See ${fullName(entrant.place)}`}
+                aria-label={`See ${fullName(entrant.place)}`}
                 onPress={() => onOpen(entrant)}
                 testID="see-next-best"
             />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { withoutByes } from '../../rules/bracket.js';
 import { palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
+import { fullName } from '../../utils/format.js';
 import { entrantOf } from '../../utils/gameSummary.js';
 import { roundName } from '../../utils/stageNames.js';
 import AppText from '../AppText.js';
@@ -23,7 +24,7 @@ function Cell({ start, text, color }) {
 
 function cellFor(game, placeId) {
     const { emoji, place } = entrantOf(game, placeId);
-    return { start: <Emoji size={14}>{emoji}</Emoji>, text: place.name };
+    return { start: <Emoji size={14}>{emoji}</Emoji>, text: fullName(place) };
 }
 
 function ownCell(game, { votedId, pickedId }) {

@@ -121,6 +121,17 @@ test('hiding one place after another walks down the bracket, and Settings brings
     expect(screen.queryByText('Fixture Diner 3')).toBeNull();
 });
 
+test('a name in another script keeps its Latin one where another place is offered or named', async () => {
+    const game = detailedGame();
+    const places = game.places.map((place, at) => ({ ...place, name: `Закусочная ${at + 1}`, nameEn: place.name }));
+    await openFromHistory(storedGame({ ...game, places }));
+    for (const step of ['report-place', 'reason-taste']) await press(step);
+    expect(screen.getByTestId('see-next-best')).toHaveAccessibleName('See Закусочная 2 (Fixture Diner 2)');
+
+    await press('see-next-best');
+    expect(screen.getByText('It lost to Закусочная 1 (Fixture Diner 1).')).toBeTruthy();
+});
+
 test("Android's Back closes the sheet, and the page says that its place is hidden", async () => {
     await openFromHistory(storedGame(detailedGame()));
     for (const step of ['report-place', 'reason-spot', 'open-osm']) await press(step);
