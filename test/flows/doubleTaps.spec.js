@@ -43,6 +43,19 @@ test('a double tap on a tile with no games left buys nothing', async ({ arrive }
     }
 });
 
+test('a double tap opens a sheet, and takes one step in it', async ({ arrive }) => {
+    const player = await arrive({ frozenAt: NOON });
+    await player.install(storedGames(1));
+    await player.press('open-history');
+    await player.wait(400);
+    await player.press('history-row');
+
+    await doubleTap(player, await player.centreOf('report-place'), () => player.id('reason-card').waitFor());
+    await doubleTap(player, await player.centreOf('reason-card'), () => player.id('tell-support').waitFor());
+    await expect(player.id('tell-support')).toBeVisible();
+    expect((await player.records('hidden'))[0].places).toHaveLength(1);
+});
+
 test('a double tap flips a switch once', async ({ arrive }) => {
     const player = await arrive({ frozenAt: NOON });
     await player.press('open-settings');
