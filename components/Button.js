@@ -15,7 +15,7 @@ const LOOKS = {
 
 export default function Button({ label, icon: Icon, look = 'main', busy = false, disabled = false, ...rest }) {
     const { box, color } = LOOKS[look];
-    const { isCompact } = useRoom();
+    const { isCompact, hasLargeText } = useRoom();
 
     return (
         <Touchable
@@ -26,7 +26,11 @@ export default function Button({ label, icon: Icon, look = 'main', busy = false,
         >
             {look === 'main' && <Gradient colors={gradients.button} borderRadius={radius.button} />}
             <View style={styles.content}>
-                {busy ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon size={18} color={color} />}
+                {busy ? (
+                    <ActivityIndicator aria-hidden color={color} />
+                ) : (
+                    Icon && !hasLargeText && <Icon size={18} color={color} />
+                )}
                 <AppText
                     variant="button"
                     color={color}

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CATEGORY_IDS, isCategoryLocked, NIGHT_OPENS_HOUR } from '../rules/categories.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { glow, palette, surfaces, tint } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
-import { FIXED_BOX_SCALE } from '../styles/type.js';
 import useRoom from '../styles/useRoom.js';
 import mealName from '../utils/mealName.js';
 import { clockTime } from '../utils/time.js';
@@ -14,8 +13,7 @@ import Emoji from './Emoji.js';
 import Touchable from './Touchable.js';
 
 function Tile({ id, blurb, isLocked, chosen, onPress }) {
-    const { isCompact } = useRoom();
-    const hasLargeText = useWindowDimensions().fontScale > FIXED_BOX_SCALE;
+    const { isCompact, hasLargeText } = useRoom();
     const { name, emoji, hue } = CATEGORY_LOOKS[id];
     const isChosen = id === chosen;
     const isMuted = isLocked || (chosen && !isChosen);

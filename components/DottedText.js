@@ -4,13 +4,14 @@ import AppText from './AppText.js';
 const DOT = '\u00A0·\u00A0';
 
 /** Those of `parts` that there are, with dots between. A line breaks inside a part only when that part fills it. */
-export default function DottedText({ parts, testID, ...textProps }) {
+export default function DottedText({ parts, variant, color, ...rest }) {
     const shown = parts.filter(Boolean);
+    if (shown.length === 0) return null;
 
     return (
-        <View accessible testID={testID} style={styles.line}>
+        <View style={styles.line} {...rest}>
             {shown.map((part, at) => (
-                <AppText key={at} style={styles.part} {...textProps}>
+                <AppText key={at} variant={variant} color={color} style={styles.part}>
                     {at < shown.length - 1 ? part + DOT : part}
                 </AppText>
             ))}

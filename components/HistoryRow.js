@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { palette, surfaces } from '../styles/palette.js';
 import { radius, space } from '../styles/spacing.js';
+import useRoom from '../styles/useRoom.js';
 import { calendarDate, dotted, fullName } from '../utils/format.js';
 import { winnerOf } from '../utils/gameSummary.js';
 import AppText from './AppText.js';
@@ -14,36 +15,47 @@ import Row from './Row.js';
 const UNREADABLE = { icon: TriangleAlert, title: "This game can't be read", subtitle: 'Your other games are safe' };
 const UNFINISHED = { abandoned: 'Abandoned', playing: 'Result not saved' };
 
-function describe(game, isUnrevealed, onOpen) {
-    const category = CATEGORY_LOOKS[game.category];
-    const subtitle = dotted([category?.name, game.mode === 'group' && 'Group', calendarDate(game.startedAt)]);
-    const picture = (emoji) => <Disc emoji={emoji ?? category?.emoji} hue={category?.hue} size={40} />;
-    if (game.state !== 'done') return { start: picture(), title: UNFINISHED[game.state], subtitle };
-    if (isUnrevealed) return { start: picture(), title: 'Your winner is waiting', subtitle, onPress: onOpen };
-
+function describe(game, isUnrevealed) {
+    if (game.state !== 'done') return { title: UNFINISHED[game.state] };
+    if (isUnrevealed) return { title: 'Your winner is waiting' };
     const { place, card } = winnerOf(game);
-    const title = fullName(place);
-    return {
-        start: picture(card.emoji),
+    return { title: fullName(place), emoji: card.emoji, score: game.gutScore };
+}
+
+const BareRow = (props) => <Row testID="history-row" style={styles.row} {...props} />;
+
+function GameRow({ game, title, emoji, score = null, onOpen }) {
+    const { hasLargeText } = useRoom();
+    const category = CATEGORY_LOOKS[game.category];
+    const facts = [category?.name, game.mode === 'group' && 'Group', calendarDate(game.startedAt)];
+    const factsAndScore = [...facts, score !== null && `Gut Score ${score}`];
+    const row = {
         title,
-        subtitle,
-        'aria-label': `${title}. ${subtitle}. Gut Score ${game.gutScore}`,
-        end: (
-            <AppText variant="heading" color={palette.accentText}>
-                {game.gutScore}
-            </AppText>
-        ),
-        onPress: onOpen,
+        ...(game.state === 'done' && { onPress: onOpen, 'aria-label': `${title}. ${dotted(factsAndScore)}` }),
     };
+
+    if (hasLargeText) return <BareRow {...row} subtitle={factsAndScore} end={null} />;
+    return (
+        <BareRow
+            {...row}
+            start={<Disc emoji={emoji ?? category?.emoji} hue={category?.hue} size={40} />}
+            subtitle={facts}
+            end={
+                <AppText variant="heading" color={palette.accentText}>
+                    {score}
+                </AppText>
+            }
+        />
+    );
 }
 
 export default function HistoryRow({ game, isUnrevealed, onOpen, onDelete }) {
-    const row = game ? describe(game, isUnrevealed, onOpen) : UNREADABLE;
+    const words = game ? describe(game, isUnrevealed) : UNREADABLE;
 
     return (
         <View style={styles.frame}>
-            <Row testID="history-row" style={styles.row} {...row} />
-            <IconButton icon={Trash} label={`Delete: ${row.title}`} bare onPress={onDelete} testID="delete-game" />
+            {game ? <GameRow game={game} onOpen={onOpen} {...words} /> : <BareRow {...words} />}
+            <IconButton icon={Trash} label={`Delete: ${words.title}`} bare onPress={onDelete} testID="delete-game" />
         </View>
     );
 }

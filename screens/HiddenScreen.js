@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../components/AppText.js';
 import ChipButton from '../components/ChipButton.js';
+import DottedText from '../components/DottedText.js';
 import Emoji from '../components/Emoji.js';
 import Header from '../components/Header.js';
 import Panel from '../components/Panel.js';
@@ -13,7 +14,7 @@ import StateView from '../components/StateView.js';
 import { REASON_WORDS } from '../constants/hideReasons.js';
 import useStores from '../hooks/useStores.js';
 import { space } from '../styles/spacing.js';
-import { dotted, fullName } from '../utils/format.js';
+import { fullName } from '../utils/format.js';
 
 export default function HiddenScreen({ navigation }) {
     const { hidden } = useStores();
@@ -27,7 +28,7 @@ export default function HiddenScreen({ navigation }) {
                 <Emoji size={26}>{place.emoji}</Emoji>
                 <View style={styles.words}>
                     <AppText variant="strong">{title}</AppText>
-                    <AppText variant="small">{dotted([REASON_WORDS[place.reason]?.label, place.town])}</AppText>
+                    <DottedText parts={[REASON_WORDS[place.reason]?.label, place.town]} variant="small" />
                     <ChipButton
                         label="Bring back"
                         icon={Undo2}

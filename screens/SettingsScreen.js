@@ -89,6 +89,7 @@ export default function SettingsScreen({ navigation }) {
             <Row
                 icon={Ruler}
                 title="Distance"
+                testID="unit-row"
                 end={
                     <Choices
                         label="Distance unit"

@@ -1,7 +1,6 @@
 import Crown from 'lucide-react-native/icons/crown';
 import User from 'lucide-react-native/icons/user';
 import { MAX_PLAYERS } from '../../rules/group.js';
-import { dotted } from '../../utils/format.js';
 import Row from '../Row.js';
 import SectionLabel from '../SectionLabel.js';
 
@@ -14,7 +13,7 @@ export default function Roster({ players, ownSeat }) {
                     key={seat}
                     icon={host ? Crown : User}
                     title={nickname}
-                    subtitle={dotted([seat === ownSeat && 'You', host && 'Hosting', !connected && 'Away'])}
+                    subtitle={[seat === ownSeat && 'You', host && 'Hosting', !connected && 'Away']}
                     testID="player"
                 />
             ))}

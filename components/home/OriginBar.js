@@ -4,6 +4,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '../../styles/palette.js';
 import { space, TOUCH_SIZE } from '../../styles/spacing.js';
+import { FIXED_BOX_SCALE } from '../../styles/type.js';
 import useRoom from '../../styles/useRoom.js';
 import { townName } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -22,7 +23,13 @@ export default function OriginBar({ town, isApproximate, isLocating, onChange, o
 
     return (
         <View style={styles.bar}>
-            <AppText variant={isCompact ? 'strong' : 'heading'} role="heading" aria-level={2} style={styles.question}>
+            <AppText
+                variant={isCompact ? 'strong' : 'heading'}
+                role="heading"
+                aria-level={2}
+                maxFontSizeMultiplier={FIXED_BOX_SCALE}
+                style={styles.question}
+            >
                 What's the mood?
             </AppText>
             <ChipButton

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
 import { radius, space } from '../../styles/spacing.js';
+import { FIXED_BOX_SCALE } from '../../styles/type.js';
 import useRoom from '../../styles/useRoom.js';
 import { counted } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -18,10 +19,16 @@ export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
         <View style={styles.stats}>
             {stats.map(({ id, label, value }) => (
                 <Panel key={id} accessible style={[styles.stat, isCompact && styles.compact]}>
-                    <AppText variant={isCompact ? 'chip' : 'strong'} testID={id}>
+                    <AppText
+                        variant={isCompact ? 'chip' : 'strong'}
+                        maxFontSizeMultiplier={FIXED_BOX_SCALE}
+                        testID={id}
+                    >
                         {value}
                     </AppText>
-                    <AppText variant="label">{label}</AppText>
+                    <AppText variant="label" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
+                        {label}
+                    </AppText>
                 </Panel>
             ))}
         </View>

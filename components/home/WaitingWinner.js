@@ -9,7 +9,7 @@ export default function WaitingWinner({ category, onPress }) {
             icon={Gift}
             hue={palette.lemon}
             title="Your winner is waiting"
-            subtitle={`${CATEGORY_LOOKS[category].name} · Scratch it off`}
+            subtitle={[CATEGORY_LOOKS[category].name, 'Scratch it off']}
             onPress={onPress}
             testID="waiting-winner"
         />

@@ -1,5 +1,4 @@
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
-import Emoji from '../Emoji.js';
 import Row from '../Row.js';
 import SectionLabel from '../SectionLabel.js';
 
@@ -12,7 +11,7 @@ export default function OtherCategories({ title, ids, onPress }) {
                 return (
                     <Row
                         key={id}
-                        start={<Emoji size={24}>{emoji}</Emoji>}
+                        emoji={emoji}
                         title={name}
                         subtitle={blurb}
                         hue={hue}

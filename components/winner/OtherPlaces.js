@@ -3,10 +3,9 @@ import { isHidden } from '../../rules/hiding.js';
 import { subjectOf } from '../../rules/teasers/leads.js';
 import { space } from '../../styles/spacing.js';
 import { distanceTo, ORIGINS } from '../../utils/distanceWords.js';
-import { dotted, fullName } from '../../utils/format.js';
+import { fullName } from '../../utils/format.js';
 import { entrantsOf } from '../../utils/gameSummary.js';
 import AppText from '../AppText.js';
-import Emoji from '../Emoji.js';
 import Row from '../Row.js';
 import SectionLabel from '../SectionLabel.js';
 
@@ -20,12 +19,12 @@ export default function OtherPlaces({ view, onOpen }) {
 
     function subtitleOf(entrant) {
         const { place, defeat, placing } = entrant;
-        return dotted([
+        return [
             isHidden(place, view.hiddenIds) && 'Hidden',
             defeat?.round > 1 && placing,
             place.types.length > 0 && subjectOf(place).label,
-            showsDistances && distanceTo(entrant, view)?.replaceAll(' ', '\u00A0'),
-        ]);
+            showsDistances && distanceTo(entrant, view),
+        ];
     }
 
     return (
@@ -35,7 +34,7 @@ export default function OtherPlaces({ view, onOpen }) {
             {others.map((entrant) => (
                 <Row
                     key={entrant.id}
-                    start={<Emoji size={26}>{entrant.emoji}</Emoji>}
+                    emoji={entrant.emoji}
                     title={fullName(entrant.place)}
                     subtitle={subtitleOf(entrant)}
                     onPress={() => onOpen(entrant)}

@@ -35,6 +35,7 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
                     <Disc emoji={emoji} hue={cardTint(card)} size={44} />
                     <View style={styles.words}>
                         <DottedText
+                            accessible
                             parts={whatItIs(entrant)}
                             variant="chip"
                             color={palette.accentText}

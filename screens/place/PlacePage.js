@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ChipButton from '../../components/ChipButton.js';
@@ -19,12 +19,11 @@ import useStores from '../../hooks/useStores.js';
 import { isHidden } from '../../rules/hiding.js';
 import { CATEGORY_LOOKS } from '../../styles/looks.js';
 import { palette } from '../../styles/palette.js';
+import useRoom from '../../styles/useRoom.js';
 import { calendarDate } from '../../utils/format.js';
 import { shareText } from '../../utils/gameSummary.js';
 import { directionsLink } from '../../utils/placeLinks.js';
 import ReportSheet from './ReportSheet.js';
-
-const NARROW_UNDER = 375;
 
 /** What the winner's page and every other place's share. It takes `onBack` or `onClose`, and `action` sits beside Share. */
 export default function PlacePage({ entrant, view, action, onOpenPlace, onBack, onClose, children }) {
@@ -32,10 +31,9 @@ export default function PlacePage({ entrant, view, action, onOpenPlace, onBack, 
     const { PlaceMap } = useServices();
     const { hidden } = useStores();
     const handoff = useHandoff();
-    const { width, fontScale } = useWindowDimensions();
+    const { isNarrow, hasLargeText } = useRoom();
     const [isReporting, setReporting] = useState(false);
-    const isNarrow = width / fontScale < NARROW_UNDER;
-    const category = CATEGORY_LOOKS[view.game.category];
+    const category = !entrant.defeat && !hasLargeText && CATEGORY_LOOKS[view.game.category];
 
     const report = (
         <ChipButton

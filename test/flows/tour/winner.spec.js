@@ -1,6 +1,7 @@
 import { inspect, inspectOnce, onEachPhone } from '../../support/inspect.js';
+import { findBrokenWords, setTextScale } from '../../support/largeText.js';
 import { detailedGame, guestGame, storedGame, storedOldGames } from '../../support/playedGames.js';
-import { test } from '../harness.js';
+import { expect, test } from '../harness.js';
 import { LONG_NAMES } from '../world.js';
 
 onEachPhone((viewport) => {
@@ -32,6 +33,21 @@ onEachPhone((viewport) => {
         await inspectOnce(player, 'Bring back', 'hidden');
         await player.press('unhide');
         await inspectOnce(player, 'Nothing is hidden', 'hidden-empty');
+    });
+
+    test('rows at twice the text size break no word', async ({ arrive }) => {
+        const player = await arrive({ device: { viewport } });
+        await player.install(storedGame(detailedGame({ name: 'Sunflower Canteen' })));
+        await setTextScale(player, 2);
+        await player.page.addStyleTag({ content: '[data-testid$=-row] [dir=auto] { zoom: 2 }' });
+
+        await player.press('open-history');
+        await expect(player.id('history-row')).toContainText(/Gut Score \d+/);
+        expect(await player.id('history-row').evaluateAll(findBrokenWords)).toEqual([]);
+
+        for (const step of ['back', 'open-settings']) await player.press(step);
+        await expect(player.id('unit-row')).toContainText('Distance');
+        expect(await player.id('unit-row').evaluateAll(findBrokenWords)).toEqual([]);
     });
 
     test('records', async ({ arrive }) => {
