@@ -10,8 +10,8 @@ import { createPool } from './pool.js';
 import { batchesOf } from './spill.js';
 
 const MAX_THREADS = 4;
-// A thread takes as long to start as this much takes to import.
-const BYTES_A_THREAD = 2 * 2 ** 20;
+// With less to do than this, a thread spends most of its time loading and compiling the code.
+const BYTES_A_THREAD = 6 * 2 ** 20;
 // Of the time that an import takes. The reader has the rest.
 const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
 
