@@ -1,5 +1,4 @@
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS } from './calendar.js';
 
 export const CLOSING_SOON_MS = 30 * MINUTE_MS;
 

@@ -1,11 +1,10 @@
 // What the "comments" in hours mean to somebody who turns up unannounced.
-import { fold } from '../../rules/text.js';
-import { anyOf } from '../anyOf.js';
+import { patternOf, spacedWords } from '../wordList.js';
 import { OPEN, SHUT, UNSURE } from './steps.js';
 
 function saying(words) {
-    const pattern = new RegExp(anyOf(words), 'u');
-    return (comment) => pattern.test(fold(comment));
+    const pattern = patternOf(words);
+    return (comment) => pattern.test(spacedWords(comment));
 }
 
 export const CLOSED_WORDS =

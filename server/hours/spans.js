@@ -1,4 +1,5 @@
-import { ACTION, FROM, MINUTE_MS, OPEN, STEP_SIZE, TO, WEEKDAYS, isSunTime, stretchesOn } from './steps.js';
+import { MINUTE_MS } from '../../rules/calendar.js';
+import { ACTION, FROM, OPEN, STEP_SIZE, TO, WEEKDAYS, isSunTime, stretchesOn } from './steps.js';
 
 /** A quick way to pass over most shut places: false only when no step could have the doors open now. */
 export function couldBeOpen({ steps, start, end }, { now, days }) {

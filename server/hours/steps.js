@@ -1,6 +1,5 @@
 // A place's hours are compiled to steps: rows of integers that are played in order to give one day's stretches.
 
-export const MINUTE_MS = 60 * 1000;
 export const HOUR = 60;
 export const DAY_MINUTES = 24 * HOUR;
 

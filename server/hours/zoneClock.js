@@ -1,8 +1,9 @@
 import { getTimes } from 'suncalc';
+import { MINUTE_MS } from '../../rules/calendar.js';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
-import { isDateIn } from './calendar.js';
 import { memoize } from '../memoize.js';
-import { DAY_MINUTES, MINUTE_MS, unpackSunTime } from './steps.js';
+import { isDateIn } from './calendar.js';
+import { DAY_MINUTES, unpackSunTime } from './steps.js';
 
 const CACHED_ZONES = 1000;
 const CACHED_SUN_DAYS = 20000;

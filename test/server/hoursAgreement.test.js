@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import OpeningHours from 'opening_hours';
+import { MINUTE_MS } from '../../rules/calendar.js';
 import { SPANS_COVER_MS } from '../../rules/hours.js';
 import { WEEKDAY_CODES } from '../../server/hours/parse.js';
-import { MINUTE_MS } from '../../server/hours/steps.js';
 import { SPOTS, fetchedAt, stateAt } from '../support/hoursAt.js';
 
 const spot = SPOTS.newYork;

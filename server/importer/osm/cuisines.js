@@ -1,6 +1,6 @@
 import { CUISINES } from '../../../rules/kinds.js';
 import { matcherFor, valuesOf } from './selectors.js';
-import { spacedWords } from './wording.js';
+import { spacedWords } from '../../wordList.js';
 
 // The other spellings, and the dishes, that count as a cuisine.
 const OTHER_SPELLINGS = {
