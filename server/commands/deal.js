@@ -1,16 +1,9 @@
-import { InvalidArgumentError } from 'commander';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { MUST_HAVE_IDS } from '../../rules/mustHaves.js';
 import { deckText } from '../playtest/deckText.js';
 import { openPlaytest } from '../playtest/player.js';
-import { toCount, toOneOf, toPoint } from './optionTypes.js';
+import { toCount, toInstant, toOneOf, toPoint } from './optionTypes.js';
 import { runCommand } from './runCommand.js';
-
-function toInstant(text) {
-    const iso = text.trim().toUpperCase();
-    if (/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/.test(iso) && Date.parse(iso) > 0) return Date.parse(iso);
-    throw new InvalidArgumentError('Give a date and time in ISO 8601, such as 2027-03-05T19:30-08:00.');
-}
 
 const toMustHaves = (text) =>
     text
