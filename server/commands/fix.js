@@ -1,6 +1,7 @@
 import { Option } from 'commander';
 import { metresBetween } from '../../rules/geo.js';
 import { KINDS, kindOf } from '../../rules/kinds.js';
+import { counted, figure } from '../figures.js';
 import { zoneOf } from '../hours/zones.js';
 import {
     applyCorrections,
@@ -15,7 +16,6 @@ import { townFinder } from '../towns/nearestTown.js';
 import { printCorrections, printPlace } from './fixing/print.js';
 import { toHours, toName, toPlaceId } from './fixing/typed.js';
 import { toOneOf, toPoint } from './optionTypes.js';
-import { counted, figure } from '../figures.js';
 import { printBadFiles } from './output.js';
 import { runCommand } from './runCommand.js';
 import { withScratchDir } from './scratchDir.js';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
+import { counted, figure } from '../figures.js';
 import { listRegions } from '../places/folder.js';
 import { withoutPassword } from './importing/source.js';
-import { counted, figure } from '../figures.js';
 import { dateOf, printBadFiles, printTable } from './output.js';
 import { runCommand } from './runCommand.js';
 

@@ -1,4 +1,5 @@
 // A second reading of a place's hours as they were mapped, by the reference library and not by our own compiler.
+import { MINUTE_MS } from '../../rules/calendar.js';
 import { askLibrary } from '../hours/library.js';
 import { memoize } from '../memoize.js';
 
@@ -17,7 +18,7 @@ const readingOf = memoize(CACHED_READINGS, (text) =>
 /** Whether the hours say closed beyond doubt. `utcOffsetMinutes` is the place's own. */
 export function saysClosed(text, atMs, utcOffsetMinutes) {
     // The library reads a date in this process's zone, and so does a time with no "Z".
-    const wallClock = new Date(new Date(atMs + utcOffsetMinutes * 60000).toISOString().slice(0, -1));
+    const wallClock = new Date(new Date(atMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, -1));
     const isClosedBy = (rules) => ['close', 'closed'].includes(readingOf(rules)?.getStateString(wallClock));
     if (!isClosedBy(text)) return false;
 

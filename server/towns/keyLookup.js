@@ -70,7 +70,7 @@ function findRows(keys, key, typos) {
     return found;
 }
 
-export const hasWholeKey = ({ start, exactEnd }) => exactEnd > start;
+const hasWholeKey = ({ start, exactEnd }) => exactEnd > start;
 export const wholeKeys = (rows) => ({ ...rows, end: rows.exactEnd });
 
 /** The rows of a key as it was typed: a list of one, or of none. */

@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '../../../rules/calendar.js';
+
 const STEPS_IN_A_LOG = 5;
 const REDRAW_MS = 200;
 
 function durationText(ms) {
-    const minutes = Math.round(ms / 60_000);
+    const minutes = Math.round(ms / MINUTE_MS);
     if (minutes < 2) return `${Math.ceil(ms / 1000)} s`;
     return minutes < 120 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
