@@ -1,4 +1,4 @@
-import { getTimezone } from 'countries-and-timezones';
+import { getCountry, getTimezone } from 'countries-and-timezones';
 import Holidays from 'date-holidays';
 import { DAY_MS } from '../../rules/calendar.js';
 import { memoize } from '../memoize.js';
@@ -46,7 +46,9 @@ function listsWithin(code, timeZone) {
 const listsFor = memoize(CACHED_LISTS, (zone) => {
     const [timeZone, ...states] = zone.split(' ');
     const countries = getTimezone(timeZone)?.countries ?? [];
-    const inZone = states.filter((code) => countries.includes(code.split('-')[0]));
+    // The table of zones lacks Kosovo, which would otherwise keep Serbia's holidays.
+    const mayKeepZone = (country) => countries.includes(country) || !getCountry(country);
+    const inZone = states.filter((code) => mayKeepZone(code.split('-')[0]));
     return (inZone.length ? inZone : countries.slice(0, 1)).flatMap((code) => listsWithin(code, timeZone));
 });
 

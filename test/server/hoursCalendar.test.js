@@ -28,6 +28,7 @@ const HOLIDAYS = {
     'Europe/Paris FR-IDF': { '2027-03-26T12:00+01:00': 'open' },
     // The zone alone names the state.
     'Australia/Melbourne': { '2027-11-02T12:00+11:00': 'closed' },
+    'Europe/Belgrade XK': { '2027-02-17T12:00+01:00': 'closed', '2027-11-11T12:00+01:00': 'open' },
     // Hanoi keeps Bangkok's time.
     'Asia/Bangkok VN': { '2027-09-02T12:00+07:00': 'closed' },
 };
