@@ -10,7 +10,7 @@ export function writeRecords(scratch, records) {
     const spill = new SpillWriter(scratch, 'records');
     for (const record of records) {
         const json = JSON.stringify(record);
-        eachTileNear(record, record.types ? twinReachM(record) : 0, (tile) =>
+        eachTileNear(record, record.name ? twinReachM(record) : 0, (tile) =>
             spill.add(partitionOf(tile), [tile], json),
         );
     }

@@ -15,7 +15,7 @@ const twinAreaOf = (record) => areaAround(record, isStarter(record) ? TWIN_RADIU
 /** An open twin comes before a closed one, since a business that moves along the street leaves both. */
 function twinIn(region, record, area) {
     const rank = (twin) => metresBetween(record, twin) + (twin.isClosed ? TWIN_RADIUS_M : 0);
-    const twins = region.recordsWithin(area, (other) => other.name && other.types && areTwins(record, other));
+    const twins = region.recordsWithin(area, (other) => other.name && areTwins(record, other));
     return twins.sort((a, b) => rank(a) - rank(b))[0];
 }
 

@@ -32,6 +32,7 @@ export function nameWords(name) {
 export const withoutKindWords = (words) => words.filter((word) => !KIND_WORDS.has(word));
 
 const isVenue = (place) => kindOf(place).isVenue;
+const isStarterBusiness = (place) => isStarter(place) && (isVenue(place) || kindOf(place).isShop);
 const union = (...lists) => [...new Set(lists.flatMap((list) => list ?? []))];
 
 /** Whether its address is its own, and not a nearby street or town. */
@@ -52,6 +53,8 @@ function reachM(a, b) {
 /** A café and a gallery of one name are two outings, and a pub can be named after the park that it faces. */
 function areAlike(a, b, apartM) {
     const [one, other] = [kindOf(a), kindOf(b)];
+    // An empty unit has no kind. In a map it often bears the name of a business that has moved next door.
+    if (a.types.length === 0 || b.types.length === 0) return [a, b].some(isStarterBusiness);
     if (one.isAlsoSight || other.isAlsoSight) return true;
     const isVague = one.isVague || other.isVague;
     if (one.isVenue !== other.isVenue) return isVague && apartM <= SAME_DOOR_M;

@@ -37,6 +37,7 @@ test('only http and https websites are kept', async () => {
         'a.example/menu b.example': 'http://a.example/menu',
         'a.example;b.example': 'http://a.example/',
         'https://a.example/lunch menu.pdf': 'https://a.example/lunch%20menu.pdf',
+        'https://a.example/menu (in English)': 'https://a.example/menu',
         'javascript:alert(1)': undefined,
         'tel:5550100': undefined,
         'hello@example.com': undefined,

@@ -120,7 +120,13 @@ test('the unmarked double of a private or closed place goes with it', async () =
 });
 
 test('a kitchen that a player cannot walk into', async () => {
-    const barred = ['delivery=only', 'fast_food=cafeteria', 'name=Staff Canteen'];
+    const barred = [
+        'delivery=only',
+        'fast_food=cafeteria',
+        'name=Staff Canteen',
+        'reservation=members_only',
+        'by_appointment=only',
+    ];
     const open = ['delivery=yes', 'fast_food=cafeteria, access=yes', 'name=The Canteen'];
     assert.deepEqual(
         await survivors([...barred, ...open], (text) => ({ amenity: 'fast_food', ...tagsOf(text) })),
@@ -133,10 +139,14 @@ test('a place that is gone is handed on as a closure, under the name that it had
         'amenity=cafe, name=Zed, disused=yes': [['Zed', 'cafe']],
         'amenity=cafe, name=CLOSED Zed': [['Zed', 'cafe']],
         'amenity=cafe, name=Zed (permanently closed)': [['Zed', 'cafe']],
+        'disused:amenity=pub, old_name=Zed': [['Zed', 'pub']],
         'disused:amenity=pub, name=Zed': [['Zed', 'pub']],
         'was:amenity=restaurant, was:name=Zed, shop=clothes, name=Quill': [['Zed', 'restaurant']],
         'was:amenity=restaurant, shop=clothes, name=Quill': [[undefined, 'restaurant']],
         'shop=vacant': [[undefined, undefined]],
+        'shop=vacant, old_name=Zed': [['Zed', undefined]],
+        'disused:shop=yes, name=Zed': [['Zed', undefined]],
+        'amenity=cinema, name=Zed, cinema:type=adult': [['Zed', 'cinema']],
         'disused:amenity=bank, name=Zed': [],
     };
     for (const [tags, expected] of Object.entries(cases)) {

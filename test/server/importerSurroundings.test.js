@@ -117,6 +117,16 @@ test('a place inside an area with a gate takes its hours and fee', async () => {
     );
 });
 
+test('a café is held to the hours of the garden that it is in, but not to those of a museum building', async () => {
+    const map = createMap();
+    map.way(tagsOf('leisure=garden, opening_hours=10:00-17:00'), square(200));
+    map.way(tagsOf('tourism=museum, building=yes, opening_hours=10:00-17:00'), square(100, [500, 0]));
+    map.node(tagsOf('amenity=cafe, name=Fenced, opening_hours=08:00-22:00'));
+    map.node(tagsOf('amenity=cafe, name=Foyer, opening_hours=08:00-22:00'), [500, 0]);
+    const { Fenced, Foyer } = await map.byName();
+    assert.deepEqual([Fenced.hours, Foyer.hours], ['10:00-17:00', '08:00-22:00']);
+});
+
 test('a sight in a private or closed garden is not served, nor is the garden of a hotel', async () => {
     const map = createMap();
     map.way(tagsOf('leisure=garden, access=private'), square(200));

@@ -60,7 +60,7 @@ test('a place that the newer region marks closed is not served, and one that has
             { name: 'Next Door' },
         ],
         [
-            { providerId: 'osm:node/1', name: undefined, types: undefined, categories: undefined, isClosed: true },
+            { providerId: 'osm:node/1', name: undefined, types: [], categories: undefined, isClosed: true },
             { providerId: 'osm:way/2', name: 'Drawn Again', isClosed: true, ...northBy(-15) },
             { providerId: 'osm:node/3', name: 'Reopened' },
             { providerId: 'osm:way/4', name: 'Moved Along', isClosed: true },
@@ -105,7 +105,9 @@ test('an imported place replaces its starter twin, and no other, and keeps what 
         assert.deepEqual(served[field], starter[field]);
 });
 
-test('a starter place that an import marks closed is not served', async () => {
-    const store = await openStore(await createPlacesDir([{ ...twin, isClosed: true }]));
-    assert.deepEqual(idsOf(store.walk()), idsOf(STARTERS.filter((record) => record !== starter)));
+test('a starter place that an import marks closed, or shows as an empty unit, is not served', async () => {
+    for (const types of [twin.types, []]) {
+        const store = await openStore(await createPlacesDir([{ ...twin, types, isClosed: true }]));
+        assert.deepEqual(idsOf(store.walk()), idsOf(STARTERS.filter((record) => record !== starter)));
+    }
 });

@@ -44,7 +44,7 @@ function minutesOf([from, to], { isTwelveHour, namesMeridiem }) {
     return [from.minute, to.minute];
 }
 
-const clockText = (minute) =>
+export const clockText = (minute) =>
     [Math.floor(minute / HOUR), minute % HOUR].map((part) => `${part}`.padStart(2, '0')).join(':');
 
 export function respellTimes(text) {

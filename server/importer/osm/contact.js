@@ -1,8 +1,8 @@
 import { PhoneNumber, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-// A semicolon or a space can be part of an address, so it ends one only where another begins.
+// A semicolon or a space can be part of an address, so it ends one only where another, or a remark, begins.
 const NEXT_ADDRESS =
-    /[\s;,|]+(?=https?:\/\/|www\.)|[\s;]+(?=[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.(?!pdf|html?|php)\p{L}{2,}(?:$|[\s;/]))|;\s|;$/iu;
+    /[\s;,|]+(?=https?:\/\/|www\.)|[\s;]+(?=[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.(?!pdf|html?|php)\p{L}{2,}(?:$|[\s;/]))|;\s|;$|\s+\([^)]*\)$/iu;
 const MAX_ADDRESS_LENGTH = 2000;
 const DIALLED = /^(?:tel[.:]*\s*)?(\(?\+?[\d ()./-]+)/i;
 const NOT_DIALLED = /[^+\d/]/g;

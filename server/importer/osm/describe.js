@@ -8,10 +8,11 @@ import Clues from './Clues.js';
 import { phoneOf, websiteOf } from './contact.js';
 import { addFigures, traitsOf, updatedYearOf } from './facts.js';
 import { entityOf } from './features.js';
-import { KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
-import { formerTags } from './lifecycle.js';
+import { behindGates, isFree } from './gates.js';
+import { FOR_ADULTS, KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
+import { formerTags, isVacant } from './lifecycle.js';
 import { latinNameOf, nameOf, oneLine } from './names.js';
-import { Table, matcherFor, withTags } from './selectors.js';
+import { Table, matcherFor } from './selectors.js';
 import { isShut, withoutNotice } from './shut.js';
 
 const UNITS_PER_DEGREE = 1e6;
@@ -19,7 +20,7 @@ const HASH_BYTES = 6;
 
 const [KIND_TABLE, SETTING_TABLE] = [KIND_SELECTORS, SETTING_SELECTORS].map((rows) => new Table(Object.entries(rows)));
 const isLeftOut = matcherFor(LEFT_OUT);
-const isFree = matcherFor(['fee=no|free|donation|0']);
+const isForAdults = matcherFor(FOR_ADULTS);
 
 const rounded = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
@@ -30,18 +31,6 @@ function providerIdOf({ type, id }, { name, lat, lng }) {
     const number =
         id > 0 ? id : -createHash('sha256').update(`${name} ${lat} ${lng}`).digest().readUIntBE(0, HASH_BYTES);
     return `osm:${type}/${number}`;
-}
-
-/** A place inside an area with a gate takes that area's fee, and its hours unless it has its own. */
-function behindGates(tags, kind, areas) {
-    const gates = areas.filter(({ role }) => role.id === 'gated').map((area) => entityOf(area).tags);
-    if (gates.length === 0) return tags;
-    const shuts = ({ opening_hours: hours }) => hours && hours.trim() !== '24/7';
-    // A museum's café or shop mostly lies before the ticket desk.
-    const charges = (gate) =>
-        (gate.fee || gate.charge) && !isFree(gate) && !(gate.building && (kind.isVenue || kind.isShop));
-    const { fee, charge } = gates.find(charges) ?? tags;
-    return withTags(tags, { fee, charge, opening_hours: ([tags, ...gates].find(shuts) ?? tags).opening_hours });
 }
 
 function priceLevelOf(tags, kind, types) {
@@ -59,7 +48,7 @@ function identify(entity, tags, kind, shape, thisYear) {
         nameEn: name && latinNameOf(name, tags),
         lat,
         lng,
-        types: kind && [kind],
+        types: kind ? [kind] : [],
         updatedYear: updatedYearOf(entity, thisYear),
     };
 }
@@ -89,8 +78,8 @@ function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }
 }
 
 /**
- * The record of a feature: a place, or a closure for one that is gone or private. What was never worth dealing has
- * none.
+ * The record of a feature: a place, or a closure for one that is gone, private or for adults only. What was never
+ * worth dealing has none.
  */
 export function describe(feature, surroundings, context) {
     const entity = entityOf(feature);
@@ -103,11 +92,14 @@ export function describe(feature, surroundings, context) {
         const record = recordOf(tags, kind);
         if (!record.name || isLeftOut(tags, clues)) return undefined;
         const inherited = behindGates(tags, KINDS[kind], clues.areas);
-        if (isShut(inherited, context.today)) return { ...record, name: withoutNotice(record.name), isClosed: true };
+        const isBarred =
+            isForAdults(tags, clues) ||
+            isShut(tags, context.today) ||
+            (inherited !== tags && isShut(inherited, context.today));
+        if (isBarred) return { ...record, name: withoutNotice(record.name), isClosed: true };
         return addDetails(record, inherited, clues, context);
     }
     const former = formerTags(tags);
     const formerKind = former && KIND_TABLE.first(former, new Clues(former, feature, surroundings));
-    if (formerKind) return { ...recordOf(former, formerKind), isClosed: true };
-    return tags.shop === 'vacant' ? { ...recordOf({}), isClosed: true } : undefined;
+    return formerKind || isVacant(tags) ? { ...recordOf(former, formerKind), isClosed: true } : undefined;
 }

@@ -167,16 +167,20 @@ export const LEFT_OUT = [
     '@within=campus tourism!=museum|gallery|attraction amenity!=theatre|planetarium garden:type!=botanical',
     'leisure=park|garden @within=lodging !@notable',
     '@size=vast',
-    '@says=striptease|passengers',
+    '@says=passengers',
     'memorial=plaque|blue_plaque|stolperstein',
     'natural=peak @altitude=alpine',
     'natural=peak @remote',
     'leisure=park|garden @size=tiny !@notable',
     'place=square @size=tiny !@notable',
     'highway=pedestrian @size=tiny !@notable',
-    // For adults only.
+];
+
+export const FOR_ADULTS = [
+    '@says=striptease',
     'amenity=stripclub|brothel|swingerclub|love_hotel',
     'shop=erotic',
+    'club=swinger|swingers|erotic',
     'stripclub',
     'adult=yes|only',
     ...['books', 'cinema', 'cinema:genre', 'cinema:type', 'theatre:genre', 'nightclub', 'theme'].map(

@@ -14,14 +14,18 @@ export const FORMER_PLACES = [
     'shop=vacant',
 ];
 
+/** An empty unit, which does not say what it was. */
+export const isVacant = matcherFor(['shop=vacant', 'disused:shop=yes|vacant']);
+
 /** The tags that it had before it closed or changed its trade, if it has. */
 export function formerTags(tags) {
     const former = Object.keys(tags).filter((key) => PREFIX.test(key));
-    if (former.length === 0) return undefined;
+    if (former.length === 0 && !isVacant(tags)) return undefined;
     const revived = Object.fromEntries(former.map((key) => [key.replace(PREFIX, ''), tags[key]]));
     // Where there is a new tenant, the name is theirs.
     const isTaken = PLACE_KEYS.some((key) => tags[key] && tags[key] !== 'vacant');
-    return withTags({ name: tags.old_name, ...(isTaken ? {} : tags) }, revived);
+    const left = isTaken ? {} : tags;
+    return withTags(left, { name: left.name ?? tags.old_name, ...revived });
 }
 
 const hasPast = matcherFor(FORMER_PLACES);

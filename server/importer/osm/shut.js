@@ -54,6 +54,9 @@ const isTaggedPrivate = matcherFor([
     'delivery=only',
     'drive_through=only',
     'membership=required',
+    'reservation=members_only',
+    'by_appointment=only',
+    'appointment=only|required',
     'public=no',
     'private',
 ]);
@@ -97,6 +100,6 @@ export function isShut(tags, today) {
         dateIn(tags.start_date) > today ||
         readHours(tags.opening_hours).isNeverOpen ||
         [tags.name, tags['name:en']].some((name) => name && nameBars(name)) ||
-        [tags.note, tags.description, hoursRemark].some((remark) => remark && remarkBars(remark)),
+        [tags.note, tags.fixme, tags.description, hoursRemark].some((remark) => remark && remarkBars(remark)),
     );
 }
