@@ -5,8 +5,8 @@ import { counted, figure } from '../figures.js';
 import { zoneOf } from '../hours/zones.js';
 import {
     applyCorrections,
-    correctionsOf,
     deleteCorrection,
+    indexCorrections,
     readCorrections,
     saveCorrection,
 } from '../places/corrections.js';
@@ -57,13 +57,14 @@ async function undo(placesDir, id, corrections) {
 
 async function fix(placesDir, id, { list: lists, undo: undoes, ...changes }) {
     if (!id && !lists) throw new Error('Give the id of a place, or --list. --help says more.');
-    const { all, byId } = await readCorrections(placesDir);
+    const { all } = await readCorrections(placesDir);
     const store = await openStore(placesDir);
     printBadFiles(store.summary.badFiles);
     if (!id) return all.length ? printCorrections(all) : console.log(`There are no corrections in ${placesDir}.`);
 
     const place = store.find(id);
-    const corrections = correctionsOf(place ?? { providerId: id }, byId);
+    const correctionsOf = indexCorrections(all);
+    const corrections = correctionsOf(place ?? { providerId: id });
     if (undoes && (place || corrections.length)) return undo(placesDir, id, corrections);
     if (!place) throw new Error(`No place has the id ${JSON.stringify(id)} in ${placesDir} or the starter set.`);
     return Object.keys(changes).length

@@ -1,7 +1,7 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
 import { nameWords, namesOf, withoutKindWords } from '../places/twins.js';
-import { addTo } from './addTo.js';
+import { addTo } from '../addTo.js';
 import { knownBrand } from './brands/knownBrands.js';
 import { indexNearby } from './nearby.js';
 import { tileAt } from './tiles.js';

@@ -1,7 +1,7 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
 import { areTwins, hasStreet, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
-import { addTo } from './addTo.js';
+import { addTo } from '../addTo.js';
 import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_M = 50;

@@ -1,7 +1,7 @@
 // Where a map's reader hands over. A record is what a place file stores, and may name its encyclopedia `article`.
 import { join } from 'node:path';
 import { twinReachM } from '../places/twins.js';
-import { addTo } from './addTo.js';
+import { addTo } from '../addTo.js';
 import { SpillWriter, eachRow, partitionOf } from './spill.js';
 import { eachTileNear } from './tiles.js';
 

@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { encodePlaces } from '../places/batch.js';
-import { addTo } from './addTo.js';
+import { addTo } from '../addTo.js';
 import { asBranch, chainsAmong, claimOf, marksOf } from './chains.js';
 import { mergeDuplicates } from './duplicates.js';
 import { readRecords } from './records.js';

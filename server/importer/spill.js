@@ -4,7 +4,7 @@
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, closeSync, mkdirSync, openSync, readSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { addTo } from './addTo.js';
+import { addTo } from '../addTo.js';
 import Column from './Column.js';
 
 const FILE_BYTES = 16 * 2 ** 20;

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { censusOf } from './census.js';
-import { applyCorrections, correctionsOf, isCorrectionFile, readCorrections } from './corrections.js';
+import { applyCorrections, indexCorrections, isCorrectionFile, readCorrections } from './corrections.js';
 import { stampOf } from './folder.js';
 import { cellOf, groupByCell } from './grid.js';
 import { inOnlyOne } from './lists.js';
@@ -10,7 +10,8 @@ import { inOnlyOne } from './lists.js';
 export default class CorrectionSet {
     #directory;
     #stamp = '';
-    #read = { all: [], byId: new Map(), badFiles: [] };
+    #read = { all: [], badFiles: [] };
+    #correctionsOf = () => [];
     #movesInto = new Map();
 
     constructor(directory) {
@@ -29,7 +30,10 @@ export default class CorrectionSet {
         const before = this.#read.all;
         this.#read = await readCorrections(this.#directory);
         this.#stamp = stamp;
-        const moves = this.#read.all.flatMap(({ ids, changes }) => (changes.point ? { ...changes.point, ids } : []));
+        this.#correctionsOf = indexCorrections(this.#read.all);
+        const moves = this.#read.all.flatMap(({ place, changes }) =>
+            changes.point ? { ...changes.point, place } : [],
+        );
         this.#movesInto = new Map(groupByCell(moves));
         return inOnlyOne(before, this.#read.all, ({ file }) => file);
     }
@@ -43,17 +47,17 @@ export default class CorrectionSet {
         return censusOf([...this.#movesInto]);
     }
 
-    /** What a cell serves once its `records` are corrected. `find(id)` gives the record of a place that moves in. */
+    /** What a cell serves once its `records` are corrected. `find(place)` gives the record of one that moves in. */
     applyTo(cell, records, find) {
         const served = new Map();
         const serveIfHere = (record, wasHere) => {
-            const corrected = applyCorrections(record, correctionsOf(record, this.#read.byId));
+            const corrected = applyCorrections(record, this.#correctionsOf(record));
             if (!corrected) return;
             const hasMoved = corrected.lat !== record.lat || corrected.lng !== record.lng;
             if (hasMoved ? cellOf(corrected) === cell : wasHere) served.set(record.providerId, corrected);
         };
 
-        const arrivals = (this.#movesInto.get(cell) ?? []).flatMap(({ ids }) => ids.flatMap((id) => find(id) ?? []));
+        const arrivals = (this.#movesInto.get(cell) ?? []).flatMap(({ place }) => find(place) ?? []);
         for (const record of records) serveIfHere(record, true);
         for (const record of arrivals) serveIfHere(record, false);
         return [...served.values()];

@@ -86,15 +86,10 @@ export default class Region {
         return cellsIn(this.census, area).flatMap((cell) => this.#blockOf(cell).within(area, isWanted));
     }
 
-    /** The cells in which an id may be. */
-    cellsOf(id) {
-        this.#idTable ??= this.#readOr(new BigUint64Array(), this.#readIdTable);
-        return cellsOfId(this.#idTable, id);
-    }
-
     /** The `{ cell, record }` that answers to an id. */
     find(id) {
-        return this.cellsOf(id)
+        this.#idTable ??= this.#readOr(new BigUint64Array(), this.#readIdTable);
+        return cellsOfId(this.#idTable, id)
             .map((cell) => ({ cell, record: this.#blockOf(cell).find(id) }))
             .find(({ record }) => record);
     }

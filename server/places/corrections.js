@@ -7,7 +7,12 @@ import { join } from 'node:path';
 import * as v from 'valibot';
 import { idsOf } from '../../rules/hiding.js';
 import { KINDS } from '../../rules/kinds.js';
-import { Instant, Place, PlaceId, Point } from '../../rules/shapes.js';
+import { Instant, Place, Point } from '../../rules/shapes.js';
+import { addTo } from '../addTo.js';
+import { areaAround } from './area.js';
+import { cellOf, forEachRun } from './grid.js';
+import { isStarter } from './record.js';
+import { areTwins, twinReachM } from './twins.js';
 
 const EXTENSION = '.fix';
 const VERSION = 1;
@@ -30,10 +35,8 @@ const Changes = v.object({
 const Correction = v.object({
     /** The format of this file. */
     version: v.literal(VERSION),
-    /** The place's `providerId`, then its `formerIds`, so that the correction follows whichever twin is served. */
-    ids: v.pipe(v.array(PlaceId), v.minLength(1)),
-    /** What the place was called, for a list that is read after it has left the map. */
-    placeName: v.string(),
+    /** The place as it was mapped: enough to know its twin, should the map give it another id. */
+    place: v.pick(Place, ['providerId', 'formerIds', 'name', 'lat', 'lng', 'types', 'chain']),
     /** When it was made. A later correction overrules an earlier one. */
     madeAt: Instant,
     changes: Changes,
@@ -52,7 +55,7 @@ function parseCorrection(text) {
 
 const oldestFirst = (a, b) => a.madeAt.localeCompare(b.madeAt) || a.file.localeCompare(b.file);
 
-/** A folder's corrections, each with the name of its `file`: `all` of them, and a Map `byId`. */
+/** `all` of a folder's corrections, each with the name of its `file`, and the `badFiles` that cannot be read. */
 export async function readCorrections(directory) {
     const [all, badFiles] = [[], []];
     for (const file of existsSync(directory) ? (await readdir(directory)).filter(isCorrectionFile) : []) {
@@ -64,17 +67,25 @@ export async function readCorrections(directory) {
             if (error.code !== 'ENOENT') badFiles.push({ name: file, reason });
         }
     }
-    const byId = new Map();
-    for (const correction of all.sort(oldestFirst)) {
-        for (const id of correction.ids) byId.set(id, [...(byId.get(id) ?? []), correction]);
-    }
-    return { all, byId, badFiles };
+    return { all: all.sort(oldestFirst), badFiles };
 }
 
-/** Those made under any of a place's ids, oldest first. */
-export function correctionsOf(place, byId) {
-    const found = idsOf(place).flatMap((id) => byId.get(id) ?? []);
-    return found.length > 1 ? [...new Set(found)].sort(oldestFirst) : found;
+/** Gives a function from a place to its corrections, oldest first: those made under any of its ids, or to its twin. */
+export function indexCorrections(corrections) {
+    const [byId, byCell] = [new Map(), new Map()];
+    for (const correction of corrections) {
+        const { place } = correction;
+        for (const id of idsOf(place)) addTo(byId, id, correction);
+        // A starter place is always there to hand its id to its twin.
+        if (isStarter(place)) continue;
+        forEachRun(areaAround(place, twinReachM(place)), (first, last) => {
+            for (let cell = first; cell <= last; cell += 1) addTo(byCell, cell, correction);
+        });
+    }
+    return (record) => {
+        const ofTwins = byCell.get(cellOf(record))?.filter(({ place }) => areTwins(place, record)) ?? [];
+        return [...new Set([...idsOf(record).flatMap((id) => byId.get(id) ?? []), ...ofTwins])].sort(oldestFirst);
+    };
 }
 
 /** A place of another kind keeps its traits, but not the cuisine or subject that its card would still lead with. */
@@ -104,8 +115,7 @@ export function applyCorrections(record, corrections) {
 export async function saveCorrection(directory, scratchDir, place, changes) {
     const correction = v.parse(Correction, {
         version: VERSION,
-        ids: idsOf(place),
-        placeName: place.name,
+        place,
         madeAt: new Date().toISOString(),
         changes,
     });

@@ -1,5 +1,6 @@
 // Places are stored, read and cached by cell: a twentieth of a degree each way, numbered in rows from the south-west.
 // Place files hold these numbers, so the grid is part of their format.
+import { addTo } from '../addTo.js';
 import { boxesOf } from './area.js';
 
 const CELLS_PER_DEGREE = 20;
@@ -33,10 +34,6 @@ export function forEachRun(area, visit) {
 /** `[cell, points]` for each cell that holds any, in the order of the cells. */
 export function groupByCell(points) {
     const groups = new Map();
-    for (const point of points) {
-        const cell = cellOf(point);
-        if (groups.has(cell)) groups.get(cell).push(point);
-        else groups.set(cell, [point]);
-    }
+    for (const point of points) addTo(groups, cellOf(point), point);
     return [...groups].sort((a, b) => a[0] - b[0]);
 }

@@ -80,3 +80,9 @@ export function findMerged(id, regions) {
     if (successor) return findMerged(successor.id, regions);
     return mergeCell(cell, regions).find((served) => served.record.providerId === record.providerId) ?? null;
 }
+
+/** The record that is served for a place which may since have left every region, or have a new id. */
+export function findSuccessor(place, regions) {
+    const id = isStarter(place) ? place.providerId : successorOf(place, regions)?.id;
+    return id && findMerged(id, regions)?.record;
+}

@@ -1,5 +1,6 @@
 import { closeSync, fsyncSync, openSync, readSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { addTo } from '../addTo.js';
 import { enclose, overlap, widen } from './area.js';
 import { mergeCensuses } from './census.js';
 import { listRegions } from './folder.js';
@@ -14,11 +15,7 @@ const WRITE_BYTES = 1 << 20;
 /** Each cell's lines, gathered from the batches in the spill file, where every batch lies in the order of its cells. */
 function* gatherBlocks(spill, batches, cells, blockSizes) {
     const waitingAt = new Map();
-    function queue(cursor) {
-        const cell = cursor.batch.census.cells[cursor.index];
-        if (!waitingAt.has(cell)) waitingAt.set(cell, []);
-        waitingAt.get(cell).push(cursor);
-    }
+    const queue = (cursor) => addTo(waitingAt, cursor.batch.census.cells[cursor.index], cursor);
 
     for (const batch of batches) queue({ batch, index: 0, position: batch.position });
     for (const [at, cell] of cells.entries()) {

@@ -1,14 +1,14 @@
 // The places of one folder and the starter set, merged and corrected. A store blocks while it reads, so the backend keeps
 // its own in another thread (storeThread.js). Commands use one directly.
-import { EVERYWHERE, enclose, widen } from './area.js';
+import { EVERYWHERE, areaAround, enclose, widen } from './area.js';
 import { survey } from './batch.js';
 import { mergeCensuses } from './census.js';
 import CorrectionSet from './CorrectionSet.js';
 import { PlaceFolder, namesIn } from './folder.js';
-import { areaOfCell, groupByCell } from './grid.js';
+import { groupByCell } from './grid.js';
 import { idTableOf } from './idTable.js';
 import { inOnlyOne } from './lists.js';
-import { SAME_ID_RADIUS_M, findMerged, mergeCell } from './merge.js';
+import { SAME_ID_RADIUS_M, findMerged, findSuccessor, mergeCell } from './merge.js';
 import { scheduleOf } from './record.js';
 import Region from './Region.js';
 import { readStarterRecords } from './starter.js';
@@ -51,10 +51,9 @@ export class Store {
         this.#regions = after;
         if (before.length === 0) return EVERYWHERE;
 
-        const ids = corrections.flatMap((correction) => correction.ids);
         const area = enclose([
             ...inOnlyOne(before, after).map(({ header }) => header.area),
-            ...after.flatMap((region) => ids.flatMap((id) => region.cellsOf(id))).map(areaOfCell),
+            ...corrections.map(({ place }) => areaAround(place, 0)),
         ]);
         return area && widen(area, SAME_ID_RADIUS_M);
     }
@@ -80,7 +79,7 @@ export class Store {
     /** The records that are served from a cell. */
     recordsIn(cell) {
         const records = mergeCell(cell, this.#regions).map(({ record }) => record);
-        return this.#corrections.applyTo(cell, records, (id) => findMerged(id, this.#regions)?.record);
+        return this.#corrections.applyTo(cell, records, (place) => findSuccessor(place, this.#regions));
     }
 
     /** Every record that is served in the cells of a region, given by its header, or else everywhere. */

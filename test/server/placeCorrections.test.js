@@ -81,6 +81,22 @@ test('a correction outlives later imports and twins, and travels with a copy of 
     assert.deepEqual(await served(AT_STARTER), []);
 });
 
+test('a correction follows a place that the map draws again under a new id, and not its neighbour', async () => {
+    const [gone, moved] = [placeRecord({ name: 'Mirage' }), placeRecord({ name: 'Oasis' })];
+    const { directory, fix, served } = await servedFolder([gone, moved]);
+    const point = { ...FIXTURE_POINT, ...northBy(-900) };
+    await fix(gone.providerId, { hide: true });
+    await fix(moved.providerId, { point });
+
+    saveRegion(directory, { name: 'fixture' }, [
+        placeRecord({ name: 'The Mirage', ...northBy(-10) }),
+        placeRecord({ name: 'Oasis', ...northBy(10) }),
+        placeRecord({ name: 'Next Door' }),
+    ]);
+    assert.deepEqual(namesOf(await served()), ['Next Door', 'Oasis']);
+    assert.deepEqual(namesOf(await served({ ...point, radius: 5 })), ['Oasis']);
+});
+
 test('a correction that is cut short is reported, and is served once it is whole', async () => {
     const place = placeRecord();
     const { directory, catalog, fix, served } = await servedFolder([place]);

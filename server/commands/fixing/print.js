@@ -18,10 +18,10 @@ function changesText({ hide, hours, point, kind, name }) {
 
 export function printCorrections(corrections) {
     printTable(
-        corrections.map(({ madeAt, ids, placeName, changes }) => [
+        corrections.map(({ madeAt, place, changes }) => [
             dateOf(madeAt),
-            ids[0],
-            placeName,
+            place.providerId,
+            place.name,
             changesText(changes),
         ]),
     );

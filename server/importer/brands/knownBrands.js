@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { nameWords } from '../../places/twins.js';
-import { addTo } from '../addTo.js';
+import { addTo } from '../../addTo.js';
 
 const WORLD = '001';
 const WORLDWIDE_FROM_COUNTRIES = 5;

@@ -1,5 +1,5 @@
 import { metresBetween } from '../../../rules/geo.js';
-import { addTo } from '../addTo.js';
+import { addTo } from '../../addTo.js';
 import { indexNearby } from '../nearby.js';
 import { NEIGHBOURHOOD_M } from './roles.js';
 import { boxOf, encloses, metresToEdge } from './shape.js';

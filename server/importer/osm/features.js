@@ -1,6 +1,6 @@
 // A feature is an entity in one of its roles: a shape (shape.js) with that `role`, and the `note` that the role keeps.
 import { join } from 'node:path';
-import { addTo } from '../addTo.js';
+import { addTo } from '../../addTo.js';
 import { SpillWriter, partitionOf, readSpill } from '../spill.js';
 import { eachTileNear } from '../tiles.js';
 import { TYPE_NAMES } from './Group.js';

@@ -2,7 +2,7 @@
 // memory that it takes does not grow with the file.
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { addTo } from '../addTo.js';
+import { addTo } from '../../addTo.js';
 import { batchesOf, partitionOf } from '../spill.js';
 import { TILE_RADIUS_M, middleOf } from '../tiles.js';
 import { NODE, RELATION, WAY } from './Group.js';

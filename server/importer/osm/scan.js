@@ -1,6 +1,6 @@
 // Reads the runs of an extract, wholes before their parts: relations request their ways, and ways their nodes.
 import { join } from 'node:path';
-import { addTo } from '../addTo.js';
+import { addTo } from '../../addTo.js';
 import { SpillWriter, partitionOf, readSpill } from '../spill.js';
 import { FeatureWriter, noteFor } from './features.js';
 import { NODE, RELATION, WAY } from './Group.js';
