@@ -40,7 +40,9 @@ const TALL_FROM_M = 4;
 const HIGH_FROM_M = 40;
 const MAKER_MAX = 26;
 
-const rounded = (number) => Number(number.toPrecision(2)).toLocaleString('en');
+// Intl's first number would cost more than the rest of a deal.
+const whole = (number) => String(Math.round(number)).replace(/\B(?=(\d{3})+$)/g, ',');
+const rounded = (number) => whole(number.toPrecision(2));
 
 function size({ areaM2 }, kind) {
     if (!areaM2 || kind.setting !== 'outdoor') return null;
@@ -70,13 +72,13 @@ function founding({ foundedYear: year }, kind) {
 
 function height({ heightM }) {
     if (!(heightM >= TALL_FROM_M)) return null;
-    const tall = `${Math.round(heightM)} m tall`;
+    const tall = `${whole(heightM)} m tall`;
     return { id: 'height', label: tall, interest: 7, hooks: [tall, `standing ${tall}`], modifiers: ['Tall'] };
 }
 
 function elevation({ elevationM }) {
     if (!(elevationM >= HIGH_FROM_M)) return null;
-    const metres = `${Math.round(elevationM).toLocaleString('en')} m`;
+    const metres = `${whole(elevationM)} m`;
     return { id: 'height', label: `${metres} up`, interest: 7, hooks: [`${metres} above sea level`, `${metres} up`] };
 }
 

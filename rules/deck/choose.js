@@ -11,16 +11,22 @@ const RESTING = 0.004;
 
 const canLead = (trait) => TRAIT_FACTS.get(trait)?.modifiers ?? TRAIT_FACTS.get(trait)?.leads;
 
-// Each chosen card that shares a candidate's value, null aside, multiplies the candidate's chance by `echo`.
-const LIKENESSES = [
-    { echo: 0.12, of: (place) => meaningOf(subjectOf(place)) },
-    { echo: 0.1, of: (place) => `${meaningOf(subjectOf(place))} ${place.types.find(canLead)}` },
-    { echo: 0.03, of: (place) => kindOf(place).isShop || null },
-    { echo: 0.03, of: (place) => kindOf(place).needsTicket || null },
-    { echo: 0.3, of: (place) => kindOf(place).isArtwork || null },
-    { echo: 0.6, of: (place) => subjectOf(place).emoji[0] },
-    { echo: 0.85, of: ({ notable }) => Boolean(notable) },
-];
+// Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
+const ECHOES = { meaning: 0.12, angle: 0.1, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
+
+function likenessOf(place) {
+    const { isShop, needsTicket, isArtwork } = kindOf(place);
+    const subject = subjectOf(place);
+    return {
+        meaning: meaningOf(subject),
+        angle: `${meaningOf(subject)} ${place.types.find(canLead)}`,
+        picture: subject.emoji[0],
+        fame: place.notable ? 'known' : 'obscure',
+        shop: isShop,
+        show: needsTicket,
+        artwork: isArtwork,
+    };
+}
 
 function entriesOf(candidates) {
     const restingSince = ({ wonAt, dealtAt }) => wonAt || dealtAt;
@@ -29,34 +35,37 @@ function entriesOf(candidates) {
         candidate,
         appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
         variety: varietyOf(candidate.place),
-        values: LIKENESSES.map(({ of }) => of(candidate.place)),
+        likeness: likenessOf(candidate.place),
+        pull: nearness(candidate.distanceM),
+        sameVariety: 0,
     }));
 }
 
-function chanceOf({ candidate, appeal, values }, chosen) {
-    return LIKENESSES.reduce(
-        (chance, { echo }, at) => {
-            const alike = chosen.filter((other) => values[at] !== null && other.values[at] === values[at]);
-            return chance * echo ** alike.length;
-        },
-        appeal * nearness(candidate.distanceM),
-    );
+function dampenEchoes(entries, pick) {
+    for (const entry of entries) {
+        if (entry.variety === pick.variety) entry.sameVariety += 1;
+        for (const way in ECHOES) {
+            if (pick.likeness[way] && entry.likeness[way] === pick.likeness[way]) entry.pull *= ECHOES[way];
+        }
+    }
 }
 
-function drawOne(left, chosen, random) {
+function drawOne(left, random) {
     const contenders = contendersAmong(left);
-    const hasRoom = ({ variety }) => chosen.filter((other) => other.variety === variety).length < MAX_OF_A_VARIETY;
-    const varied = contenders.filter(hasRoom);
-    return pickWeighted(varied.length > 0 ? varied : contenders, (entry) => chanceOf(entry, chosen), random);
+    const varied = contenders.filter(({ sameVariety }) => sameVariety < MAX_OF_A_VARIETY);
+    return pickWeighted(varied.length > 0 ? varied : contenders, ({ appeal, pull }) => appeal * pull, random);
 }
 
 /** Draws `size` candidates by their score, favouring the least alike. A later pool only fills what the earlier leave. */
 export function chooseCandidates(pools, size, random) {
+    const entries = pools.map(entriesOf);
     const chosen = [];
-    for (const left of pools.map(entriesOf)) {
+    for (const left of entries) {
         while (chosen.length < size && left.length > 0) {
-            chosen.push(...left.splice(left.indexOf(drawOne(left, chosen, random)), 1));
+            const [pick] = left.splice(left.indexOf(drawOne(left, random)), 1);
+            chosen.push(pick.candidate);
+            dampenEchoes(entries.flat(), pick);
         }
     }
-    return chosen.map(({ candidate }) => candidate);
+    return chosen;
 }

@@ -107,7 +107,7 @@ export default {
     },
     coffee_shop: {
         label: 'Coffee shop',
-        emoji: ['☕'],
+        emoji: ['☕', '🥛'],
         leads: ['Coffee', 'Espresso', 'Caffeine'],
         nouns: ['coffee', 'espresso'],
         verb: 'brewed',
@@ -120,7 +120,7 @@ export default {
     },
     cafe: {
         label: 'Café',
-        emoji: ['☕', '🍰'],
+        emoji: ['☕', '🍰', '🥪'],
         leads: ['Café', 'Coffee break', 'Light bites'],
         nouns: ['café', 'coffee'],
         cuisineNoun: 'café',
@@ -132,7 +132,7 @@ export default {
     },
     casual_restaurant: {
         label: 'Casual restaurant',
-        emoji: ['🍴', '🍲'],
+        emoji: ['🍴', '🥣'],
         leads: ['Casual meal', 'Easy eats', 'Simple plates'],
         nouns: ['eats', 'meal'],
         categories: ['feed_me'],
@@ -144,7 +144,7 @@ export default {
     },
     restaurant: {
         label: 'Restaurant',
-        emoji: ['🍽️', '🍲'],
+        emoji: ['🍲', '🥘', '🍽️'],
         leads: ['Sit-down meal', 'Table service', 'Proper dining'],
         nouns: ['dining', 'meal'],
         categories: ['feed_me', 'date_night'],

@@ -43,13 +43,15 @@ export function chooseHooks(drafts, angles, random) {
     const chosen = [];
     const usesOf = ({ id }) => chosen.filter(({ fact }) => fact?.id === id).length;
     for (const { at, fits, facts } of options.sort((a, b) => a.facts.length - b.facts.length)) {
-        const allowed = facts.filter((fact) => usesOf(fact) < MAX_USES);
+        const { lead } = angles[at];
+        const isNew = (hook) => !chosen.some((other) => other.lead === lead && other.hook === hook);
+        const allowed = facts.filter((fact) => usesOf(fact) < MAX_USES && fact.texts.some(isNew));
         const [fact] = lowest(allowed, (each) => -each.interest * ECHO ** usesOf(each));
-        const texts = fact?.texts ?? drafts[at].plainHooks.filter(fits);
+        const texts = (fact?.texts ?? drafts[at].plainHooks.filter(fits)).filter(isNew);
         const freshest = lowest(texts, (text) => chosen.filter(({ hook }) => hook === text).length);
         // A fact's wordings come best first.
         const weightOf = (text) => (fact ? ECHO ** freshest.indexOf(text) : 1);
-        chosen[at] = { fact, hook: pickWeighted(freshest, weightOf, random) ?? LAST_HOOK };
+        chosen[at] = { lead, fact, hook: pickWeighted(freshest, weightOf, random) ?? LAST_HOOK };
     }
     return chosen;
 }

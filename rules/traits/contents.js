@@ -111,7 +111,7 @@ export default {
         label: 'Playground',
         interest: 4,
         hooks: ['with a playground', "with a children's corner"],
-        emoji: '🤸',
+        emoji: '🪁',
         item: 'a playground',
         suits: ['morning', 'lunch', 'afternoon'],
         leads: ['Playground'],

@@ -86,3 +86,8 @@ test("a place's page says what it is, and lists its facts", () => {
     });
     assert.deepEqual([labelOf(place), ...factLabels(place)], ['Ramen restaurant', 'Since 1959', 'Seats outside']);
 });
+
+test('two cards never read the same, even when a fact has only one wording', () => {
+    const cards = deal(many(3, 'p', { types: ['restaurant', 'cuisine:pizza', 'cash_only'] }));
+    assert.equal(new Set(cards.map(({ teaser }) => teaser)).size, 3);
+});
