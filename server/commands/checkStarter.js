@@ -25,7 +25,7 @@ function matchOf(entry, records) {
 
 /** `{ entry, match }` for each entry that lies inside an extract. */
 function compare(entries, records) {
-    const nearby = indexNearby(records.filter(({ name, types }) => name && types));
+    const nearby = indexNearby(records.filter(({ name }) => name));
     const within = (entry, metres) => nearby(entry, metres).filter((record) => metresBetween(entry, record) <= metres);
     return entries
         .filter((entry) => within(entry, INSIDE_M).length > 0)

@@ -122,6 +122,8 @@ const PAIRS = [
     [true, 450, 'starter theatre Saint Zed’s Theater', 'osm theatre St. Zeds Theatre'],
     [true, 450, 'starter temple Blue Temple', 'osm shrine 青寺/Blue Temple'],
     [true, 20, 'starter museum Zed Museum of Archaeology', 'osm gallery Zed Archeology Rooms'],
+    [true, 5, 'starter music_venue Zed Music Hall', 'osm theatre Zed Music Hall'],
+    [true, 60, 'starter comedy_club The Zed', 'osm theatre Zed'],
     [false, 20, 'starter cafe Zed Cafe', 'osm cafe Quill Cafe'],
     [true, 1200, 'starter park Zed Park', 'osm park Zed Park'],
     [false, 1200, 'starter bar Zed', 'osm bar Zed'],
