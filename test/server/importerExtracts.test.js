@@ -69,6 +69,15 @@ for (const blockSize of [1, 2, 100]) {
     });
 }
 
+test('of two copies of a place in extracts laid end to end, the one edited later counts', async () => {
+    const map = createMap();
+    map.node(tagsOf('amenity=cafe, name=New Name'), [0, 0], { id: 1, edited: '2026-05-01' });
+    map.node(tagsOf('amenity=cafe, name=Reopened'), [200, 0], { id: 2, edited: '2026-05-01' });
+    map.node(tagsOf('amenity=cafe, name=Old Name'), [0, 0], { id: 1, edited: '2026-01-01' });
+    map.node(tagsOf('amenity=cafe, name=Reopened, disused=yes'), [200, 0], { id: 2, edited: '2026-01-01' });
+    assert.deepEqual(Object.keys(await map.byName()).sort(), ['New Name', 'Reopened']);
+});
+
 test('node -1 of two hand-drawn files is two places, and a place keeps its id when its file is renumbered', async () => {
     async function idOf(name, id) {
         const map = createMap();

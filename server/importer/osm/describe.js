@@ -7,7 +7,6 @@ import { addressOf } from './address.js';
 import Clues from './Clues.js';
 import { phoneOf, websiteOf } from './contact.js';
 import { addFigures, traitsOf, updatedYearOf } from './facts.js';
-import { entityOf } from './features.js';
 import { behindGates, isFree } from './gates.js';
 import { FOR_ADULTS, KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
 import { formerTags, isVacant } from './lifecycle.js';
@@ -81,8 +80,7 @@ function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }
  * The record of a feature: a place, or a closure for one that is gone, private or for adults only. What was never
  * worth dealing has none.
  */
-export function describe(feature, surroundings, context) {
-    const entity = entityOf(feature);
+export function describe({ feature, entity }, surroundings, context) {
     const recordOf = (tags, kind) => identify(entity, tags, kind, feature, context.thisYear);
     const { tags } = entity;
     if (!tags.name?.trim()) tags.name = nameOf(tags);
