@@ -17,7 +17,7 @@ const UNFINISHED = { abandoned: 'Abandoned', playing: 'Result not saved' };
 
 function describe(game, isUnrevealed) {
     if (game.state !== 'done') return { title: UNFINISHED[game.state] };
-    if (isUnrevealed) return { title: 'Your winner is waiting' };
+    if (isUnrevealed) return { title: 'Your winner is waiting', score: game.gutScore };
     const { place, card } = winnerOf(game);
     return { title: fullName(place), emoji: card.emoji, score: game.gutScore };
 }

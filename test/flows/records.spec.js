@@ -33,11 +33,12 @@ test('check 12: History starts empty, keeps a game killed on Reveal, and empties
 
     await player.press('open-history');
     await player.context.setOffline(true);
-    await expect(player.id('history-row')).toContainText(/Feed Me.*67/);
+    await expect(player.id('history-row')).toContainText(/Your winner is waiting.*Feed Me.*67/);
     await player.press('history-row');
+    await player.wait(400);
+    await player.reveal();
     await expect(player.id('pick-time')).toHaveCount(7);
-    await player.press('back');
-    await player.press('delete-game');
+    for (const step of ['back', 'open-history', 'delete-game']) await player.press(step);
     await player.press('confirm');
 
     await expect(player.text('No games yet')).toBeVisible();
