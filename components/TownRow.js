@@ -6,7 +6,7 @@ export default function TownRow({ town, note, onPress, testID }) {
         <Row
             icon={MapPin}
             title={town.name}
-            subtitle={[note, town.area]}
+            subtitle={[town.isPin && 'Your pin', note, town.area]}
             onPress={() => onPress(town)}
             testID={testID}
         />

@@ -15,7 +15,7 @@ const SeatNumber = integer(1, MAX_PLAYERS);
 export const GroupDeck = v.object({
     ...Deck.entries,
     /** Where the cards' distances run from. 'approximate' is the host, known only to a few kilometres. */
-    measuredFrom: v.optional(v.picklist(['host', 'approximate', 'town']), 'host'),
+    measuredFrom: v.optional(v.picklist(['host', 'approximate', 'town', 'pin']), 'host'),
 });
 
 export const JoinReply = v.object({

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import salvage from './salvage.js';
 import { Card, Category, filledText, orNull, Place, Point, text } from './shapes.js';
 
-const Town = v.object({
+export const Town = v.object({
     /** Its name and where it lies: "Portland, Oregon, United States". */
     label: filledText(600),
     /** The label's first part. */
@@ -11,6 +11,8 @@ const Town = v.object({
     /** The rest of the label. */
     area: v.nullish(text(300)),
     ...Point.entries,
+    /** The point was pasted, and the town only names it. */
+    isPin: v.optional(v.boolean()),
 });
 
 export const PlacesReply = v.object({

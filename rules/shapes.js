@@ -151,8 +151,8 @@ export const Game = v.object({
     startedAt: Instant,
     /** When the last pick was made, or the clock ran out. */
     endedAt: orNull(Instant),
-    /** Where the cards' distances run from. 'approximate' is the player, known only to a few kilometres. */
-    measuredFrom: v.optional(v.picklist(['player', 'approximate', 'town', 'host']), 'player'),
+    /** Where the distances run from. 'approximate' is the player, to a few kilometres, and 'pin' a pasted point. */
+    measuredFrom: v.optional(v.picklist(['player', 'approximate', 'town', 'pin', 'host']), 'player'),
     /** The seven slots of the bracket, in the order they are played. */
     matchups: list(Matchup, FINAL_INDEX + 1, FINAL_INDEX + 1),
     /** Null until the final is decided. */

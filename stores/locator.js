@@ -34,9 +34,9 @@ export default function createLocator(settings, { location }) {
         return follow(location.locate(asksFor, attempt.signal), attempt.signal);
     }
 
-    function settleOn({ lat, lng }) {
+    function settleOn({ lat, lng, isPin }) {
         stop();
-        store.setState({ origin: { point: { lat, lng }, measuredFrom: 'town' } });
+        store.setState({ origin: { point: { lat, lng }, measuredFrom: isPin ? 'pin' : 'town' } });
     }
 
     return {

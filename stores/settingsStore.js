@@ -1,10 +1,16 @@
 import * as v from 'valibot';
 import { UNITS } from '../rules/distance.js';
 import { MUST_HAVE_IDS } from '../rules/mustHaves.js';
-import { orNull, Point } from '../rules/shapes.js';
+import { Town } from '../rules/replyShapes.js';
+import { orNull } from '../rules/shapes.js';
 import createPersistedStore from './persistedStore.js';
 
 const REGIONS_THAT_USE_MILES = ['US', 'GB', 'LR', 'MM'];
+
+const ChosenTown = v.object({
+    label: v.optional(v.string(), 'Chosen town'),
+    ...v.pick(Town, ['lat', 'lng', 'isPin']).entries,
+});
 
 const settingsRecord = (region) => ({
     name: 'settings',
@@ -16,7 +22,7 @@ const settingsRecord = (region) => ({
         /** The unit of every distance shown. */
         unit: v.optional(v.picklist(UNITS), REGIONS_THAT_USE_MILES.includes(region) ? 'mi' : 'km'),
         /** The typed town that games are dealt around. Null means the device's position. */
-        manualLocation: orNull(v.object({ label: v.optional(v.string(), 'Chosen town'), ...Point.entries })),
+        manualLocation: orNull(ChosenTown),
         /** Always null, since the reminder is local. */
         pushToken: orNull(v.string()),
         /** Whether the player has chosen between their position and a town. */
@@ -36,7 +42,7 @@ export default function createSettingsStore(device, { region }) {
     return {
         ...store,
         change,
-        chooseTown: ({ label, lat, lng }) => change({ manualLocation: { label, lat, lng }, locationChosen: true }),
+        chooseTown: (town) => change({ manualLocation: v.parse(ChosenTown, town), locationChosen: true }),
         chooseDevicePosition: () => change({ manualLocation: null, locationChosen: true }),
 
         setMustHave: (id, isOn) =>

@@ -1,11 +1,10 @@
+import { ORIGINS } from '../constants/origins.js';
 import { bandOf } from '../rules/distance.js';
-
-const ORIGIN_NAMES = { town: 'the centre', host: 'the host' };
 
 export function distanceBand(metres, { unit, measuredFrom }) {
     const band = bandOf(metres);
     if (measuredFrom === 'approximate') return band.fine ? 'in your area' : `roughly ${band[unit]}`;
-    return measuredFrom in ORIGIN_NAMES ? `${band[unit]} from ${ORIGIN_NAMES[measuredFrom]}` : band[unit];
+    return measuredFrom in ORIGINS ? `${band[unit]} from ${ORIGINS[measuredFrom].shortName}` : band[unit];
 }
 
 /** `measure` is `{ unit, measuredFrom }`. */

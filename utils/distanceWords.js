@@ -1,4 +1,5 @@
 // Each function takes an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
+import { ORIGINS } from '../constants/origins.js';
 import { bandOf } from '../rules/distance.js';
 import { metresBetween } from '../rules/geo.js';
 import { WALKABLE_M } from '../rules/mustHaves.js';
@@ -8,8 +9,6 @@ import { calendarDate, distanceText } from './format.js';
 const WALK_M_PER_MINUTE = 80;
 // Streets make a walk this much longer than the straight line.
 const DETOUR = 1.3;
-
-export const ORIGINS = { town: 'from the town centre', host: 'from the host' };
 
 /** "650 m", or only its band where no more is known. Null when the distance was not kept. */
 export function distanceTo({ card: { distanceM } }, { game: { mode, measuredFrom }, unit }) {
@@ -22,10 +21,10 @@ export function distanceTo({ card: { distanceM } }, { game: { mode, measuredFrom
 export function distanceWords(entrant, view) {
     const { measuredFrom = 'player', startedAt } = view.game;
     const distance = distanceTo(entrant, view);
-    const origin = measuredFrom === 'player' ? 'away' : ORIGINS[measuredFrom];
-    // People move, but a town's centre stays put.
-    const day = view.isPast && measuredFrom !== 'town' && `on ${calendarDate(startedAt)}`;
-    return distance && [distance, origin, day].filter(Boolean).join(' ');
+    const origin = ORIGINS[measuredFrom];
+    const from = origin ? `from ${origin.name}` : measuredFrom === 'player' && 'away';
+    const day = view.isPast && !origin?.staysPut && `on ${calendarDate(startedAt)}`;
+    return distance && [distance, from, day].filter(Boolean).join(' ');
 }
 
 /** Null unless the player is known to be within a walk. */

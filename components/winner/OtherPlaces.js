@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { ORIGINS } from '../../constants/origins.js';
 import { isHidden } from '../../rules/hiding.js';
 import { subjectOf } from '../../rules/teasers/leads.js';
 import { space } from '../../styles/spacing.js';
-import { distanceTo, ORIGINS } from '../../utils/distanceWords.js';
+import { distanceTo } from '../../utils/distanceWords.js';
 import { fullName } from '../../utils/format.js';
 import { entrantsOf } from '../../utils/gameSummary.js';
 import AppText from '../AppText.js';
@@ -30,7 +31,7 @@ export default function OtherPlaces({ view, onOpen }) {
     return (
         <View style={styles.list}>
             <SectionLabel>{`The other ${COUNTS[others.length] ?? 'places'}`}</SectionLabel>
-            {showsDistances && origin && <AppText variant="small">{`Distances run ${origin}.`}</AppText>}
+            {showsDistances && origin && <AppText variant="small">{`Distances run from ${origin.name}.`}</AppText>}
             {others.map((entrant) => (
                 <Row
                     key={entrant.id}

@@ -15,7 +15,7 @@ function namePoints(towns, points) {
         .sort((a, b) => remoteness(a) - remoteness(b))
         .map(({ point, town }) => {
             const area = `${point.lat}, ${point.lng}`;
-            return { ...(town ?? { label: WILDS, name: WILDS, area }), ...point };
+            return { ...(town ?? { label: WILDS, name: WILDS, area }), ...point, isPin: true };
         });
 }
 

@@ -84,6 +84,7 @@ test('a distance says where it runs from, unless that is the player now', () => 
     assert.equal(words('player', 'solo'), '650 m away');
     assert.equal(words('player', 'solo', true), `650 m away on ${calendarDate(startedAt)}`);
     assert.equal(words('town', 'solo', true), '650 m from the town centre');
+    assert.equal(words('pin', 'solo', true), '650 m from the pin');
     assert.equal(words('host', 'group'), 'under 1 km from the host');
     assert.equal(words('approximate', 'solo'), 'in your area');
 });

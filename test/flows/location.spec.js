@@ -117,7 +117,11 @@ test('a postcode alone asks for a town, and pasted coordinates are played from t
     await expect(player.text('Type a town name')).toBeVisible();
 
     await player.id('town-input').fill('51.5136, -0.1365');
-    await expect(player.id('town-suggestion')).toHaveText([/United Kingdom/]);
+    await expect(player.id('town-suggestion')).toHaveText([/Your pin.*United Kingdom/]);
     await player.id('town-input').press('Enter');
     await expect.poll(() => searches[0]).toMatchObject({ lat: '51.514', lng: '-0.137' });
+
+    await player.page.reload();
+    await player.start('touch_grass');
+    await expect(player.id('card-a')).toContainText('from the pin');
 });

@@ -63,7 +63,9 @@ test('a side that is not known is never guessed', () => {
 test('pasted coordinates give that very point, named by its town', async (t) => {
     const geocode = await geocoderFor(t);
     const london = { label: 'London, England, United Kingdom', name: 'London', area: 'England, United Kingdom' };
-    assert.deepEqual(await geocode(LONDON[0]), { towns: [{ ...london, lat: 51.5074, lng: -0.1278, covered: true }] });
+    assert.deepEqual(await geocode(LONDON[0]), {
+        towns: [{ ...london, lat: 51.5074, lng: -0.1278, isPin: true, covered: true }],
+    });
     assert.equal((await geocode('10.0, -30.0')).towns[0].label, 'Far from any town');
     assert.match((await geocode('-122.4194, 37.7749')).hint, /latitude first/);
 });
