@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useStore } from 'zustand';
 import Button from '../components/Button.js';
+import Delayed from '../components/Delayed.js';
 import Failure from '../components/Failure.js';
 import Header from '../components/Header.js';
 import AdBreak from '../components/loading/AdBreak.js';
@@ -22,6 +23,9 @@ import { MUST_HAVES, mustHavesIn } from '../rules/mustHaves.js';
 import { CATEGORY_LOOKS } from '../styles/looks.js';
 import { dotted } from '../utils/format.js';
 import { clockTime } from '../utils/time.js';
+
+// A quicker deal would only flash it.
+const PROGRESS_AFTER_MS = 200;
 
 export default function LoadingScreen({ navigation, machine }) {
     const { step, request, measuredFrom, radius, shortfall, coverage, error } = useStore(machine);
@@ -75,13 +79,15 @@ export default function LoadingScreen({ navigation, machine }) {
                 return <HowToPlay onDone={machine.finishLesson} />;
             default:
                 return (
-                    <Progress
-                        step={step}
-                        category={category}
-                        radius={radius}
-                        unit={unit}
-                        isApproximate={measuredFrom === 'approximate'}
-                    />
+                    <Delayed ms={PROGRESS_AFTER_MS}>
+                        <Progress
+                            step={step}
+                            category={category}
+                            radius={radius}
+                            unit={unit}
+                            isApproximate={measuredFrom === 'approximate'}
+                        />
+                    </Delayed>
                 );
         }
     }

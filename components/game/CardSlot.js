@@ -4,10 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { radius } from '../../styles/spacing.js';
 import assistivePress from '../../utils/assistivePress.js';
 import { spokenCard } from '../../utils/cardWords.js';
+import Delayed from '../Delayed.js';
 import CardFace from './CardFace.js';
 import createCardMotion, { FLIGHT_MS } from './cardMotion.js';
 import createPickGesture from './pickGesture.js';
 import useIsRecent from './useIsRecent.js';
+
+// The first pair shows sooner without its copy, and cannot be picked this early.
+const COPY_AFTER_MS = 150;
 
 /** The chosen card as it flies away. Between flights it is an unseen copy of the live card, so a pick need not draw it. */
 function FlyingCard({ motion, index, card, previous, didAdvance, look }) {
@@ -57,7 +61,9 @@ export default memo(function CardSlot({ side, votedFor, now, onPick, ref, onLayo
                     </Animated.View>
                 </GestureDetector>
             )}
-            <FlyingCard motion={motion} {...cards} />
+            <Delayed ms={COPY_AFTER_MS}>
+                <FlyingCard motion={motion} {...cards} />
+            </Delayed>
         </View>
     );
 });
