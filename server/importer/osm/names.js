@@ -25,8 +25,6 @@ function spellWord(word) {
     return word.length > 1 && word === word.toUpperCase() ? anyAscii(word).toUpperCase() : anyAscii(word);
 }
 
-export const hasName = (tags) => Boolean(tags.name) || Object.keys(tags).some((key) => NAME_KEY.test(key));
-
 /** One name: the first of its local ones, or else one in any language. */
 export function nameOf(tags) {
     return listed(tags.name)[0] ?? listed(tags['name:en'])[0] ?? underKeys(tags, NAME_KEY)[0];

@@ -1,8 +1,8 @@
 // Everything that an import keeps from the map: places, and what tells something about the places near it.
 import { KIND_SELECTORS } from './kindSelectors.js';
 import { FORMER_PLACES } from './lifecycle.js';
-import { NAME_KEY, hasName } from './names.js';
-import { Table, withoutClues } from './selectors.js';
+import { NAME_KEY } from './names.js';
+import { Table, opaqueTagsFrom, withoutClues } from './selectors.js';
 
 const ROADS = 'trunk|primary|secondary|tertiary|unclassified|residential|living_street';
 const GROUNDS = [
@@ -111,4 +111,8 @@ export const ROLE_KEYS = TABLE.keys;
 /** Whether a role may turn on a key's 'value', or only on its 'presence'. */
 export const roleReadsOf = (key) => TABLE.reads.get(key) ?? (NAME_KEY.test(key) && 'presence');
 
-export const rolesOf = (tags) => TABLE.all(tags, { named: hasName(tags) });
+/** The roles of an entity, from its keys and values in turn. */
+export function rolesOf(tagList) {
+    const named = tagList.some((key, at) => at % 2 === 0 && tagList[at + 1] && NAME_KEY.test(key));
+    return TABLE.all(opaqueTagsFrom(tagList), { named });
+}

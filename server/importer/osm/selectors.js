@@ -29,17 +29,12 @@ function tokenFor(key, value) {
     return value ? byValue.get(value) : token;
 }
 
-/** Tags that selectors can test, from their keys and values in turn. */
-export function tagsFrom(list) {
-    const tags = Object.create(null);
-    const tokens = (tags[TOKENS] = []);
+function tokensIn(list) {
+    const tokens = [];
     for (let at = 0; at < list.length; at += 2) {
-        const key = list[at];
+        const known = vocabulary.get(list[at]);
         const text = list[at + 1];
-        if (!text) continue;
-        tags[key] = text;
-        const known = vocabulary.get(key);
-        if (!known) continue;
+        if (!known || !text) continue;
         if (text.length > LONGEST_NO || !SAYS_NO.test(text)) tokens.push(known.token);
         if (known.byValue.size === 0) continue;
         for (const value of ONE_PLAIN_VALUE.test(text) ? [text] : valuesOf(text)) {
@@ -47,11 +42,27 @@ export function tagsFrom(list) {
             if (token !== undefined) tokens.push(token);
         }
     }
+    return tokens;
+}
+
+/** Tags that selectors can test, from their keys and values in turn. */
+export function tagsFrom(list) {
+    const tags = Object.create(null);
+    tags[TOKENS] = tokensIn(list);
+    for (let at = 0; at < list.length; at += 2) if (list[at + 1]) tags[list[at]] = list[at + 1];
     return tags;
 }
 
+/** As `tagsFrom`, at a fraction of the cost, for tags that only selectors will read. */
+export const opaqueTagsFrom = (list) => ({ [TOKENS]: tokensIn(list) });
+
 /** The tags with some changed, or with `undefined` removed. */
-export const withTags = (tags, changes) => tagsFrom(Object.entries({ ...tags, ...changes }).flat());
+export function withTags(tags, changes) {
+    const list = [];
+    for (const key in tags) list.push(key, (Object.hasOwn(changes, key) ? changes : tags)[key]);
+    for (const key in changes) if (!Object.hasOwn(tags, key)) list.push(key, changes[key]);
+    return tagsFrom(list);
+}
 
 function readTerm(term) {
     const [, lacks, at, key, differs, alternatives] = term.match(TERM);
