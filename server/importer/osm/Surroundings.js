@@ -2,7 +2,7 @@ import { metresBetween } from '../../../rules/geo.js';
 import { addTo } from '../../addTo.js';
 import { indexNearby } from '../nearby.js';
 import { NEIGHBOURHOOD_M } from './roles.js';
-import { boxOf, encloses, metresToEdge } from './shape.js';
+import { boxOf, encloses, hasInside, metresToEdge } from './shape.js';
 import { Wording } from './wording.js';
 
 const WATERSIDE_M = 50;
@@ -70,8 +70,11 @@ export default class Surroundings {
     /** The roles of what lies inside it. */
     contentsOf(shape) {
         const contents = new Set();
+        if (!hasInside(shape)) return contents;
         const counts = {};
-        for (const item of shape.spanM > 0 ? this.#near('contents', shape, shape.spanM) : []) {
+        const { west, south, east, north } = boxOf(shape);
+        const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+        for (const item of this.#near('contents', middle, shape.spanM / 2)) {
             const { id } = item.role;
             if (contents.has(id) || item.spanM >= shape.spanM || (item.spanM > 0 && item.spanM < LEAST_SPAN_M[id]))
                 continue;

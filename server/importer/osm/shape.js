@@ -20,15 +20,24 @@ export function boxOf({ points }) {
     return box;
 }
 
+function nodesFoundOf(line) {
+    let count = 0;
+    for (let at = 0; at < line.length; at += 2) if (!Number.isNaN(line[at])) count++;
+    return count;
+}
+
+const lacksNode = (line) => 2 * nodesFoundOf(line) < line.length;
+const isLoop = (line) => line[0] === line[line.length - 2] && line[1] === line[line.length - 1];
+
 /** Lines close into rings when no node is missing and every end meets another. */
 function formsRings(lines) {
-    const [first] = lines;
-    if (lines.length === 1) return first[0] === first.at(-2) && first[1] === first.at(-1) && !first.includes(NaN);
+    if (lines.some(lacksNode)) return false;
+    if (lines.every(isLoop)) return true;
     const looseEnds = new Set();
     for (const end of lines.flatMap((line) => [line.subarray(0, 2).join(), line.subarray(-2).join()])) {
         if (!looseEnds.delete(end)) looseEnds.add(end);
     }
-    return looseEnds.size === 0 && !lines.some((line) => line.includes(NaN));
+    return looseEnds.size === 0;
 }
 
 function joined(lines) {
@@ -72,10 +81,14 @@ function pointOn(points, outline, lat, lng) {
         );
         return { lat, lng: (west + east) / 2 };
     }
-    let [nearest, least] = [0, Infinity];
+    let nearest = 0;
+    let least = Infinity;
     for (let at = 0; at < points.length; at += 2) {
         const away = Math.abs(points[at] - lng) + Math.abs(points[at + 1] - lat);
-        if (away < least) [nearest, least] = [at, away];
+        if (away < least) {
+            nearest = at;
+            least = away;
+        }
     }
     return { lat: points[nearest + 1], lng: points[nearest] };
 }
@@ -86,7 +99,7 @@ export const shapeOfPoint = (lat, lng) => ({ lat, lng, spanM: 0, outline: OPEN, 
  * The shape of some lines, which may or may not be all that a feature has. Null when none of them is in the extract.
  */
 export function shapeOf(lines, hasEveryLine) {
-    const present = lines.filter((line) => line.some((degrees) => !Number.isNaN(degrees)));
+    const present = lines.filter((line) => nodesFoundOf(line) > 0);
     if (present.length === 0) return null;
     let points = joined(present);
     let box = boxOf({ points });
@@ -101,8 +114,10 @@ export function shapeOf(lines, hasEveryLine) {
     return { lat, lng, spanM, outline, points };
 }
 
-export function encloses({ outline, points }, { lat, lng }) {
-    return outline !== OPEN && crossingsAt(points, lat).filter((crossing) => crossing < lng).length % 2 === 1;
+export const hasInside = ({ outline }) => outline !== OPEN;
+
+export function encloses(shape, { lat, lng }) {
+    return hasInside(shape) && crossingsAt(shape.points, lat).filter((crossing) => crossing < lng).length % 2 === 1;
 }
 
 /** Summed in strips, which needs no sorting of the lines into outer rings and holes. A clipped outline has no area. */
