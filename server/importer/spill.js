@@ -135,7 +135,11 @@ export function* readSpill(folder, { from, to = from + 1 }) {
 export function eachRow(folder, range, visit) {
     for (const { numbers, texts } of readSpill(folder, range)) {
         const width = numbers.length / texts.length;
-        texts.forEach((text, at) => visit(numbers.subarray(at * width, (at + 1) * width), text));
+        for (let at = 0; at < texts.length; at++) {
+            const row = new Array(width);
+            for (let column = 0; column < width; column++) row[column] = numbers[at * width + column];
+            visit(row, texts[at]);
+        }
     }
 }
 

@@ -1,55 +1,54 @@
 import { join } from 'node:path';
-import { lowerBound } from '../../places/lists.js';
-import Column from '../Column.js';
+import { concatenated } from '../../places/lists.js';
 import { SpillWriter, readSpill } from '../spill.js';
 
 const REQUEST_NUMBERS = 3;
+const BUCKETS_A_REQUEST = 2;
+const NONE = -1;
 
 /** What ways have asked of one run: rows of a node's id, the asking run, and its number for that point. */
 export default class NodeRequests {
-    #folder;
-    #range;
-    #ids;
+    #rows;
+    // A hash table on an id's low bits, since a Map would put every id on the heap.
+    #firstInBucket;
+    #nextInBucket;
     #positions;
 
     constructor(folder, run) {
-        this.#folder = folder;
-        this.#range = { from: run.index };
-        const ids = new Column();
-        for (const { numbers } of this.#chunks()) {
-            for (let at = 0; at < numbers.length; at += REQUEST_NUMBERS) ids.push(numbers[at]);
+        const chunks = readSpill(join(folder, 'nodeRequests'), { from: run.index });
+        const rows = concatenated(
+            Float64Array,
+            Array.from(chunks, ({ numbers }) => numbers),
+        );
+        const next = new Int32Array(rows.length / REQUEST_NUMBERS);
+        const first = new Int32Array(2 ** Math.ceil(Math.log2(1 + next.length * BUCKETS_A_REQUEST))).fill(NONE);
+        for (let request = 0; request < next.length; request++) {
+            const bucket = rows[request * REQUEST_NUMBERS] & (first.length - 1);
+            next[request] = first[bucket];
+            first[bucket] = request;
         }
-        // The last ends every search.
-        ids.push(Infinity);
-        this.#ids = ids.view().sort();
-        this.#positions = new Float64Array(2 * ids.length).fill(NaN);
+        this.#rows = rows;
+        this.#firstInBucket = first;
+        this.#nextInBucket = next;
+        this.#positions = new SpillWriter(folder, 'positions');
     }
 
-    #chunks() {
-        return readSpill(join(this.#folder, 'nodeRequests'), this.#range);
-    }
-
-    lookIn(group, isLatest) {
-        const [wanted, { ids }] = [this.#ids, group];
-        for (let at = 0, next = 0; at < ids.length; at++) {
-            if (at === 0 || ids[at] < ids[at - 1]) next = lowerBound(wanted, ids[at]);
-            while (wanted[next] < ids[at]) next++;
-            if (wanted[next] !== ids[at] || !isLatest(at)) continue;
-            this.#positions[2 * next] = group.lngAt(at);
-            this.#positions[2 * next + 1] = group.latAt(at);
-        }
-    }
-
-    /** Sends each run the positions that were found for it. */
-    answer() {
-        const [spill, positions] = [new SpillWriter(this.#folder, 'positions'), this.#positions];
-        for (const { numbers } of this.#chunks()) {
-            for (let at = 0; at < numbers.length; at += REQUEST_NUMBERS) {
-                const found = 2 * lowerBound(this.#ids, numbers[at]);
-                if (Number.isNaN(positions[found])) continue;
-                spill.add(numbers[at + 1], [numbers[at + 2], positions[found], positions[found + 1]]);
+    /** Sends the position of each of a group's nodes to the runs that asked for it. */
+    answerFrom(group, isLatest) {
+        const { ids } = group;
+        const rows = this.#rows;
+        const first = this.#firstInBucket;
+        for (let at = 0; at < ids.length; at++) {
+            const bucket = ids[at] & (first.length - 1);
+            for (let request = first[bucket]; request !== NONE; request = this.#nextInBucket[request]) {
+                const row = request * REQUEST_NUMBERS;
+                if (rows[row] !== ids[at] || !isLatest(at)) continue;
+                this.#positions.add(rows[row + 1], [rows[row + 2], group.lngAt(at), group.latAt(at)]);
             }
         }
-        spill.close();
+    }
+
+    close() {
+        this.#positions.close();
     }
 }

@@ -19,7 +19,9 @@ async function gatherFeatures(runs, { pool, folder, findsLatestEdit }) {
     const runsOf = (type) => runs.filter(({ spans }) => spans[type]);
     const stage = (task, parts, share, directory) =>
         pool.each(parts, share, async (part) => {
-            const { tiles = [], editSeconds = 0 } = await pool.run(task, { folder, part, directory, findsLatestEdit });
+            const job = { folder, part, directory, findsLatestEdit };
+            const { tiles = [], editSeconds = 0, pointCount } = await pool.run(task, job);
+            if (pointCount !== undefined) part.pointCount = pointCount;
             for (const tile of tiles) found.tiles.add(tile);
             found.editSeconds = Math.max(found.editSeconds, editSeconds);
         });

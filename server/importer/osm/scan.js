@@ -98,19 +98,19 @@ export function scanWays(job) {
     });
     ways.close();
     requests.close();
-    return { editSeconds };
+    return { editSeconds, pointCount };
 }
 
 export function scanNodes(job) {
     const [features, requests] = [new FeatureWriter(job.folder), new NodeRequests(job.folder, job.part)];
     const editSeconds = scan(job, NODE, (group, isLatest) => {
-        requests.lookIn(group, isLatest);
+        requests.answerFrom(group, isLatest);
         eachWithRole(group, (at, roles, start) => {
             if (!isLatest(at)) return;
             const shape = shapeOfPoint(group.latAt(at), group.lngAt(at));
             for (const role of roles) features.addShape(role, shape, noteFor(role, group, at, start));
         });
     });
-    requests.answer();
+    requests.close();
     return { editSeconds, tiles: features.close() };
 }

@@ -6,10 +6,7 @@ import { ROLES } from './roles.js';
 import { MEMBER } from './scan.js';
 
 export function traceWays({ folder, part: run }) {
-    const eachWay = (visit) => eachRow(join(folder, 'ways', `${run.index}`), { from: 0 }, visit);
-    let pointCount = 0;
-    eachWay((row) => (pointCount = Math.max(pointCount, row[2])));
-    const points = new Float64Array(2 * pointCount).fill(NaN);
+    const points = new Float64Array(2 * run.pointCount).fill(NaN);
     for (const { numbers } of readSpill(join(folder, 'positions'), { from: run.index })) {
         for (let at = 0; at < numbers.length; at += 3) {
             points[2 * numbers[at]] = numbers[at + 1];
@@ -18,7 +15,7 @@ export function traceWays({ folder, part: run }) {
     }
 
     const [features, members] = [new FeatureWriter(folder), new SpillWriter(folder, 'members')];
-    eachWay(([role, first, end, relationId, wayId], note) => {
+    eachRow(join(folder, 'ways', `${run.index}`), { from: 0 }, ([role, first, end, relationId, wayId], note) => {
         const line = points.subarray(2 * first, 2 * end);
         if (role === MEMBER) members.add(partitionOf(relationId), [relationId, wayId, line.length, ...line]);
         else features.addLines(ROLES[role], [line], true, note);
