@@ -2,7 +2,7 @@ import { metresBetween } from '../../../rules/geo.js';
 import { addTo } from '../../addTo.js';
 import { indexNearby } from '../nearby.js';
 import { NEIGHBOURHOOD_M } from './roles.js';
-import { boxOf, encloses, hasInside, metresToEdge } from './shape.js';
+import { boxOf, encloses, hasInside, metresToEdge, pointAt } from './shape.js';
 import { Wording } from './wording.js';
 
 const WATERSIDE_M = 50;
@@ -21,7 +21,7 @@ const isPavedStreet = ({ role, note }) => role.id === 'square' && note && !new W
 function samplesOf({ points }) {
     const step = 2 * Math.ceil(points.length / 2 / SHORE_SAMPLES);
     const samples = [];
-    for (let at = 0; at < points.length; at += step) samples.push({ lat: points[at + 1], lng: points[at] });
+    for (let at = 0; at < points.length; at += step) samples.push(pointAt(points, at));
     return samples;
 }
 

@@ -9,6 +9,8 @@ const AREA_STRIPS = 100;
 /** The same meridian, written within 180° of `near`, so that an outline across longitude 180 stays in one piece. */
 const unwrap = (lng, near) => lng - 360 * Math.round((lng - near) / 360);
 
+export const pointAt = (points, at) => ({ lat: points[at + 1], lng: points[at] });
+
 export function boxOf({ points }) {
     const box = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
     for (let at = 0; at < points.length; at += 2) {
@@ -27,17 +29,15 @@ function nodesFoundOf(line) {
 }
 
 const lacksNode = (line) => 2 * nodesFoundOf(line) < line.length;
-const isLoop = (line) => line[0] === line[line.length - 2] && line[1] === line[line.length - 1];
+const endsOf = (line) => [pointAt(line, 0), pointAt(line, line.length - 2)];
+const westToEast = (a, b) => a.lng - b.lng || a.lat - b.lat;
 
 /** Lines close into rings when no node is missing and every end meets another. */
 function formsRings(lines) {
     if (lines.some(lacksNode)) return false;
-    if (lines.every(isLoop)) return true;
-    const looseEnds = new Set();
-    for (const end of lines.flatMap((line) => [line.subarray(0, 2).join(), line.subarray(-2).join()])) {
-        if (!looseEnds.delete(end)) looseEnds.add(end);
-    }
-    return looseEnds.size === 0;
+    if (lines.length === 1) return westToEast(...endsOf(lines[0])) === 0;
+    const ends = lines.flatMap(endsOf).sort(westToEast);
+    return ends.every((end, at) => at % 2 === 1 || westToEast(end, ends[at + 1]) === 0);
 }
 
 function joined(lines) {
@@ -90,7 +90,7 @@ function pointOn(points, outline, lat, lng) {
             least = away;
         }
     }
-    return { lat: points[nearest + 1], lng: points[nearest] };
+    return pointAt(points, nearest);
 }
 
 export const shapeOfPoint = (lat, lng) => ({ lat, lng, spanM: 0, outline: OPEN, points: [lng, lat] });
