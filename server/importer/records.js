@@ -17,9 +17,9 @@ export function writeRecords(scratch, records) {
     spill.close();
 }
 
-/** `[tile, records]` for each tile of a batch. */
+/** `[tile, texts]` for each tile of a batch, where `texts` maps each of its records to its JSON. */
 export function* readRecords(scratch, batch) {
     const byTile = new Map();
     eachRow(join(scratch, 'records'), batch, ([tile], json) => addTo(byTile, tile, json));
-    for (const [tile, texts] of byTile) yield [tile, texts.map((json) => JSON.parse(json))];
+    for (const [tile, texts] of byTile) yield [tile, new Map(texts.map((json) => [JSON.parse(json), json]))];
 }

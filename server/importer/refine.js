@@ -24,12 +24,13 @@ export function mergeTiles({ scratch, batch }) {
     const [merged, marks] = [new SpillWriter(scratch, 'merged', `${batch.from}`), new SpillWriter(scratch, 'marks')];
     const counts = { duplicates: 0, closed: 0 };
     let row = 0;
-    for (const [tile, records] of readRecords(scratch, batch)) {
+    for (const [tile, texts] of readRecords(scratch, batch)) {
+        const records = [...texts.keys()];
         const isOwn = (record) => tileAt(record) === tile;
         const kept = mergeDuplicates(records).filter(isOwn);
         counts.duplicates += records.filter(isOwn).length - kept.length;
         for (const record of kept) {
-            merged.add(0, [++row], JSON.stringify(record));
+            merged.add(0, [++row], texts.get(record) ?? JSON.stringify(record));
             if (record.isClosed) counts.closed++;
             else fileUnderMarks(marks, record, [batch.from, row]);
         }
