@@ -35,7 +35,9 @@ function hasOwnLink(tags) {
 
 /** What the tables' selectors can ask about a feature, as `@clue`. Most are worked out only when asked for. */
 export default class Clues {
+    #areas;
     #contents;
+    #cuisines;
     #faced;
     #neighbours;
     #street;
@@ -46,7 +48,6 @@ export default class Clues {
         this.tags = tags;
         this.shape = shape;
         this.surroundings = surroundings;
-        this.areas = surroundings.areasAround(shape);
         this.says = new Wording([
             tags.name,
             tags['name:en'],
@@ -55,8 +56,15 @@ export default class Clues {
             tags['theatre:genre'],
             tags['theatre:type'],
         ]);
-        this.cuisines = cuisinesOf(tags);
         this.notable = hasOwnLink(tags);
+    }
+
+    get areas() {
+        return (this.#areas ??= this.surroundings.areasAround(this.shape));
+    }
+
+    get cuisines() {
+        return (this.#cuisines ??= cuisinesOf(this.tags));
     }
 
     get runBy() {

@@ -19,14 +19,17 @@ const HEAD_NUMBERS = 7;
 export function noteFor(role, group, at, start) {
     if (role.keeps === 'name') return oneLine(tagAt(group, start, 'name'));
     if (role.keeps !== 'tags') return '';
-    return JSON.stringify([group.type, group.ids[at], group.editSecondsAt(at), tagListAt(group, start)]);
+    const tagList = JSON.stringify(tagListAt(group, start));
+    return `${TYPE_NAMES[group.type]} ${group.ids[at]} ${group.editSecondsAt(at)} ${tagList}`;
 }
 
-/** For a feature whose role keeps its tags. */
+/** Like `tagsOf`, for a feature whose role keeps its tags. */
 export function entityOf({ note }) {
-    const [type, id, editSeconds, tagList] = JSON.parse(note);
-    return { type: TYPE_NAMES[type], id, editSeconds, tags: tagsFrom(tagList) };
+    const [type, id, editSeconds] = note.split(' ', 3);
+    return { type, id: Number(id), editSeconds: Number(editSeconds) };
 }
+
+export const tagsOf = ({ note }) => tagsFrom(JSON.parse(note.slice(note.indexOf('['))));
 
 /** Files each feature under the tiles where it matters. */
 export class FeatureWriter {
@@ -78,7 +81,7 @@ export function readFeatures(folder, batch, wanted) {
                     lat: numbers[at + 2],
                     lng: numbers[at + 3],
                     spanM: numbers[at + 4],
-                    outline: numbers[at + 5],
+                    outline: numbers[at + 5] | 0,
                     points: end > at + HEAD_NUMBERS ? numbers.subarray(at + HEAD_NUMBERS, end) : null,
                     note,
                 });
