@@ -6,7 +6,7 @@ await runCommand('places:import', (command, { PLACES_DIR }) =>
     command
         .description(
             'Imports OpenStreetMap extracts into PLACES_DIR. Each becomes a region named after its file, and replaces ' +
-                'one that has the same name and overlaps it. docs/place-data.md says where to get extracts.',
+                'one that has the same name and overlaps it. docs/operator.md says where to get extracts.',
         )
         .argument('<FILE|URL...>', '.osm.pbf files, or their http(s) addresses')
         .action(async (typed) => {
