@@ -21,9 +21,14 @@ export function partOfDay(hour) {
     return PARTS.find(([, endsAt]) => hour < endsAt)[0];
 }
 
-/** The hour on a place's own clock. */
-export function localHour({ lng, utcOffsetMinutes }, atMs) {
-    const local = new Date(atMs + (utcOffsetMinutes ?? lng * SOLAR_MINUTES_PER_DEGREE) * MINUTE_MS);
+/** A moment as a place's own clock shows it, in milliseconds. */
+export function localMs(place, atMs) {
+    const { utcOffsetMinutes } = atMs >= place.clockChange?.atMs ? place.clockChange : place;
+    return atMs + (utcOffsetMinutes ?? place.lng * SOLAR_MINUTES_PER_DEGREE) * MINUTE_MS;
+}
+
+export function localHour(place, atMs) {
+    const local = new Date(localMs(place, atMs));
     return local.getUTCHours() + local.getUTCMinutes() / 60;
 }
 

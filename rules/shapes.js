@@ -29,7 +29,24 @@ export const Instant = v.pipe(
 export const Point = v.object({ lat: number(-90, 90), lng: number(-180, 180) });
 
 const Setting = v.picklist(['indoor', 'outdoor']);
+const UtcOffset = integer(-DAY_MINUTES, DAY_MINUTES);
 const Spans = list(list(number(0, LAST_EPOCH_MS), 2, 2), 0, 100);
+
+/** The part of a Place that depends on the time. */
+export const AsFetched = v.object({
+    /** When the server answered. */
+    fetchedAt: Instant,
+    /** How far its clock is ahead of UTC. */
+    utcOffsetMinutes: v.nullish(UtcOffset),
+    /** When its clocks next change, and to what, if that is within a few days. */
+    clockChange: v.nullish(v.object({ atMs: number(0, LAST_EPOCH_MS), utcOffsetMinutes: UtcOffset })),
+    /** Null when the hours do not say. It goes stale, so the app reads the spans. */
+    openNow: orNull(v.boolean()),
+    /** `[opens, closes]` in epoch milliseconds, for the next day. Null when it has no hours. */
+    openSpans: v.nullish(Spans),
+    /** The stretches of that day in which its hours say neither open nor closed. */
+    unknownSpans: v.nullish(Spans),
+});
 
 export const Place = v.object({
     /** What a Card points to. It is the `providerId`, except in a group, where it says nothing. */
@@ -75,16 +92,7 @@ export const Place = v.object({
     phone: v.nullish(text(300)),
     /** Its hours, as lines for people. */
     hoursText: orNull(list(text(500), 0, 32)),
-    /** When the server answered. The fields below are as of then. */
-    fetchedAt: Instant,
-    /** How far its clock is ahead of UTC. */
-    utcOffsetMinutes: v.nullish(integer(-DAY_MINUTES, DAY_MINUTES)),
-    /** Null when the hours do not say. It goes stale, so the app reads the spans. */
-    openNow: orNull(v.boolean()),
-    /** `[opens, closes]` in epoch milliseconds, for the next day. Null when it has no hours. */
-    openSpans: v.nullish(Spans),
-    /** The stretches of that day in which its hours say neither open nor closed. */
-    unknownSpans: v.nullish(Spans),
+    ...AsFetched.entries,
 });
 
 export const Card = v.object({

@@ -9,7 +9,7 @@ const SOLEMN_WORDS = [
 ];
 
 /** A museum, park or sculpture can be a memorial with no tag to say so. This is tried on its folded name. */
-export const SOLEMN_NAME = new RegExp(SOLEMN_WORDS.map(({ source }) => source).join('|'));
+const SOLEMN_NAME = new RegExp(SOLEMN_WORDS.map(({ source }) => source).join('|'));
 
 /** Whether a place remembers the dead or a wrong, though places of its kind mostly do not. */
 export function isMemorial(place) {

@@ -1,7 +1,5 @@
 import { daysBetween } from './calendar.js';
 
-export const NO_STREAK = { current: 0, best: 0, lastPlayedDate: null };
-
 // Travel can put the last game this far ahead of today. Any further, and it came from a wrong clock.
 const TRAVEL_DAYS = 2;
 

@@ -8,11 +8,11 @@ let motionReduced = false;
 
 /** Follows the system's reduced-motion setting until the returned function is called. */
 export function watchReducedMotion() {
-    const remember = (isReduced) => {
+    const handleChange = (isReduced) => {
         motionReduced = isReduced;
     };
-    AccessibilityInfo.isReduceMotionEnabled().then(remember);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
+    AccessibilityInfo.isReduceMotionEnabled().then(handleChange);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', handleChange);
     return () => subscription.remove();
 }
 

@@ -3,7 +3,7 @@ import { bandOf } from '../rules/distance.js';
 
 export function distanceBand(metres, { unit, measuredFrom }) {
     const band = bandOf(metres);
-    if (measuredFrom === 'approximate') return band.fine ? 'in your area' : `roughly ${band[unit]}`;
+    if (measuredFrom === 'approximate') return band.fine ? 'in the area' : `roughly ${band[unit]}`;
     return measuredFrom in ORIGINS ? `${band[unit]} from ${ORIGINS[measuredFrom].shortName}` : band[unit];
 }
 

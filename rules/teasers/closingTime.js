@@ -2,9 +2,10 @@ import { HOUR_MS } from '../calendar.js';
 import { fact } from '../facts.js';
 import { closesAt } from '../hours.js';
 import { kindOf, specialitiesOf } from '../kinds.js';
-import { localHour } from '../moment.js';
+import { localHour, localMs } from '../moment.js';
 
 const [NOON, EVENING, LATE, MIDNIGHT, DAWN] = [12, 17, 22, 24, 29];
+const STEPS_AN_HOUR = 12;
 // Words read the same on every phone in a group, whatever its time format.
 const HOUR_WORDS = 'midnight one two three four five six seven eight nine ten eleven'.split(' ');
 
@@ -20,13 +21,15 @@ function untilWords(hour) {
 export function closingFacts(place, nowMs) {
     const closesMs = closesAt(place, nowMs);
     if (closesMs === null) return [];
-    const now = localHour(place, nowMs);
-    const closes = Math.round((now + (closesMs - nowMs) / HOUR_MS) * 12) / 12 + (now < DAWN - MIDNIGHT ? MIDNIGHT : 0);
+    const hour = localHour(place, nowMs);
+    const now = hour + MIDNIGHT < DAWN ? hour + MIDNIGHT : hour;
+    const hoursLeft = (localMs(place, closesMs) - localMs(place, nowMs)) / HOUR_MS;
+    const closes = Math.round((now + hoursLeft) * STEPS_AN_HOUR) / STEPS_AN_HOUR;
     if (closes < NOON + 1) return [];
 
     const verb = specialitiesOf(place)[0]?.verb ?? kindOf(place).verb;
     const ends = untilWords(closes);
-    const matters = closes >= LATE && (now >= EVENING || now < DAWN - MIDNIGHT);
+    const matters = closes >= LATE && now >= EVENING;
     const [hooks, quips] = ['open', verb].map((doing) => ends.map((end) => `${doing} ${end}`));
     const modifiers = matters && closes > MIDNIGHT ? [closes >= DAWN ? 'All-night' : 'Late-night'] : [];
     return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips, modifiers })];

@@ -77,7 +77,9 @@ function readClock(zone, utcMinute) {
     const yesterday = Math.floor(now / DAY_MINUTES) - 1;
     const length = Math.floor(horizon / DAY_MINUTES) - yesterday + 1;
     const days = Array.from({ length }, (_, index) => localDay(yesterday + index));
-    return { utcMinute, now, horizon, offset: now - utcMinute, days, toUtc };
+    const change =
+        before !== after && utcMinute < changeAt ? { atMs: changeAt * MINUTE_MS, utcOffsetMinutes: after } : null;
+    return { utcMinute, now, horizon, offset: now - utcMinute, change, days, toUtc };
 }
 
 const latestClocks = new Map();

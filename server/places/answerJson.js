@@ -16,10 +16,11 @@ function spansJson({ openSpans, unknownSpans }) {
 }
 
 /** What follows a place's stored JSON, up to its spans. Places in one zone share these bytes. */
-function timeFields(offset, fetchedAt) {
-    const start = `,"utcOffsetMinutes":${offset},"fetchedAt":"${fetchedAt}","openNow":`;
+function timeFields(clock, fetchedAt) {
+    const change = clock.change ? `,"clockChange":${JSON.stringify(clock.change)}` : '';
+    const start = `,"utcOffsetMinutes":${clock.offset}${change},"fetchedAt":"${fetchedAt}","openNow":`;
     return {
-        offset,
+        clock,
         noHours: Buffer.from(`${start}null,"openSpans":null},`),
         open: Buffer.from(`${start}true,"openSpans":[`),
         closed: Buffer.from(`${start}false,"openSpans":[`),
@@ -41,8 +42,8 @@ export function answerJson(picks, nowMs) {
     let size = HEAD.length + FOOT.length - ','.length;
 
     const pieces = picks.map(({ tile, row, spans }) => {
-        const { offset } = tile.clockAt(row, nowMs);
-        if (fields?.offset !== offset) fields = timeFields(offset, fetchedAt);
+        const clock = tile.clockAt(row, nowMs);
+        if (fields?.clock !== clock) fields = timeFields(clock, fetchedAt);
         const stored = tile.jsonAt(row);
         const shared = fieldsFor(spans, fields, nowMs);
         const ending = spans ? spansJson(spans) : '';

@@ -1,8 +1,8 @@
 // A record is a place as it is stored, whichever map it came from.
-import { Place } from '../../rules/shapes.js';
+import { AsFetched, Place } from '../../rules/shapes.js';
 import { compileHours } from '../hours/compile.js';
 
-const WORKED_OUT = ['id', 'hoursText', 'fetchedAt', 'utcOffsetMinutes', 'openNow', 'openSpans', 'unknownSpans'];
+const WORKED_OUT = ['id', 'hoursText', ...Object.keys(AsFetched.entries)];
 
 /** The fields of a Place that are served just as they are stored. */
 const PLACE_FIELDS = Object.keys(Place.entries).filter((field) => !WORKED_OUT.includes(field));

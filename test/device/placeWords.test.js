@@ -86,7 +86,7 @@ test('a distance says where it runs from, unless that is the player now', () => 
     assert.equal(words('town', 'solo', true), '650 m from the town centre');
     assert.equal(words('pin', 'solo', true), '650 m from the pin');
     assert.equal(words('host', 'group'), 'under 1 km from the host');
-    assert.equal(words('approximate', 'solo'), 'in your area');
+    assert.equal(words('approximate', 'solo'), 'in the area');
 });
 
 test('the walk is given only from a known position, and only when it is walkable', () => {

@@ -99,7 +99,7 @@ test('an approximate position claims no Walkable, and a precise one then does', 
 test('a game from an approximate position claims no short distance, and Home says why', async ({ arrive }) => {
     const player = await arrive({ tier: 'pro', frozenAt: NOON, device: { geolocation: fixWithin(3000) } });
     await player.start();
-    await expect(player.id('card-a')).toContainText('in your area');
+    await expect(player.id('card-a')).toContainText('in the area');
     await expect.poll(async () => (await player.records('game'))[0]?.measuredFrom).toBe('approximate');
 
     await player.press('back');

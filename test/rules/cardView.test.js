@@ -37,7 +37,7 @@ test('a distance says where it runs from, and an approximate position claims no 
     assert.deepEqual(from('player'), ['under 500 m', '3–8 km']);
     assert.deepEqual(from('town'), ['under 500 m from the centre', '3–8 km from the centre']);
     assert.deepEqual(from('host'), ['under 500 m from the host', '3–8 km from the host']);
-    assert.deepEqual(from('approximate'), ['in your area', 'roughly 3–8 km']);
+    assert.deepEqual(from('approximate'), ['in the area', 'roughly 3–8 km']);
 });
 
 test('a card is read out with its price and its warning', () => {

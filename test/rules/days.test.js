@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countGame, freeGamesLeft, holdAt, startGate, tierAt } from '../../rules/access.js';
 import { isCategoryLocked } from '../../rules/categories.js';
-import { extendStreak, livingStreak, NO_STREAK } from '../../rules/streak.js';
+import { extendStreak, livingStreak } from '../../rules/streak.js';
 import { phoneTime, setPhoneClock } from '../../utils/time.js';
 
 setPhoneClock({ timeZone: 'Europe/Berlin' });
 
 const at = (time, date = '2027-03-10') => phoneTime(Date.parse(`${date}T${time}+01:00`));
+const NO_STREAK = { current: 0, best: 0, lastPlayedDate: null };
 const FOUR_DAYS = { current: 4, best: 6, lastPlayedDate: '2027-03-28' };
 const PRO = { tier: 'pro', lastVerifiedAt: '2027-03-10T08:00:00Z' };
 const FREE = { ...PRO, tier: 'free' };

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { metresBetween } from '../../rules/geo.js';
 import { loadPlaces } from '../../server/places/catalog.js';
+import { openingWords } from '../../utils/openingWords.js';
+import { deal } from '../support/deckPool.js';
 import { NOON_MS, catalogOf, namesOf, northBy, placesAt } from '../support/placesAt.js';
 import { createPlacesDir, placeRecord, placeRecords } from '../support/placesDir.js';
 import seededRandom from '../support/seededRandom.js';
@@ -148,4 +150,16 @@ test('a cache too small for one search still gives whole answers', async () => {
     const catalog = await loadPlaces(await createPlacesDir(records), { cacheBytes: 10_000 });
     for (const places of await answersOf(catalog, { radius: 20000 })) assert.deepEqual(idsOf(places), idsOf(records));
     assert.deepEqual(idsOf(await placesAt(catalog, { radius: 20000 })), idsOf(records));
+});
+
+test('on the night the clocks change, a card and its page give the closing time by the wall clock', async () => {
+    const catalog = await catalogOf([
+        placeRecord({ hours: '18:00-04:00', zone: 'Europe/Berlin', types: ['restaurant'] }),
+    ]);
+    for (const nowMs of ['2027-03-27T21:00Z', '2027-10-30T21:00Z'].map(Date.parse)) {
+        const [place] = await placesAt(catalog, { nowMs });
+        const [card] = deal([place], { origin: place, nowMs });
+        assert.match(card.teaser, /four tonight/);
+        assert.match(openingWords({ place, card }, nowMs).text, /^Open until 0?4\b/);
+    }
 });

@@ -8,7 +8,7 @@ function keyBeside(letter, random) {
 }
 
 /** Each gives what is typed in place of two letters. */
-export const SLIPS = {
+const SLIPS = {
     dropped: (_, second) => second,
     doubled: (first, second) => first + second + second,
     swapped: (first, second) => second + first,
