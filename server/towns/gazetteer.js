@@ -65,7 +65,8 @@ export function loadTowns(path = GAZETTEER_PATH) {
     function recordAt(index) {
         const city = cityOf(index);
         const state = areas.codes.at(areaIndexes[index]);
-        return { ...pointAt(index), city, name: names.at(city), country: state.slice(0, 2), state };
+        const { lat, lng, population } = pointAt(index);
+        return { lat, lng, population, city, name: names.at(city), country: state.slice(0, 2), state };
     }
 
     return {

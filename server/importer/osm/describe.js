@@ -7,6 +7,7 @@ import { addressOf } from './address.js';
 import Clues from './Clues.js';
 import { phoneOf, websiteOf } from './contact.js';
 import { addFigures, traitsOf, updatedYearOf } from './facts.js';
+import { tagsOf } from './features.js';
 import { behindGates, isFree } from './gates.js';
 import { FOR_ADULTS, KIND_SELECTORS, LEFT_OUT, SETTING_SELECTORS } from './kindSelectors.js';
 import { formerTags, isVacant } from './lifecycle.js';
@@ -39,7 +40,7 @@ function priceLevelOf(tags, kind, types) {
 }
 
 /** What places and closures both have. */
-function identify(entity, tags, kind, shape, thisYear) {
+function identify(entity, tags, kind, shape, updatedYear) {
     const [name, lat, lng] = [nameOf(tags), rounded(shape.lat), rounded(shape.lng)];
     return {
         providerId: providerIdOf(entity, { name, lat, lng }),
@@ -48,7 +49,7 @@ function identify(entity, tags, kind, shape, thisYear) {
         lat,
         lng,
         types: kind ? [kind] : [],
-        updatedYear: updatedYearOf(entity, thisYear),
+        updatedYear,
     };
 }
 
@@ -81,8 +82,9 @@ function addDetails(record, tags, clues, { nearestTown, statesAround, thisYear }
  * worth dealing has none.
  */
 export function describe({ feature, entity }, surroundings, context) {
-    const recordOf = (tags, kind) => identify(entity, tags, kind, feature, context.thisYear);
-    const { tags } = entity;
+    const tags = tagsOf(feature);
+    const updatedYear = updatedYearOf(tags, entity.editSeconds, context.thisYear);
+    const recordOf = (tags, kind) => identify(entity, tags, kind, feature, updatedYear);
     if (!tags.name?.trim()) tags.name = nameOf(tags);
     const clues = new Clues(tags, feature, surroundings);
     const kind = KIND_TABLE.first(tags, clues);

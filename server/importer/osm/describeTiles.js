@@ -1,7 +1,7 @@
 import { townFinder } from '../../towns/nearestTown.js';
 import { writeRecords } from '../records.js';
 import { describe } from './describe.js';
-import { entityOf, readFeatures, tagsOf } from './features.js';
+import { entityOf, readFeatures } from './features.js';
 import Surroundings from './Surroundings.js';
 
 /** Where extracts joined by "osmium cat" overlap, a place comes twice. A hand-drawn id names no one place. */
@@ -18,10 +18,9 @@ function latestCopies(features) {
 function* recordsIn({ folder, batch, townsByTile, today }) {
     for (const [tile, features] of readFeatures(folder, batch, townsByTile)) {
         const surroundings = new Surroundings(features);
-        const context = { ...townFinder(townsByTile.get(tile)), today, thisYear: parseInt(today) };
-        for (const { feature, entity } of latestCopies(surroundings.places)) {
-            // Decoded one at a time, tags die young and cost the collector nothing.
-            const record = describe({ feature, entity: { ...entity, tags: tagsOf(feature) } }, surroundings, context);
+        const context = { today, thisYear: parseInt(today), ...townFinder(townsByTile.get(tile)) };
+        for (const place of latestCopies(surroundings.places)) {
+            const record = describe(place, surroundings, context);
             if (record) yield record;
         }
     }

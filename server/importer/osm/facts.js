@@ -86,7 +86,7 @@ export function addFigures(record, tags, shape, thisYear) {
 }
 
 /** The last year in which a mapper checked or edited it. */
-export function updatedYearOf({ tags, editSeconds }, thisYear) {
+export function updatedYearOf(tags, editSeconds, thisYear) {
     const checked = SURVEY_KEYS.map((key) => yearIn(tags[key], thisYear) ?? 0);
     const year = Math.max(Math.min(thisYear, new Date(editSeconds * 1000).getUTCFullYear()), ...checked);
     return year >= FIRST_SURVEY_YEAR ? year : undefined;
