@@ -114,6 +114,7 @@ test('eight players agree on one winner, and a ninth finds the session full', as
     }
 
     expect(winners.size).toBe(1);
+    await host.press('reveal-next');
     await expect(host.id('ranked-player')).toHaveCount(8);
 });
 
