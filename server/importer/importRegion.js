@@ -9,9 +9,9 @@ import { readExtract } from './osm/readExtract.js';
 import { createPool } from './pool.js';
 import { batchesOf } from './spill.js';
 
-const MAX_THREADS = 4;
-// With less to do than this, a thread spends most of its time loading and compiling the code.
-const BYTES_A_THREAD = 6 * 2 ** 20;
+// The size of extract that repays each further thread. Each loads and compiles the code anew, which until the last of
+// these keeps a fourth core as busy as a fourth thread would.
+const THREADS_FROM_MB = [6, 12, 18, 400];
 // Of the time that an import takes. The reader has the rest.
 const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
 
@@ -43,8 +43,8 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
     const { name, source, validators, threads, towns, today = new Date().toISOString().slice(0, 10) } = options;
     const extract = openExtract(path);
     const scratch = await mkdtemp(join(scratchDir, 'import-'));
-    const worthStarting = Math.min(MAX_THREADS, availableParallelism(), Math.floor(extract.size / BYTES_A_THREAD));
-    const pool = createPool(threads ?? worthStarting, onProgress);
+    const worthStarting = THREADS_FROM_MB.filter((megabytes) => extract.size >= megabytes * 1e6).length;
+    const pool = createPool(threads ?? Math.min(worthStarting, availableParallelism()), onProgress);
     try {
         const { dataDate } = await readExtract(extract, { pool, scratch, towns: towns ?? loadTowns(), today });
         const writer = createRegionWriter(placesDir, scratch);
