@@ -49,7 +49,7 @@ function size({ areaM2 }, kind) {
     const label = areaM2 < 2 * HECTARE_M2 ? `${rounded(areaM2)} m²` : `${rounded(areaM2 / HECTARE_M2)} hectares`;
     const sized = { id: 'size', label, interest: 4 };
     if (areaM2 < POCKET_UNDER_M2) {
-        const hooks = ['pocket-sized', 'a small one'];
+        const hooks = ['pocket-sized', 'just a small patch'];
         return { ...sized, hooks, quips: ['too small to get lost'], modifiers: ['Pocket', 'Tiny'], emoji: '🍀' };
     }
     const pitches = rounded(Math.round(areaM2 / PITCH_M2));
@@ -94,7 +94,7 @@ function renown({ notable, types }) {
         id: 'fame',
         label: 'Well known',
         interest: 2,
-        hooks: ['a well-known one', 'known around town', 'with a reputation'],
+        hooks: ['a well-known one', 'known around town', 'known to many'],
         modifiers: ['Well-known'],
     };
 }

@@ -35,14 +35,20 @@ const ANY_KIND = {
     priceLevel: null,
     /** [opens, closes] by the local clock, where 26 is 02:00. Null when it has no door to shut. */
     usualHours: null,
+    /** The least time that makes a visit worth it, in minutes. */
+    visitMinutes: 25,
     /** The parts of the day in which people want it. */
     suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
     /** How well it repays setting off, against 1 for most kinds. */
     worth: 1,
+    /** The kind that a player could hardly tell it from. */
+    resembles: null,
     /** 'cuisine', 'subject' or 'contents', where those traits say more than the kind does. */
     knownBy: null,
     /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
     afterDark: null,
+    /** It suits a date as it is. */
+    isRomantic: false,
     /** It reliably feeds vegetarians. */
     isVeggie: false,
     /** It is only worth going with a ticket, when there is a show. */
@@ -61,7 +67,7 @@ const ANY_KIND = {
     isVague: false,
 };
 
-/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb` and `isVeggie`, and these. */
+/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb`, `isRomantic` and `isVeggie`, and these. */
 const ANY_CUISINE = {
     /** The parts of the day in which people want it. Null leaves that to the kind. */
     suits: null,

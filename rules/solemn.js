@@ -11,10 +11,8 @@ const SOLEMN_WORDS = [
 /** A museum, park or sculpture can be a memorial with no tag to say so. This is tried on its folded name. */
 const SOLEMN_NAME = new RegExp(SOLEMN_WORDS.map(({ source }) => source).join('|'));
 
-/** Whether a place remembers the dead or a wrong, though places of its kind mostly do not. */
-export function isMemorial(place) {
-    if (place.types.includes('solemn')) return true;
-    return !kindOf(place).isVenue && SOLEMN_NAME.test(fold(`${place.name} ${place.nameEn ?? ''}`));
+export function isSolemn(place) {
+    const kind = kindOf(place);
+    if (kind.isSolemn || place.types.includes('solemn')) return true;
+    return !kind.isVenue && SOLEMN_NAME.test(fold(`${place.name} ${place.nameEn ?? ''}`));
 }
-
-export const isSolemn = (place) => kindOf(place).isSolemn || isMemorial(place);

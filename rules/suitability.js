@@ -4,15 +4,16 @@ import { kindOf, specialitiesOf } from './kinds.js';
 import { isUsuallyShut } from './usualHours.js';
 
 const AWAY_FROM_HOME = 0.6;
-const NEEDS_TICKET = 0.04;
+const NEEDS_TICKET = 0.1;
 const WORLD_CHAIN = 1e-6;
 const LOCAL_CHAIN = 0.5;
 const FAMOUS = 3.5;
 const WELL_KNOWN = 1.8;
 const UNEXPLAINED = 0.2;
-const ROMANTIC = 2.5;
-const ROMANTIC_TRAITS = /^(rooftop|view|historic|fireplace|live_music|bookings|outdoor_seating|beside:.+)$/;
-const NO_CUISINE = 0.35;
+// For each of what it is and where it is.
+const ROMANTIC = 5;
+const ROMANTIC_TRAITS = /^(rooftop|view|historic|fireplace|live_music|beside:.+)$/;
+const NO_CUISINE = 0.15;
 // By how many of hours, a website and a phone the record has.
 const STILL_TRADING = [0.05, 0.65, 0.85, 1];
 const KEPT_EACH_YEAR = 0.88;
@@ -23,11 +24,16 @@ const STILL_STANDING = 0.55;
 const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
 const WRONG_TIME_OF_DAY = 0.006;
 const USUALLY_SHUT = 0.001;
-const UNSURE_OPEN = { morning: 0.4, lunch: 0.6, afternoon: 0.5, evening: 0.5, late: 0.1 };
-const IN_THE_DARK = { unlit: 0.03, shines: 3 };
+const UNSURE_OPEN = { morning: 0.3, lunch: 0.5, afternoon: 0.35, evening: 0.35, late: 0.1 };
+const IN_THE_DARK = { unlit: 0.01, lit: 0.5, shines: 3 };
 
-// Half of all players would set off on foot for this, and a few would go any distance.
-const WALK_M = 700;
+const RUSHED = 0.02;
+// As the crow flies. Anyone would ride rather than walk for longer.
+const WALKED_M_A_MINUTE = 60;
+const LONGEST_JOURNEY_MINUTES = 30;
+
+// The pull of a walk halves here, and a small pull remains for a ride.
+const WALK_M = { forFood: 700, forAnOuting: 1050 };
 const WOULD_RIDE = 0.005;
 const RIDE_M = 1500;
 
@@ -39,6 +45,11 @@ function renownOf(place) {
     return kindOf(place).isVague ? UNEXPLAINED : 1;
 }
 
+function romanceOf(place) {
+    const byKind = kindOf(place).isRomantic || specialitiesOf(place)[0]?.isRomantic;
+    return (byKind ? ROMANTIC : 1) * (place.types.some((type) => ROMANTIC_TRAITS.test(type)) ? ROMANTIC : 1);
+}
+
 function worthOf(place, category) {
     const kind = kindOf(place);
     return (
@@ -46,8 +57,8 @@ function worthOf(place, category) {
         renownOf(place) *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
-        (kind.knownBy === 'cuisine' && specialitiesOf(place).length === 0 ? NO_CUISINE : 1) *
-        (category === 'date_night' && place.types.some((type) => ROMANTIC_TRAITS.test(type)) ? ROMANTIC : 1)
+        (kind.knownBy === 'cuisine' && !kind.cuisineNoun && specialitiesOf(place).length === 0 ? NO_CUISINE : 1) *
+        (category === 'date_night' ? romanceOf(place) : 1)
     );
 }
 
@@ -77,7 +88,8 @@ function chanceOfOpen(place, moment) {
 /** How well it suits a moment (moment.js), given that it is not known to be closed. 0 rules it out. */
 export function timeliness(place, category, moment, isKnownOpen) {
     const kind = kindOf(place);
-    const afterDark = moment.isDark && !place.types.includes('lit') ? kind.afterDark : null;
+    const afterDark =
+        moment.isDark && (kind.afterDark === 'unlit' && place.types.includes('lit') ? 'lit' : kind.afterDark);
     if (afterDark === 'unlit' && category === 'date_night') return 0;
     return (
         (suits(place, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
@@ -87,9 +99,16 @@ export function timeliness(place, category, moment, isKnownOpen) {
 }
 
 /** It drops sharply at the end of a short walk, so a deck stays near wherever there is plenty, and gently after. */
-export function nearness(distanceM) {
-    const [walk, ride] = [(distanceM * distanceM) / WALK_M ** 2, (distanceM * distanceM) / RIDE_M ** 2];
+export function nearness(distanceM, category) {
+    const walk = (distanceM / (category === 'feed_me' ? WALK_M.forFood : WALK_M.forAnOuting)) ** 2;
+    const ride = (distanceM / RIDE_M) ** 2;
     return 1 / (1 + walk * walk * walk * walk * walk) + WOULD_RIDE / (1 + ride * ride);
+}
+
+/** Whether it stays open long enough for the journey and a visit. Only the phone knows enough to judge this. */
+export function timeEnough(place, distanceM, minutesLeft) {
+    const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
+    return minutesLeft < journey + kindOf(place).visitMinutes ? RUSHED : 1;
 }
 
 /** What a sample and a deck vary: the kind, with its main cuisine or subject. */

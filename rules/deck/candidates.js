@@ -1,17 +1,18 @@
+import { MINUTE_MS } from '../calendar.js';
 import { metresBetween } from '../geo.js';
 import { isHidden } from '../hiding.js';
-import { isDealable, openStatus } from '../hours.js';
+import { closesAt, isDealable, openStatus } from '../hours.js';
 import { recall } from '../memory.js';
 import { momentAt } from '../moment.js';
 import { hasAll, reachOf } from '../mustHaves.js';
-import { meritOf, timeliness } from '../suitability.js';
+import { meritOf, nearness, timeEnough, timeliness } from '../suitability.js';
 import { isLikelyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
 const CONTENDS_FROM = 1 / 40;
 
 /**
- * The places of a pool that may be dealt, each with its `appeal`: its score, distance aside.
+ * The places of a pool that may be dealt, each with its score in two parts: `nearness`, and `appeal` for the rest.
  * A chain is one candidate, which stands for its nearest branch that is likely to be open, and rests if any branch does.
  */
 export function candidatesIn(places, { origin, category, nowMs, mustHaves, hiddenIds, memory }) {
@@ -25,8 +26,20 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         const distanceM = Math.round(metresBetween(origin, place));
         const isWanted = hasAll(place, mustHaves) && distanceM <= reachOf(mustHaves);
         if (!isDealable(status) || !isWanted || isHidden(place, hiddenIds)) return [];
-        const appeal = meritOf(place, category, year) * timeliness(place, category, moment, status === 'open');
-        return appeal > 0 ? { place, distanceM, appeal, usuallyShut: isLikelyShut(place, nowMs) } : [];
+        const minutesLeft = ((closesAt(place, nowMs) ?? Infinity) - nowMs) / MINUTE_MS;
+        const appeal =
+            meritOf(place, category, year) *
+            timeliness(place, category, moment, status === 'open') *
+            timeEnough(place, distanceM, minutesLeft);
+        return appeal > 0
+            ? {
+                  place,
+                  distanceM,
+                  appeal,
+                  nearness: nearness(distanceM, category),
+                  usuallyShut: isLikelyShut(place, nowMs),
+              }
+            : [];
     }
 
     return groupByChain(places).flatMap((branches) => {

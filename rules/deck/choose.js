@@ -1,6 +1,6 @@
 import { kindOf } from '../kinds.js';
-import { nearness, varietyOf } from '../suitability.js';
-import { meaningOf, subjectOf } from '../teasers/leads.js';
+import { varietyOf } from '../suitability.js';
+import { isWorthLeading, roughMeaningOf, subjectOf } from '../teasers/leads.js';
 import { TRAIT_FACTS } from '../traits.js';
 import { contendersAmong, isResting } from './candidates.js';
 import { pickWeighted } from './draw.js';
@@ -9,18 +9,18 @@ const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
 
-const canLead = (trait) => TRAIT_FACTS.get(trait)?.modifiers ?? TRAIT_FACTS.get(trait)?.leads;
+const canLead = (trait) => TRAIT_FACTS.has(trait) && isWorthLeading(TRAIT_FACTS.get(trait));
 
 // Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
-const ECHOES = { meaning: 0.12, angle: 0.1, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
+const ECHOES = { meaning: 0.01, angle: 0.2, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
 
 function likenessOf(place) {
     const { isShop, needsTicket, isArtwork } = kindOf(place);
-    const subject = subjectOf(place);
+    const meaning = roughMeaningOf(place);
     return {
-        meaning: meaningOf(subject),
-        angle: `${meaningOf(subject)} ${place.types.find(canLead)}`,
-        picture: subject.emoji[0],
+        meaning,
+        angle: `${meaning} ${place.types.find(canLead)}`,
+        picture: subjectOf(place).emoji[0],
         fame: place.notable ? 'known' : 'obscure',
         shop: isShop,
         show: needsTicket,
@@ -36,7 +36,7 @@ function entriesOf(candidates) {
         appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
         variety: varietyOf(candidate.place),
         likeness: likenessOf(candidate.place),
-        pull: nearness(candidate.distanceM),
+        pull: candidate.nearness,
         sameVariety: 0,
     }));
 }

@@ -24,7 +24,12 @@ export default {
         isVeggie: true,
     },
     filipino: { label: 'Filipino', emoji: ['🍢', '🍚'], leads: ['Filipino food', 'Manila cooking', 'Pinoy plates'] },
-    french: { label: 'French', emoji: ['🥖', '🧀'], leads: ['French food', 'Bistro cooking', 'Gallic plates'] },
+    french: {
+        label: 'French',
+        emoji: ['🥖', '🧀'],
+        leads: ['French food', 'Bistro cooking', 'Gallic plates'],
+        isRomantic: true,
+    },
     georgian: {
         label: 'Georgian',
         emoji: ['🥟', '🧀'],
@@ -51,6 +56,7 @@ export default {
         emoji: ['🍝', '🍅'],
         leads: ['Italian food', 'Pasta', 'Trattoria cooking'],
         isVeggie: true,
+        isRomantic: true,
     },
     japanese: { label: 'Japanese', emoji: ['🍱', '🍙'], leads: ['Japanese food', 'Tokyo cooking', 'Washoku'] },
     korean: { label: 'Korean', emoji: ['🥘', '🍚'], leads: ['Korean food', 'Seoul cooking', 'Kimchi'] },
@@ -75,6 +81,7 @@ export default {
         emoji: ['🍋', '🥙'],
         leads: ['Mediterranean', 'Olive-oil cooking', 'Sunny plates'],
         isVeggie: true,
+        isRomantic: true,
     },
     mexican: { label: 'Mexican', emoji: ['🌮', '🌯'], leads: ['Mexican food', 'Tortillas', 'Salsa and spice'] },
     middle_eastern: {
@@ -101,7 +108,12 @@ export default {
         leads: ['Portuguese food', 'Lisbon cooking', 'Iberian plates'],
     },
     russian: { label: 'Russian', emoji: ['🥣', '🥞'], leads: ['Russian food', 'Slavic cooking', 'Hearty plates'] },
-    spanish: { label: 'Spanish', emoji: ['🥘', '🍤'], leads: ['Spanish food', 'Iberian cooking', 'Madrid plates'] },
+    spanish: {
+        label: 'Spanish',
+        emoji: ['🥘', '🍤'],
+        leads: ['Spanish food', 'Iberian cooking', 'Madrid plates'],
+        isRomantic: true,
+    },
     thai: {
         label: 'Thai',
         emoji: ['🌶️', '🥥'],

@@ -2,7 +2,7 @@ export default {
     clock: {
         label: 'Public clock',
         emoji: ['🕰️', '⏳'],
-        leads: ['Noted clock', 'Public timepiece', 'Time teller'],
+        leads: ['Landmark clock', 'Public timepiece', 'Time teller'],
         nouns: ['clock', 'timepiece'],
         categories: ['get_weird'],
         setting: 'outdoor',
@@ -12,7 +12,7 @@ export default {
     stairway: {
         label: 'Stairway',
         emoji: ['👣', '⛰️'],
-        leads: ['Noted stairway', 'Outdoor steps', 'Short climb'],
+        leads: ['Landmark stairs', 'Outdoor steps', 'Short climb'],
         nouns: ['stairway', 'steps'],
         categories: ['get_weird', 'touch_grass'],
         setting: 'outdoor',

@@ -173,8 +173,20 @@ export default {
     },
     seafood: { label: 'Seafood', emoji: ['🦐', '🦪'], leads: ['Seafood', 'Fish', 'Ocean catch'] },
     soup: { label: 'Soup', emoji: ['🥣'], leads: ['Soup', 'Hot bowls', 'Broth'], verb: 'ladled', isCasual: true },
-    steak: { label: 'Steak', emoji: ['🥩'], leads: ['Steak', 'Seared beef', 'Prime cuts'], verb: 'seared' },
-    sushi: { label: 'Sushi', emoji: ['🍣', '🍱'], leads: ['Sushi', 'Nigiri', 'Maki rolls'], verb: 'rolled' },
+    steak: {
+        label: 'Steak',
+        emoji: ['🥩'],
+        leads: ['Steak', 'Seared beef', 'Prime cuts'],
+        verb: 'seared',
+        isRomantic: true,
+    },
+    sushi: {
+        label: 'Sushi',
+        emoji: ['🍣', '🍱'],
+        leads: ['Sushi', 'Maki rolls', 'Nigiri'],
+        verb: 'rolled',
+        isRomantic: true,
+    },
     tacos: {
         label: 'Taco',
         emoji: ['🌮'],
@@ -182,7 +194,7 @@ export default {
         verb: 'folded',
         isCasual: true,
     },
-    tapas: { label: 'Tapas', emoji: ['🍤', '🍢'], leads: ['Tapas', 'Small plates', 'Spanish bites'] },
+    tapas: { label: 'Tapas', emoji: ['🍤', '🍢'], leads: ['Tapas', 'Small plates', 'Spanish bites'], isRomantic: true },
     tea: {
         label: 'Tea',
         emoji: ['🍵'],

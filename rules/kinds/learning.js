@@ -7,6 +7,7 @@ export default {
         setting: 'indoor',
         usualHours: [9, 19],
         worth: 2,
+        isRomantic: true,
     },
     observatory: {
         label: 'Observatory',
@@ -24,6 +25,8 @@ export default {
         setting: 'indoor',
         usualHours: [9, 18],
         worth: 2,
+        visitMinutes: 90,
+        isRomantic: true,
     },
     city_farm: {
         label: 'Petting farm',
@@ -41,6 +44,7 @@ export default {
         setting: 'outdoor',
         usualHours: [9, 18],
         isSprawling: true,
+        visitMinutes: 120,
     },
     historic_ship: {
         label: 'Historic ship',
@@ -60,6 +64,7 @@ export default {
         setting: 'indoor',
         usualHours: [9, 18],
         worth: 3,
+        visitMinutes: 50,
     },
     palace: {
         label: 'Palace',
@@ -70,6 +75,7 @@ export default {
         setting: 'indoor',
         usualHours: [9, 18],
         worth: 1.6,
+        visitMinutes: 75,
     },
     castle: {
         label: 'Castle',
@@ -79,6 +85,7 @@ export default {
         setting: 'outdoor',
         usualHours: [9, 18],
         worth: 1.6,
+        visitMinutes: 75,
     },
     historic_house: {
         label: 'Historic house',
@@ -89,6 +96,7 @@ export default {
         setting: 'indoor',
         usualHours: [9, 18],
         worth: 1.4,
+        visitMinutes: 50,
     },
     museum: {
         label: 'Museum',
@@ -100,6 +108,7 @@ export default {
         usualHours: [9, 18],
         worth: 2,
         knownBy: 'subject',
+        visitMinutes: 75,
     },
     gallery: {
         label: 'Art gallery',
@@ -119,6 +128,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 20],
         worth: 0.4,
+        resembles: 'gallery',
     },
     library: {
         label: 'Library',
@@ -149,8 +159,9 @@ export default {
         nouns: ['cathedral'],
         categories: ['big_brain'],
         setting: 'indoor',
-        usualHours: [7, 19],
+        usualHours: [8, 19],
         isSolemn: true,
+        resembles: 'church',
     },
     church: {
         label: 'Church',
@@ -159,7 +170,7 @@ export default {
         nouns: ['church'],
         categories: ['big_brain'],
         setting: 'indoor',
-        usualHours: [7, 19],
+        usualHours: [9, 19],
         worth: 0.5,
         isSolemn: true,
     },
@@ -169,7 +180,7 @@ export default {
         leads: ['Mosque', 'Muslim prayer hall', 'Sacred building'],
         categories: ['big_brain'],
         setting: 'indoor',
-        usualHours: [7, 19],
+        usualHours: [9, 19],
         worth: 0.5,
         isSolemn: true,
     },
@@ -179,7 +190,7 @@ export default {
         leads: ['Synagogue', 'Jewish prayer hall', 'Sacred building'],
         categories: ['big_brain'],
         setting: 'indoor',
-        usualHours: [7, 19],
+        usualHours: [10, 17],
         worth: 0.5,
         isSolemn: true,
     },

@@ -6,6 +6,7 @@ export default {
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
+        visitMinutes: 75,
     },
     arcade: {
         label: 'Arcade',
@@ -32,6 +33,7 @@ export default {
         categories: ['date_night'],
         setting: 'indoor',
         usualHours: [10, 22],
+        isRomantic: true,
     },
     baths: {
         label: 'Baths',
@@ -41,6 +43,7 @@ export default {
         setting: 'indoor',
         usualHours: [9, 21],
         worth: 1.5,
+        isRomantic: true,
     },
     maze: {
         label: 'Maze',
@@ -68,6 +71,7 @@ export default {
         setting: 'outdoor',
         usualHours: [10, 22],
         worth: 2,
+        isRomantic: true,
     },
     scenic_ride: {
         label: 'Scenic ride',
@@ -77,6 +81,7 @@ export default {
         setting: 'outdoor',
         usualHours: [9, 22],
         worth: 2,
+        isRomantic: true,
     },
     theme_park: {
         label: 'Theme park',
@@ -87,6 +92,7 @@ export default {
         usualHours: [10, 20],
         worth: 1.5,
         isSprawling: true,
+        visitMinutes: 120,
     },
     flea_market: {
         label: 'Flea market',
@@ -182,7 +188,7 @@ export default {
     famous_tree: {
         label: 'Famous tree',
         emoji: ['🌳', '🌲'],
-        leads: ['Famous tree', 'Living landmark', 'Noted trunk'],
+        leads: ['Famous tree', 'Notable trunk', 'Leafy landmark'],
         categories: ['get_weird', 'touch_grass'],
         setting: 'outdoor',
         priceLevel: 0,
@@ -231,7 +237,7 @@ export default {
     },
     art_installation: {
         label: 'Art installation',
-        emoji: ['💠', '🌀', '✨'],
+        emoji: ['✨', '🎨', '💠'],
         leads: ['Art installation', 'Odd creation', 'Strange object'],
         nouns: ['installation'],
         categories: ['get_weird'],
@@ -248,18 +254,19 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.3,
+        worth: 0.06,
         isArtwork: true,
+        resembles: 'sculpture',
     },
     sculpture: {
         label: 'Sculpture',
-        emoji: ['🗿', '🔷'],
+        emoji: ['🗿', '🎨'],
         leads: ['Sculpture', 'Outdoor art', 'Solid shapes'],
         nouns: ['sculpture'],
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.4,
+        worth: 0.2,
         isArtwork: true,
     },
 };

@@ -10,6 +10,7 @@ export default {
         priceLevel: 0,
         worth: 1.4,
         afterDark: 'shines',
+        isRomantic: true,
     },
     botanical_garden: {
         label: 'Botanical garden',
@@ -21,6 +22,8 @@ export default {
         worth: 1.8,
         isSprawling: true,
         afterDark: 'unlit',
+        visitMinutes: 60,
+        isRomantic: true,
     },
     community_garden: {
         label: 'Community garden',
@@ -32,6 +35,7 @@ export default {
         usualHours: [7, 20],
         worth: 0.3,
         afterDark: 'unlit',
+        resembles: 'garden',
     },
     garden: {
         label: 'Garden',
@@ -45,6 +49,7 @@ export default {
         usualHours: [7, 20],
         afterDark: 'unlit',
         knownBy: 'contents',
+        isRomantic: true,
     },
     park: {
         label: 'Park',
@@ -62,7 +67,7 @@ export default {
     nature_reserve: {
         label: 'Nature reserve',
         emoji: ['🦉', '🦋'],
-        leads: ['Nature reserve', 'Wildlife', 'Protected land'],
+        leads: ['Nature reserve', 'Wildlife haven', 'Protected wild land'],
         nouns: ['nature reserve'],
         categories: ['touch_grass'],
         setting: 'outdoor',
@@ -134,6 +139,7 @@ export default {
         priceLevel: 0,
         isSprawling: true,
         afterDark: 'unlit',
+        resembles: 'nature_reserve',
     },
     hill: {
         label: 'Hill',
@@ -159,14 +165,15 @@ export default {
     promenade: {
         label: 'Promenade',
         emoji: ['🚶', '🌉'],
-        leads: ['Promenade', 'Easy stroll', 'Walkway'],
-        nouns: ['promenade', 'stroll'],
+        leads: ['Promenade', 'Scenic walkway', 'Strolling path'],
+        nouns: ['promenade', 'walkway'],
         categories: ['touch_grass', 'date_night'],
         setting: 'outdoor',
         priceLevel: 0,
         worth: 1.3,
         isSprawling: true,
         afterDark: 'shines',
+        isRomantic: true,
     },
     picnic_spot: {
         label: 'Picnic spot',
@@ -189,6 +196,7 @@ export default {
         priceLevel: 0,
         worth: 1.3,
         afterDark: 'shines',
+        resembles: 'promenade',
     },
     lighthouse: {
         label: 'Lighthouse',

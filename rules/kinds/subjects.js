@@ -9,7 +9,7 @@ export default {
     archaeology: {
         label: 'Archaeology',
         emoji: ['🏺', '⛏️'],
-        leads: ['Archaeology', 'Ancient finds', 'Dug-up relics'],
+        leads: ['Archaeology museum', 'Ancient artefacts', 'Dug-up relics'],
     },
     science: {
         label: 'Science',

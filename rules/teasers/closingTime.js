@@ -11,7 +11,7 @@ const HOUR_WORDS = 'midnight one two three four five six seven eight nine ten el
 
 /** `hour` counts on past midnight, so 26 is 02:00. */
 function untilWords(hour) {
-    if (hour >= DAWN) return ['all night', 'right through tonight'];
+    if (hour >= DAWN) return ['all night', 'till morning'];
     const word = HOUR_WORDS[Math.floor(hour) % NOON];
     const time = hour >= MIDNIGHT + 1 ? `${word} tonight` : word;
     return (Number.isInteger(hour) ? ['until', 'till'] : ['past', 'till after']).map((until) => `${until} ${time}`);

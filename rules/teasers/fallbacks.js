@@ -60,7 +60,7 @@ export const CATEGORY_HOOKS = {
         'bedtime can wait',
         'just one, honest',
         'see where it goes',
-        'your sofa will cope',
+        'cheers to that',
         'going-out shoes on',
         'rally your people',
         'grab your coat',

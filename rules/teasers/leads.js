@@ -1,6 +1,10 @@
 // What a card says that its place is.
-import { kindOf, specialitiesOf } from '../kinds.js';
+import { kindOf, KINDS, specialitiesOf } from '../kinds.js';
 import { GENERIC_LEADS, LAST_LEAD } from './fallbacks.js';
+
+const LEADS_FROM_INTEREST = 6;
+
+export const isWorthLeading = ({ interest }) => interest >= LEADS_FROM_INTEREST;
 
 /** The most telling entry of the catalogue that fits a place. */
 export const subjectOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
@@ -8,15 +12,21 @@ export const subjectOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
 /** The `leads` of one angle are synonyms, so the first stands for what they all mean. */
 export const meaningOf = ({ leads }) => leads[0];
 
+/** What a place is at a glance, which a pub and a bar share. */
+export function roughMeaningOf(place) {
+    const subject = subjectOf(place);
+    return meaningOf(KINDS[subject.resembles] ?? subject);
+}
+
 /** "Rooftop bar", "Pocket park", "Pond": the angles that tell two places of one kind apart. */
-function factAngles({ place, facts }) {
-    const { nouns, knownBy } = kindOf(place);
-    const modified = ({ modifiers }) => modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`));
-    return facts.map((fact) => ({
-        fact,
-        leads: [...(knownBy === 'contents' ? fact.leads : []), ...modified(fact)],
-        emoji: fact.emoji ? [fact.emoji] : [],
-    }));
+function factAngles({ place, facts, isSolemn }) {
+    const { nouns, knownBy, emoji } = kindOf(place);
+    return facts.map((fact) => {
+        if (knownBy === 'contents' && !isSolemn && fact.leads.length > 0)
+            return { fact, leads: fact.leads, emoji: [fact.emoji] };
+        const leads = fact.modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`));
+        return { fact, leads, emoji: [fact.emoji ?? [], emoji].flat() };
+    });
 }
 
 function specialityAngles(place) {
@@ -30,16 +40,19 @@ function specialityAngles(place) {
 /** Every true way to lead, the best first. A fact comes first only when it has a rival, and a hook to spare. */
 function anglesOf(draft, hasRival) {
     const kind = kindOf(draft.place);
-    const byKind = hasRival && draft.facts.length > 1 ? [...factAngles(draft), kind] : [kind, ...factAngles(draft)];
-    return [...specialityAngles(draft.place), ...byKind].filter(({ leads }) => leads.some(draft.hidesName));
+    const byFact = factAngles(draft);
+    const first = hasRival && draft.facts.length > 1 ? byFact.filter(({ fact }) => isWorthLeading(fact)) : [];
+    return [...specialityAngles(draft.place), ...first, kind, ...byFact].filter(({ leads }) =>
+        leads.some(draft.hidesName),
+    );
 }
 
 /** An angle for each draft, with the `lead` that words it. No two mean the same while a place has another to take. */
 export function chooseLeads(drafts, category) {
-    const meanings = drafts.map(({ place }) => meaningOf(subjectOf(place)));
+    const meanings = drafts.map(({ place }) => roughMeaningOf(place));
     const hasRival = (at) => meanings.some((meaning, other) => other !== at && meaning === meanings[at]);
     const options = drafts.map((draft, at) => ({ at, angles: anglesOf(draft, hasRival(at)) }));
-    const generic = { leads: [...GENERIC_LEADS[category], LAST_LEAD], emoji: [] };
+    const generic = { leads: [...GENERIC_LEADS[category], LAST_LEAD] };
 
     const chosen = [];
     for (const { at, angles } of options.sort((a, b) => a.angles.length - b.angles.length)) {

@@ -2,7 +2,7 @@ import { teaserOf } from '../card.js';
 import { factsOf } from '../facts.js';
 import { kindOf } from '../kinds.js';
 import { localHour, partOfDay } from '../moment.js';
-import { isMemorial, isSolemn } from '../solemn.js';
+import { isSolemn } from '../solemn.js';
 import { closingFacts } from './closingTime.js';
 import { CATEGORY_HOOKS, QUIET_HOOKS, TICKET_HOOKS } from './fallbacks.js';
 import { chooseHooks } from './hooks.js';
@@ -31,9 +31,9 @@ function draftOf(place, category, nowMs) {
 
 /** The pictures that show what a card says, the best first. */
 function picturesOf({ place, isSolemn: isQuiet }, angle) {
-    const { emoji, knownBy } = kindOf(place);
-    if (isQuiet) return isMemorial(place) && !knownBy ? MEMORIAL_PICTURES : emoji;
-    return angle.fact || angle.emoji.length === 0 ? [...angle.emoji, ...emoji] : angle.emoji;
+    const { emoji, isArtwork, isVague } = kindOf(place);
+    if (!isQuiet) return angle.emoji ?? emoji;
+    return isArtwork || isVague ? MEMORIAL_PICTURES : emoji;
 }
 
 /** One picture from each list. Those with the least choice choose first, so that few cards share one. */

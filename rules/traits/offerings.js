@@ -88,8 +88,6 @@ export default {
         interest: 5,
         hooks: ['with cocktails', 'with mixed drinks'],
         quips: ['shakes a cocktail too'],
-        modifiers: ['Cocktail'],
-        emoji: '🍹',
     },
     wine: { label: 'Wine', interest: 3, hooks: ['with wine to pour', 'with a wine list'] },
     happy_hour: { label: 'Happy hour', interest: 5, hooks: ['has a happy hour'], modifiers: ['Happy-hour'] },

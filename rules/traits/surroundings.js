@@ -51,7 +51,8 @@ export default {
     view: {
         label: 'A view',
         interest: 8,
-        hooks: ['with a view', 'with an outlook'],
+        hooks: ['with a view', 'with views'],
+        modifiers: ['Panoramic'],
     },
     basement: {
         label: 'In a basement',
@@ -63,7 +64,7 @@ export default {
         label: 'In a park',
         interest: 5,
         hooks: ['inside a park', 'set in greenery'],
-        modifiers: ['Park'],
+        modifiers: ['Parkside'],
     },
     on_square: {
         label: 'On a square',

@@ -43,7 +43,7 @@ export function findMatches(tiles, { lat, lng, radius, category, mustHaves }, no
             if (chordSquared > limit || (table[at + MUST_HAVE_BITS] & needed) !== needed) continue;
             tileIndexes[count] = tileIndex;
             rows[count] = row;
-            scores[count] = scoresAtDoor[listing] * nearness(Math.sqrt(chordSquared) / CM_PER_METRE);
+            scores[count] = scoresAtDoor[listing] * nearness(Math.sqrt(chordSquared) / CM_PER_METRE, category);
             count += 1;
         }
     }

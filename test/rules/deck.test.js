@@ -50,7 +50,7 @@ test('places of no known kind still make whole cards', () => {
         const [{ lead, emoji, fact, usuallyShut }] = deal([barePlace('a', { types })]);
         assert.deepEqual([lead, emoji, fact, usuallyShut], ['Something tasty', '📍', null, false]);
     }
-    assert.equal(deal([barePlace('a', { types: ['restaurant', 'cuisine:martian'] })])[0].lead, 'Sit-down meal');
+    assert.equal(deal([barePlace('a', { types: ['restaurant', 'cuisine:martian'] })])[0].lead, 'Restaurant');
     assert.deepEqual(deal([]), []);
 });
 

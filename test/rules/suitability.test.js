@@ -25,6 +25,7 @@ const RIVALS = [
     ['near places', { metres: 400 }, { metres: 1800 }],
     ['places with a website', { website: 'https://example.com' }, {}],
     ['places that were mapped lately', { updatedYear: 2026 }, { updatedYear: 2011 }],
+    ['places with time for a meal after the walk', openUntil(2), openUntil(1)],
     ['places known to be open late', openUntil(13), {}, 22.2],
 ];
 
@@ -85,4 +86,10 @@ test('dark follows the sun, not the clock', () => {
     const isDarkAtTen = (month) =>
         momentAt({ lat: 60, lng: 30, utcOffsetMinutes: 180 }, Date.UTC(2026, month, 21, 19)).isDark;
     assert.deepEqual([isDarkAtTen(5), isDarkAtTen(11)], [false, true]);
+});
+
+test('Date Night favours a romantic setting', () => {
+    assert.ok(
+        shareOf('roof', decksOf([...meals('roof', {}, 'rooftop'), ...meals('plain')], at(19, 'date_night'))) > 0.7,
+    );
 });
