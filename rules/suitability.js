@@ -25,6 +25,8 @@ const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'],
 const WRONG_TIME_OF_DAY = 0.006;
 const USUALLY_SHUT = 0.001;
 const UNSURE_OPEN = { morning: 0.3, lunch: 0.5, afternoon: 0.35, evening: 0.35, late: 0.1 };
+// An unlit place is no date, and has nothing to show.
+const NEEDS_LIGHT = ['date_night', 'big_brain'];
 const IN_THE_DARK = { unlit: 0.01, lit: 0.5, shines: 3 };
 
 const RUSHED = 0.02;
@@ -90,7 +92,7 @@ export function timeliness(place, category, moment, isKnownOpen) {
     const kind = kindOf(place);
     const afterDark =
         moment.isDark && (kind.afterDark === 'unlit' && place.types.includes('lit') ? 'lit' : kind.afterDark);
-    if (afterDark === 'unlit' && category === 'date_night') return 0;
+    if (afterDark === 'unlit' && NEEDS_LIGHT.includes(category)) return 0;
     return (
         (suits(place, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[afterDark] ?? 1) *

@@ -11,24 +11,33 @@ import { memoryRecord, searchesRecord } from './dealerRecords.js';
 // On a weak signal, a saved search stands in after this long. With none, the wait goes on.
 const PATIENCE_MS = 3000;
 
-// A search is saved after the first pair has been drawn, and before anyone could pick from it.
+// Saving waits until the next screen has been drawn, and is over before anyone could act on it.
 const SAVE_AFTER_MS = 250;
 
 const isPlayable = ({ deck }) => deck.cards.length >= MIN_DECK_SIZE;
 
 /** Turns a position into a deck. What it stores only makes later deals better, so a failure there stops nothing. */
 export default function createDealer({ records }, { places, random }) {
-    let lastUpdate = Promise.resolve();
+    const pending = [];
+    let saving = Promise.resolve();
 
-    async function read(record) {
-        await lastUpdate;
-        return (await records.read(record).catch(() => null)) ?? [];
+    function savePending() {
+        for (const { record, change } of pending.splice(0)) {
+            saving = saving
+                .then(async () => records.write(record, change((await records.read(record)) ?? [])))
+                .catch((error) => logFailure('Keeping places', error));
+        }
+        return saving;
     }
 
     function update(record, change) {
-        lastUpdate = lastUpdate
-            .then(async () => records.write(record, change((await records.read(record)) ?? [])))
-            .catch((error) => logFailure('Keeping places', error));
+        pending.push({ record, change });
+        setTimeout(savePending, SAVE_AFTER_MS);
+    }
+
+    async function read(record) {
+        await savePending();
+        return (await records.read(record).catch(() => null)) ?? [];
     }
 
     async function dealLive(request, onRadius) {
@@ -39,8 +48,7 @@ export default function createDealer({ records }, { places, random }) {
         }, request);
 
         const search = { origin, mustHaves, savedAt: new Date().toISOString(), places: dealt.found };
-        const save = () => update(searchesRecord(category), (searches) => withSearch(searches, search));
-        if (isPlayable(dealt)) setTimeout(save, SAVE_AFTER_MS);
+        if (isPlayable(dealt)) update(searchesRecord(category), (searches) => withSearch(searches, search));
         return dealt;
     }
 

@@ -77,6 +77,7 @@ export default {
         setting: 'outdoor',
         priceLevel: 0,
         worth: 0.6,
+        afterDark: 'unlit',
     },
     odd_rock: {
         label: 'Rock formation',

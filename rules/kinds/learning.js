@@ -225,5 +225,6 @@ export default {
         categories: ['big_brain', 'get_weird'],
         setting: 'outdoor',
         worth: 0.7,
+        afterDark: 'unlit',
     },
 };

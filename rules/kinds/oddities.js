@@ -29,7 +29,7 @@ export default {
     ice_rink: {
         label: 'Ice rink',
         emoji: ['⛸️'],
-        leads: ['Ice skating', 'Rink laps', 'Blades on'],
+        leads: ['Ice skating', 'Ice rink', 'Gliding on blades'],
         categories: ['date_night'],
         setting: 'indoor',
         usualHours: [10, 22],
@@ -70,7 +70,7 @@ export default {
         categories: ['get_weird', 'date_night'],
         setting: 'outdoor',
         usualHours: [10, 22],
-        worth: 2,
+        worth: 1.2,
         isRomantic: true,
     },
     scenic_ride: {

@@ -15,7 +15,7 @@ export default {
         emoji: ['🌉'],
         leads: ['Bridge', 'Scenic crossing', 'Long span'],
         nouns: ['bridge', 'crossing'],
-        categories: ['touch_grass', 'get_weird'],
+        categories: ['touch_grass'],
         setting: 'outdoor',
         priceLevel: 0,
         worth: 0.6,
@@ -58,6 +58,7 @@ export default {
         priceLevel: 0,
         worth: 0.2,
         isSolemn: true,
+        afterDark: 'unlit',
     },
     landmark: {
         label: 'Landmark',
@@ -69,6 +70,7 @@ export default {
         worth: 0.15,
         isVague: true,
         resembles: 'monument',
+        usualHours: [9, 19],
     },
     curiosity: {
         label: 'Local attraction',
@@ -77,8 +79,9 @@ export default {
         nouns: ['attraction', 'sight'],
         categories: ['get_weird'],
         setting: 'outdoor',
-        worth: 0.08,
+        worth: 0.03,
         isVague: true,
         resembles: 'monument',
+        afterDark: 'unlit',
     },
 };

@@ -1,5 +1,9 @@
 export default {
-    art: { label: 'Art', emoji: ['🖼️', '🎨'], leads: ['Art museum', 'Art collection', 'Creative exhibits'] },
+    art: {
+        label: 'Art',
+        emoji: ['🖼️', '🎨'],
+        leads: ['Art museum', 'Art collection', 'Gallery halls', 'Creative exhibits'],
+    },
     modern_art: {
         label: 'Modern art',
         emoji: ['🎨', '🔶'],
@@ -45,7 +49,7 @@ export default {
     literature: {
         label: 'Literary',
         emoji: ['✒️', '📖'],
-        leads: ['Literary museum', "Writers' exhibits", 'Book history'],
+        leads: ['Literary museum', 'Literary exhibits', "Writers' history"],
     },
     religion: {
         label: 'Religious',

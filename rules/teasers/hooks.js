@@ -8,6 +8,7 @@ import { meaningOf } from './leads.js';
 
 const MAX_WORDS = 8;
 const MAX_USES = 3;
+const TRUE_OF_EVERY_PART = ['hours', 'lit', 'by_station'];
 // Each card that states a kind of fact makes it this much less telling on the next.
 const ECHO = 0.5;
 
@@ -21,7 +22,9 @@ function pairedHooks(fact, facts) {
 function statable({ place, facts, isSolemn }, angle, fits) {
     const said = [angle, kindOf(place)].map(meaningOf);
     const isLead = ({ cuisine }) => cuisine && (cuisine === angle.speciality || said.includes(meaningOf(cuisine)));
-    const unsaid = facts.filter((fact) => fact !== angle.fact && !isLead(fact));
+    // A park's size or age is not its fountain's.
+    const holds = ({ id, item }) => !angle.isPart || item || TRUE_OF_EVERY_PART.includes(id);
+    const unsaid = facts.filter((fact) => fact !== angle.fact && !isLead(fact) && holds(fact));
     return unsaid
         .map((fact) => {
             const texts = [...pairedHooks(fact, unsaid), ...(isSolemn ? [] : fact.quips), ...fact.hooks];

@@ -23,7 +23,7 @@ function factAngles({ place, facts, isSolemn }) {
     const { nouns, knownBy, emoji } = kindOf(place);
     return facts.map((fact) => {
         if (knownBy === 'contents' && !isSolemn && fact.leads.length > 0)
-            return { fact, leads: fact.leads, emoji: [fact.emoji] };
+            return { fact, leads: fact.leads, emoji: [fact.emoji], isPart: true };
         const leads = fact.modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`));
         return { fact, leads, emoji: [fact.emoji ?? [], emoji].flat() };
     });

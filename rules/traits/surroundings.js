@@ -5,7 +5,6 @@ export default {
         interest: 9,
         hooks: ['with harbor views', 'down by the harbor'],
         modifiers: ['Harborside'],
-        emoji: '⚓',
         id: 'water',
     },
     'beside:sea': {
@@ -13,7 +12,6 @@ export default {
         interest: 9,
         hooks: ['on the waterfront', 'right by the sea', 'with salt air'],
         modifiers: ['Waterfront', 'Coastal'],
-        emoji: '🌊',
         id: 'water',
     },
     'beside:river': {
@@ -21,7 +19,6 @@ export default {
         interest: 8,
         hooks: ['beside a river', 'on a riverbank', 'at the waterside'],
         modifiers: ['Riverside', 'Waterside'],
-        emoji: '🌊',
         id: 'water',
     },
     'beside:canal': {
@@ -29,7 +26,6 @@ export default {
         interest: 8,
         hooks: ['beside a canal', 'on a canal bank', 'by a waterway'],
         modifiers: ['Canalside', 'Waterside'],
-        emoji: '🌊',
         id: 'water',
     },
     'beside:lake': {
@@ -37,7 +33,6 @@ export default {
         interest: 8,
         hooks: ['beside a lake', 'on a lake shore', 'by still water'],
         modifiers: ['Lakeside', 'Waterside'],
-        emoji: '🦢',
         id: 'water',
     },
     rooftop: {

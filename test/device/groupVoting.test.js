@@ -62,7 +62,7 @@ test('a relaunch in mid-round betters neither the time nor the reaction', async 
 });
 
 test("an outvoted guest's game holds their own votes, and feeds the dealing memory", async (t) => {
-    const { host, guest } = await startGame(t, hostingBody({ measuredFrom: 'town' }));
+    const { clock, host, guest } = await startGame(t, hostingBody({ measuredFrom: 'town' }));
     for (let index = 0; index < 7; index += 1) {
         await guest.vote('b');
         await host.vote('a');
@@ -70,6 +70,7 @@ test("an outvoted guest's game holds their own votes, and feeds the dealing memo
     const { matchups, measuredFrom, hosted, scores, places } = await storedGame(guest);
     for (const { aId, bId, pickedId, votedId } of matchups) assert.deepEqual([pickedId, votedId], [aId, bId]);
     assert.deepEqual([measuredFrom, hosted, scores[0]], ['town', false, { nickname: 'Sam', gutScore: 100, you: true }]);
+    await clock.tickAsync(1000);
     const memory = guest.services.storage.rows['whimbout:dealt:feed_me'];
     for (const { providerId } of places) assert.ok(memory.includes(providerId));
 });

@@ -72,7 +72,7 @@ test('a deck holds at most two of one kind and cuisine while the pool has others
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {
     const museums = many(20, 'museum', { types: ['museum'] });
     const late = [
-        ...many(3, 'sight', { types: ['monument'] }),
+        ...many(3, 'sight', { types: ['monument', 'lit'] }),
         barePlace('late', { types: ['museum'], ...openUntil(12) }),
     ];
     const options = { category: 'big_brain', nowMs: hoursAfterNoon(11) };

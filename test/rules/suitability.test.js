@@ -63,6 +63,14 @@ test('after dark, Date Night has no unlit garden, even to fill the deck', () => 
     assert.deepEqual(countsOf('lit', decksOf(places, at(20, 'date_night'))), [4]);
 });
 
+test('after dark, Big Brain has no unlit monument', () => {
+    const monuments = ofKinds('dark', 'monument');
+    assert.deepEqual(
+        [15, 21].map((hour) => countsOf('dark', decksOf(monuments, at(hour, 'big_brain')))),
+        [[4], [0]],
+    );
+});
+
 test('after dark, Touch Grass leads with viewpoints, promenades and squares', () => {
     const places = [...ofKinds('bright', 'viewpoint promenade square'), ...ofKinds('green', 'park garden forest lake')];
     assert.deepEqual(

@@ -91,3 +91,15 @@ test('two cards never read the same, even when a fact has only one wording', () 
     const cards = deal(many(3, 'p', { types: ['restaurant', 'cuisine:pizza', 'cash_only'] }));
     assert.equal(new Set(cards.map(({ teaser }) => teaser)).size, 3);
 });
+
+test("a card that leads with a park's fountain does not give it the park's age", () => {
+    const cards = deal([
+        barePlace('a', { types: ['park'] }),
+        barePlace('b', { types: ['park', 'has:fountain'], foundedYear: 2001 }),
+    ]);
+    assert.deepEqual([cards[1].lead, cards[0].lead].sort(), ['Fountain', 'Park']);
+    assert.deepEqual(
+        cards.map(({ fact }) => fact),
+        [null, null],
+    );
+});
