@@ -38,7 +38,7 @@ const DECADES_FROM_YEAR = 1000;
 const OLD_BEFORE_YEAR = 1990;
 const TALL_FROM_M = 4;
 const HIGH_FROM_M = 40;
-const MAKER_MAX = 26;
+const MAKER_MAX = 22;
 
 // Intl's first number would cost more than the rest of a deal.
 const whole = (number) => String(Math.round(number)).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -102,7 +102,7 @@ function renown({ notable, types }) {
 /** Each cuisine is a fact for a card that leads with something else. */
 function menu(cuisine) {
     const food = cuisine.isDish ? cuisine.leads[0].toLowerCase() : `${cuisine.label} food`;
-    return { id: 'menu', cuisine, interest: 5, hooks: [`serving ${food}`, `with ${food} too`] };
+    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `also does ${food}`] };
 }
 
 /** The facts that hold at any hour, the most telling first. */

@@ -122,5 +122,5 @@ const TIMELY_TRAITS = ['lit', 'ticketed', ...Object.values(ALSO_SUITS).flat()];
 
 /** Places with one key have the same `timeliness` and `varietyOf`, so a server judges them once. */
 export function profileKey(place) {
-    return `${varietyOf(place)} ${TIMELY_TRAITS.filter((trait) => place.types.includes(trait))}`;
+    return `${varietyOf(place)} ${place.setting} ${TIMELY_TRAITS.filter((trait) => place.types.includes(trait))}`;
 }

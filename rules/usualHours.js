@@ -10,7 +10,8 @@ const CLOSING_SOON_HOURS = CLOSING_SOON_MS / HOUR_MS;
 
 /** Whether places like this one are mostly shut, or about to be, at a moment's `hour`. */
 export function isUsuallyShut(place, { hour }) {
-    const usualHours = kindOf(place).usualHours ?? (place.types.includes('ticketed') ? GATE_HOURS : null);
+    const hasDoor = place.setting === 'indoor' || place.types.includes('ticketed');
+    const usualHours = kindOf(place).usualHours ?? (hasDoor ? GATE_HOURS : null);
     if (!usualHours) return false;
     const opens = Math.min(usualHours[0], place.types.includes('opens_early') ? EARLY_HOUR : Infinity);
     const closes = Math.max(usualHours[1], place.types.includes('open_late') ? LATE_HOUR : 0);

@@ -12,7 +12,7 @@ const RESTING = 0.004;
 const canLead = (trait) => TRAIT_FACTS.has(trait) && isWorthLeading(TRAIT_FACTS.get(trait));
 
 // Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
-const ECHOES = { meaning: 0.01, angle: 0.2, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
+const ECHOES = { meaning: 0.004, angle: 0.05, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
 
 function likenessOf(place) {
     const { isShop, needsTicket, isArtwork } = kindOf(place);

@@ -188,7 +188,7 @@ export default {
     famous_tree: {
         label: 'Famous tree',
         emoji: ['🌳', '🌲'],
-        leads: ['Famous tree', 'Notable trunk', 'Leafy landmark'],
+        leads: ['Famous tree', 'Leafy landmark', 'Noted branches'],
         categories: ['get_weird', 'touch_grass'],
         setting: 'outdoor',
         priceLevel: 0,
@@ -245,6 +245,7 @@ export default {
         priceLevel: 0,
         worth: 0.8,
         isArtwork: true,
+        resembles: 'sculpture',
     },
     statue: {
         label: 'Statue',
@@ -260,8 +261,8 @@ export default {
     },
     sculpture: {
         label: 'Sculpture',
-        emoji: ['🗿', '🎨'],
-        leads: ['Sculpture', 'Outdoor art', 'Solid shapes'],
+        emoji: ['🗿'],
+        leads: ['Sculpture', 'Statuary', 'Outdoor art'],
         nouns: ['sculpture'],
         categories: ['get_weird'],
         setting: 'outdoor',

@@ -35,7 +35,7 @@ export default {
         usualHours: [7, 20],
         worth: 0.3,
         afterDark: 'unlit',
-        resembles: 'garden',
+        resembles: 'park',
     },
     garden: {
         label: 'Garden',
@@ -50,6 +50,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         isRomantic: true,
+        resembles: 'park',
     },
     park: {
         label: 'Park',
@@ -87,6 +88,7 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         implies: ['beside:sea', 'beside:lake'],
+        resembles: 'promenade',
     },
     waterfall: {
         label: 'Waterfall',
@@ -119,7 +121,7 @@ export default {
     },
     lake: {
         label: 'Lake',
-        emoji: ['🦆', '🏞️'],
+        emoji: ['🦆', '🦢'],
         leads: ['Lake', 'Still water', 'Shore walk'],
         nouns: ['lake'],
         implies: ['has:lake', 'beside:lake'],

@@ -14,7 +14,7 @@ export const meaningOf = ({ leads }) => leads[0];
 
 /** What a place is at a glance, which a pub and a bar share. */
 export function roughMeaningOf(place) {
-    const subject = subjectOf(place);
+    const subject = kindOf(place).cuisineNoun && !subjectOf(place).isDish ? kindOf(place) : subjectOf(place);
     return meaningOf(KINDS[subject.resembles] ?? subject);
 }
 

@@ -19,7 +19,7 @@ const EXAMPLES = [
     ],
     [{ types: ['fast_food'], ...openUntil(48) }, 'Fast food, open all night', EVENING],
     [{ types: ['fast_food', 'cuisine:tacos', 'outdoor_seating'] }, 'Tacos, with seats outside'],
-    [{ types: ['pub', 'cuisine:thai'] }, 'Pub, serving Thai food'],
+    [{ types: ['pub', 'cuisine:thai'] }, 'Pub, with Thai food too'],
     [{ types: ['park', 'has:cafe', 'has:lake'] }, 'Park, with a lake and a café'],
     [{ types: ['park'], areaM2: 300000 }, 'Park, big as 42 football pitches'],
     [{ types: ['jazz_club'], foundedYear: 1959 }, 'Jazz, going since 1959'],

@@ -33,3 +33,10 @@ test('every indoor kind has usual hours', () => {
     const alwaysOpen = Object.keys(KINDS).filter((kind) => KINDS[kind].setting === 'indoor' && !isShutAt(5, kind));
     assert.deepEqual(alwaysOpen, []);
 });
+
+test('an artwork that stands indoors is usually shut at night', () => {
+    assert.deepEqual(
+        ['indoor', 'outdoor'].map((setting) => isShutAt(23, 'art_installation', { setting })),
+        [true, false],
+    );
+});
