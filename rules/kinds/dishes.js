@@ -184,7 +184,7 @@ export default {
         label: 'Sushi',
         emoji: ['🍣', '🍱'],
         leads: ['Sushi', 'Maki rolls', 'Nigiri'],
-        verb: 'rolled',
+        verb: 'served',
         isRomantic: true,
     },
     tacos: {
