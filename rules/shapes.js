@@ -28,6 +28,7 @@ export const Instant = v.pipe(
 );
 export const Point = v.object({ lat: number(-90, 90), lng: number(-180, 180) });
 
+const Emoji = filledText(16);
 const Setting = v.picklist(['indoor', 'outdoor']);
 const UtcOffset = integer(-DAY_MINUTES, DAY_MINUTES);
 const Spans = list(list(number(0, LAST_EPOCH_MS), 2, 2), 0, 100);
@@ -46,6 +47,18 @@ export const AsFetched = v.object({
     openSpans: v.nullish(Spans),
     /** The stretches of that day in which its hours say neither open nor closed. */
     unknownSpans: v.nullish(Spans),
+});
+
+/** What sets one place apart, where its kind and traits cannot say. */
+export const KnownFor = v.object({
+    /** What it is or serves, in up to three words: "Churros". */
+    lead: v.nullish(filledText(TEASER_MAX)),
+    /** A picture of that. */
+    emoji: v.nullish(Emoji),
+    /** The best reason to go, in up to five words: "dunked in thick chocolate". */
+    hook: v.nullish(filledText(TEASER_MAX)),
+    /** The sort of fact that the hook is, such as `menu` or `story`. */
+    topic: v.nullish(filledText(40)),
 });
 
 export const Place = v.object({
@@ -84,6 +97,7 @@ export const Place = v.object({
     elevationM: v.nullish(number(-500, 9000)),
     /** The artist or architect. */
     maker: v.nullish(text(300)),
+    knownFor: v.nullish(KnownFor),
     /** The last year in which a mapper checked or edited it. */
     updatedYear: v.nullish(integer(2000, 2200)),
     /** An http or https address. */
@@ -103,7 +117,7 @@ export const Card = v.object({
     /** The teaser's opening words, which say what the place is. */
     lead: v.nullish(filledText(TEASER_MAX)),
     /** Its picture. */
-    emoji: v.nullish(filledText(16)),
+    emoji: v.nullish(Emoji),
     /** The id of the fact that the hook states, if it states one. */
     fact: v.nullish(text(40)),
     /** Its rank by distance, where 1 is the nearest. It also sets the card's tint. */

@@ -88,12 +88,18 @@ export function indexCorrections(corrections) {
     };
 }
 
-/** A place of another kind keeps its traits, but not the cuisine or subject that its card would still lead with. */
+/** A place of another kind keeps its traits, but nothing else that its card would still lead with. */
 function asKind({ types, priceLevel }, kind) {
     const traits = types.slice(1).filter((type) => !/^(cuisine|subject):/.test(type));
     const ownPrice = priceLevel === KINDS[types[0]]?.priceLevel ? null : priceLevel;
     const { categories, setting } = kind;
-    return { types: [kind.id, ...traits], categories, setting, priceLevel: ownPrice ?? kind.priceLevel };
+    return {
+        types: [kind.id, ...traits],
+        categories,
+        setting,
+        priceLevel: ownPrice ?? kind.priceLevel,
+        knownFor: undefined,
+    };
 }
 
 /** A place's record as it is to be served, or null when it is hidden. */

@@ -7,7 +7,7 @@ import { metresBetween } from '../../rules/geo.js';
 import { fold } from '../../rules/text.js';
 import { KINDS } from '../../rules/kinds.js';
 import { TRAITS } from '../../rules/traits.js';
-import { numbersIn, readSheet } from './starterSheet.js';
+import { knownForIn, numbersIn, readSheet } from './starterSheet.js';
 
 const STARTER_DIRECTORY = fileURLToPath(new URL('../data/starter', import.meta.url));
 const MAX_CITY_SPAN_M = 60000;
@@ -52,6 +52,7 @@ function toRecord(row, city) {
         ...(row.name_en && { nameEn: row.name_en }),
         ...numbers,
         ...(row.maker && { maker: row.maker }),
+        ...knownForIn(row),
         address: row.address ? `${row.address}, ${town}` : `Near ${town}`,
         town,
         zone: zoneAt(numbers.lat, numbers.lng),

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import * as v from 'valibot';
-import { Place } from '../../rules/shapes.js';
+import { KnownFor, Place } from '../../rules/shapes.js';
 
 const REQUIRED_COLUMNS = ['name', 'lat', 'lng', 'kind'];
-const COLUMNS = [...REQUIRED_COLUMNS, 'tags', 'address', 'name_en', 'year', 'maker', 'height_m', 'hectares'];
+const KNOWN_FOR_COLUMNS = Object.keys(KnownFor.entries);
+const FACT_COLUMNS = ['year', 'maker', 'height_m', 'hectares', ...KNOWN_FOR_COLUMNS];
+const COLUMNS = [...REQUIRED_COLUMNS, 'tags', 'address', 'name_en', ...FACT_COLUMNS];
 
 const NUMBER_COLUMNS = {
     lat: { field: 'lat', expected: 'a number from -90 to 90' },
@@ -42,6 +44,14 @@ export function numbersIn(row) {
         }
     }
     return numbers;
+}
+
+/** A Place's `knownFor`, unless the row leaves all of it blank. */
+export function knownForIn(row) {
+    const filled = KNOWN_FOR_COLUMNS.filter((column) => row[column]);
+    const overlong = filled.find((column) => !v.is(KnownFor.entries[column], row[column]));
+    if (overlong) throw new Error(`${overlong} is too long for a card: "${row[overlong]}".`);
+    return filled.length > 0 && { knownFor: Object.fromEntries(filled.map((column) => [column, row[column]])) };
 }
 
 const tidy = (cell) => cell.normalize().replace(/\s+/g, ' ').trim();

@@ -115,6 +115,9 @@ function priceLevelOf(twins, types) {
     return level < (types.includes('ticketed') ? 1 : 0) ? null : level;
 }
 
+// The date of a landmark is not that of the pub inside it.
+const NOT_SHARED = { foundedYear: undefined, heightM: undefined, maker: undefined, knownFor: undefined };
+
 /** The record that serves for both twins: `kept`, with whatever only `twin` knows. */
 export function withFactsOf(kept, twin) {
     const known = Object.entries(kept).filter(([, value]) => value != null);
@@ -122,8 +125,7 @@ export function withFactsOf(kept, twin) {
     const types = union(kept.types, twin.types.slice(1));
     return {
         ...twin,
-        // The date of a landmark is not that of the pub inside it.
-        ...(isVenue(kept) !== isVenue(twin) && { foundedYear: undefined, heightM: undefined, maker: undefined }),
+        ...(isVenue(kept) !== isVenue(twin) && NOT_SHARED),
         ...Object.fromEntries(known),
         address: hasStreet(twin) && !hasStreet(kept) ? twin.address : kept.address,
         categories: union(kept.categories, twin.categories),

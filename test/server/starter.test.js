@@ -75,6 +75,19 @@ test('the optional columns give a place its facts', () => {
     assert.deepEqual(readFile(`${FACTS}\n${PARK},,,,,`), read(PARK));
 });
 
+test('four more say what a place is known for, and each may be blank', () => {
+    const knownFor = (cells) => readFile(`name,lat,lng,kind,lead,emoji,topic,hook\n${PARK},${cells}`)[0].knownFor;
+    assert.deepEqual(knownFor('Deer lawns,🦌,story,once a royal hunt'), {
+        lead: 'Deer lawns',
+        emoji: '🦌',
+        topic: 'story',
+        hook: 'once a royal hunt',
+    });
+    assert.deepEqual(knownFor(',,, once a  royal hunt '), { hook: 'once a royal hunt' });
+    assert.equal(knownFor(',,,'), undefined);
+    assert.throws(() => knownFor(`,,,${'long '.repeat(20)}`), /line 2: hook is too long for a card/);
+});
+
 for (const [name, separator] of Object.entries({ semicolons: ';', tabs: '\t' })) {
     test(`a file saved with ${name} and decimal commas reads the same`, () => {
         const rows = 'Elm|56,512|-3,25|park|1 Elm Row, Dock|1959|Ada Fable|52,5|1,1\r\nOak|56.5|-3|park||1901|||';
