@@ -1,22 +1,33 @@
 import { DECK_SIZE, MIN_DECK_SIZE } from './bracket.js';
-import { likelyOpen } from './deck/candidates.js';
+import { worthDealing } from './deck/candidates.js';
 import { chooseCandidates } from './deck/choose.js';
-import { writeTeasers } from './teasers/write.js';
+import { draftOf, writeTeasers } from './teasers/write.js';
 
 const PRICE_BANDS = ['free', '$', '$$', '$$$', '$$$'];
 
 const winnersLast = (pool) => [pool.filter(({ wonAt }) => !wonAt), pool.filter(({ wonAt }) => wonAt)];
 
-/** Up to eight `cards`, nearest first, and their `places`. Usually shut ones get in only when a game needs them. */
+/** A last resort gets in only when a game needs it, and a usually shut one only when it still does. */
+function poolsOf(candidates) {
+    const tiers = [
+        worthDealing(candidates),
+        candidates.filter(({ isLastResort, usuallyShut }) => isLastResort && !usuallyShut),
+        candidates.filter(({ usuallyShut }) => usuallyShut),
+    ];
+    return tiers.filter((_tier, at) => tiers.slice(0, at).flat().length < MIN_DECK_SIZE).flatMap(winnersLast);
+}
+
+/** Up to eight `cards`, nearest first, and their `places`. */
 export function dealDeck(candidates, { category, nowMs, random }) {
-    const open = likelyOpen(candidates);
-    const shut = open.length < MIN_DECK_SIZE ? candidates.filter(({ usuallyShut }) => usuallyShut) : [];
-    const chosen = chooseCandidates([open, shut].flatMap(winnersLast), DECK_SIZE, random);
+    const pools = poolsOf(candidates);
+    const chosen = chooseCandidates(pools, DECK_SIZE, (place) => draftOf(place, category, nowMs), random);
     chosen.sort((a, b) => a.distanceM - b.distanceM);
 
-    const places = chosen.map(({ place }) => place);
-    const teasers = writeTeasers({ places, category, nowMs, random });
-    const cards = chosen.map(({ place, distanceM, usuallyShut }, index) => ({
+    const teasers = writeTeasers(
+        chosen.map(({ draft }) => draft),
+        random,
+    );
+    const cards = chosen.map(({ place, distanceM, usuallyShut, unlit }, index) => ({
         placeId: place.id,
         ...teasers[index],
         seed: index + 1,
@@ -24,6 +35,7 @@ export function dealDeck(candidates, { category, nowMs, random }) {
         priceBand: PRICE_BANDS[place.priceLevel] ?? null,
         setting: place.setting ?? null,
         usuallyShut,
+        unlit,
     }));
-    return { category, cards, places };
+    return { category, cards, places: chosen.map(({ place }) => place) };
 }

@@ -8,7 +8,7 @@ const ANY_FACT = {
     id: null,
     /** How a place's page lists it. */
     label: null,
-    /** How much it tells, from 1 to 10. */
+    /** How much it tells: from 1 to 10 for what a map can say. */
     interest: 1,
     /** Plain ways for a card to say it, in up to five words. */
     hooks: [],
@@ -18,7 +18,7 @@ const ANY_FACT = {
     modifiers: [],
     /** Whole leads, for a kind that is known by its contents. */
     leads: [],
-    /** The picture of a card that leads with it. */
+    /** The picture of a card that leads with it. A fact with none does not set one card apart from another. */
     emoji: null,
     /** The cuisine that it names. */
     cuisine: null,
@@ -67,6 +67,7 @@ function founding({ foundedYear: year }, kind) {
         interest: year < OLD_BEFORE_YEAR ? 9 : 3,
         hooks: [isBusiness ? `going since ${year}` : `dating from ${year}`, `since ${year}`],
         modifiers: year >= DECADES_FROM_YEAR && year < OLD_BEFORE_YEAR ? [`${year - (year % 10)}s`] : [],
+        emoji: isBusiness ? '🕰️' : null,
     };
 }
 
@@ -85,7 +86,7 @@ function elevation({ elevationM }) {
 function authorship({ maker }, kind) {
     if (!maker) return null;
     const hooks = maker.length > MAKER_MAX ? [] : [`${kind.isArtwork ? 'made' : 'designed'} by ${maker}`];
-    return { id: 'maker', label: `By ${maker}`, interest: 8, hooks };
+    return { id: 'maker', label: `By ${maker}`, interest: 4, hooks };
 }
 
 function renown({ notable, types }) {
@@ -99,11 +100,28 @@ function renown({ notable, types }) {
     };
 }
 
-/** Each cuisine is a fact for a card that leads with something else. */
-function menu(cuisine) {
-    const food = cuisine.isDish ? cuisine.leads[0].toLowerCase() : `${cuisine.label} food`;
-    return { id: 'menu', cuisine, interest: 5, hooks: [`with ${food} too`, `also does ${food}`] };
+function claimToFame({ knownFor }) {
+    return knownFor?.hook
+        ? { id: `known_for:${knownFor.topic ?? 'story'}`, interest: 40, hooks: [knownFor.hook] }
+        : null;
 }
+
+/** Each cuisine is a fact for a card that leads with something else, and makes a "Tapas bar" of a bar. */
+function menu(cuisine, kind) {
+    const { isDish, leads, label, emoji } = cuisine;
+    const food = isDish ? leads[0].toLowerCase() : `${label} food`;
+    const modifiers = kind.knownBy === 'subject' && !label.includes(' ') ? [label] : [];
+    return {
+        id: 'menu',
+        cuisine,
+        interest: 5,
+        hooks: [`with ${food} too`, `also does ${food}`],
+        modifiers,
+        emoji: emoji[0],
+    };
+}
+
+const READERS = [claimToFame, size, founding, height, elevation, authorship, renown];
 
 /** The facts that hold at any hour, the most telling first. */
 export function factsOf(place) {
@@ -111,8 +129,8 @@ export function factsOf(place) {
     const traits = place.types.filter((type) => TRAIT_FACTS.has(type) && !kind.implies.includes(type));
     return [
         ...traits.map((id) => ({ id, ...TRAIT_FACTS.get(id) })),
-        ...[size, founding, height, elevation, authorship, renown].flatMap((read) => read(place, kind) ?? []),
-        ...cuisinesOf(place).map(menu),
+        ...READERS.flatMap((read) => read(place, kind) ?? []),
+        ...cuisinesOf(place).map((cuisine) => menu(cuisine, kind)),
     ]
         .map(fact)
         .sort((a, b) => b.interest - a.interest);
@@ -124,7 +142,8 @@ export function factLabels(place) {
 
 /** What a place is, for its page: "Ramen restaurant". */
 export function labelOf(place) {
-    const { label } = kindOf(place);
+    const { label, knownBy } = kindOf(place);
     const [speciality] = specialitiesOf(place);
-    return speciality ? `${speciality.label} ${label.split(' ').pop().toLowerCase()}` : label;
+    if (!speciality) return label;
+    return knownBy === 'cuisine' ? `${speciality.label} ${label.split(' ').pop().toLowerCase()}` : speciality.label;
 }

@@ -1,8 +1,9 @@
-// The catalogue: all that is true of a kind of place, a cuisine or a museum's subject, whatever the map.
+// The catalogue: all that is true of a kind of place, a cuisine or a subject, whatever the map.
 import cuisines from './kinds/cuisines.js';
 import curios from './kinds/curios.js';
 import dishes from './kinds/dishes.js';
 import eating from './kinds/eating.js';
+import exhibits from './kinds/exhibits.js';
 import goingOut from './kinds/goingOut.js';
 import learning from './kinds/learning.js';
 import oddities from './kinds/oddities.js';
@@ -35,13 +36,17 @@ const ANY_KIND = {
     priceLevel: null,
     /** [opens, closes] by the local clock, where 26 is 02:00. Null when it has no door to shut. */
     usualHours: null,
+    /** The weekdays on which many like it stay shut, where Sunday is 0. */
+    daysOff: [],
     /** The least time that makes a visit worth it, in minutes. */
     visitMinutes: 25,
     /** The parts of the day in which people want it. */
     suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
     /** How well it repays setting off, against 1 for most kinds. */
     worth: 1,
-    /** The kind that a player could hardly tell it from. */
+    /** The share of that which is left when no cuisine, subject or `knownFor` says more than the kind. */
+    ifUnexplained: 1,
+    /** The entry that makes much the same outing, and heads its family. So does any with the same first picture. */
     resembles: null,
     /** 'cuisine', 'subject' or 'contents', where those traits say more than the kind does. */
     knownBy: null,
@@ -67,16 +72,23 @@ const ANY_KIND = {
     isVague: false,
 };
 
-/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb`, `isRomantic` and `isVeggie`, and these. */
+/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb`, `resembles`, `isRomantic` and `isVeggie`, and these. */
 const ANY_CUISINE = {
     /** The parts of the day in which people want it. Null leaves that to the kind. */
     suits: null,
     /** It is too casual for Date Night. */
     isCasual: false,
 };
+const ANY_DISH = { ...ANY_CUISINE, isDish: true, suits: ['lunch', 'afternoon', 'evening', 'late'] };
 
 function catalogue(entries, complete) {
-    return Object.fromEntries(Object.entries(entries).map(([id, entry]) => [id, { id, ...complete(entry) }]));
+    const headOf = (entry) => entries[entry.resembles] ?? entry;
+    return Object.fromEntries(
+        Object.entries(entries).map(([id, entry]) => [
+            id,
+            { ...complete(entry, id), id, family: headOf(entry).emoji[0] },
+        ]),
+    );
 }
 
 const ENTRIES = { ...eating, ...goingOut, ...learning, ...oddities, ...pastimes, ...curios, ...openAir, ...sights };
@@ -87,13 +99,16 @@ export const KINDS = catalogue(ENTRIES, (kind) => ({
     isVenue: kind.categories.includes('feed_me') || kind.categories.includes('night_moves'),
 }));
 
-export const CUISINES = {
-    ...catalogue(cuisines, (cuisine) => ({ ...ANY_CUISINE, ...cuisine })),
-    ...catalogue(dishes, (dish) => ({ ...ANY_CUISINE, ...dish, isDish: true })),
-};
+export const CUISINES = catalogue({ ...cuisines, ...dishes }, (cuisine, id) => {
+    const [defaults, noun] = id in dishes ? [ANY_DISH, cuisine.leads[0].toLowerCase()] : [ANY_CUISINE, cuisine.label];
+    return { ...defaults, nouns: [noun], ...cuisine };
+});
 
-/** A subject has a kind's `label`, `emoji` and `leads`. */
-export const SUBJECTS = catalogue(subjects, (subject) => subject);
+/**
+ * What a museum, sight, shop or bar is given over to. It has a kind's `label`, `emoji`, `leads` and `resembles`, and
+ * `isFlavour` when it makes the same sort of outing as its kind.
+ */
+export const SUBJECTS = catalogue({ ...exhibits, ...subjects }, (subject) => ({ nouns: [], ...subject }));
 
 const byType = (prefix, entries) => new Map(Object.values(entries).map((entry) => [prefix + entry.id, entry]));
 const KIND_BY_TYPE = byType('', KINDS);
@@ -112,4 +127,16 @@ export function cuisinesOf({ types }) {
 export function specialitiesOf(place) {
     const known = SPECIALITIES[kindOf(place).knownBy];
     return place.types.flatMap((type) => known?.get(type) ?? []);
+}
+
+/** The most telling entry of the catalogue that fits a place. */
+export const entryOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
+
+/** What a sample and a deck vary: the kind, with its main cuisine or subject. */
+export const varietyOf = (place) => `${place.types[0]} ${specialitiesOf(place)[0]?.id ?? ''}`;
+
+/** The sort of outing that a place makes. A Greek café is still a café, and an Irish pub a pub. */
+export function familyOf(place) {
+    const [kind, entry] = [kindOf(place), entryOf(place)];
+    return (entry.isFlavour || (kind.cuisineNoun && !entry.isDish) ? kind : entry).family;
 }

@@ -32,9 +32,10 @@ export function localHour(place, atMs) {
     return local.getUTCHours() + local.getUTCMinutes() / 60;
 }
 
-/** The time as it is lived at `{ lat, lng, utcOffsetMinutes }`. */
+/** The time as it is lived at `{ lat, lng, utcOffsetMinutes }`. Sunday is `weekday` 0. */
 export function momentAt(spot, nowMs) {
     const hour = localHour(spot, nowMs);
     const { altitude } = getPosition(new Date(nowMs + ARRIVAL_MS), spot.lat, spot.lng);
-    return { hour, part: partOfDay(hour), isDark: altitude < DUSK_DEGREES };
+    const weekday = new Date(localMs(spot, nowMs)).getUTCDay();
+    return { hour, weekday, part: partOfDay(hour), isDark: altitude < DUSK_DEGREES };
 }

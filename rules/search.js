@@ -2,7 +2,7 @@
 // and `fetchPlaces(radius, mustHaves)` resolves to the Places around its origin.
 import { DECK_SIZE, MIN_DECK_SIZE } from './bracket.js';
 import { dealDeck } from './deck.js';
-import { candidatesIn, contendersAmong, isResting, likelyOpen } from './deck/candidates.js';
+import { candidatesIn, contendersAmong, isResting, worthDealing } from './deck/candidates.js';
 import { reachOf } from './mustHaves.js';
 
 export const SEARCH_RADII_M = [3000, 8000, 20000];
@@ -10,12 +10,12 @@ export const WIDEST_RADIUS_M = SEARCH_RADII_M[SEARCH_RADII_M.length - 1];
 export const TOWN_QUERY_MAX = 100;
 
 function isEnough(candidates, radius) {
-    const open = likelyOpen(candidates);
-    const contenders = contendersAmong(open);
+    const worthy = worthDealing(candidates);
+    const contenders = contendersAmong(worthy, DECK_SIZE);
     const rested = contenders.filter((candidate) => !isResting(candidate));
     // Rested cards are worth one step further out, and no more.
     const isFresh = rested.length >= Math.min(DECK_SIZE, contenders.length) || radius > SEARCH_RADII_M[0];
-    return open.length >= DECK_SIZE && isFresh;
+    return worthy.length >= DECK_SIZE && isFresh;
 }
 
 const canPlay = ({ candidates }) => candidates.length >= MIN_DECK_SIZE;
@@ -54,7 +54,7 @@ async function mustHaveInTheWay(fetchPlaces, request) {
 }
 
 async function shortfallOf(pool, fetchPlaces, request) {
-    if (canPlay(pool)) return likelyOpen(pool.candidates).length < MIN_DECK_SIZE ? { cause: 'shut' } : null;
+    if (canPlay(pool)) return worthDealing(pool.candidates).length < MIN_DECK_SIZE ? { cause: 'shut' } : null;
     const mustHave = await mustHaveInTheWay(fetchPlaces, request);
     return mustHave ? { cause: 'mustHave', mustHave } : { cause: 'few' };
 }

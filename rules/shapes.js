@@ -130,6 +130,8 @@ export const Card = v.object({
     setting: v.nullish(Setting),
     /** Its hours are unknown, and places of its kind were mostly shut when it was dealt. */
     usuallyShut: v.optional(v.boolean()),
+    /** It is dark, and nothing says that the place is lit. */
+    unlit: v.optional(v.boolean()),
 });
 
 export const Matchup = v.object({

@@ -8,11 +8,11 @@ export function distanceBand(metres, { unit, measuredFrom }) {
 }
 
 /** `measure` is `{ unit, measuredFrom }`. */
-export function cardChips({ distanceM, priceBand, usuallyShut }, measure) {
+export function cardChips({ distanceM, priceBand, usuallyShut, unlit }, measure) {
     return [
         { label: distanceBand(distanceM, measure) },
         priceBand && { label: priceBand === 'free' ? 'Free' : priceBand },
-        usuallyShut && { label: 'Usually shut now', isWarning: true },
+        (usuallyShut || unlit) && { label: usuallyShut ? 'Usually shut now' : 'May be unlit', isWarning: true },
     ].filter(Boolean);
 }
 

@@ -1,7 +1,7 @@
 import { FINAL_INDEX } from '../rules/bracket.js';
 import { fastestPickMs } from '../rules/score.js';
 import { defeatOf, standings } from '../rules/standings.js';
-import { subjectOf } from '../rules/teasers/leads.js';
+import { entryOf } from '../rules/kinds.js';
 import { fullName } from './format.js';
 import { mapLink } from './placeLinks.js';
 
@@ -27,7 +27,7 @@ export function entrantOf(game, id) {
     };
     const defeat = defeatOf(game.matchups, id);
     const placing = id === game.winnerPlaceId ? 'Winner' : PLACINGS[defeat?.round ?? 1];
-    return { id, card, place, emoji: card.emoji ?? subjectOf(place).emoji[0], defeat, placing };
+    return { id, card, place, emoji: card.emoji ?? entryOf(place).emoji[0], defeat, placing };
 }
 
 export const winnerOf = (game) => entrantOf(game, game.winnerPlaceId);

@@ -1,8 +1,9 @@
 import { DAY_MS } from '../rules/calendar.js';
 import { closesAt, openStatus } from '../rules/hours.js';
 import { kindOf } from '../rules/kinds.js';
-import { localHour } from '../rules/moment.js';
-import { isLikelyShut } from '../rules/usualHours.js';
+import { isUnlit, sunsetAt } from '../rules/light.js';
+import { localHour, momentAt } from '../rules/moment.js';
+import { isLikelyShut, usualStateOf } from '../rules/usualHours.js';
 import { clockTime, phoneTime } from './time.js';
 
 const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
@@ -40,6 +41,23 @@ export function openingWords({ place, card }, phoneMs) {
     }
     if (place.hoursText !== null) return null;
     return { status, text: isGateless(place) ? 'Outdoors' : 'No hours listed' };
+}
+
+/** What can be said for a place with no hours, or null. It is never called open. */
+export function usualHoursNote(place, nowMs) {
+    const isInCoreHours = place.hoursText === null && usualStateOf(place, momentAt(place, nowMs)) === 'core';
+    return isInCoreHours ? 'This is well within the usual hours of places like it.' : null;
+}
+
+/** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'lit' or 'unlit'. */
+export function lightWords(place, nowMs) {
+    if (place.setting !== 'outdoor' || !kindOf(place).afterDark) return null;
+    const sunsetMs = sunsetAt(place, nowMs);
+    const moment = momentAt(place, nowMs);
+    if (isUnlit(place, moment)) return { status: 'unlit', text: 'May be unlit' };
+    if (moment.isDark) return place.types.includes('lit') ? { status: 'lit', text: 'Lit at night' } : null;
+    const sunset = sunsetMs && timeThere(place, sunsetMs, nowMs);
+    return sunset && { status: 'day', text: `Daylight until ${sunset}` };
 }
 
 /** A place's hours, with their times as the phone writes them. */

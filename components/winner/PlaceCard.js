@@ -22,6 +22,8 @@ function whatItIs({ place, card }) {
     return [kind, capitalised(card.priceBand ?? ''), ...factLabels(place).slice(0, FACTS_SHOWN)];
 }
 
+const knownForLine = ({ lead, hook }) => capitalised([lead, hook].filter(Boolean).join(': '));
+
 export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
     const { place, card, emoji } = entrant;
     const { isCompact } = useRoom();
@@ -31,6 +33,11 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
         <HeroCard faceStyle={styles.face}>
             <View style={styles.heading}>
                 <PlaceName place={place} />
+                {place.knownFor && (
+                    <AppText variant="strong" testID="known-for">
+                        {knownForLine(place.knownFor)}
+                    </AppText>
+                )}
                 <View style={styles.what}>
                     <Disc emoji={emoji} hue={cardTint(card)} size={44} />
                     <View style={styles.words}>

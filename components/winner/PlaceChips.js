@@ -1,4 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../rules/kinds.js';
@@ -6,19 +8,24 @@ import { palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
 import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
 import { capitalised } from '../../utils/format.js';
-import { openingWords } from '../../utils/openingWords.js';
+import { lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
+import AppText from '../AppText.js';
 import Chip from '../Chip.js';
 
 const STATUS_HUES = { open: palette.teal, closing: palette.amber, likelyShut: palette.amber, closed: palette.coral };
+const LIGHT_LOOKS = { day: { icon: Sun }, lit: { icon: Moon }, unlit: { icon: Moon, hue: palette.amber } };
 
-/** What decides whether to set off: how far it is, whether it is open, and whether it needs a ticket. */
+/** What decides whether to set off: how far it is, whether it is open and lit, and whether it needs a ticket. */
 export default function PlaceChips({ entrant, view }) {
     const minutes = walkMinutes(entrant, view);
     const distance = distanceWords(entrant, view);
     const opening = openingWords(entrant, view.nowMs);
+    const light = lightWords(entrant.place, view.nowMs);
+    const note = usualHoursNote(entrant.place, view.nowMs);
     const chips = [
         minutes ? { icon: Footprints, label: `${minutes} min walk` } : distance && { label: capitalised(distance) },
         opening && { label: opening.text, hue: STATUS_HUES[opening.status] },
+        light && { label: light.text, ...LIGHT_LOOKS[light.status] },
         kindOf(entrant.place).needsTicket && { icon: Ticket, label: 'Needs a ticket for a show', hue: palette.amber },
     ];
 
@@ -27,10 +34,16 @@ export default function PlaceChips({ entrant, view }) {
             {chips.filter(Boolean).map((chip) => (
                 <Chip key={chip.label} lines={2} {...chip} />
             ))}
+            {note && (
+                <AppText variant="small" style={styles.note}>
+                    {note}
+                </AppText>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+    note: { width: '100%' },
 });

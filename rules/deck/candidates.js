@@ -2,14 +2,17 @@ import { MINUTE_MS } from '../calendar.js';
 import { metresBetween } from '../geo.js';
 import { isHidden } from '../hiding.js';
 import { closesAt, isDealable, openStatus } from '../hours.js';
+import { isUnlit } from '../light.js';
 import { recall } from '../memory.js';
 import { momentAt } from '../moment.js';
 import { hasAll, reachOf } from '../mustHaves.js';
-import { meritOf, nearness, timeEnough, timeliness } from '../suitability.js';
-import { isLikelyShut } from '../usualHours.js';
+import { nearness, timeEnough } from '../suitability/journey.js';
+import { meritOf } from '../suitability/merit.js';
+import { isLastResort, timeliness } from '../suitability/timeliness.js';
+import { isUsuallyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
-const CONTENDS_FROM = 1 / 40;
+const CONTENDS_FROM = 1 / 10;
 
 /**
  * The places of a pool that may be dealt, each with its score in two parts: `nearness`, and `appeal` for the rest.
@@ -37,7 +40,9 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
                   distanceM,
                   appeal,
                   nearness: nearness(distanceM, category),
-                  usuallyShut: isLikelyShut(place, nowMs),
+                  usuallyShut: status === 'unknown' && isUsuallyShut(place, moment),
+                  unlit: isUnlit(place, moment),
+                  isLastResort: isLastResort(place, category, moment, status === 'open'),
               }
             : [];
     }
@@ -50,12 +55,13 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
     });
 }
 
-export const likelyOpen = (candidates) => candidates.filter(({ usuallyShut }) => !usuallyShut);
+export const worthDealing = (candidates) => candidates.filter((candidate) => !candidate.isLastResort);
 
 export const isResting = ({ wonAt, dealtAt }) => wonAt > 0 || dealtAt > 0;
 
-/** A place with a tiny share of the best one's appeal is not in the running, however near it lies. */
-export function contendersAmong(candidates) {
-    const best = Math.max(...candidates.map(({ appeal }) => appeal));
-    return candidates.filter(({ appeal }) => appeal >= best * CONTENDS_FROM);
+/** A place with a small share of the appeal that the `needed` best all have is not in the running, however near. */
+export function contendersAmong(candidates, needed) {
+    const appeals = Float64Array.from(candidates, ({ appeal }) => appeal).sort();
+    const bar = appeals[Math.max(0, appeals.length - needed)] * CONTENDS_FROM;
+    return candidates.filter(({ appeal }) => appeal >= bar);
 }

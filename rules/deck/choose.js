@@ -1,7 +1,5 @@
-import { kindOf } from '../kinds.js';
-import { varietyOf } from '../suitability.js';
-import { isWorthLeading, roughMeaningOf, subjectOf } from '../teasers/leads.js';
-import { TRAIT_FACTS } from '../traits.js';
+import { familyOf, kindOf, varietyOf } from '../kinds.js';
+import { blurOf } from '../teasers/lookAlikes.js';
 import { contendersAmong, isResting } from './candidates.js';
 import { pickWeighted } from './draw.js';
 
@@ -9,18 +7,16 @@ const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
 
-const canLead = (trait) => TRAIT_FACTS.has(trait) && isWorthLeading(TRAIT_FACTS.get(trait));
+// Each step of blur (lookAlikes.js) that a card would add to its deck multiplies its chance by this much.
+const BLUR = 0.1;
 
 // Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
-const ECHOES = { meaning: 0.004, angle: 0.05, picture: 0.6, fame: 0.85, shop: 0.03, show: 0.03, artwork: 0.3 };
+const ECHOES = { family: 0.01, fame: 0.85, shop: 0.1, show: 0.03, artwork: 0.3 };
 
 function likenessOf(place) {
     const { isShop, needsTicket, isArtwork } = kindOf(place);
-    const meaning = roughMeaningOf(place);
     return {
-        meaning,
-        angle: `${meaning} ${place.types.find(canLead)}`,
-        picture: subjectOf(place).emoji[0],
+        family: familyOf(place),
         fame: place.notable ? 'known' : 'obscure',
         shop: isShop,
         show: needsTicket,
@@ -38,6 +34,7 @@ function entriesOf(candidates) {
         likeness: likenessOf(candidate.place),
         pull: candidate.nearness,
         sameVariety: 0,
+        blur: 0,
     }));
 }
 
@@ -50,20 +47,34 @@ function dampenEchoes(entries, pick) {
     }
 }
 
-function drawOne(left, random) {
-    const contenders = contendersAmong(left);
+function drawOne(left, needed, random) {
+    const contenders = contendersAmong(left, needed);
     const varied = contenders.filter(({ sameVariety }) => sameVariety < MAX_OF_A_VARIETY);
     return pickWeighted(varied.length > 0 ? varied : contenders, ({ appeal, pull }) => appeal * pull, random);
 }
 
-/** Draws `size` candidates by their score, favouring the least alike. A later pool only fills what the earlier leave. */
-export function chooseCandidates(pools, size, random) {
+/**
+ * Draws `size` candidates by their score, favouring the least alike, and gives each its `draft` by `draftOf(place)`.
+ * A later pool only fills what the earlier leave.
+ */
+export function chooseCandidates(pools, size, draftOf, random) {
     const entries = pools.map(entriesOf);
     const chosen = [];
+    let blur = 0;
     for (const left of entries) {
         while (chosen.length < size && left.length > 0) {
-            const [pick] = left.splice(left.indexOf(drawOne(left, random)), 1);
-            chosen.push(pick.candidate);
+            const pick = drawOne(left, size - chosen.length, random);
+            // Drafting is the costly part of a deal, so a look-alike is found out only once drawn, and then put back.
+            pick.draft ??= draftOf(pick.candidate.place);
+            const added = blurOf([...chosen, pick].map(({ draft }) => draft)) - blur;
+            if (added > pick.blur) {
+                pick.pull *= BLUR ** (added - pick.blur);
+                pick.blur = added;
+                continue;
+            }
+            blur += added;
+            left.splice(left.indexOf(pick), 1);
+            chosen.push({ ...pick.candidate, draft: pick.draft });
             dampenEchoes(entries.flat(), pick);
         }
     }

@@ -7,7 +7,12 @@ export default {
     },
     american: { label: 'American', emoji: ['🍔', '🥧'], leads: ['American food', 'US classics', 'Stateside plates'] },
     argentinian: { label: 'Argentinian', emoji: ['🥩', '🧉'], leads: ['Argentinian food', 'Asado', 'Pampas cooking'] },
-    asian: { label: 'Asian', emoji: ['🥢', '🥡'], leads: ['Asian food', 'Wok dishes', 'Chopstick fare'] },
+    asian: {
+        label: 'Asian',
+        emoji: ['🥢', '🥡'],
+        leads: ['Asian food', 'Wok dishes', 'Chopstick fare'],
+        resembles: 'chinese',
+    },
     belgian: { label: 'Belgian', emoji: ['🧇', '🍟'], leads: ['Belgian food', 'Brussels cooking', 'Flemish plates'] },
     brazilian: { label: 'Brazilian', emoji: ['🍖', '🥥'], leads: ['Brazilian food', 'Rio flavours', 'South American'] },
     british: { label: 'British', emoji: ['🥧', '🍽️'], leads: ['British food', 'UK classics', 'English plates'] },
@@ -40,7 +45,7 @@ export default {
     greek: {
         label: 'Greek',
         emoji: ['🥙', '🍋'],
-        leads: ['Greek food', 'Aegean cooking', 'Taverna plates'],
+        leads: ['Greek food', 'Athens cooking', 'Taverna plates'],
         isVeggie: true,
     },
     hawaiian: { label: 'Hawaiian', emoji: ['🍍', '🌺'], leads: ['Hawaiian food', 'Island plates', 'Pacific cooking'] },
@@ -58,7 +63,12 @@ export default {
         isVeggie: true,
         isRomantic: true,
     },
-    japanese: { label: 'Japanese', emoji: ['🍱', '🍙'], leads: ['Japanese food', 'Tokyo cooking', 'Washoku'] },
+    japanese: {
+        label: 'Japanese',
+        emoji: ['🍱', '🍙'],
+        leads: ['Japanese food', 'Tokyo cooking', 'Washoku'],
+        resembles: 'sushi',
+    },
     korean: { label: 'Korean', emoji: ['🥘', '🍚'], leads: ['Korean food', 'Seoul cooking', 'Kimchi'] },
     latin_american: {
         label: 'Latin American',
@@ -82,6 +92,7 @@ export default {
         leads: ['Mediterranean', 'Olive-oil cooking', 'Sunny plates'],
         isVeggie: true,
         isRomantic: true,
+        resembles: 'greek',
     },
     mexican: { label: 'Mexican', emoji: ['🌮', '🌯'], leads: ['Mexican food', 'Tortillas', 'Salsa and spice'] },
     middle_eastern: {

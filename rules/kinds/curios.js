@@ -8,6 +8,8 @@ export default {
         setting: 'outdoor',
         priceLevel: 0,
         worth: 0.8,
+        afterDark: 'unlit',
+        ifUnexplained: 0.4,
     },
     stairway: {
         label: 'Stairway',
@@ -18,6 +20,7 @@ export default {
         setting: 'outdoor',
         priceLevel: 0,
         worth: 0.9,
+        afterDark: 'unlit',
     },
     old_aircraft: {
         label: 'Retired aircraft',
@@ -78,6 +81,8 @@ export default {
         priceLevel: 0,
         worth: 0.6,
         afterDark: 'unlit',
+        resembles: 'sculpture',
+        ifUnexplained: 0.5,
     },
     odd_rock: {
         label: 'Rock formation',

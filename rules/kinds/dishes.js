@@ -3,12 +3,17 @@ export default {
     bagel: {
         label: 'Bagel',
         emoji: ['🥯'],
-        leads: ['Bagels', 'Bread rings', 'Chewy rounds'],
+        leads: ['Bagels', 'Ring-shaped rolls', 'Chewy bread rounds'],
         suits: ['morning', 'lunch'],
         isCasual: true,
         isVeggie: true,
     },
-    barbecue: { label: 'Barbecue', emoji: ['🍖', '🔥'], leads: ['Barbecue', 'Flame-cooked meat', 'BBQ'] },
+    barbecue: {
+        label: 'Barbecue',
+        emoji: ['🍖', '🔥'],
+        leads: ['Barbecue', 'Flame-cooked meat', 'BBQ'],
+        resembles: 'steak',
+    },
     breakfast: {
         label: 'Breakfast',
         emoji: ['🍳', '🥞'],
@@ -27,7 +32,7 @@ export default {
     burger: {
         label: 'Burger',
         emoji: ['🍔'],
-        leads: ['Burgers', 'Patties', 'Stacked buns'],
+        leads: ['Burgers', 'Patties in buns', 'Stacked rolls'],
         verb: 'flipped',
         isCasual: true,
     },
@@ -53,7 +58,7 @@ export default {
         emoji: ['🥞'],
         leads: ['Pancakes', 'Crêpes', 'Hot batter'],
         verb: 'flipped',
-        suits: ['lunch', 'afternoon'],
+        suits: ['morning', 'lunch', 'afternoon'],
         isCasual: true,
         isVeggie: true,
     },
@@ -65,6 +70,7 @@ export default {
         leads: ['Diner food', 'Comfort food', 'Short orders'],
         suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
         isCasual: true,
+        resembles: 'breakfast',
     },
     donut: {
         label: 'Doughnut',
@@ -92,8 +98,14 @@ export default {
         emoji: ['🐟', '🍟'],
         leads: ['Fish and chips', 'Battered seafood', 'Fried supper'],
         isCasual: true,
+        nouns: ['chippy'],
     },
-    grill: { label: 'Grill', emoji: ['🔥', '🍖'], leads: ['Grilled food', 'Flame-cooked food', 'Charred plates'] },
+    grill: {
+        label: 'Grill',
+        emoji: ['🔥', '🍖'],
+        leads: ['Grilled food', 'Flame-cooked food', 'Charred plates'],
+        resembles: 'steak',
+    },
     hot_dog: { label: 'Hot dog', emoji: ['🌭'], leads: ['Hot dogs', 'Sausages', 'Franks'], isCasual: true },
     hotpot: {
         label: 'Hot pot',
@@ -137,7 +149,7 @@ export default {
     pizza: {
         label: 'Pizza',
         emoji: ['🍕'],
-        leads: ['Pizza', 'Hot slices', 'Cheesy crusts'],
+        leads: ['Pizza', 'Cheesy slices', 'Topped flatbreads'],
         verb: 'sliced',
         isVeggie: true,
     },

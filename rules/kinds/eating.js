@@ -42,6 +42,7 @@ export default {
         suits: ['lunch', 'afternoon'],
         worth: 0.4,
         knownBy: 'cuisine',
+        ifUnexplained: 0.15,
     },
     ice_cream: {
         label: 'Ice cream shop',
@@ -93,6 +94,7 @@ export default {
         suits: ['lunch', 'afternoon', 'evening', 'late'],
         worth: 0.45,
         knownBy: 'cuisine',
+        ifUnexplained: 0.15,
     },
     tea_house: {
         label: 'Tea house',
@@ -129,7 +131,7 @@ export default {
         usualHours: [7, 20],
         suits: ['morning', 'lunch', 'afternoon'],
         knownBy: 'cuisine',
-        resembles: 'coffee_shop',
+        ifUnexplained: 0.5,
     },
     casual_restaurant: {
         label: 'Casual restaurant',
@@ -144,6 +146,7 @@ export default {
         knownBy: 'cuisine',
         visitMinutes: 45,
         resembles: 'restaurant',
+        ifUnexplained: 0.15,
     },
     restaurant: {
         label: 'Restaurant',
@@ -156,6 +159,7 @@ export default {
         suits: ['lunch', 'afternoon', 'evening', 'late'],
         knownBy: 'cuisine',
         visitMinutes: 70,
+        ifUnexplained: 0.15,
     },
     bakery: {
         label: 'Bakery',
@@ -172,7 +176,7 @@ export default {
     },
     dessert_shop: {
         label: 'Patisserie',
-        emoji: ['🧁', '🍰'],
+        emoji: ['🍰', '🧁'],
         leads: ['Pastries', 'Cakes', 'Sweet treats'],
         categories: ['feed_me'],
         setting: 'indoor',
@@ -181,6 +185,7 @@ export default {
         suits: ['morning', 'afternoon'],
         worth: 0.8,
         isVeggie: true,
+        resembles: 'bakery',
     },
     deli: {
         label: 'Deli',
@@ -193,5 +198,6 @@ export default {
         suits: ['lunch', 'afternoon'],
         worth: 0.6,
         knownBy: 'cuisine',
+        ifUnexplained: 0.15,
     },
 };

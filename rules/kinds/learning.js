@@ -65,6 +65,9 @@ export default {
         usualHours: [9, 18],
         worth: 3,
         visitMinutes: 50,
+        knownBy: 'subject',
+        ifUnexplained: 0.15,
+        daysOff: [1],
     },
     palace: {
         label: 'Palace',
@@ -76,6 +79,7 @@ export default {
         usualHours: [9, 18],
         worth: 1.6,
         visitMinutes: 75,
+        daysOff: [1],
     },
     castle: {
         label: 'Castle',
@@ -97,6 +101,7 @@ export default {
         usualHours: [9, 18],
         worth: 1.4,
         visitMinutes: 50,
+        daysOff: [1],
     },
     museum: {
         label: 'Museum',
@@ -109,6 +114,8 @@ export default {
         worth: 2,
         knownBy: 'subject',
         visitMinutes: 75,
+        ifUnexplained: 0.2,
+        daysOff: [1],
     },
     gallery: {
         label: 'Art gallery',
@@ -119,6 +126,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 19],
         worth: 0.6,
+        daysOff: [1],
     },
     arts_centre: {
         label: 'Arts centre',
@@ -140,11 +148,12 @@ export default {
         priceLevel: 0,
         usualHours: [9, 19],
         worth: 0.7,
+        daysOff: [0],
     },
     bookshop: {
         label: 'Bookshop',
         emoji: ['📚', '📕'],
-        leads: ['Bookshop', 'New reads', 'Shelf browsing'],
+        leads: ['Bookshop', 'Reads for sale', 'Shelf browsing'],
         nouns: ['bookshop', 'reads'],
         categories: ['big_brain'],
         setting: 'indoor',
@@ -161,7 +170,6 @@ export default {
         setting: 'indoor',
         usualHours: [8, 19],
         isSolemn: true,
-        resembles: 'church',
     },
     church: {
         label: 'Church',

@@ -2,7 +2,7 @@ export default {
     escape_room: {
         label: 'Escape room',
         emoji: ['🗝️', '🧩'],
-        leads: ['Escape room', 'Puzzle challenge', 'Locked-in game'],
+        leads: ['Escape room', 'Puzzle room', 'Locked-in game', 'Puzzle challenge'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
@@ -114,6 +114,7 @@ export default {
         suits: ['lunch', 'afternoon'],
         worth: 0.6,
         isAlsoSight: true,
+        daysOff: [0],
     },
     occult_shop: {
         label: 'Occult shop',
@@ -135,6 +136,7 @@ export default {
         usualHours: [10, 19],
         worth: 0.25,
         isShop: true,
+        daysOff: [0],
     },
     record_shop: {
         label: 'Record shop',
@@ -149,7 +151,7 @@ export default {
     game_shop: {
         label: 'Game shop',
         emoji: ['🎲', '🃏'],
-        leads: ['Game shop', 'Dice and decks', 'Tabletop finds'],
+        leads: ['Game shop', 'Dice shop', 'Tabletop finds'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 20],
@@ -163,8 +165,11 @@ export default {
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 19],
-        worth: 0.8,
+        worth: 1,
         isShop: true,
+        daysOff: [0],
+        knownBy: 'subject',
+        ifUnexplained: 0.1,
     },
     shipwreck: {
         label: 'Shipwreck',
@@ -184,6 +189,8 @@ export default {
         setting: 'outdoor',
         worth: 0.7,
         isSolemn: true,
+        afterDark: 'unlit',
+        ifUnexplained: 0.5,
     },
     famous_tree: {
         label: 'Famous tree',
@@ -194,6 +201,7 @@ export default {
         priceLevel: 0,
         worth: 0.8,
         afterDark: 'unlit',
+        ifUnexplained: 0.1,
     },
     cave: {
         label: 'Cave',
@@ -211,6 +219,7 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         worth: 1.5,
+        afterDark: 'unlit',
     },
     fountain: {
         label: 'Fountain',
@@ -221,8 +230,9 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.8,
-        afterDark: 'shines',
+        worth: 0.5,
+        afterDark: 'unlit',
+        ifUnexplained: 0.15,
     },
     mural: {
         label: 'Mural',
@@ -234,6 +244,8 @@ export default {
         priceLevel: 0,
         worth: 0.7,
         isArtwork: true,
+        afterDark: 'unlit',
+        ifUnexplained: 0.2,
     },
     art_installation: {
         label: 'Art installation',
@@ -246,6 +258,8 @@ export default {
         worth: 0.8,
         isArtwork: true,
         resembles: 'sculpture',
+        afterDark: 'unlit',
+        ifUnexplained: 0.2,
     },
     statue: {
         label: 'Statue',
@@ -255,19 +269,22 @@ export default {
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.06,
+        worth: 0.4,
         isArtwork: true,
-        resembles: 'sculpture',
+        ifUnexplained: 0.08,
+        afterDark: 'unlit',
     },
     sculpture: {
         label: 'Sculpture',
         emoji: ['🗿'],
-        leads: ['Sculpture', 'Statuary', 'Outdoor art'],
+        leads: ['Sculpture', 'Outdoor art', 'Statuary'],
         nouns: ['sculpture'],
         categories: ['get_weird'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.2,
+        worth: 0.5,
         isArtwork: true,
+        ifUnexplained: 0.12,
+        afterDark: 'unlit',
     },
 };

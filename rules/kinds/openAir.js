@@ -24,6 +24,7 @@ export default {
         afterDark: 'unlit',
         visitMinutes: 60,
         isRomantic: true,
+        resembles: 'garden',
     },
     community_garden: {
         label: 'Community garden',
@@ -35,7 +36,7 @@ export default {
         usualHours: [7, 20],
         worth: 0.3,
         afterDark: 'unlit',
-        resembles: 'park',
+        resembles: 'garden',
     },
     garden: {
         label: 'Garden',
@@ -50,7 +51,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         isRomantic: true,
-        resembles: 'park',
+        ifUnexplained: 0.6,
     },
     park: {
         label: 'Park',
@@ -64,6 +65,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         implies: ['in_park', 'by_park'],
+        ifUnexplained: 0.6,
     },
     nature_reserve: {
         label: 'Nature reserve',
@@ -88,7 +90,6 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         implies: ['beside:sea', 'beside:lake'],
-        resembles: 'promenade',
     },
     waterfall: {
         label: 'Waterfall',
@@ -121,7 +122,7 @@ export default {
     },
     lake: {
         label: 'Lake',
-        emoji: ['🦆', '🦢'],
+        emoji: ['🦢', '🦆'],
         leads: ['Lake', 'Still water', 'Shore walk'],
         nouns: ['lake'],
         implies: ['has:lake', 'beside:lake'],
@@ -154,6 +155,7 @@ export default {
         priceLevel: 0,
         afterDark: 'unlit',
         worth: 0.5,
+        resembles: 'viewpoint',
     },
     trail: {
         label: 'Trail',
@@ -194,11 +196,12 @@ export default {
         label: 'Pier',
         emoji: ['⚓', '🌊'],
         leads: ['Pier', 'Jetty', 'Over water'],
-        categories: ['touch_grass'],
+        categories: ['touch_grass', 'date_night'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 1.3,
+        worth: 0.8,
         afterDark: 'shines',
+        isRomantic: true,
         resembles: 'promenade',
     },
     lighthouse: {

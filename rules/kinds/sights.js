@@ -9,6 +9,7 @@ export default {
         worth: 1.2,
         isRomantic: true,
         resembles: 'viewpoint',
+        usualHours: [9, 20],
     },
     bridge: {
         label: 'Bridge',
@@ -20,6 +21,7 @@ export default {
         priceLevel: 0,
         worth: 0.6,
         afterDark: 'shines',
+        resembles: 'promenade',
     },
     square: {
         label: 'Square',
@@ -29,10 +31,11 @@ export default {
         categories: ['touch_grass'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.55,
+        worth: 0.35,
         afterDark: 'shines',
         implies: ['on_square', 'car_free_street'],
         knownBy: 'contents',
+        ifUnexplained: 0.4,
     },
     marina: {
         label: 'Marina',
@@ -46,6 +49,7 @@ export default {
         worth: 0.8,
         afterDark: 'shines',
         isSprawling: true,
+        resembles: 'promenade',
     },
     monument: {
         label: 'Monument',
@@ -59,6 +63,9 @@ export default {
         worth: 0.2,
         isSolemn: true,
         afterDark: 'unlit',
+        knownBy: 'subject',
+        ifUnexplained: 0.3,
+        resembles: 'sculpture',
     },
     landmark: {
         label: 'Landmark',
@@ -67,10 +74,12 @@ export default {
         nouns: ['building', 'landmark'],
         categories: ['big_brain'],
         setting: 'outdoor',
-        worth: 0.15,
+        worth: 0.5,
         isVague: true,
+        knownBy: 'subject',
+        ifUnexplained: 0.2,
+        afterDark: 'unlit',
         resembles: 'monument',
-        usualHours: [9, 19],
     },
     curiosity: {
         label: 'Local attraction',
@@ -79,9 +88,9 @@ export default {
         nouns: ['attraction', 'sight'],
         categories: ['get_weird'],
         setting: 'outdoor',
-        worth: 0.03,
+        worth: 1,
         isVague: true,
-        resembles: 'monument',
         afterDark: 'unlit',
+        ifUnexplained: 0.004,
     },
 };

@@ -1,70 +1,65 @@
-export default {
-    art: {
-        label: 'Art',
-        emoji: ['🖼️', '🎨'],
-        leads: ['Art museum', 'Art collection', 'Gallery halls', 'Creative exhibits'],
+// What a bar pours, a specialist shop sells, or a monument or landmark is.
+const POURED = {
+    irish: {
+        label: 'Irish pub',
+        emoji: ['☘️'],
+        leads: ['Irish pub', 'Irish pints', 'Dublin-style pints', 'Celtic tavern'],
+        isFlavour: true,
     },
-    modern_art: {
-        label: 'Modern art',
-        emoji: ['🎨', '🔶'],
-        leads: ['Modern art', 'Contemporary works', 'Recent creations'],
-    },
-    history: { label: 'History', emoji: ['📜', '⏳'], leads: ['History museum', 'History exhibits', 'Bygone days'] },
-    archaeology: {
-        label: 'Archaeology',
-        emoji: ['🏺', '⛏️'],
-        leads: ['Archaeology museum', 'Ancient artefacts', 'Dug-up relics'],
-    },
-    science: {
-        label: 'Science',
-        emoji: ['🔬', '🧪'],
-        leads: ['Science museum', 'Science exhibits', 'How things work'],
-    },
-    nature: {
-        label: 'Natural history',
-        emoji: ['🦴', '🦋'],
-        leads: ['Natural history', 'Nature exhibits', 'Life on Earth'],
-    },
-    transport: {
-        label: 'Transport',
-        emoji: ['🚂', '⚙️'],
-        leads: ['Transport museum', 'Historic vehicles', 'Moving machines'],
-    },
-    maritime: {
-        label: 'Maritime',
-        emoji: ['⚓', '⛵'],
-        leads: ['Maritime museum', 'Seafaring history', 'Ships, sailors'],
-    },
-    military: { label: 'Military', emoji: ['🎖️'], leads: ['Military history', 'Wartime exhibits', 'Armed forces'] },
-    music: { label: 'Music', emoji: ['🎼', '🎻'], leads: ['Music museum', 'Music history', 'Sound exhibits'] },
-    film: { label: 'Film', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Cinema history', 'Movie exhibits'] },
-    photography: { label: 'Photography', emoji: ['📷'], leads: ['Photography', 'Photo exhibits', 'Camera work'] },
-    design: { label: 'Design', emoji: ['📐', '🪑'], leads: ['Design museum', 'Design exhibits', 'Form and style'] },
-    money: { label: 'Money', emoji: ['💰', '💵'], leads: ['Money museum', 'Coins and notes', 'Financial history'] },
-    person: {
-        label: 'Biographical',
-        emoji: ['🖋️', '👤'],
-        leads: ['Life-story museum', 'Biography exhibits', "One person's story"],
-    },
-    literature: {
-        label: 'Literary',
-        emoji: ['✒️', '📖'],
-        leads: ['Literary museum', 'Literary exhibits', "Writers' history"],
-    },
-    religion: {
-        label: 'Religious',
-        emoji: ['🕯️'],
-        leads: ['Religious exhibits', 'Sacred objects', 'Faith, explained'],
-    },
-    sport: { label: 'Sports', emoji: ['🏆'], leads: ['Sports museum', 'Sporting history', 'Athletic exhibits'] },
-    children: {
-        label: "Children's",
-        emoji: ['🧸'],
-        leads: ["Children's museum", "Kids' exhibits", 'Family discovery'],
-    },
-    medicine: {
-        label: 'Medical',
-        emoji: ['🩺', '💊'],
-        leads: ['Medical museum', 'Healing history', 'Health exhibits'],
-    },
+    izakaya: { label: 'Izakaya', emoji: ['🏮', '🍢'], leads: ['Japanese tavern', 'Izakaya', 'Drinks and plates'] },
+    taproom: { label: 'Beer bar', emoji: ['🍻'], leads: ['Beer bar', 'Taproom', 'Ales and lagers'], isFlavour: true },
+    whisky: { label: 'Whisky bar', emoji: ['🥃'], leads: ['Whisky bar', 'Whisky', 'Barrel-aged spirits'] },
+    gin: { label: 'Gin bar', emoji: ['🍸'], leads: ['Gin bar', 'Gin', 'G&Ts'] },
+    rum: { label: 'Rum bar', emoji: ['🏴‍☠️'], leads: ['Rum bar', 'Rum', 'Sugarcane spirits'] },
+    agave: { label: 'Agave bar', emoji: ['🌵'], leads: ['Mexican spirits', 'Agave drinks'] },
+    sake: { label: 'Sake bar', emoji: ['🍶'], leads: ['Sake bar', 'Sake', 'Rice wine'] },
+    bubbles: { label: 'Sparkling wine bar', emoji: ['🍾', '🥂'], leads: ['Sparkling wine', 'Bubbly'] },
+    cider: { label: 'Cider bar', emoji: ['🍏'], leads: ['Cider bar', 'Cider', 'Apple brews'], isFlavour: true },
 };
+
+const SOLD = {
+    tricks: { label: 'Magic shop', emoji: ['🎩'], leads: ['Magic shop', 'Conjuring tricks'] },
+    jokes: { label: 'Joke shop', emoji: ['🤡'], leads: ['Joke shop', 'Pranks for sale'] },
+    anime: { label: 'Anime shop', emoji: ['🎎'], leads: ['Anime shop', 'Japanese cartoon merch'] },
+    collectables: { label: "Collectors' shop", emoji: ['🔍'], leads: ["Collectors' shop", 'Rare finds'] },
+    taxidermy: { label: 'Taxidermy shop', emoji: ['🦊'], leads: ['Taxidermy shop', 'Stuffed animals'] },
+    umbrellas: { label: 'Umbrella shop', emoji: ['☂️'], leads: ['Umbrella shop', 'Brollies galore'] },
+    kites: { label: 'Kite shop', emoji: ['🪁'], leads: ['Kite shop', 'Flying toys'] },
+};
+
+const BUILT = {
+    war: {
+        label: 'War memorial',
+        emoji: ['🎖️', '🕊️'],
+        leads: ['War memorial', 'Wartime monument', 'Remembrance site'],
+        isFlavour: true,
+    },
+    gate: {
+        label: 'Monumental gate',
+        emoji: ['🚪', '🏛️'],
+        leads: ['Grand gateway', 'Grand archway', 'Monumental portal'],
+    },
+    column: {
+        label: 'Memorial column',
+        emoji: ['🗼', '🏛️'],
+        leads: ['Memorial column', 'Monumental pillar'],
+        isFlavour: true,
+    },
+    rider: {
+        label: 'Equestrian statue',
+        emoji: ['🐎'],
+        leads: ['Horseback statue', 'Mounted figure'],
+        isFlavour: true,
+    },
+    figure: {
+        label: 'Memorial statue',
+        emoji: ['🗿', '👤'],
+        leads: ['Memorial statue', 'Statue', 'Sculpted figure'],
+        isFlavour: true,
+    },
+    skyscraper: { label: 'Skyscraper', emoji: ['🏙️'], leads: ['Skyscraper', 'High-rise'] },
+    terminal: { label: 'Landmark station', emoji: ['🚉'], leads: ['Landmark station', 'Railway hall'] },
+    mansion: { label: 'Landmark house', emoji: ['🏡'], leads: ['Landmark house', 'Noted residence'] },
+};
+
+export default { ...POURED, ...SOLD, ...BUILT };

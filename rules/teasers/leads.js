@@ -1,66 +1,65 @@
-// What a card says that its place is.
-import { kindOf, KINDS, specialitiesOf } from '../kinds.js';
+// What a card says that its place is. An angle is one true way to say it: a `lead`, and its pictures as `emoji`.
+import { entryOf, kindOf, specialitiesOf } from '../kinds.js';
 import { GENERIC_LEADS, LAST_LEAD } from './fallbacks.js';
 
 const LEADS_FROM_INTEREST = 6;
 
-export const isWorthLeading = ({ interest }) => interest >= LEADS_FROM_INTEREST;
-
-/** The most telling entry of the catalogue that fits a place. */
-export const subjectOf = (place) => specialitiesOf(place)[0] ?? kindOf(place);
-
-/** The `leads` of one angle are synonyms, so the first stands for what they all mean. */
-export const meaningOf = ({ leads }) => leads[0];
-
-/** What a place is at a glance, which a pub and a bar share. */
-export function roughMeaningOf(place) {
-    const subject = kindOf(place).cuisineNoun && !subjectOf(place).isDish ? kindOf(place) : subjectOf(place);
-    return meaningOf(KINDS[subject.resembles] ?? subject);
+function knownForAngles({ place }) {
+    const { lead, emoji } = place.knownFor ?? {};
+    return lead ? [{ leads: [lead], emoji: emoji ? [emoji] : entryOf(place).emoji }] : [];
 }
 
-/** "Rooftop bar", "Pocket park", "Pond": the angles that tell two places of one kind apart. */
+/**
+ * "Rooftop bar", "Pond", "Vegan Thai". A fact with a picture makes another outing of a bar or a park. Any other only
+ * keeps two cards from reading the same, so its angle `isWeak`.
+ */
 function factAngles({ place, facts, isSolemn }) {
-    const { nouns, knownBy, emoji } = kindOf(place);
+    const [kind, entry] = [kindOf(place), entryOf(place)];
+    const isGrounds = kind.knownBy === 'contents' && !isSolemn;
+    const factsTell = isGrounds || (kind.isVenue && entry === kind);
     return facts.map((fact) => {
-        if (knownBy === 'contents' && !isSolemn && fact.leads.length > 0)
-            return { fact, leads: fact.leads, emoji: [fact.emoji], isPart: true };
-        const leads = fact.modifiers.flatMap((modifier) => nouns.map((noun) => `${modifier} ${noun}`));
-        return { fact, leads, emoji: [fact.emoji ?? [], emoji].flat() };
+        if (isGrounds && fact.leads.length > 0) return { fact, leads: fact.leads, emoji: [fact.emoji], isPart: true };
+        const leads = fact.modifiers.flatMap((modifier) => entry.nouns.map((noun) => `${modifier} ${noun}`));
+        const isWeak = !factsTell || !fact.emoji;
+        return { fact, leads, emoji: isWeak ? entry.emoji : [fact.emoji, ...entry.emoji], isWeak };
     });
 }
 
-function specialityAngles(place) {
-    const { cuisineNoun } = kindOf(place);
-    return specialitiesOf(place).map((speciality) => {
-        const { label, leads, emoji, isDish } = speciality;
-        return { speciality, emoji, leads: cuisineNoun && !isDish ? [`${label} ${cuisineNoun}`, ...leads] : leads };
-    });
+/** In the morning, what makes a breakfast comes first. */
+function specialityAngles(draft) {
+    const { cuisineNoun } = kindOf(draft.place);
+    const isBreakfast = ({ suits }) => draft.part === 'morning' && Boolean(suits?.includes('morning'));
+    const angles = specialitiesOf(draft.place)
+        .sort((a, b) => isBreakfast(b) - isBreakfast(a))
+        .map(({ label, leads, emoji, isDish }) => ({
+            leads: cuisineNoun && !isDish ? [`${label} ${cuisineNoun}`, ...leads] : leads,
+            emoji,
+        }));
+    return angles.length > 0 ? [...angles, ...factAngles(draft)] : [];
 }
 
-/** Every true way to lead, the best first. A fact comes first only when it has a rival, and a hook to spare. */
-function anglesOf(draft, hasRival) {
-    const kind = kindOf(draft.place);
-    const byFact = factAngles(draft);
-    const first = hasRival && draft.facts.length > 1 ? byFact.filter(({ fact }) => isWorthLeading(fact)) : [];
-    return [...specialityAngles(draft.place), ...first, kind, ...byFact].filter(({ leads }) =>
-        leads.some(draft.hidesName),
-    );
+/** "Bar" or "Park" says little, so a fact goes before it while another is left for the hook. */
+function kindAngles(draft) {
+    const [{ leads, emoji, knownBy }, byFact] = [kindOf(draft.place), factAngles(draft)];
+    const first = knownBy && draft.facts.length > 1 ? byFact : [];
+    return [
+        ...first.filter(({ fact, isWeak }) => !isWeak && fact.interest >= LEADS_FROM_INTEREST),
+        { leads, emoji },
+        ...byFact,
+    ];
 }
 
-/** An angle for each draft, with the `lead` that words it. No two mean the same while a place has another to take. */
-export function chooseLeads(drafts, category) {
-    const meanings = drafts.map(({ place }) => roughMeaningOf(place));
-    const hasRival = (at) => meanings.some((meaning, other) => other !== at && meaning === meanings[at]);
-    const options = drafts.map((draft, at) => ({ at, angles: anglesOf(draft, hasRival(at)) }));
-    const generic = { leads: [...GENERIC_LEADS[category], LAST_LEAD] };
+const genericAngles = ({ place, category }) => [
+    { leads: [...GENERIC_LEADS[category], LAST_LEAD], emoji: kindOf(place).emoji },
+];
 
-    const chosen = [];
-    for (const { at, angles } of options.sort((a, b) => a.angles.length - b.angles.length)) {
-        const isFree = (angle) => !chosen.some((other) => meaningOf(other) === meaningOf(angle));
-        const isFresh = (angle) => !angle.fact || !chosen.some(({ fact }) => fact?.id === angle.fact.id);
-        const free = angles.filter(isFree);
-        const angle = free.find(isFresh) ?? free[0] ?? angles[0] ?? generic;
-        chosen[at] = { ...angle, lead: angle.leads.find(drafts[at].hidesName) };
+/** The angles of the most telling sort that hides the name, the best first. */
+export function anglesOf(draft) {
+    for (const sortOfAngles of [knownForAngles, specialityAngles, kindAngles, genericAngles]) {
+        const angles = sortOfAngles(draft).flatMap(({ leads, ...angle }) => {
+            const lead = leads.find(draft.hidesName);
+            return lead ? { ...angle, lead, words: ` ${lead.toLowerCase()} ` } : [];
+        });
+        if (angles.length > 0) return angles;
     }
-    return chosen;
 }

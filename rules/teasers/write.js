@@ -6,7 +6,8 @@ import { isSolemn } from '../solemn.js';
 import { closingFacts } from './closingTime.js';
 import { CATEGORY_HOOKS, QUIET_HOOKS, TICKET_HOOKS } from './fallbacks.js';
 import { chooseHooks } from './hooks.js';
-import { chooseLeads } from './leads.js';
+import { anglesOf } from './leads.js';
+import { chooseAngles } from './lookAlikes.js';
 import { hidesNameOf } from './nameRule.js';
 
 const MEMORIAL_PICTURES = ['🕊️', '🕯️', '🥀'];
@@ -17,23 +18,26 @@ function plainHooksOf(place, category) {
     return isSolemn(place) ? QUIET_HOOKS : CATEGORY_HOOKS[category];
 }
 
-function draftOf(place, category, nowMs) {
+/** All that a place's card could say, before the rest of its deck is known. */
+export function draftOf(place, category, nowMs) {
     const part = partOfDay(localHour(place, nowMs));
     const facts = kindOf(place).needsTicket ? [] : [...factsOf(place), ...closingFacts(place, nowMs)];
-    return {
+    const draft = {
         place,
+        category,
+        part,
         facts: facts.filter(({ suits }) => !suits || suits.includes(part)),
         plainHooks: plainHooksOf(place, category),
         isSolemn: isSolemn(place),
         hidesName: hidesNameOf(place),
     };
+    return { ...draft, angles: anglesOf(draft) };
 }
 
 /** The pictures that show what a card says, the best first. */
-function picturesOf({ place, isSolemn: isQuiet }, angle) {
-    const { emoji, isArtwork, isVague } = kindOf(place);
-    if (!isQuiet) return angle.emoji ?? emoji;
-    return isArtwork || isVague ? MEMORIAL_PICTURES : emoji;
+function picturesOf({ place, isSolemn: isQuiet }, { emoji }) {
+    const { isArtwork, isVague } = kindOf(place);
+    return isQuiet && (isArtwork || isVague) && !place.knownFor?.emoji ? MEMORIAL_PICTURES : emoji;
 }
 
 /** One picture from each list. Those with the least choice choose first, so that few cards share one. */
@@ -45,10 +49,9 @@ function choosePictures(lists) {
     return chosen;
 }
 
-/** The `{ teaser, lead, emoji, fact }` of each of a deck's places, in order. */
-export function writeTeasers({ places, category, nowMs, random }) {
-    const drafts = places.map((place) => draftOf(place, category, nowMs));
-    const angles = chooseLeads(drafts, category);
+/** The `{ teaser, lead, emoji, fact }` of each of a deck's drafts, in order. */
+export function writeTeasers(drafts, random) {
+    const angles = chooseAngles(drafts);
     const hooks = chooseHooks(drafts, angles, random);
     const pictures = choosePictures(drafts.map((draft, at) => picturesOf(draft, angles[at])));
     return angles.map(({ lead }, at) => ({

@@ -6,7 +6,7 @@ export default {
         hooks: ['with a lake', 'with open water'],
         emoji: '🦢',
         item: 'a lake',
-        leads: ['Lakeside', 'Open water'],
+        leads: ['Lakeside walk', 'Open water'],
     },
     'has:animals': {
         label: 'Animals',

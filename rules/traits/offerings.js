@@ -5,6 +5,7 @@ export default {
         interest: 6,
         hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
+        emoji: '⛱️',
     },
     vegan: {
         label: 'Vegan',
@@ -104,6 +105,8 @@ export default {
         label: 'Dancing',
         interest: 7,
         hooks: ['with dancing', 'with a dance floor'],
+        modifiers: ['Dance'],
+        emoji: '🕺',
     },
     fireplace: {
         label: 'Fireplace',

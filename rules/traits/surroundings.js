@@ -6,6 +6,7 @@ export default {
         hooks: ['with harbor views', 'down by the harbor'],
         modifiers: ['Harborside'],
         id: 'water',
+        emoji: '⛵',
     },
     'beside:sea': {
         label: 'By the sea',
@@ -13,6 +14,7 @@ export default {
         hooks: ['on the waterfront', 'right by the sea', 'with salt air'],
         modifiers: ['Waterfront', 'Coastal'],
         id: 'water',
+        emoji: '🌊',
     },
     'beside:river': {
         label: 'By a river',
@@ -20,6 +22,7 @@ export default {
         hooks: ['beside a river', 'on a riverbank', 'at the waterside'],
         modifiers: ['Riverside', 'Waterside'],
         id: 'water',
+        emoji: '🌊',
     },
     'beside:canal': {
         label: 'By a canal',
@@ -27,6 +30,7 @@ export default {
         hooks: ['beside a canal', 'on a canal bank', 'by a waterway'],
         modifiers: ['Canalside', 'Waterside'],
         id: 'water',
+        emoji: '🛶',
     },
     'beside:lake': {
         label: 'By a lake',
@@ -34,6 +38,7 @@ export default {
         hooks: ['beside a lake', 'on a lake shore', 'by still water'],
         modifiers: ['Lakeside', 'Waterside'],
         id: 'water',
+        emoji: '🦢',
     },
     rooftop: {
         label: 'Rooftop',
@@ -48,12 +53,14 @@ export default {
         interest: 8,
         hooks: ['with a view', 'with views'],
         modifiers: ['Panoramic'],
+        emoji: '🌆',
     },
     basement: {
         label: 'In a basement',
         interest: 6,
         hooks: ['down in a basement', 'below street level'],
         modifiers: ['Basement', 'Cellar'],
+        emoji: '🕯️',
     },
     in_park: {
         label: 'In a park',
@@ -83,6 +90,7 @@ export default {
         interest: 5,
         hooks: ['down an alley', 'tucked into a back lane'],
         modifiers: ['Backstreet'],
+        emoji: '🏮',
     },
     upstairs: {
         label: 'Upstairs',
@@ -93,7 +101,6 @@ export default {
     by_landmark: { label: 'By a landmark', interest: 3, hooks: ['steps from a landmark', 'next to a landmark'] },
     by_station: { label: 'By a station', interest: 2, hooks: ['steps from a station', 'handy for the train'] },
     lit: {
-        label: 'Lit at night',
         interest: 6,
         hooks: ['lit after dark', 'with lamps on'],
         modifiers: ['Lamplit'],
@@ -111,6 +118,7 @@ export default {
         interest: 6,
         hooks: ['in a historic setting', 'with history behind it', 'a piece of heritage'],
         modifiers: ['Historic', 'Heritage'],
+        emoji: '🕰️',
     },
     'made_of:bronze': {
         label: 'Bronze',

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
-import { localHour } from '../../rules/moment.js';
+import { momentAt } from '../../rules/moment.js';
 import { SEARCH_RADII_M } from '../../rules/search.js';
-import { isUsuallyShut } from '../../rules/usualHours.js';
+import { isLastResort } from '../../rules/suitability/timeliness.js';
 import { isOpenAt } from '../hours/spans.js';
 import { memoize } from '../memoize.js';
 import { holdsDeck } from './sample.js';
@@ -18,9 +18,9 @@ const TOWNS_BETWEEN_PAUSES = 1000;
 
 const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
 
-function isLikelyOpen({ tile, row, spans }, nowMs) {
-    const hour = localHour({ utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
-    return (spans && isOpenAt(spans, nowMs)) || !isUsuallyShut(tile.profileAt(row).example, { hour });
+function isWorthDealing({ tile, row, spans }, category, nowMs) {
+    const moment = momentAt({ ...tile.middle, utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
+    return !isLastResort(tile.profileAt(row).example, category, moment, spans && isOpenAt(spans, nowMs));
 }
 
 /** For each town, a bit for every category of which it has enough for a game, hours aside. */
@@ -66,11 +66,12 @@ export function createCoverage(places, towns) {
     }
 
     return async (query, nowMs) => {
-        const holdsOpenDeck = (matches) => holdsDeck(matches, nowMs, (pick) => isLikelyOpen(pick, nowMs));
+        const holdsGame = (category) => (matches) =>
+            holdsDeck(matches, nowMs, (pick) => isWorthDealing(pick, category, nowMs));
         const [covered, offered, ...isPlayable] = await Promise.all([
             finds({ ...query, need: [] }, CATEGORY_IDS, nowMs, ({ count }) => count > 0),
             townsToOffer(query, query.category, nowMs),
-            ...CATEGORY_IDS.map((category) => finds(query, [category], nowMs, holdsOpenDeck)),
+            ...CATEGORY_IDS.map((category) => finds(query, [category], nowMs, holdsGame(category))),
         ]);
         const nearest = towns.nearest(query);
         return {

@@ -1,5 +1,5 @@
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { nearness } from '../../rules/suitability.js';
+import { nearness } from '../../rules/suitability/journey.js';
 import { MUST_HAVE_BITS, ROW_SIZE, X, Y, Z, mustHaveBits } from './Tile.js';
 import { CM_PER_METRE, chordOf, toVector } from './vector.js';
 

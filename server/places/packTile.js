@@ -2,7 +2,7 @@
 import { crc32 } from 'node:zlib';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { MUST_HAVES, MUST_HAVE_IDS } from '../../rules/mustHaves.js';
-import { meritOf } from '../../rules/suitability.js';
+import { meritOf } from '../../rules/suitability/merit.js';
 import { middleOfCell } from './grid.js';
 import { profileKeyOf } from './profiles.js';
 import { placeOf, scheduleOf } from './record.js';

@@ -1,5 +1,6 @@
 // Places with one profile are alike to the hour and to a varied sample, so one of them is judged for all, in every tile.
-import { profileKey, timeliness, varietyOf } from '../../rules/suitability.js';
+import { varietyOf } from '../../rules/kinds.js';
+import { profileKey, timeliness } from '../../rules/suitability/timeliness.js';
 import { memoize } from '../memoize.js';
 
 const CACHED_PROFILES = 20_000;

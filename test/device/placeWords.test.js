@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { HOUR_MS } from '../../rules/calendar.js';
 import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
 import { calendarDate } from '../../utils/format.js';
-import { hoursLines, openingWords } from '../../utils/openingWords.js';
+import { hoursLines, lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
 import { clockTime, setPhoneClock } from '../../utils/time.js';
 
 process.env.TZ = 'Asia/Tokyo';
@@ -65,6 +65,26 @@ test('a free open-air place has no hours to miss, and one with a gate or a roof 
         { types: ['mural'], setting: 'indoor' },
     ];
     for (const fields of gated) assert.equal(wordsAt(12, { ...beach, ...fields }), 'No hours listed');
+});
+
+test('a place with no hours is reassured only well inside the usual hours of its kind', () => {
+    const hasNote = (hour, place) => usualHoursNote({ ...place, lat: 35.7 }, inTokyo(hour)) !== null;
+    assert.deepEqual(
+        [12, 17, 23].map((hour) => hasNote(hour, MUSEUM)),
+        [true, false, false],
+    );
+    assert.equal(hasNote(12, opening([14, 18])), false);
+});
+
+test('an open-air place says how long the daylight lasts, and after dark whether it is lit', () => {
+    const lightAt = (hour, types, fields) =>
+        lightWords({ ...MUSEUM, lat: 35.7, setting: 'outdoor', types, ...fields }, inTokyo(hour))?.text;
+    for (const hour of [7, 15]) assert.match(lightAt(hour, ['park']), /^Daylight until 17:4\d$/);
+    assert.deepEqual(
+        [['park'], ['park', 'lit'], ['square'], ['zoo']].map((types) => lightAt(21, types)),
+        ['May be unlit', 'Lit at night', undefined, undefined],
+    );
+    assert.equal(lightAt(12, ['park'], { lat: -89 }), undefined);
 });
 
 test("a time of day, and a place's hours, follow the phone's 24-hour switch", () => {

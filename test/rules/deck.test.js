@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mustHavesIn } from '../../rules/mustHaves.js';
-import { barePlace, countsOf, deal, decksOf, hoursAfterNoon, idsOf, many, openUntil } from '../support/deckPool.js';
+import {
+    barePlace,
+    countsOf,
+    deal,
+    decksOf,
+    hoursAfterNoon,
+    idsOf,
+    many,
+    openUntil,
+    shareOf,
+} from '../support/deckPool.js';
 
 const dealtIds = (places, options) => idsOf(deal(places, options)).sort();
 
@@ -67,6 +77,20 @@ test('a deck holds at most two of one kind and cuisine while the pool has others
     const pizzerias = many(30, 'pizza', { types: ['restaurant', 'cuisine:pizza'] });
     assert.deepEqual(countsOf('pizza', decksOf([...pizzerias, ...others])), [2]);
     assert.deepEqual(countsOf('pizza', decksOf(pizzerias)), [8]);
+});
+
+test('a deck seldom holds two of one family, or two that read alike, while others lie as near', () => {
+    const night = { category: 'night_moves', nowMs: hoursAfterNoon(9) };
+    const ofKinds = (prefix, kinds) => kinds.split(' ').map((kind) => barePlace(prefix + kind, { types: [kind] }));
+    const others = ofKinds('other', 'wine_bar cocktail_bar karaoke jazz_club bowling_alley tiki_bar rooftop_bar');
+    const beers = ofKinds('beer', 'pub bar gastropub brewery');
+    assert.ok(shareOf('beer', decksOf([...beers, ...others], night)) < 1.2 / 8);
+
+    const pubs = ['fireplace', 'live_music', 'pub_games'].map((trait, at) =>
+        barePlace(`told${at}`, { types: ['pub', trait] }),
+    );
+    const decks = decksOf([...many(6, 'bare', { types: ['pub'] }), ...pubs, ...others.slice(2)], night);
+    assert.ok(shareOf('told', decks) > 1.5 * shareOf('bare', decks));
 });
 
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {

@@ -56,6 +56,12 @@ test('a shortfall names its cause', async () => {
     assert.deepEqual([shortfall, deck.cards.length], [{ cause: 'shut' }, 8]);
 });
 
+test('with only unlit sights left, it asks before dealing them, and leaves out what is usually shut', async () => {
+    const pool = [...many(5, 'mural', { types: ['mural'] }), ...many(5, 'shop', { types: ['antique_shop'] })];
+    const { shortfall, deck } = await search([pool], { category: 'get_weird', nowMs: hoursAfterNoon(11) });
+    assert.deepEqual([shortfall, deck.cards.map(({ unlit }) => unlit)], [{ cause: 'shut' }, Array(5).fill(true)]);
+});
+
 test('of several must-haves, the one in the way is named', async () => {
     const mustHaves = ['walkable', 'indoors', 'cheap'];
     const lacking = { walkable: { metres: 2000 }, indoors: { setting: 'outdoor' }, cheap: { priceLevel: 3 } };

@@ -20,7 +20,14 @@ const EXAMPLES = [
     [{ types: ['fast_food'], ...openUntil(48) }, 'Fast food, open all night', EVENING],
     [{ types: ['fast_food', 'cuisine:tacos', 'outdoor_seating'] }, 'Tacos, with seats outside'],
     [{ types: ['pub', 'cuisine:thai'] }, 'Pub, with Thai food too'],
-    [{ types: ['park', 'has:cafe', 'has:lake'] }, 'Park, with a lake and a café'],
+    [{ types: ['park', 'has:cafe', 'has:lake', 'has:woods'] }, 'Lakeside walk, with a café and woods'],
+    [{ types: ['bar', 'outdoor_seating', 'happy_hour'] }, 'Terrace bar, has a happy hour'],
+    [{ types: ['pub', 'subject:irish', 'fireplace'] }, 'Irish pub, with a fireplace'],
+    [
+        { types: ['cafe', 'cuisine:sandwich', 'cuisine:bagel'] },
+        'Bagels, with sandwiches too',
+        { nowMs: hoursAfterNoon(21) },
+    ],
     [{ types: ['park'], areaM2: 300000 }, 'Park, big as 42 football pitches'],
     [{ types: ['jazz_club'], foundedYear: 1959 }, 'Jazz, going since 1959'],
     [{ types: ['tower'], heightM: 90 }, 'Viewing tower, 90 m tall'],
@@ -85,6 +92,31 @@ test("a place's page says what it is, and lists its facts", () => {
         foundedYear: 1959,
     });
     assert.deepEqual([labelOf(place), ...factLabels(place)], ['Ramen restaurant', 'Since 1959', 'Seats outside']);
+    assert.equal(labelOf({ types: ['monument', 'subject:war'] }), 'War memorial');
+});
+
+const SNAIL = { lead: 'Giant snail', emoji: '🐌', hook: 'wearing a saddle', topic: 'look' };
+
+test('what a place is known for is its card, as far as that hides the name', () => {
+    const cardOf = (name) => deal([barePlace('a', { types: ['statue'], knownFor: SNAIL, foundedYear: 1959, name })])[0];
+    const { teaser, emoji, fact } = cardOf('Fable');
+    assert.deepEqual([teaser, emoji, fact], ['Giant snail, wearing a saddle', '🐌', 'known_for:look']);
+    assert.equal(cardOf('Two Snails').teaser, 'Statue, wearing a saddle');
+    assert.match(cardOf('Saddle').teaser, /^Giant snail, .*1959/);
+});
+
+test('such hooks also keep to three of a topic, and no hook repeats its lead', () => {
+    const cards = deal(many(8, 'p', { types: ['statue'], knownFor: SNAIL }));
+    assert.equal(cards.filter(({ fact }) => fact).length, 1);
+
+    const hooks = 'one two three four five'
+        .split(' ')
+        .map((hook) => barePlace(`p${hook.length}${hook[1]}`, { knownFor: { hook } }));
+    assert.equal(deal(hooks).filter(({ fact }) => fact).length, 3);
+    assert.equal(
+        deal([barePlace('a', { types: ['garden', 'beside:lake'], knownFor: { lead: 'Lakefront roses' } })])[0].fact,
+        null,
+    );
 });
 
 test('two cards never read the same, even when a fact has only one wording', () => {

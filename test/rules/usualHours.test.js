@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isLikelyShut } from '../../rules/usualHours.js';
+import { isLikelyShut, usualStateOf } from '../../rules/usualHours.js';
 import { KINDS } from '../../rules/kinds.js';
 import { barePlace, hoursAfterNoon } from '../support/deckPool.js';
 
@@ -12,6 +12,28 @@ test('a museum is usually shut at 23:00, a bar at 09:00, and a park never', () =
     assert.deepEqual([isShutAt(23, 'museum'), isShutAt(12, 'museum')], [true, false]);
     assert.deepEqual([isShutAt(9, 'bar'), isShutAt(25, 'bar'), isShutAt(27, 'bar')], [true, false, true]);
     assert.equal(isShutAt(27, 'park'), false);
+});
+
+test('the ends of the usual hours, a usual day off and a Sunday night are doubtful', () => {
+    const [SUNDAY, MONDAY, FRIDAY] = [0, 1, 5];
+    const CASES = [
+        ['museum', FRIDAY, 14, 'core'],
+        ['museum', FRIDAY, 9.5, 'fringe'],
+        ['museum', FRIDAY, 17, 'fringe'],
+        ['museum', MONDAY, 14, 'fringe'],
+        ['bar', FRIDAY, 23, 'core'],
+        ['bar', SUNDAY, 23, 'fringe'],
+        ['nightclub', SUNDAY, 1, 'core'],
+        ['nightclub', MONDAY, 1, 'fringe'],
+        ['restaurant opens_early', FRIDAY, 8, 'core'],
+        ['park', FRIDAY, 14, null],
+    ];
+    for (const [types, weekday, hour, state] of CASES)
+        assert.equal(
+            usualStateOf({ types: types.split(' ') }, { weekday, hour }),
+            state,
+            `${types} ${weekday} ${hour}`,
+        );
 });
 
 test("the hour is the place's own", () => {

@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import { KINDS } from '../../rules/kinds.js';
 import { TRAITS } from '../../rules/traits.js';
 import { KIND_SELECTORS } from '../../server/importer/osm/kindSelectors.js';
+import { SUBJECT_SELECTORS } from '../../server/importer/osm/subjectSelectors.js';
 import * as traitTables from '../../server/importer/osm/traitSelectors.js';
 import { createMap, importOne, square, tagsOf } from '../support/osmMap.js';
 
 test('the map can give every kind and trait, and no others', () => {
     assert.deepEqual(Object.keys(KIND_SELECTORS).sort(), Object.keys(KINDS).sort());
-    const selected = new Set(Object.values(traitTables).flatMap(Object.keys));
+    const selected = new Set([SUBJECT_SELECTORS, ...Object.values(traitTables)].flatMap(Object.keys));
     const fromSelectors = TRAITS.filter((trait) => !/^cuisine:|^(world_chain|opens_early|open_late)$/.test(trait));
     assert.deepEqual([...selected].sort(), fromSelectors.sort());
 });
@@ -25,6 +26,15 @@ const TRAITS_BY_TAGS = {
     'tourism=artwork, artwork_type=installation, material=Bronze, lit=yes': 'made_of:bronze lit',
     'tourism=museum, name=Museo de Arte Contemporáneo': 'subject:modern_art',
     'tourism=museum, museum=railway': 'subject:transport',
+    'tourism=museum, name=Zedheimer Spielzeugmuseum': 'subject:toys',
+    'tourism=museum, name=Музей-квартира Зетова': 'subject:person',
+    'amenity=bar, name=Zed Whiskey Room': 'subject:whisky',
+    'amenity=bar, name=The Virgin and Drum': '',
+    'amenity=pub, theme=irish': 'subject:irish',
+    'shop=magic': 'subject:tricks',
+    'historic=memorial, memorial=war_memorial, tourism=attraction': 'subject:war solemn',
+    'tourism=attraction, building=yes, building:levels=48, wikidata=Q1': 'subject:skyscraper',
+    'amenity=cafe, name=Zeds Frühstückscafé': 'breakfast',
     'leisure=garden, garden:type=memorial': 'solemn',
     'leisure=park, historic=memorial': 'solemn',
     'amenity=cafe, name=Starbucks': 'world_chain',

@@ -8,7 +8,7 @@ const BEFORE_1800 = /^\D*(1[0-7]\d\d|\d{3}|C\d|C1[0-8])\b/;
 const [KNOWN_ABROAD_FROM_LANGUAGES, FAMOUS_FROM_LANGUAGES] = [4, 7];
 const [HIGHLAND_FROM_M, ALPINE_FROM_M] = [1000, 2000];
 const [TINY_UNDER_M, SMALL_UNDER_M, LARGE_FROM_M, VAST_FROM_M] = [40, 300, 600, 25000];
-const HIGH_FROM_LEVEL = 10;
+const [HIGH_FROM_LEVEL, HIGH_RISE_FROM_LEVELS] = [10, 30];
 
 const takesBookings = matcherFor(['reservation']);
 const isProtected = matcherFor([
@@ -86,13 +86,12 @@ export default class Clues {
 
     get sight() {
         const { tags } = this;
-        if (tags.tourism === 'attraction') return true;
-        return (
-            this.notable &&
-            (isProtected(tags) ||
-                BEFORE_1800.test(tags.start_date) ||
-                languageCount(tags) >= KNOWN_ABROAD_FROM_LANGUAGES)
-        );
+        if (tags.tourism === 'attraction' || this.knownAbroad) return true;
+        return this.notable && (isProtected(tags) || BEFORE_1800.test(tags.start_date));
+    }
+
+    get knownAbroad() {
+        return this.notable && languageCount(this.tags) >= KNOWN_ABROAD_FROM_LANGUAGES;
     }
 
     get famous() {
@@ -108,6 +107,10 @@ export default class Clues {
         return only(
             Math.max(...levels) <= -1 ? 'below' : lowest >= HIGH_FROM_LEVEL ? 'high' : lowest >= 2 && 'upstairs',
         );
+    }
+
+    get highRise() {
+        return this.tags['building:levels'] >= HIGH_RISE_FROM_LEVELS;
     }
 
     /** highland or alpine. */

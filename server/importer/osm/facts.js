@@ -3,6 +3,7 @@ import { kindOf } from '../../../rules/kinds.js';
 import { peopleIn } from './names.js';
 import { Table, matcherFor } from './selectors.js';
 import { areaM2Of } from './shape.js';
+import { SUBJECT_SELECTORS } from './subjectSelectors.js';
 import { ARTWORK_SELECTORS, GROUNDS_SELECTORS, SPOT_SELECTORS, TRAIT_SELECTORS } from './traitSelectors.js';
 
 const isGreenOrBlue = matcherFor([
@@ -42,10 +43,10 @@ const [TALLEST_M, HIGHEST_M] = [1000, 9000];
 const FIRST_SURVEY_YEAR = 2004;
 const SURVEY_KEYS = ['check_date', 'check_date:opening_hours', 'survey:date'];
 
-const traitTable = (...tables) => new Table(tables.flatMap(Object.entries));
-const GROUNDS_TRAITS = traitTable(TRAIT_SELECTORS, GROUNDS_SELECTORS);
-const CRAFTED_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS, ARTWORK_SELECTORS);
-const SPOT_TRAITS = traitTable(TRAIT_SELECTORS, SPOT_SELECTORS);
+const traitTable = (...tables) => new Table([SUBJECT_SELECTORS, TRAIT_SELECTORS, ...tables].flatMap(Object.entries));
+const GROUNDS_TRAITS = traitTable(GROUNDS_SELECTORS);
+const CRAFTED_TRAITS = traitTable(SPOT_SELECTORS, ARTWORK_SELECTORS);
+const SPOT_TRAITS = traitTable(SPOT_SELECTORS);
 
 export function traitsOf(kind, tags, clues) {
     const table = isGrounds(kind, tags)

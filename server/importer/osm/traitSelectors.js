@@ -1,34 +1,9 @@
 // trait: selectors, written as in kindSelectors.js. A place gets every trait that it matches.
 const each = (prefix, ids, selectorsOf) =>
     Object.fromEntries(ids.split(' ').map((id) => [`${prefix}:${id}`, selectorsOf(id)]));
-const museumOf = (subjects, topic) => [
-    `museum=${subjects}`,
-    ...(topic ? [`tourism=museum !museum @says=${topic}`] : []),
-];
 
 /** For any place. */
 export const TRAIT_SELECTORS = {
-    'subject:modern_art': ['museum=modern_art|contemporary_art', 'tourism=museum @says=art @says=modern'],
-    'subject:art': ['museum=art @says!=modern', 'tourism=museum !museum @says=art @says!=modern'],
-    'subject:history': museumOf('history|local', 'history @says!=nature'),
-    'subject:archaeology': museumOf('archaeological|archaeology', 'archaeology'),
-    'subject:science': museumOf('science|technology'),
-    'subject:nature': museumOf('nature|natural_history', 'nature'),
-    'subject:transport': museumOf('transport|railway|aviation', 'transport'),
-    'subject:maritime': museumOf('maritime', 'maritime'),
-    'subject:military': museumOf('military'),
-    'subject:music': museumOf('music'),
-    'subject:film': museumOf('film|cinema'),
-    'subject:photography': museumOf('photography', 'photography'),
-    'subject:design': museumOf('design|architecture|fashion'),
-    'subject:money': museumOf('money|numismatic'),
-    'subject:person': museumOf('person'),
-    'subject:literature': museumOf('literature|literary'),
-    'subject:religion': museumOf('religion|religious'),
-    'subject:sport': museumOf('sport|sports'),
-    'subject:children': museumOf('children', 'children'),
-    'subject:medicine': museumOf('medicine|medical|anatomical|pharmacy'),
-
     outdoor_seating: ['outdoor_seating', 'beer_garden'],
     vegan: ['diet:vegan=only', 'cuisine=vegan'],
     vegetarian: ['diet:vegetarian=only diet:vegan!=only', 'cuisine=vegetarian'],
@@ -38,7 +13,7 @@ export const TRAIT_SELECTORS = {
     halal: ['diet:halal=yes|only'],
     kosher: ['diet:kosher=yes|only'],
     organic: ['organic=yes|only'],
-    breakfast: ['breakfast'],
+    breakfast: ['breakfast', 'amenity=cafe|restaurant !tourism @says=breakfast'],
     takeaway: ['takeaway=yes|only'],
     bookings: ['reservation=yes|recommended|required'],
     cash_only: ['payment:cash=only', 'payment:cards=no', 'payment:credit_cards=no payment:debit_cards=no'],

@@ -1,0 +1,110 @@
+// What a museum shows.
+export default {
+    art: {
+        label: 'Art museum',
+        emoji: ['🖼️', '🎨'],
+        leads: ['Art museum', 'Art collection', 'Gallery halls', 'Creative exhibits'],
+    },
+    modern_art: {
+        label: 'Modern art museum',
+        emoji: ['🎨', '🔶'],
+        leads: ['Modern art', 'Contemporary works', 'Recent creations'],
+        resembles: 'art',
+    },
+    history: {
+        label: 'History museum',
+        emoji: ['📜', '⏳'],
+        leads: ['History museum', 'History exhibits', 'Historic exhibits', 'Bygone days'],
+    },
+    archaeology: {
+        label: 'Archaeology museum',
+        emoji: ['🏺', '⛏️'],
+        leads: ['Archaeology museum', 'Ancient artefacts', 'Dug-up relics'],
+    },
+    science: {
+        label: 'Science museum',
+        emoji: ['🔬', '🧪'],
+        leads: ['Science museum', 'Science exhibits', 'How things work'],
+    },
+    nature: {
+        label: 'Natural history museum',
+        emoji: ['🦴', '🦋'],
+        leads: ['Natural history', 'Nature exhibits', 'Life on Earth'],
+    },
+    transport: {
+        label: 'Transport museum',
+        emoji: ['🚂', '⚙️'],
+        leads: ['Transport museum', 'Historic vehicles', 'Moving machines'],
+    },
+    maritime: {
+        label: 'Maritime museum',
+        emoji: ['⚓', '⛵'],
+        leads: ['Maritime museum', 'Seafaring history', 'Ships, sailors'],
+    },
+    military: {
+        label: 'Military museum',
+        emoji: ['🎖️'],
+        leads: ['Military history', 'Wartime exhibits', 'Armed forces'],
+    },
+    music: { label: 'Music museum', emoji: ['🎼', '🎻'], leads: ['Music museum', 'Music history', 'Sound exhibits'] },
+    film: { label: 'Film museum', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Cinema history', 'Movie exhibits'] },
+    photography: {
+        label: 'Photography museum',
+        emoji: ['📷'],
+        leads: ['Photography', 'Photo exhibits', 'Camera work'],
+    },
+    design: {
+        label: 'Design museum',
+        emoji: ['📐', '🪑'],
+        leads: ['Design museum', 'Design exhibits', 'Form and style'],
+    },
+    money: {
+        label: 'Money museum',
+        emoji: ['💰', '💵'],
+        leads: ['Money museum', 'Coins and notes', 'Financial history'],
+    },
+    person: {
+        label: 'Biographical museum',
+        emoji: ['🖋️', '👤'],
+        leads: ['Life-story museum', 'Biography exhibits', "One person's story"],
+    },
+    literature: {
+        label: 'Literary museum',
+        emoji: ['✒️', '📖'],
+        leads: ['Literary museum', 'Literary exhibits', "Writers' history"],
+    },
+    religion: {
+        label: 'Religious museum',
+        emoji: ['🕯️'],
+        leads: ['Religious exhibits', 'Sacred objects', 'Faith, explained'],
+    },
+    sport: { label: 'Sports museum', emoji: ['🏆'], leads: ['Sports museum', 'Sporting history', 'Athletic exhibits'] },
+    children: {
+        label: "Children's museum",
+        emoji: ['🧸'],
+        leads: ["Children's museum", "Kids' exhibits", 'Family discovery'],
+    },
+    medicine: {
+        label: 'Medical museum',
+        emoji: ['🩺', '💊'],
+        leads: ['Medical museum', 'Healing history', 'Health exhibits'],
+    },
+    peoples: { label: 'Ethnographic museum', emoji: ['🌍', '🧶'], leads: ['Peoples and cultures', 'Folk traditions'] },
+    jewish: {
+        label: 'Jewish museum',
+        emoji: ['🕎'],
+        leads: ['Jewish museum', 'Judaism and culture', 'Heritage exhibits'],
+    },
+    post: { label: 'Postal museum', emoji: ['📮'], leads: ['Postal museum', 'Mail history', 'Stamps and letters'] },
+    cartoons: { label: 'Cartoon museum', emoji: ['💬', '✏️'], leads: ['Cartoon museum', 'Comic art', 'Drawn stories'] },
+    industry: { label: 'Industrial museum', emoji: ['🏭', '⚙️'], leads: ['Industrial museum', 'Working history'] },
+    illusions: { label: 'Illusion museum', emoji: ['🌀', '👁️'], leads: ['Optical illusions', 'Eye tricks'] },
+    wax: { label: 'Wax museum', emoji: ['🕴️'], leads: ['Waxworks', 'Lifelike dummies'] },
+    torture: { label: 'Torture museum', emoji: ['⛓️'], leads: ['Torture museum', 'Gruesome punishments'] },
+    toys: { label: 'Toy museum', emoji: ['🧸', '🪀'], leads: ['Toy museum', 'Old playthings'] },
+    perfume: { label: 'Perfume museum', emoji: ['👃'], leads: ['Perfume museum', 'Scent exhibits'] },
+    anatomy: { label: 'Anatomy museum', emoji: ['💀', '🧠'], leads: ['Anatomy museum', 'Body exhibits'] },
+    arcade_machines: { label: 'Arcade museum', emoji: ['🕹️'], leads: ['Old arcade machines', 'Coin-op classics'] },
+    upside_down: { label: 'Upside-down house', emoji: ['🙃'], leads: ['Upside-down house', 'Topsy-turvy rooms'] },
+    selfies: { label: 'Selfie museum', emoji: ['🤳'], leads: ['Selfie museum', 'Photo sets'] },
+};

@@ -1,0 +1,25 @@
+// What getting there takes from a place's score.
+import { kindOf } from '../kinds.js';
+
+const RUSHED = 0.02;
+// As the crow flies. Anyone would ride rather than walk for longer.
+const WALKED_M_A_MINUTE = 60;
+const LONGEST_JOURNEY_MINUTES = 30;
+
+// The pull of a walk halves here, and a small pull remains for a ride.
+const WALK_M = { forFood: 700, forAnOuting: 1050 };
+const WOULD_RIDE = 0.005;
+const RIDE_M = 1500;
+
+/** It drops sharply at the end of a short walk, so a deck stays near wherever there is plenty, and gently after. */
+export function nearness(distanceM, category) {
+    const walk = (distanceM / (category === 'feed_me' ? WALK_M.forFood : WALK_M.forAnOuting)) ** 2;
+    const ride = (distanceM / RIDE_M) ** 2;
+    return 1 / (1 + walk * walk * walk * walk * walk) + WOULD_RIDE / (1 + ride * ride);
+}
+
+/** Whether it stays open long enough for the journey and a visit. Only the phone knows enough to judge this. */
+export function timeEnough(place, distanceM, minutesLeft) {
+    const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
+    return minutesLeft < journey + kindOf(place).visitMinutes ? RUSHED : 1;
+}

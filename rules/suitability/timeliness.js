@@ -1,0 +1,58 @@
+// How well a place suits a moment (moment.js).
+import { kindOf, specialitiesOf, varietyOf } from '../kinds.js';
+import { isUnlit, lightOf } from '../light.js';
+import { isUsuallyShut, usualStateOf } from '../usualHours.js';
+import { isExplained } from './merit.js';
+
+const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
+const WRONG_TIME_OF_DAY = 0.006;
+const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.7, shines: 3 };
+const SIGHTSEEING = ['get_weird', 'big_brain'];
+const SIGHTS_OPEN_HOUR = 10;
+
+function suits(place, category, part) {
+    const kind = kindOf(place);
+    if (ALSO_SUITS[part]?.some((trait) => place.types.includes(trait))) return true;
+    // By then few want the open air, and a pub's kitchen has shut though its door has not.
+    if (part === 'late' && (kind.afterDark || (category === 'feed_me' && kind.categories[0] !== category)))
+        return false;
+    const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
+    const byKind = kind.suits.includes(part);
+    // Bagels make a breakfast of any counter, but no dish makes a dinner of a café.
+    return part === 'morning' ? (byDish ?? byKind) : byKind && byDish !== false;
+}
+
+/** For a place that is not known to be closed. 0 rules it out. */
+export function timeliness(place, category, moment, isKnownOpen) {
+    if (category === 'date_night' && isUnlit(place, moment)) return 0;
+    return (
+        (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
+        (IN_THE_DARK[lightOf(place, moment)] ?? 1) *
+        (isKnownOpen ? 1 : (UNSURE_OPEN[usualStateOf(place, moment)] ?? 1))
+    );
+}
+
+/** A statue or a fountain of which nothing more is known. */
+function isMinorSight(place) {
+    const { usualHours, ifUnexplained } = kindOf(place);
+    return !usualHours && ifUnexplained < 1 && !isExplained(place) && !place.types.includes('famous');
+}
+
+/**
+ * Whether it is dealt only to a player who has been told that most places are shut: it is usually shut itself, or is a
+ * sight that is too dark to see, or too slight to go out for before the others open.
+ */
+export function isLastResort(place, category, moment, isKnownOpen) {
+    if (!isKnownOpen && isUsuallyShut(place, moment)) return true;
+    if (!SIGHTSEEING.includes(category)) return false;
+    return isUnlit(place, moment) || (moment.hour < SIGHTS_OPEN_HOUR && isMinorSight(place));
+}
+
+const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...Object.values(ALSO_SUITS).flat()];
+
+/** Places with one key are alike to all of the above and to `varietyOf`, so a server judges them once. */
+export function profileKey(place) {
+    const traits = TIMELY_TRAITS.filter((trait) => place.types.includes(trait));
+    return `${varietyOf(place)} ${place.setting} ${isMinorSight(place)} ${traits}`;
+}
