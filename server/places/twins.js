@@ -16,7 +16,7 @@ const FILLER_WORDS = new Set('the a and of at le la les l el il de du des del de
 const KIND_WORDS = new Set(
     `restaurant ristorante restaurante trattoria cafe caffe coffee bakery bar pub tavern saloon lounge club grill kitchen
     museum musee museo museu gallery theatre cinema park garden market shop store book bookshop bookstore bookseller
-    ресторан кафе бар музеи`.split(/\s+/),
+    rooftop ресторан кафе бар музеи`.split(/\s+/),
 );
 const SPELLINGS = new Map(Object.entries({ saint: 'st', theater: 'theatre', center: 'centre', mount: 'mt' }));
 

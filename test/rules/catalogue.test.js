@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { CUISINES, KINDS, SUBJECTS } from '../../rules/kinds.js';
 import { CATEGORY_HOOKS, GENERIC_LEADS, QUIET_HOOKS } from '../../rules/teasers/fallbacks.js';
 import { hidesNameOf } from '../../rules/teasers/nameRule.js';
 import { TRAIT_FACTS, TRAITS } from '../../rules/traits.js';
+import isOnEveryPhone from '../support/isOnEveryPhone.js';
 
-const EMOJI = createRequire(import.meta.url)('unicode-emoji-json');
-const ANDROID_10_EMOJI_VERSION = 12;
 const ENTRIES = [KINDS, CUISINES, SUBJECTS].flatMap(Object.values);
 const FACTS = [...TRAIT_FACTS.values()];
 const longerThan = (most) => (text) => text.split(' ').length > most;
@@ -15,7 +13,7 @@ const longerThan = (most) => (text) => text.split(' ').length > most;
 test('every picture is an emoji that Android 10 and iOS 15 have', () => {
     const pictures = [...ENTRIES, ...FACTS].flatMap(({ emoji }) => emoji ?? []);
     assert.deepEqual(
-        pictures.filter((emoji) => !(EMOJI[emoji]?.emoji_version <= ANDROID_10_EMOJI_VERSION)),
+        pictures.filter((emoji) => !isOnEveryPhone(emoji)),
         [],
     );
 });

@@ -4,10 +4,12 @@ import { MIN_DECK_SIZE } from '../../rules/bracket.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { CUISINES } from '../../rules/kinds.js';
+import { hidesNameOf } from '../../rules/teasers/nameRule.js';
 import { isUsuallyShut } from '../../rules/usualHours.js';
 import { readStarterRecords } from '../../server/places/starter.js';
 import { areTwins } from '../../server/places/twins.js';
 import { loadTowns } from '../../server/towns/gazetteer.js';
+import isOnEveryPhone from '../support/isOnEveryPhone.js';
 
 const CITIES = `Amsterdam, Atlanta, Austin, Barcelona, Berlin, Boston, Chicago, Denver, Dublin, Edinburgh, Helsinki,
     Houston, Lisbon, London, Los Angeles, Madrid, Manchester, Melbourne, Miami, Montreal, New Orleans, New York City,
@@ -64,6 +66,17 @@ test('a Japanese name comes with an English one', () => {
     );
     assert.ok(japanese.length > 0);
     assert.deepEqual(namesOf(japanese.filter((place) => !place.nameEn)), []);
+});
+
+test('what a place is known for fits a card, hides its name, and has a picture that every phone can show', () => {
+    const fits = (text = '', most) => text.split(' ').length <= most;
+    const isSound = ({ knownFor: { lead, hook, emoji, topic }, ...place }) =>
+        fits(lead, 3) &&
+        fits(hook, 5) &&
+        hidesNameOf(place)([lead, hook].join()) &&
+        (!lead || isOnEveryPhone(emoji)) &&
+        !hook === !topic;
+    assert.deepEqual(namesOf(records.filter((place) => place.knownFor && !isSound(place))), []);
 });
 
 test('every place has its street', () => {
