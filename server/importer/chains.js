@@ -30,7 +30,11 @@ const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
  */
 export function declareChain(record, { isBranch, brand, brandId, country }) {
     const { name, website } = record;
-    const known = knownBrand(brandId, brand ?? (kindOf(record).isVenue ? name : ''), country);
+    const known = knownBrand(
+        brandId,
+        brand ? nameWords(brand) : kindOf(record).isVenue ? namesOf(record)[0] : [],
+        country,
+    );
     if (!isBranch && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return;
     record.chain = chainKey(nameWords(known?.name ?? brand ?? name.replace(BRANCH_NAME, '')));
     if (known?.isWorldwide) record.types.push('world_chain');
@@ -67,6 +71,8 @@ export function marksOf(record) {
     ].filter(Boolean);
 }
 
+export const isBrandMark = (mark) => mark.startsWith(BRAND_MARK);
+
 /** A few to speak for each tile, so that thousands of namesakes cost no more each than two. */
 function witnessesAmong(businesses) {
     const byTile = new Map();
@@ -82,9 +88,9 @@ function witnessesAmong(businesses) {
  * Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be
  * branches.
  */
-export function* chainsAmong(businesses, mark) {
+export function* chainsAmong(businesses, isBrand) {
     if (businesses.every(({ rank }) => rank >= BRAND)) return;
-    const witnesses = mark.startsWith(BRAND_MARK) ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
+    const witnesses = isBrand ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
     const witnessesNear = indexNearby(witnessesAmong(witnesses));
     for (const business of businesses) {
         if (business.rank >= BRAND) continue;

@@ -1,13 +1,14 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { areTwins, hasStreet, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
+import { TWIN_RADIUS_M, areTwins, hasStreet, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
 import { addTo } from '../addTo.js';
 import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_M = 50;
 
 function richness(record) {
-    const facts = Object.keys(record).length + record.types.length + hasStreet(record);
+    const known = Object.values(record).filter((value) => value !== undefined);
+    const facts = known.length + record.types.length + hasStreet(record);
     return kindOf(record).isVague ? 1 - 1 / facts : facts;
 }
 
@@ -42,6 +43,24 @@ function indexNamesakes(records) {
         for (const record of namesakes) addTo(searches, record, search);
     }
     return searches;
+}
+
+/** No record further away than this is merged with it. */
+export const duplicateReachM = (record) =>
+    record.article && kindOf(record).isVague ? TWIN_RADIUS_M : twinReachM(record);
+
+/** Those of some records that could be merged with another of them. */
+export function withNamesakeNear(records) {
+    const found = new Set();
+    for (const [record, searches] of indexNamesakes(records)) {
+        const reachM = twinReachM(record);
+        for (const search of searches) {
+            for (const other of search(record, reachM)) {
+                if (other !== record && metresBetween(record, other) <= reachM) found.add(record).add(other);
+            }
+        }
+    }
+    return found;
 }
 
 /** A place mapped twice is often marked closed or private only once. One that was mapped afresh since has reopened. */

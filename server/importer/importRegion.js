@@ -18,18 +18,16 @@ const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
 /** Takes a reader's records, whatever their source, through duplicates and chains to the region's writer. */
 async function refine(pool, scratch, writer) {
     const counts = { closed: 0, duplicates: 0, byCategory: Object.fromEntries(CATEGORY_IDS.map((id) => [id, 0])) };
-    const batches = batchesOf(join(scratch, 'records'));
-    await pool.each(batches, SHARES.merge, async (batch) => {
-        const { closed, duplicates } = await pool.run('mergeTiles', { scratch, batch });
-        counts.closed += closed;
-        counts.duplicates += duplicates;
-    });
-    await pool.each(batchesOf(join(scratch, 'marks')), SHARES.link, (batch) =>
-        pool.run('linkBranches', { scratch, batch }),
-    );
-    await pool.each(batches, SHARES.finish, async (batch) => {
-        const { encoded, byCategory } = await pool.run('finishPlaces', { scratch, batch });
+    async function stage(task, spill, share, take = () => {}) {
+        const batches = batchesOf(join(scratch, spill));
+        await pool.each(batches, share, async (batch) => take(await pool.run(task, { scratch, batch })));
+    }
+
+    await stage('mergeTiles', 'unsettled', SHARES.merge, (duplicates) => (counts.duplicates += duplicates));
+    await stage('linkBranches', 'marks', SHARES.link);
+    await stage('finishPlaces', 'settled', SHARES.finish, ({ encoded, closed, byCategory }) => {
         writer.add(encoded);
+        counts.closed += closed;
         for (const id in byCategory) counts.byCategory[id] += byCategory[id];
     });
     return counts;

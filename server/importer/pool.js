@@ -28,7 +28,7 @@ export function createPool(threads, onProgress) {
 
     return {
         each,
-        run: async (name, job) => (workers ? workers.run(job, { name }) : (await import(TASKS))[name](job)),
+        run: async (name, job) => (workers ? workers.run({ name, job }) : (await import(TASKS)).default({ name, job })),
         close: async () => workers && workers.destroy(),
     };
 }

@@ -1,155 +1,116 @@
 // A spill is a folder through which one stage of an import hands its rows to the next, so that no thread holds them
-// all. A row is some numbers and perhaps a line of text, filed under a partition. Any number of threads may write at
-// once.
+// all. A row is whatever is pushed on a tape, filed under a partition. Any number of threads may write at once.
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, closeSync, mkdirSync, openSync, readSync, readdirSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { addTo } from '../addTo.js';
-import Column from './Column.js';
+import Tape, { NUMBER_BYTES, borrowTape } from './Tape.js';
 
-const FILE_BYTES = 16 * 2 ** 20;
+const FILE_NUMBERS = (16 * 2 ** 20) / NUMBER_BYTES;
 const [MIN_BATCH_BYTES, MAX_BATCH_BYTES] = [2 ** 19, 8 * 2 ** 20];
 const LEAST_BATCHES = 32;
 const HASHED_PARTITIONS = 8191;
-const NEWLINE = 0x0a;
-const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
-// A file is its count of partitions, where each one's numbers and text start, all the numbers, and all the text.
-const ENTRY_BYTES = 2 * Uint32Array.BYTES_PER_ELEMENT;
 
 /** The partition for an integer key, where keys are too many to have one each. */
-export const partitionOf = (key) => Math.abs(key) % HASHED_PARTITIONS;
+export const partitionOf = (key) => (Math.abs(key) % HASHED_PARTITIONS) | 0;
 
-const idleColumns = [];
-const sorted = new Column();
+// A file is a tape: a list of where each partition starts and the last one ends, and then their rows.
+const [file, index] = [new Tape(), new Tape()];
 
-/** The `numbers` of a writer's rows in the order of their partitions, and where each partition `starts`. */
-function byPartition(rows, count) {
-    const starts = new Uint32Array(count + 2);
-    for (let at = 0; at < rows.length; at += 2 + rows[at + 1]) starts[rows[at] + 1] += rows[at + 1];
-    for (let at = 0; at <= count; at++) starts[at + 1] += starts[at];
-    sorted.reserve(starts[count]);
-    const [numbers, ends] = [sorted.values.subarray(0, starts[count]), starts.slice()];
-    for (let at = 0; at < rows.length;) {
-        const partition = rows[at] | 0;
-        const end = (at + 2 + rows[at + 1]) | 0;
-        for (at += 2; at < end; at++) numbers[ends[partition]++] = rows[at];
-    }
-    return { starts, numbers };
+/** As integers, since the bytes of a text may spell a NaN, which need not keep its bits. */
+function copy(source, start, end, target, to) {
+    for (let at = 2 * start, into = 2 * to; at < 2 * end; at++) target[into++] = source[at];
 }
 
 export class SpillWriter {
     #folder;
-    /** Each row's partition, its count of numbers, and those numbers. */
-    #rows = idleColumns.pop() ?? new Column();
-    #texts = new Map();
-    #textLength = 0;
+    #rows = borrowTape();
+    /** For each stretch of rows that share a partition, where it starts and that partition. */
+    #stretches = borrowTape();
+    #partition = -1;
     #count = 0;
 
     constructor(...path) {
         this.#folder = join(...path);
     }
 
-    add(partition, numbers, text) {
-        const rows = this.#rows;
-        rows.reserve(2 + numbers.length);
-        const { values, length } = rows;
-        values[length] = partition;
-        values[length + 1] = numbers.length;
-        for (let at = 0; at < numbers.length; at++) values[length + 2 + at] = numbers[at];
-        rows.length += 2 + numbers.length;
+    /** The tape on which to push one row. */
+    row(partition) {
+        if (this.#rows.length > FILE_NUMBERS) this.flush();
+        if (partition !== this.#partition) this.#turnTo(partition);
+        return this.#rows;
+    }
+
+    #turnTo(partition) {
+        this.#stretches.push(this.#rows.length).push(partition);
+        this.#partition = partition;
         this.#count = Math.max(this.#count, partition + 1);
-        if (text !== undefined) {
-            addTo(this.#texts, partition, text);
-            this.#textLength += text.length;
-        }
-        if (rows.length * NUMBER_BYTES + this.#textLength > FILE_BYTES) this.#flush();
     }
 
-    #flush() {
-        const { starts, numbers } = byPartition(this.#rows.view(), this.#count);
-        const index = new Uint32Array(2 * (this.#count + 2)).fill(this.#count, 0, 2);
-        const texts = [];
-        let textAt = index.byteLength + numbers.byteLength;
-        for (let at = 0; at <= this.#count; at++) {
-            index[2 * at + 2] = index.byteLength + starts[at] * NUMBER_BYTES;
-            index[2 * at + 3] = textAt;
-            if (starts[at] === starts[at + 1] || !this.#texts.has(at)) continue;
-            texts.push(Buffer.from(`${this.#texts.get(at).join('\n')}\n`));
-            textAt += texts.at(-1).length;
-        }
+    #eachStretch(visit) {
+        const { numbers, length } = this.#stretches;
+        for (let at = 1; at < length; at += 2) visit(numbers[at] | 0, numbers[at - 1] | 0, numbers[at + 1] | 0);
+    }
+
+    /** Writes what it holds, which must also be done at the end. */
+    flush() {
+        if (this.#count === 0) return;
+        this.#stretches.push(this.#rows.length);
+        const starts = new Int32Array(this.#count + 1);
+        starts[0] = 1 + starts.length;
+        this.#eachStretch((partition, start, end) => (starts[partition + 1] += end - start));
+        for (let at = 1; at < starts.length; at++) starts[at] += starts[at - 1];
+        file.clear().pushList(starts).reserve(this.#rows.length);
+        this.#eachStretch((partition, start, end) => {
+            copy(this.#rows.integers, start, end, file.integers, starts[partition]);
+            starts[partition] += end - start;
+        });
+
         mkdirSync(this.#folder, { recursive: true });
-        const path = join(this.#folder, randomUUID());
-        for (const piece of [index, numbers, Buffer.concat(texts)]) appendFileSync(path, piece);
-        this.#texts.clear();
-        this.#rows.length = this.#textLength = this.#count = 0;
-    }
-
-    close() {
-        if (this.#count > 0) this.#flush();
-        idleColumns.push(this.#rows);
+        writeFileSync(join(this.#folder, randomUUID()), file.numbers.subarray(0, starts.at(-1)));
+        this.#rows.clear();
+        this.#stretches.clear();
+        [this.#partition, this.#count] = [-1, 0];
     }
 }
 
+/** For each file, where the partitions `from` up to `to` have their `starts`, and a way to `read` numbers onto a tape. */
 function* filesIn(folder, from, to) {
     mkdirSync(folder, { recursive: true });
     for (const name of readdirSync(folder)) {
-        const file = openSync(join(folder, name));
-        const read = (start, end) => {
-            const bytes = Buffer.allocUnsafeSlow(end - start);
-            readSync(file, bytes, { position: start });
-            return bytes;
-        };
+        const descriptor = openSync(`${folder}/${name}`);
+        function read(start, end, tape) {
+            const { bytes, length } = tape.reserve(end - start);
+            readSync(descriptor, bytes, length * NUMBER_BYTES, (end - start) * NUMBER_BYTES, start * NUMBER_BYTES);
+            tape.length += end - start;
+            return tape;
+        }
         try {
-            const last = Math.min(to, new Uint32Array(read(0, ENTRY_BYTES).buffer)[0]);
-            if (from >= last) continue;
-            yield { read, index: new Uint32Array(read((from + 1) * ENTRY_BYTES, (last + 2) * ENTRY_BYTES).buffer) };
+            const last = Math.min(to, read(0, 1, index.clear()).nextInteger() - 1);
+            if (from < last) yield { read, starts: Int32Array.from(read(from + 1, last + 2, index.clear()).view()) };
         } finally {
-            closeSync(file);
+            closeSync(descriptor);
         }
     }
 }
 
-// Decoded together, one kanji would make every line a two-byte string, and all later work on them slower.
-function linesOf(bytes) {
-    const lines = [];
-    for (let start = 0; start < bytes.length;) {
-        const end = bytes[start] === NEWLINE ? start : bytes.indexOf(NEWLINE, start);
-        lines.push(end === start ? '' : bytes.toString('utf8', start, end));
-        start = end + 1;
-    }
-    return lines;
+/** A tape with the rows of the partitions `from` up to `to`, in no set order. */
+export function readSpill(folder, { from, to = from + 1 }) {
+    const rows = borrowTape();
+    for (const { read, starts } of filesIn(folder, from, to)) read(starts[0], starts.at(-1), rows);
+    return rows;
 }
 
-/** The rows of the partitions `from` up to `to`, in chunks of `{ numbers, texts }` that come in no set order. */
-export function* readSpill(folder, { from, to = from + 1 }) {
-    for (const { read, index } of filesIn(folder, from, to)) {
-        if (index[0] === index.at(-2)) continue;
-        yield {
-            numbers: new Float64Array(read(index[0], index.at(-2)).buffer),
-            texts: linesOf(read(index[1], index.at(-1))),
-        };
-    }
-}
-
-/** Calls `visit(numbers, text)` for each row of a spill whose rows all have a text and equally many numbers. */
-export function eachRow(folder, range, visit) {
-    for (const { numbers, texts } of readSpill(folder, range)) {
-        const width = numbers.length / texts.length;
-        for (let at = 0; at < texts.length; at++) {
-            const row = new Array(width);
-            for (let column = 0; column < width; column++) row[column] = numbers[at * width + column];
-            visit(row, texts[at]);
-        }
-    }
+/** Calls `read(tape)` for each of those rows, and it must read the whole row. */
+export function eachRow(folder, range, read) {
+    const rows = readSpill(folder, range);
+    while (rows.position < rows.length) read(rows);
 }
 
 /** Splits a spill into ranges of partitions that each fit in memory, the largest first so that threads end together. */
 export function batchesOf(folder) {
     const sizes = new Float64Array(HASHED_PARTITIONS);
-    for (const { index } of filesIn(folder, 0, Infinity)) {
-        for (let at = 2; at < index.length; at += 2) {
-            sizes[at / 2 - 1] += index[at] - index[at - 2] + index[at + 1] - index[at - 1];
-        }
+    for (const { starts } of filesIn(folder, 0, HASHED_PARTITIONS)) {
+        for (let at = 1; at < starts.length; at++) sizes[at - 1] += (starts[at] - starts[at - 1]) * NUMBER_BYTES;
     }
     const most = Math.min(MAX_BATCH_BYTES, MIN_BATCH_BYTES + sizes.reduce((sum, size) => sum + size) / LEAST_BATCHES);
     const batches = [];

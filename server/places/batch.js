@@ -1,7 +1,7 @@
 import { enclose } from './area.js';
 import { censusOf } from './census.js';
 import { groupByCell } from './grid.js';
-import { idTableOf } from './idTable.js';
+import { idHashesOf, idTableOf } from './idTable.js';
 import { storedPartOf } from './record.js';
 
 function boxAround(points) {
@@ -24,16 +24,24 @@ export function survey(groups) {
     };
 }
 
-/** Records as a region writer takes them. A batch can be made in one thread and written in another. */
-export function encodePlaces(records) {
-    const groups = groupByCell(records);
-    const lineOf = (record) => `${JSON.stringify(storedPartOf(record))}\n`;
-    const pieces = groups.map(([, group]) => Buffer.from(group.map(lineOf).join('')));
+export const lineOf = (record) => `${JSON.stringify(storedPartOf(record))}\n`;
+
+/** A record's `line` in a place file, with as much of it as the file's tables need. */
+export function entryOf(record) {
+    const { lat, lng, isClosed, chain, categories } = record;
+    return { lat, lng, isClosed, chain, categories, idHashes: idHashesOf(record), line: Buffer.from(lineOf(record)) };
+}
+
+/** Entries as a region writer takes them. A batch can be made in one thread and written in another. */
+export function encodeEntries(entries) {
+    const groups = groupByCell(entries);
+    const pieces = groups.map(([, group]) => Buffer.concat(group.map(({ line }) => line)));
     return {
         ...survey(groups),
-        idTable: idTableOf(groups),
+        idTable: idTableOf(groups, ({ idHashes }) => idHashes),
         sizes: Uint32Array.from(pieces, (piece) => piece.length),
-        // A copy, since a small Buffer shares its memory with others and so cannot be handed to another thread.
-        bytes: new Uint8Array(Buffer.concat(pieces)),
+        bytes: Buffer.concat(pieces),
     };
 }
+
+export const encodePlaces = (records) => encodeEntries(records.map(entryOf));

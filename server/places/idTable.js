@@ -6,8 +6,10 @@ import { lowerBound } from './lists.js';
 
 const entryOf = (hash, cell) => (BigInt(hash) << 32n) | BigInt(cell);
 
+export const idHashesOf = (record) => idsOf(record).map((id) => crc32(id));
+
 /** `groups` is the result of `groupByCell`. */
-export function idTableOf(groups, hashesOf = (record) => idsOf(record).map((id) => crc32(id))) {
+export function idTableOf(groups, hashesOf = idHashesOf) {
     const entries = [];
     for (const [cell, records] of groups) {
         for (const record of records) for (const hash of hashesOf(record)) entries.push(entryOf(hash, cell));

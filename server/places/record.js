@@ -7,7 +7,7 @@ const WORKED_OUT = ['id', 'hoursText', ...Object.keys(AsFetched.entries)];
 /** The fields of a Place that are served just as they are stored. */
 const PLACE_FIELDS = Object.keys(Place.entries).filter((field) => !WORKED_OUT.includes(field));
 
-const RECORD_FIELDS = [
+export const RECORD_FIELDS = [
     ...PLACE_FIELDS,
     // Where it is dealt.
     'categories',

@@ -129,11 +129,19 @@ test('a spill too large for one file gives each row back once', async () => {
     const folder = createFolder();
     const textOf = (row) => `é${row}`.padEnd(20000, '鯨');
     const spill = new SpillWriter(folder);
-    for (let row = 0; row < 1000; row++) spill.add(row % 70, [row], textOf(row));
-    spill.close();
+    for (let row = 0; row < 1000; row++)
+        spill
+            .row(row % 70)
+            .push(row)
+            .pushText(textOf(row));
+    spill.flush();
     const rows = [];
-    for (const batch of batchesOf(folder))
-        eachRow(folder, batch, ([row], text) => text === textOf(row) && rows.push(row));
+    for (const batch of batchesOf(folder)) {
+        eachRow(folder, batch, (tape) => {
+            const row = tape.next();
+            if (tape.nextText() === textOf(row)) rows.push(row);
+        });
+    }
     assert.ok((await readdir(folder)).length > 1);
     assert.deepEqual(
         rows.sort((a, b) => a - b),

@@ -4,29 +4,8 @@ import Pbf from 'pbf';
 const FIELDS = { strings: 1, group: 2, granularity: 17, dateGranularity: 18, latOffset: 19, lngOffset: 20 };
 const NANODEGREES = 1e9;
 
-/** No message of a block has a field number this high. */
-export const FIELD_COUNT = 11;
-
-/**
- * Most of an extract is packed integers, and this loop reads them twice as fast as a call to pbf for each. Gives the
- * count.
- */
-function unpack(bytes, start, end, values, isDifferences) {
-    let count = 0;
-    let sum = 0;
-    for (let at = start; at < end; count++) {
-        const first = bytes[at++];
-        // All but the lowest bit, which in a difference is its sign.
-        let half = (first & 0x7f) >> 1;
-        for (let byte = first, scale = 64; byte > 0x7f; scale *= 128) half += ((byte = bytes[at++]) & 0x7f) * scale;
-        const odd = first & 1;
-        values[count] = isDifferences ? (sum += half * (1 - 2 * odd) - odd) : 2 * half + odd;
-    }
-    return count;
-}
-
 /** An inflated block of an extract. Its parts are known by their positions, where 0 is a part that is not there. */
-export default class Block {
+export default class Block extends Pbf {
     stringPositions = [];
     groupPositions = [];
     granularity = 100;
@@ -35,66 +14,99 @@ export default class Block {
     lngOffset = 0;
 
     constructor(bytes) {
-        this.pbf = new Pbf(bytes);
-        this.pbf.readFields((field, _, pbf) => {
-            if (field === FIELDS.strings) this.eachField(pbf.pos, (_, position) => this.stringPositions.push(position));
-            if (field === FIELDS.group) this.groupPositions.push(pbf.pos);
-            if (field === FIELDS.granularity) this.granularity = pbf.readVarint();
-            if (field === FIELDS.dateGranularity) this.dateGranularity = pbf.readVarint();
-            if (field === FIELDS.latOffset) this.latOffset = pbf.readVarint(true);
-            if (field === FIELDS.lngOffset) this.lngOffset = pbf.readVarint(true);
+        super(bytes);
+        this.readFields((field) => {
+            if (field === FIELDS.strings) this.listFields(this.pos, this.stringPositions);
+            if (field === FIELDS.group) this.groupPositions.push(this.pos);
+            if (field === FIELDS.granularity) this.granularity = this.readVarint();
+            if (field === FIELDS.dateGranularity) this.dateGranularity = this.readVarint();
+            if (field === FIELDS.latOffset) this.latOffset = this.readVarint(true);
+            if (field === FIELDS.lngOffset) this.lngOffset = this.readVarint(true);
         });
         this.strings = new Array(this.stringPositions.length).fill(null);
     }
 
     at(position) {
-        this.pbf.pos = position;
-        return this.pbf;
+        this.pos = position;
+        return this;
     }
 
-    /** Calls `visit(field, position)` for each field of a message. */
-    eachField(position, visit) {
-        const pbf = this.at(position);
-        for (const end = position && Math.min(pbf.readVarint() + pbf.pos, pbf.length); pbf.pos < end;) {
-            const tag = pbf.readVarint();
-            const start = pbf.pos;
-            visit(tag >> 3, start);
-            this.at(start).skip(tag);
+    /** As `readVarint`, and quicker for the many that take one byte. */
+    readSmall() {
+        return this.buf[this.pos] < 0x80 ? this.buf[this.pos++] : this.readVarint();
+    }
+
+    /** Moves into a message, a list or a string, and gives where it ends. */
+    enter(position) {
+        this.pos = position;
+        return position && Math.min(this.readSmall() + this.pos, this.length);
+    }
+
+    /** Adds the position of each field of a message to a list. Gives the number of the last. */
+    listFields(position, positions) {
+        let tag = 0;
+        for (const end = this.enter(position); this.pos < end; this.skip(tag)) {
+            tag = this.readSmall();
+            positions.push(this.pos);
         }
+        return tag >> 3;
     }
 
-    /** Adds the position of each of a message's fields to a column. */
-    readFields(position, column) {
-        column.reserve(FIELD_COUNT);
-        const { values, length } = column;
-        for (let field = 0; field < FIELD_COUNT; field++) values[length + field] = 0;
-        const pbf = this.at(position);
-        for (const end = pbf.readVarint() + pbf.pos; pbf.pos < end;) {
-            const tag = pbf.readVarint();
-            if (tag >> 3 < FIELD_COUNT) values[length + (tag >> 3)] = pbf.pos;
-            pbf.skip(tag);
+    /** The position of one field of a message. */
+    find(position, field) {
+        for (const end = this.enter(position); this.pos < end;) {
+            const tag = this.readSmall();
+            if (tag >> 3 === field) return this.pos;
+            this.skip(tag);
         }
-        column.length += FIELD_COUNT;
+        return 0;
     }
 
-    /** Puts a packed list in a column: as it is, or as the running sums of its differences. */
-    readList(position, column, isDifferences) {
-        const pbf = this.at(position);
-        const size = position && pbf.readVarint();
-        column.length = 0;
-        column.reserve(size);
-        column.length = unpack(pbf.buf, pbf.pos, pbf.pos + size, column.values, isDifferences);
-        return column;
+    /** Puts a packed list in every `step`th of some integers, from `first` on. Gives where a next one would go. */
+    readIntegers(position, integers, first, step) {
+        let at = first;
+        for (const end = this.enter(position); this.pos < end; at += step) integers[at] = this.readSmall();
+        return at;
     }
 
-    stringBytes(index) {
-        return this.at(this.stringPositions[index]).readVarint();
+    /**
+     * Fills a tape with the running sums of a packed list of differences. They are most of an extract, and this loop
+     * reads them twice as fast as a call to pbf for each.
+     */
+    readSums(position, tape) {
+        const end = this.enter(position);
+        const { numbers } = tape.clear().reserve(end - this.pos);
+        const bytes = this.buf;
+        let count = 0;
+        for (let at = this.pos, sum = 0; at < end; count++) {
+            const first = bytes[at++];
+            // All but the lowest bit, which is the sign.
+            let half = (first & 0x7f) >> 1;
+            for (let byte = first, scale = 64; byte > 0x7f; scale *= 128) half += ((byte = bytes[at++]) & 0x7f) * scale;
+            const odd = first & 1;
+            numbers[count] = sum += half * (1 - 2 * odd) - odd;
+        }
+        tape.length = count;
+        return tape;
+    }
+
+    stringSize(index) {
+        return this.enter(this.stringPositions[index]) - this.pos;
     }
 
     string(index) {
         if (this.strings[index] !== null) return this.strings[index];
-        const size = this.stringBytes(index);
-        return (this.strings[index] = this.pbf.buf.toString('utf8', this.pbf.pos, this.pbf.pos + size));
+        const end = this.enter(this.stringPositions[index]);
+        return (this.strings[index] = this.buf.toString('utf8', this.pos, end));
+    }
+
+    /** Copies a string without decoding it, and gives where the copy ends. A space takes the place of any null. */
+    copyString(index, target, start) {
+        const end = this.enter(this.stringPositions[index]);
+        const bytes = this.buf;
+        let into = start;
+        for (let at = this.pos; at < end; at++) target[into++] = bytes[at] || 0x20;
+        return into;
     }
 
     latitude(units) {

@@ -1,5 +1,4 @@
 import { metresBetween } from '../../../rules/geo.js';
-import { addTo } from '../../addTo.js';
 import { indexNearby } from '../nearby.js';
 import { NEIGHBOURHOOD_M } from './roles.js';
 import { boxOf, encloses, hasInside, metresToEdge, pointAt } from './shape.js';
@@ -16,7 +15,7 @@ const LIVED_IN_FROM_REFRESHMENTS = 5;
 const LEAST_SPAN_M = { lake: 60, pond: 12, woods: 100, lawns: 20 };
 const leastCount = (id, spanM) => ({ benches: 2, trees: 3, lamps: Math.max(2, spanM / 40) })[id] ?? 1;
 
-const isPavedStreet = ({ role, note }) => role.id === 'square' && note && !new Wording([note]).has('square');
+const isPavedStreet = ({ role, name }) => role.id === 'square' && name && !new Wording([name]).has('square');
 
 function samplesOf({ points }) {
     const step = 2 * Math.ceil(points.length / 2 / SHORE_SAMPLES);
@@ -27,34 +26,31 @@ function samplesOf({ points }) {
 
 /** Answers what lies around a shape, from the features of its tile. */
 export default class Surroundings {
-    #layers = new Map();
+    #layers;
     #searches = {};
 
-    constructor(features) {
-        for (const feature of features) if (!isPavedStreet(feature)) addTo(this.#layers, feature.role.layer, feature);
+    constructor(layers) {
+        this.#layers = layers;
     }
 
-    get places() {
-        return this.#layers.get('places');
-    }
-
-    #near(layer, point, reachM) {
-        const features = this.#layers.get(layer) ?? [];
-        return (this.#searches[layer] ??= indexNearby(features, features[0]?.points ? boxOf : undefined))(
-            point,
-            reachM,
-        );
+    #near(name, point, reachM) {
+        const layer = this.#layers.get(name);
+        return (this.#searches[name] ??= indexNearby(layer, (at) => layer.boxAt(at)))(point, reachM);
     }
 
     /** The areas that it lies in, smallest first. A zoo is not inside itself. */
     areasAround(shape) {
-        const areas = this.#near('areas', shape, 0).filter((area) => shape.spanM < area.spanM && encloses(area, shape));
+        const areas = this.#near('areas', shape, 0).filter(
+            (area) => shape.spanM < area.spanM && encloses(area, shape) && !isPavedStreet(area),
+        );
         return areas.sort((a, b) => a.spanM - b.spanM);
     }
 
     /** The roles of the areas that lie just outside its door. */
     areasFaced(point) {
-        const areas = this.#near('areas', point, FRONTAGE_M).filter((area) => metresToEdge(area, point) <= FRONTAGE_M);
+        const areas = this.#near('areas', point, FRONTAGE_M).filter(
+            (area) => metresToEdge(area, point) <= FRONTAGE_M && !isPavedStreet(area),
+        );
         return new Set(areas.map(({ role }) => role.id));
     }
 
@@ -104,7 +100,7 @@ export default class Surroundings {
         let [nearest, least] = [undefined, reachM];
         for (const street of this.#near('streets', point, reachM)) {
             const awayM = accepts(street) ? metresToEdge(street, point) : Infinity;
-            if (awayM < least || (awayM === least && street.note < nearest?.note)) [nearest, least] = [street, awayM];
+            if (awayM < least || (awayM === least && street.name < nearest?.name)) [nearest, least] = [street, awayM];
         }
         return nearest;
     }
@@ -112,14 +108,14 @@ export default class Surroundings {
     nearestStreetName(point) {
         for (const reachM of STREET_SEARCHES_M) {
             const street = this.#nearestStreet(point, reachM);
-            if (street) return street.note;
+            if (street) return street.name;
         }
         return undefined;
     }
 
     /** The role of the street that its door is on: the one that its address names, or else the nearest. */
     streetAtDoor(point, name) {
-        return this.#nearestStreet(point, name ? FRONTAGE_M : DOORSTEP_M, (street) => !name || street.note === name)
+        return this.#nearestStreet(point, name ? FRONTAGE_M : DOORSTEP_M, (street) => !name || street.name === name)
             ?.role.id;
     }
 }

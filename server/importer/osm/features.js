@@ -1,35 +1,16 @@
-// A feature is an entity in one of its roles: a shape (shape.js) with that `role`, and the `note` that the role keeps.
+// A feature is an entity in one of its roles: a shape (shape.js) with that `role`, and the note (notes.js) that it keeps.
 import { join } from 'node:path';
-import { addTo } from '../../addTo.js';
 import { SpillWriter, partitionOf, readSpill } from '../spill.js';
 import { eachTileNear } from '../tiles.js';
-import { TYPE_NAMES } from './Group.js';
-import { oneLine } from './names.js';
+import { entityIn, nameIn, pushNote, tagsIn } from './notes.js';
 import { ROLES } from './roles.js';
-import { tagsFrom } from './selectors.js';
-import { shapeOf } from './shape.js';
-import { tagAt, tagListAt } from './sieve.js';
+import { boxIn, shapeOf } from './shape.js';
 
 // A coast goes to each tile in short pieces, and not whole to every tile along it.
 const PIECE_NUMBERS = 2 * 24;
 const MAX_SPAN_M = 50000;
-const HEAD_NUMBERS = 7;
-
-/** As much of the entity `at` in a group as a role needs, on one line. Its tags `start` there in the group's pairs. */
-export function noteFor(role, group, at, start) {
-    if (role.keeps === 'name') return oneLine(tagAt(group, start, 'name'));
-    if (role.keeps !== 'tags') return '';
-    const tagList = JSON.stringify(tagListAt(group, start));
-    return `${TYPE_NAMES[group.type]} ${group.ids[at]} ${group.editSecondsAt(at)} ${tagList}`;
-}
-
-/** Like `tagsOf`, for a feature whose role keeps its tags. */
-export function entityOf({ note }) {
-    const [type, id, editSeconds] = note.split(' ', 3);
-    return { type, id: Number(id), editSeconds: Number(editSeconds) };
-}
-
-export const tagsOf = ({ note }) => tagsFrom(JSON.parse(note.slice(note.indexOf('['))));
+// A row is these numbers, then its points unless its role's form is a point, and then any note.
+const [TILE, ROLE, LNG, LAT, SPAN, OUTLINE, POINTS] = [0, 1, 2, 3, 4, 5, 6];
 
 /** Files each feature under the tiles where it matters. */
 export class FeatureWriter {
@@ -42,13 +23,19 @@ export class FeatureWriter {
 
     addShape(role, shape, note) {
         if (!shape || shape.spanM > MAX_SPAN_M) return;
-        const { lat, lng, spanM, outline, points } = shape;
-        const length = role.form === 'point' ? 0 : points.length;
-        eachTileNear(shape, role.form === 'place' ? 0 : spanM + role.reachM, (tile, shift) => {
-            const row = [tile, role.index, lat, lng + shift, spanM, outline, length];
-            for (let at = 0; at < length; at += 2) row.push(points[at] + shift, points[at + 1]);
-            this.#spill.add(partitionOf(tile), row, note);
+        eachTileNear(shape, role.form === 'place' ? 0 : shape.spanM + role.reachM, (tile, shift) => {
+            const { lat, lng, spanM, outline, points } = shape;
+            const row = this.#spill.row(partitionOf(tile));
+            row.push(tile)
+                .push(role.index)
+                .push(lng + shift)
+                .push(lat)
+                .push(spanM)
+                .push(outline);
+            if (role.form !== 'point')
+                row.pushList(shift ? points.map((each, at) => (at % 2 ? each : each + shift)) : points);
             if (role.form === 'place') this.#tiles.add(tile);
+            pushNote(row, role, note);
         });
     }
 
@@ -63,31 +50,93 @@ export class FeatureWriter {
 
     /** Gives the tiles that have a place in them. */
     close() {
-        this.#spill.close();
+        this.#spill.flush();
         return this.#tiles;
     }
 }
 
-/** `[tile, features]` for those of a batch's tiles that are `wanted`. */
-export function readFeatures(folder, batch, wanted) {
-    const byTile = new Map();
-    for (const { numbers, texts } of readSpill(join(folder, 'features'), batch)) {
-        let at = 0;
-        for (const note of texts) {
-            const end = at + HEAD_NUMBERS + numbers[at + 6];
-            if (wanted.has(numbers[at])) {
-                addTo(byTile, numbers[at], {
-                    role: ROLES[numbers[at + 1]],
-                    lat: numbers[at + 2],
-                    lng: numbers[at + 3],
-                    spanM: numbers[at + 4],
-                    outline: numbers[at + 5] | 0,
-                    points: end > at + HEAD_NUMBERS ? numbers.subarray(at + HEAD_NUMBERS, end) : null,
-                    note,
-                });
-            }
-            at = end;
-        }
+class Feature {
+    #rows;
+    #noteAt;
+    #name;
+    #entity;
+
+    constructor(rows, row) {
+        const { numbers } = rows.seek(row + POINTS);
+        this.role = ROLES[numbers[row + ROLE] | 0];
+        this.lat = numbers[row + LAT];
+        this.lng = numbers[row + LNG];
+        this.spanM = numbers[row + SPAN];
+        this.outline = numbers[row + OUTLINE] | 0;
+        this.points = this.role.form === 'point' ? null : rows.nextList();
+        this.#rows = rows;
+        this.#noteAt = this.role.keeps && rows.skipList();
     }
-    return byTile;
+
+    get name() {
+        return (this.#name ??= this.role.keeps === 'name' ? nameIn(this.#rows.seek(this.#noteAt)) : '');
+    }
+
+    get entity() {
+        return (this.#entity ??= entityIn(this.#rows.seek(this.#noteAt)));
+    }
+
+    readTags() {
+        return tagsIn(this.#rows.seek(this.#noteAt));
+    }
+}
+
+/** The features of one layer of a tile. Most lie near no place, so each stays on the tape until it is asked for. */
+class Layer {
+    #rows;
+    #starts = [];
+    #features;
+
+    constructor(rows) {
+        this.#rows = rows;
+    }
+
+    get length() {
+        return this.#starts.length;
+    }
+
+    add(row) {
+        this.#starts.push(row);
+    }
+
+    at(index) {
+        this.#features ??= new Array(this.length).fill(null);
+        return (this.#features[index] ??= new Feature(this.#rows, this.#starts[index]));
+    }
+
+    boxAt(index) {
+        const row = this.#starts[index];
+        const rows = this.#rows.seek(row + POINTS);
+        if (ROLES[rows.numbers[row + ROLE] | 0].form === 'point') return boxIn(rows.numbers, row + LNG, row + LAT + 1);
+        return boxIn(rows.numbers, rows.skipList(), rows.position);
+    }
+}
+
+const LAYER_NAMES = [...new Set(ROLES.map(({ layer }) => layer))];
+
+/** `[tile, layers]` for each of some tiles in a batch, with the layers by name. */
+export function* readFeatures(folder, batch, tiles) {
+    const rows = readSpill(join(folder, 'features'), batch);
+    const newLayers = () => new Map(LAYER_NAMES.map((name) => [name, new Layer(rows)]));
+    const byTile = new Map(Array.from(tiles, (tile) => [tile, newLayers()]));
+    for (let row = 0; row < rows.length; row = rows.position) {
+        const role = ROLES[rows.numbers[row + ROLE] | 0];
+        byTile
+            .get(rows.numbers[row + TILE] | 0)
+            ?.get(role.layer)
+            .add(row);
+        rows.seek(row + POINTS);
+        if (role.form !== 'point') rows.skipList();
+        if (role.keeps) rows.skipList();
+    }
+    for (const [tile, layers] of byTile) {
+        // So that its features die young.
+        byTile.delete(tile);
+        yield [tile, layers];
+    }
 }

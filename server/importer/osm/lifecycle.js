@@ -14,6 +14,8 @@ export const FORMER_PLACES = [
     'shop=vacant',
 ];
 
+const hasPast = matcherFor(FORMER_PLACES);
+
 /** An empty unit, which does not say what it was. */
 export const isVacant = matcherFor(['shop=vacant', 'disused:shop=yes|vacant']);
 
@@ -27,8 +29,6 @@ export function formerTags(tags) {
     const left = isTaken ? {} : tags;
     return withTags(left, { name: left.name ?? tags.old_name, ...revived });
 }
-
-const hasPast = matcherFor(FORMER_PLACES);
 
 /** "disused:amenity=bank" on a restaurant only names the last tenant. */
 export function isRetired(tags) {

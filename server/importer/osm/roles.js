@@ -1,8 +1,7 @@
 // Everything that an import keeps from the map: places, and what tells something about the places near it.
 import { KIND_SELECTORS } from './kindSelectors.js';
 import { FORMER_PLACES } from './lifecycle.js';
-import { NAME_KEY } from './names.js';
-import { Table, opaqueTagsFrom, withoutClues } from './selectors.js';
+import { Table, withoutClues } from './selectors.js';
 
 const ROADS = 'trunk|primary|secondary|tertiary|unclassified|residential|living_street';
 const GROUNDS = [
@@ -103,16 +102,5 @@ export const ROLES = [
     ...roles(SIGNS_OF_LIFE, { layer: 'refreshments', form: 'point', reachM: NEIGHBOURHOOD_M }),
 ].map((role, index) => ({ index, keeps: null, reachM: 100, ...role }));
 
-const TABLE = new Table(ROLES.map((role) => [role, role.selectors]));
-
-/** An entity with none of these tags has no role. */
-export const ROLE_KEYS = TABLE.keys;
-
-/** Whether a role may turn on a key's 'value', or only on its 'presence'. */
-export const roleReadsOf = (key) => TABLE.reads.get(key) ?? (NAME_KEY.test(key) && 'presence');
-
-/** The roles of an entity, from its keys and values in turn. */
-export function rolesOf(tagList) {
-    const named = tagList.some((key, at) => at % 2 === 0 && tagList[at + 1] && NAME_KEY.test(key));
-    return TABLE.all(opaqueTagsFrom(tagList), { named });
-}
+/** Gives an entity's roles. Its only clue is whether the entity is `named`. */
+export const ROLE_TABLE = new Table(ROLES.map((role) => [role, role.selectors]));

@@ -1,6 +1,5 @@
 // A run is the stretch of an extract that a thread reads at one go. Its `spans` give, for each type of entity that it
 // may hold, the `[low, high]` of their ids. So any thread can tell which run to ask for a way or a node.
-import { lowerBound } from '../../places/lists.js';
 import { NODE, RELATION, WAY, groupsIn } from './Group.js';
 import { contentOf } from './extractFile.js';
 
@@ -84,12 +83,4 @@ export function directoryOf(runs, type) {
         highs: column(({ spans }) => spans[type][1]),
         highests: column(({ spans }) => (highest = Math.max(highest, spans[type][1]))),
     };
-}
-
-/** Files a request, which starts with an id, with each run in the directory that may hold that id. */
-export function request(spill, { indexes, lows, highs, highests }, row) {
-    const id = row[0];
-    for (let at = lowerBound(highests, id); at < lows.length && lows[at] <= id; at++) {
-        if (id <= highs[at]) spill.add(indexes[at], row);
-    }
 }

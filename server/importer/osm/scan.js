@@ -1,13 +1,14 @@
 // Reads the runs of an extract, wholes before their parts: relations request their ways, and ways their nodes.
 import { join } from 'node:path';
 import { addTo } from '../../addTo.js';
-import { SpillWriter, partitionOf, readSpill } from '../spill.js';
-import { FeatureWriter, noteFor } from './features.js';
+import { SpillWriter, partitionOf } from '../spill.js';
+import { FeatureWriter } from './features.js';
 import { NODE, RELATION, WAY } from './Group.js';
-import NodeRequests from './NodeRequests.js';
-import { eachGroup, request } from './runs.js';
+import { noteFor, pushNote } from './notes.js';
+import { RequestWriter, Requests } from './requests.js';
+import { eachGroup } from './runs.js';
 import { shapeOfPoint } from './shape.js';
-import { eachWithRole, tagAt } from './sieve.js';
+import { eachWithRole, valueAt } from './sieve.js';
 
 const [OUTLINE_RELATIONS, SITE_RELATION] = [['multipolygon', 'boundary'], 'site'];
 // Enough to tell where a lawn or a wood lies, and roughly how large it is.
@@ -29,88 +30,86 @@ function scan({ part, findsLatestEdit }, type, visit) {
 }
 
 export function scanRelations(job) {
-    const [relations, requests] = [
-        new SpillWriter(job.folder, 'relations'),
-        new SpillWriter(job.folder, 'wayRequests'),
-    ];
+    const relations = new SpillWriter(job.folder, 'relations');
+    const requests = new RequestWriter(join(job.folder, 'wayRequests'), job.directory);
     const editSeconds = scan(job, RELATION, (group, isLatest) =>
         eachWithRole(group, (at, roles, start) => {
-            const type = tagAt(group, start, 'type');
+            const type = group.block.string(valueAt(group, start, 'type'));
             const isOutline = OUTLINE_RELATIONS.includes(type);
             if (!(isOutline || type === SITE_RELATION) || !isLatest(at)) return;
-            const [id, wayIds] = [group.ids[at], new Set(group.partIdsAt(at))];
-            for (const wayId of wayIds) request(requests, job.directory, [wayId, id, Number(needsOutline(roles))]);
+            const [id, wayIds] = [group.ids[at], new Set(group.wayIdsAt(at))];
+            for (const wayId of wayIds) requests.add(wayId, id, Number(needsOutline(roles)));
             for (const role of roles) {
-                relations.add(
-                    partitionOf(id),
-                    [id, role.index, isOutline ? wayIds.size : 0],
-                    noteFor(role, group, at, start),
-                );
+                const row = relations.row(partitionOf(id));
+                row.push(id)
+                    .push(isOutline ? wayIds.size : 0)
+                    .push(role.index);
+                pushNote(row, role, noteFor(role, group, at, start));
             }
         }),
     );
-    relations.close();
-    requests.close();
+    relations.flush();
+    requests.flush();
     return { editSeconds };
-}
-
-function relationsByWayIn(folder, run) {
-    const relationsByWay = new Map();
-    for (const { numbers } of readSpill(join(folder, 'wayRequests'), { from: run.index })) {
-        for (let at = 0; at < numbers.length; at += 3) {
-            addTo(relationsByWay, numbers[at], { id: numbers[at + 1], isOutlined: numbers[at + 2] === 1 });
-        }
-    }
-    return relationsByWay;
 }
 
 /** Gives each node of a wanted way a number, under which its position will come back. */
 export function scanWays(job) {
     const { folder, part: run, directory } = job;
-    const relationsByWay = relationsByWayIn(folder, run);
-    const [ways, requests] = [new SpillWriter(folder, 'ways', `${run.index}`), new SpillWriter(folder, 'nodeRequests')];
+    const asked = new Requests(join(folder, 'wayRequests'), run);
+    const ways = new SpillWriter(folder, 'ways', `${run.index}`);
+    const requests = new RequestWriter(join(folder, 'nodeRequests'), directory);
     let pointCount = 0;
 
-    function requestNodes(ids, isOutlined) {
-        const [first, last] = [pointCount, ids.length - 1];
-        const step = isOutlined ? 1 : Math.ceil(ids.length / SKETCH_NODES);
-        for (let at = 0; at < last + step; at += step)
-            request(requests, directory, [ids[Math.min(at, last)], run.index, pointCount++]);
+    function requestNodes({ numbers: ids, length }, isOutlined) {
+        const first = pointCount;
+        const step = isOutlined ? 1 : Math.ceil(length / SKETCH_NODES);
+        for (let at = 0; at < length - 1 + step; at += step) {
+            requests.add(ids[Math.min(at, length - 1)], run.index, pointCount++);
+        }
         return first;
     }
 
     const editSeconds = scan(job, WAY, (group, isLatest) => {
         eachWithRole(group, (at, roles, start) => {
             if (!isLatest(at)) return;
-            const first = requestNodes(group.partIdsAt(at), needsOutline(roles));
-            for (const role of roles)
-                ways.add(0, [role.index, first, pointCount, 0, 0], noteFor(role, group, at, start));
+            const first = requestNodes(group.nodeIdsAt(at), needsOutline(roles));
+            for (const role of roles) {
+                const row = ways.row(0).push(first).push(pointCount).push(role.index);
+                pushNote(row, role, noteFor(role, group, at, start));
+            }
         });
-        group.ids.forEach((wayId, at) => {
-            const relations = relationsByWay.get(wayId);
-            if (!relations || !isLatest(at)) return;
-            const first = requestNodes(
-                group.partIdsAt(at),
-                relations.some(({ isOutlined }) => isOutlined),
-            );
-            for (const { id } of relations) ways.add(0, [MEMBER, first, pointCount, id, wayId], '');
-        });
+        const requestsByWay = new Map();
+        asked.eachAmong(group.ids, (at, request) => isLatest(at) && addTo(requestsByWay, at, request));
+        for (const [at, list] of requestsByWay) {
+            const isOutlined = list.some((request) => asked.detailOf(request));
+            const first = requestNodes(group.nodeIdsAt(at), isOutlined);
+            for (const request of list) {
+                ways.row(0).push(first).push(pointCount).push(MEMBER).push(asked.askerOf(request)).push(group.ids[at]);
+            }
+        }
     });
-    ways.close();
-    requests.close();
+    ways.flush();
+    requests.flush();
     return { editSeconds, pointCount };
 }
 
 export function scanNodes(job) {
-    const [features, requests] = [new FeatureWriter(job.folder), new NodeRequests(job.folder, job.part)];
+    const { folder, part: run } = job;
+    const asked = new Requests(join(folder, 'nodeRequests'), run);
+    const [features, positions] = [new FeatureWriter(folder), new SpillWriter(folder, 'positions')];
     const editSeconds = scan(job, NODE, (group, isLatest) => {
-        requests.answerFrom(group, isLatest);
+        asked.eachAmong(group.ids, (at, request) => {
+            if (!isLatest(at)) return;
+            const row = positions.row(asked.askerOf(request) | 0);
+            row.push(asked.detailOf(request)).push(group.lngAt(at)).push(group.latAt(at));
+        });
         eachWithRole(group, (at, roles, start) => {
             if (!isLatest(at)) return;
             const shape = shapeOfPoint(group.latAt(at), group.lngAt(at));
             for (const role of roles) features.addShape(role, shape, noteFor(role, group, at, start));
         });
     });
-    requests.close();
+    positions.flush();
     return { editSeconds, tiles: features.close() };
 }

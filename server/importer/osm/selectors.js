@@ -29,32 +29,27 @@ function tokenFor(key, value) {
     return value ? byValue.get(value) : token;
 }
 
-function tokensIn(list) {
-    const tokens = [];
-    for (let at = 0; at < list.length; at += 2) {
-        const known = vocabulary.get(list[at]);
-        const text = list[at + 1];
-        if (!known || !text) continue;
-        if (text.length > LONGEST_NO || !SAYS_NO.test(text)) tokens.push(known.token);
-        if (known.byValue.size === 0) continue;
-        for (const value of ONE_PLAIN_VALUE.test(text) ? [text] : valuesOf(text)) {
-            const token = known.byValue.get(value);
-            if (token !== undefined) tokens.push(token);
-        }
+/** Adds the tokens of one tag to a list. */
+export function addTokens(tokens, key, text) {
+    const known = vocabulary.get(key);
+    if (!known) return;
+    if (text.length > LONGEST_NO || !SAYS_NO.test(text)) tokens.push(known.token);
+    if (known.byValue.size === 0) return;
+    for (const value of ONE_PLAIN_VALUE.test(text) ? [text] : valuesOf(text)) {
+        const token = known.byValue.get(value);
+        if (token !== undefined) tokens.push(token);
     }
-    return tokens;
 }
 
 /** Tags that selectors can test, from their keys and values in turn. */
 export function tagsFrom(list) {
     const tags = Object.create(null);
-    tags[TOKENS] = tokensIn(list);
-    for (let at = 0; at < list.length; at += 2) if (list[at + 1]) tags[list[at]] = list[at + 1];
+    const tokens = (tags[TOKENS] = []);
+    for (let at = 1; at < list.length; at += 2) {
+        if (list[at]) addTokens(tokens, list[at - 1], (tags[list[at - 1]] = list[at]));
+    }
     return tags;
 }
-
-/** As `tagsFrom`, at a fraction of the cost, for tags that only selectors will read. */
-export const opaqueTagsFrom = (list) => ({ [TOKENS]: tokensIn(list) });
 
 /** The tags with some changed, or with `undefined` removed. */
 export function withTags(tags, changes) {
@@ -72,7 +67,9 @@ function readTerm(term) {
 }
 
 function hasAny(found, tokens) {
-    for (let at = 0; at < found.length; at++) if (tokens.includes(found[at])) return true;
+    for (let one = 0; one < tokens.length; one++) {
+        for (let at = 0; at < found.length; at++) if (found[at] === tokens[one]) return true;
+    }
     return false;
 }
 
@@ -88,6 +85,12 @@ function allHold(terms, found, clues) {
         if ((tokens ? hasAny(found, tokens) : isTold(clues[key], values)) === isNegated) return false;
     }
     return true;
+}
+
+function insertInOrder(numbers, number) {
+    let at = numbers.push(number) - 1;
+    for (; at > 0 && numbers[at - 1] > number; at--) numbers[at] = numbers[at - 1];
+    numbers[at] = number;
 }
 
 const termsOf = (selector) => selector.split(' ').map(readTerm);
@@ -111,44 +114,57 @@ export class Table {
     reads = new Map();
     #byToken = [];
     #byClue = [];
+    #answers;
 
     constructor(rows) {
-        rows.forEach(([answer, selectors], order) => {
+        this.#answers = rows.map(([answer]) => answer);
+        rows.forEach(([, selectors], row) => {
             for (const terms of selectors.map(termsOf)) {
                 for (const { key, values } of terms.filter(({ tokens }) => tokens)) {
                     this.reads.set(key, values ? 'value' : (this.reads.get(key) ?? 'presence'));
                 }
                 const [{ key, tokens }] = terms;
                 if (tokens) this.keys.add(key);
-                else this.#byClue.push({ answer, order, terms });
-                for (const token of tokens ?? [])
-                    (this.#byToken[token] ??= []).push({ answer, order, terms: terms.slice(1) });
+                else this.#byClue.push({ row, terms });
+                for (const token of tokens ?? []) (this.#byToken[token] ??= []).push({ row, terms: terms.slice(1) });
             }
         });
+        this.#byToken = Array.from(this.#byToken, (entries) => entries ?? NONE);
     }
 
-    /** The entries that match, one for each row, in order. Past `most` of them, later rows are not tried. */
-    #matches(tags, clues, most) {
-        const found = tags[TOKENS];
-        const matches = [];
-        for (let at = 0; at <= found.length; at++) {
-            for (const entry of (at < found.length ? this.#byToken[found[at]] : this.#byClue) ?? NONE) {
-                let place = 0;
-                while (place < matches.length && matches[place].order < entry.order) place++;
-                const isNew = place < most && (place === matches.length || matches[place].order !== entry.order);
-                if (isNew && allHold(entry.terms, found, clues)) matches.splice(place, 0, entry);
-            }
-        }
-        return matches;
+    /** The entries to try for each of the tokens `found`, and after those the ones that start with a clue. */
+    #entriesAt(found, at) {
+        return at === found.length ? this.#byClue : found[at] < this.#byToken.length ? this.#byToken[found[at]] : NONE;
     }
 
     /** The answer of the first row that matches. */
     first(tags, clues) {
-        return this.#matches(tags, clues, 1).at(0)?.answer;
+        const found = tags[TOKENS];
+        let first = this.#answers.length;
+        for (let at = 0; at <= found.length; at++) {
+            const entries = this.#entriesAt(found, at);
+            for (let next = 0; next < entries.length && entries[next].row < first; next++) {
+                if (allHold(entries[next].terms, found, clues)) first = entries[next].row;
+            }
+        }
+        return this.#answers.at(first);
     }
 
     /** The answer of every row that matches, in order. */
     all(tags, clues) {
-        return this.#matches(tags, clues, Infinity).map(({ answer }) => answer);
+        return this.allFor(tags[TOKENS], clues);
+    }
+
+    /** As `all`, from the tags' tokens alone. */
+    allFor(found, clues) {
+        const rows = [];
+        for (let at = 0; at <= found.length; at++) {
+            const entries = this.#entriesAt(found, at);
+            for (let next = 0; next < entries.length; next++) {
+                const { row, terms } = entries[next];
+                if (allHold(terms, found, clues) && !rows.includes(row)) insertInOrder(rows, row);
+            }
+        }
+        return rows.map((row) => this.#answers[row]);
     }
 }

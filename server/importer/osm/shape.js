@@ -11,9 +11,10 @@ const unwrap = (lng, near) => lng - 360 * Math.round((lng - near) / 360);
 
 export const pointAt = (points, at) => ({ lat: points[at + 1], lng: points[at] });
 
-export function boxOf({ points }) {
+/** The box around those of some points that lie from `start` up to `end`. */
+export function boxIn(points, start, end) {
     const box = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-    for (let at = 0; at < points.length; at += 2) {
+    for (let at = start; at < end; at += 2) {
         if (points[at] < box.west) box.west = points[at];
         if (points[at] > box.east) box.east = points[at];
         if (points[at + 1] < box.south) box.south = points[at + 1];
@@ -21,6 +22,8 @@ export function boxOf({ points }) {
     }
     return box;
 }
+
+export const boxOf = ({ points }) => boxIn(points, 0, points.length);
 
 function nodesFoundOf(line) {
     let count = 0;

@@ -1,88 +1,78 @@
-// Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag
-// that a role reads, so the tags of only the first of each pattern are decoded and judged.
-import { ROLE_KEYS, roleReadsOf, rolesOf } from './roles.js';
-import { LONGEST_NO } from './selectors.js';
+// Finds the entities of a group that have a role. A block holds thousands of trees or streets with the same few tags,
+// so each tag is decoded once, and only if a role reads it.
+import { NAME_KEY } from './names.js';
+import { ROLE_TABLE } from './roles.js';
+import { LONGEST_NO, addTokens } from './selectors.js';
 
 // OpenStreetMap allows 255 characters. Only a hand-made file has more.
 const MAX_VALUE_LENGTH = 300;
 // A block's first string is never a tag's, so its index can stand for a value that no role reads.
 const ANY_VALUE = 0;
-const [UNREAD, READ_FOR_PRESENCE, READ_FOR_VALUE, STARTS_A_ROLE] = [1, 2, 3, 4];
+// What a key is to the roles, as bits.
+const [IS_KNOWN, IS_NAME, IS_READ, IS_READ_FOR_VALUE, STARTS_A_ROLE] = [1, 2, 4, 8, 16];
+const [NAMED, NAMELESS] = [{ named: true }, { named: false }];
 
 function readingOf(key) {
-    if (ROLE_KEYS.has(key)) return STARTS_A_ROLE;
-    return { value: READ_FOR_VALUE, presence: READ_FOR_PRESENCE }[roleReadsOf(key)] ?? UNREAD;
+    const reading = { presence: IS_READ, value: IS_READ | IS_READ_FOR_VALUE }[ROLE_TABLE.reads.get(key)];
+    return IS_KNOWN | reading | (NAME_KEY.test(key) && IS_NAME) | (ROLE_TABLE.keys.has(key) && STARTS_A_ROLE);
 }
 
-/** An entity's keys and values in turn, from where they `start` in its group. */
-export function tagListAt({ block, pairs }, start) {
-    const list = [];
-    for (let at = start; pairs[at] > 0; at += 2) {
-        const value = block.string(pairs[at + 1]);
-        if (value.length <= MAX_VALUE_LENGTH) list.push(block.string(pairs[at]), value);
+/** A tag counts unless its value is empty or overlong. */
+export function isSound(block, value) {
+    const size = block.stringSize(value);
+    return size > 0 && (size <= MAX_VALUE_LENGTH || block.string(value).length <= MAX_VALUE_LENGTH);
+}
+
+/** The block's index for the value of one of an entity's tags, which `start` there in its group's pairs. Else 0. */
+export function valueAt({ block, pairs }, start, key) {
+    for (let at = start; pairs[at] > 0; at += 2) if (block.string(pairs[at]) === key) return pairs[at + 1];
+    return 0;
+}
+
+class Sieve {
+    #tokensByTag = new Map();
+
+    constructor({ block, pairs }) {
+        this.block = block;
+        this.pairs = pairs;
+        this.readings = new Uint8Array(block.strings.length);
     }
-    return list;
-}
 
-export function tagAt({ block, pairs }, start, key) {
-    for (let at = start; pairs[at] > 0; at += 2) {
-        if (block.string(pairs[at]) === key) return block.string(pairs[at + 1]).slice(0, MAX_VALUE_LENGTH);
+    #tokensOf(key, value) {
+        const { block, readings } = this;
+        const isAny =
+            !(readings[key] & IS_READ_FOR_VALUE) && block.stringSize(value) > LONGEST_NO && isSound(block, value);
+        const tag = key * readings.length + (isAny ? ANY_VALUE : value);
+        let tokens = this.#tokensByTag.get(tag);
+        if (tokens) return tokens;
+        this.#tokensByTag.set(tag, (tokens = []));
+        if (isSound(block, value)) addTokens(tokens, block.string(key), isAny ? 'yes' : block.string(value));
+        return tokens;
     }
-    return undefined;
-}
 
-/** The entities whose tags so far are alike to every role. */
-class Pattern {
-    #narrower = null;
-    roles = null;
-
-    with(tag) {
-        const narrower = (this.#narrower ??= new Map());
-        return narrower.get(tag) ?? narrower.set(tag, new Pattern()).get(tag);
+    rolesAt(start) {
+        const { block, pairs, readings } = this;
+        const tokens = [];
+        let isNamed = false;
+        for (let at = start; pairs[at] > 0; at += 2) {
+            const reading = readings[pairs[at]];
+            if (reading & IS_NAME) isNamed ||= isSound(block, pairs[at + 1]);
+            if (reading & IS_READ) for (const token of this.#tokensOf(pairs[at], pairs[at + 1])) tokens.push(token);
+        }
+        return ROLE_TABLE.allFor(tokens, isNamed ? NAMED : NAMELESS);
     }
-}
-
-function valueRead(block, reading, value) {
-    const size = reading === READ_FOR_PRESENCE ? block.stringBytes(value) : 0;
-    return size > LONGEST_NO && size <= MAX_VALUE_LENGTH ? ANY_VALUE : value;
-}
-
-function judge({ block, pairs }, readings, start) {
-    const list = [];
-    for (let at = start; pairs[at] > 0; at += 2) {
-        if (readings[pairs[at]] === UNREAD) continue;
-        const value = valueRead(block, readings[pairs[at]], pairs[at + 1]);
-        const text = value === pairs[at + 1] ? block.string(value) : 'yes';
-        if (text.length <= MAX_VALUE_LENGTH) list.push(block.string(pairs[at]), text);
-    }
-    return rolesOf(list);
-}
-
-function rolesAt(group, readings, anyPattern, start) {
-    const { block, pairs } = group;
-    let pattern = anyPattern;
-    for (let at = start; pairs[at] > 0; at += 2) {
-        const key = pairs[at] | 0;
-        if (readings[key] === UNREAD) continue;
-        pattern = pattern.with(key * readings.length + valueRead(block, readings[key], pairs[at + 1] | 0));
-    }
-    return (pattern.roles ??= judge(group, readings, start));
 }
 
 /** Calls `visit(at, roles, start)` for each entity with a role. */
 export function eachWithRole(group, visit) {
-    const { block, pairs } = group;
-    const readings = new Uint8Array(block.strings.length);
-    const anyPattern = new Pattern();
-    for (let at = 0, next = 0; next < pairs.length; at++, next++) {
+    const sieve = new Sieve(group);
+    const { block, pairs, readings } = sieve;
+    for (let at = 0, next = 0; next < group.pairsEnd; at++, next++) {
         const start = next;
-        let mayHaveRole = false;
-        for (; pairs[next] > 0; next += 2) {
-            const key = pairs[next] | 0;
-            if ((readings[key] ||= readingOf(block.string(key))) === STARTS_A_ROLE) mayHaveRole = true;
-        }
-        if (!mayHaveRole) continue;
-        const roles = rolesAt(group, readings, anyPattern, start);
+        let reading = 0;
+        for (; pairs[next] > 0; next += 2) reading |= readings[pairs[next]] ||= readingOf(block.string(pairs[next]));
+        if (!(reading & STARTS_A_ROLE)) continue;
+        const roles = sieve.rolesAt(start);
         if (roles.length > 0) visit(at, roles, start);
     }
 }
