@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ORIGINS } from '../../constants/origins.js';
 import { isHidden } from '../../rules/hiding.js';
-import { subjectOf } from '../../rules/teasers/leads.js';
+import { entryOf } from '../../rules/kinds.js';
 import { space } from '../../styles/spacing.js';
 import { distanceTo } from '../../utils/distanceWords.js';
 import { fullName } from '../../utils/format.js';
@@ -23,7 +23,7 @@ export default function OtherPlaces({ view, onOpen }) {
         return [
             isHidden(place, view.hiddenIds) && 'Hidden',
             defeat?.round > 1 && placing,
-            place.types.length > 0 && subjectOf(place).label,
+            place.types.length > 0 && entryOf(place).label,
             showsDistances && distanceTo(entrant, view),
         ];
     }
