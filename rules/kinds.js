@@ -36,6 +36,8 @@ const ANY_KIND = {
     priceLevel: null,
     /** [opens, closes] by the local clock, where 26 is 02:00. Null when it has no door to shut. */
     usualHours: null,
+    /** [from, until] for the hours in between in which many like it shut. */
+    lull: null,
     /** The weekdays on which many like it stay shut, where Sunday is 0. */
     daysOff: [],
     /** The least time that makes a visit worth it, in minutes. */
@@ -105,8 +107,8 @@ export const CUISINES = catalogue({ ...cuisines, ...dishes }, (cuisine, id) => {
 });
 
 /**
- * What a museum, sight, shop or bar is given over to. It has a kind's `label`, `emoji`, `leads` and `resembles`, and
- * `isFlavour` when it makes the same sort of outing as its kind.
+ * What a museum, sight, shop or bar is given over to. It has a kind's `label`, `emoji`, `leads`, `worth` and
+ * `resembles`, and `isFlavour` when it makes the same sort of outing as its kind.
  */
 export const SUBJECTS = catalogue({ ...exhibits, ...subjects }, (subject) => ({ nouns: [], ...subject }));
 

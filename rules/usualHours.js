@@ -28,7 +28,8 @@ export function usualStateOf(place, { hour, weekday }) {
     const day = hour < opens ? (weekday + 6) % 7 : weekday;
     const sureUntil = Math.min(closes - FRINGE_HOURS, day === SUNDAY ? SUNDAY_NIGHT_HOUR : Infinity);
     const isInside = now >= Math.min(opens + FRINGE_HOURS, sureFrom) && now <= sureUntil;
-    return isInside && !kind.daysOff.includes(day) ? 'core' : 'fringe';
+    const isInLull = now >= kind.lull?.[0] && now < kind.lull[1];
+    return isInside && !isInLull && !kind.daysOff.includes(day) ? 'core' : 'fringe';
 }
 
 export const isUsuallyShut = (place, moment) => usualStateOf(place, moment) === 'shut';

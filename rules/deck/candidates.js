@@ -6,7 +6,7 @@ import { isUnlit } from '../light.js';
 import { recall } from '../memory.js';
 import { momentAt } from '../moment.js';
 import { hasAll, reachOf } from '../mustHaves.js';
-import { nearness, timeEnough } from '../suitability/journey.js';
+import { nearness, timeWellSpent } from '../suitability/journey.js';
 import { meritOf } from '../suitability/merit.js';
 import { isLastResort, timeliness } from '../suitability/timeliness.js';
 import { isUsuallyShut } from '../usualHours.js';
@@ -33,7 +33,7 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         const appeal =
             meritOf(place, category, year) *
             timeliness(place, category, moment, status === 'open') *
-            timeEnough(place, distanceM, minutesLeft);
+            timeWellSpent(place, distanceM, minutesLeft);
         return appeal > 0
             ? {
                   place,

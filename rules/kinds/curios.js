@@ -60,6 +60,7 @@ export default {
         setting: 'outdoor',
         usualHours: [10, 17],
         worth: 1.5,
+        visitMinutes: 45,
     },
     folly: {
         label: 'Folly',

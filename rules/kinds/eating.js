@@ -8,6 +8,7 @@ export default {
         usualHours: [10, 20],
         suits: ['lunch', 'afternoon'],
         worth: 1.5,
+        visitMinutes: 45,
     },
     game_cafe: {
         label: 'Board game café',
@@ -18,6 +19,7 @@ export default {
         setting: 'indoor',
         usualHours: [11, 23],
         worth: 1.5,
+        visitMinutes: 45,
     },
     food_hall: {
         label: 'Food hall',
@@ -29,6 +31,7 @@ export default {
         usualHours: [9, 22],
         suits: ['lunch', 'afternoon', 'evening'],
         worth: 1.2,
+        visitMinutes: 30,
     },
     food_truck: {
         label: 'Food truck',
@@ -160,6 +163,7 @@ export default {
         knownBy: 'cuisine',
         visitMinutes: 70,
         ifUnexplained: 0.15,
+        lull: [14.5, 18],
     },
     bakery: {
         label: 'Bakery',

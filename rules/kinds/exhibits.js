@@ -24,7 +24,7 @@ export default {
     science: {
         label: 'Science museum',
         emoji: ['🔬', '🧪'],
-        leads: ['Science museum', 'Science exhibits', 'How things work'],
+        leads: ['Science museum', 'Science exhibits', 'Tech exhibits', 'How things work'],
     },
     nature: {
         label: 'Natural history museum',
@@ -46,22 +46,26 @@ export default {
         emoji: ['🎖️'],
         leads: ['Military history', 'Wartime exhibits', 'Armed forces'],
     },
-    music: { label: 'Music museum', emoji: ['🎼', '🎻'], leads: ['Music museum', 'Music history', 'Sound exhibits'] },
+    music: {
+        label: 'Music museum',
+        emoji: ['🎼', '🎻'],
+        leads: ['Music museum', 'Music history', 'Tuneful exhibits', 'Sound history'],
+    },
     film: { label: 'Film museum', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Cinema history', 'Movie exhibits'] },
     photography: {
         label: 'Photography museum',
         emoji: ['📷'],
-        leads: ['Photography', 'Photo exhibits', 'Camera work'],
+        leads: ['Photo museum', 'Photo exhibits', 'Camera exhibits', 'Lens work'],
     },
     design: {
         label: 'Design museum',
         emoji: ['📐', '🪑'],
-        leads: ['Design museum', 'Design exhibits', 'Form and style'],
+        leads: ['Design museum', 'Design exhibits', 'Style exhibits', 'Form and style'],
     },
     money: {
         label: 'Money museum',
         emoji: ['💰', '💵'],
-        leads: ['Money museum', 'Coins and notes', 'Financial history'],
+        leads: ['Money museum', 'Money exhibits', 'Financial history'],
     },
     person: {
         label: 'Biographical museum',
@@ -83,6 +87,7 @@ export default {
         label: "Children's museum",
         emoji: ['🧸'],
         leads: ["Children's museum", "Kids' exhibits", 'Family discovery'],
+        worth: 0.15,
     },
     medicine: {
         label: 'Medical museum',

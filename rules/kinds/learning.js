@@ -8,6 +8,7 @@ export default {
         usualHours: [9, 19],
         worth: 2,
         isRomantic: true,
+        visitMinutes: 45,
     },
     observatory: {
         label: 'Observatory',
@@ -16,6 +17,7 @@ export default {
         categories: ['big_brain'],
         setting: 'indoor',
         usualHours: [10, 22],
+        visitMinutes: 45,
     },
     aquarium: {
         label: 'Aquarium',
@@ -35,6 +37,7 @@ export default {
         categories: ['touch_grass', 'get_weird'],
         setting: 'outdoor',
         usualHours: [9, 17],
+        visitMinutes: 30,
     },
     zoo: {
         label: 'Zoo',
@@ -55,6 +58,7 @@ export default {
         setting: 'outdoor',
         usualHours: [9, 18],
         worth: 1.2,
+        visitMinutes: 45,
     },
     odd_museum: {
         label: 'Offbeat museum',
@@ -127,6 +131,7 @@ export default {
         usualHours: [10, 19],
         worth: 0.6,
         daysOff: [1],
+        ifUnexplained: 0.5,
     },
     arts_centre: {
         label: 'Arts centre',

@@ -2,7 +2,7 @@ export default {
     escape_room: {
         label: 'Escape room',
         emoji: ['🗝️', '🧩'],
-        leads: ['Escape room', 'Puzzle room', 'Locked-in game', 'Puzzle challenge'],
+        leads: ['Escape room', 'Puzzle room', 'Locked-room game', 'Puzzle challenge'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
@@ -16,6 +16,7 @@ export default {
         setting: 'indoor',
         usualHours: [11, 23],
         worth: 2,
+        visitMinutes: 45,
     },
     mini_golf: {
         label: 'Mini golf',
@@ -25,6 +26,7 @@ export default {
         setting: 'outdoor',
         usualHours: [10, 22],
         worth: 2,
+        visitMinutes: 45,
     },
     ice_rink: {
         label: 'Ice rink',
@@ -34,6 +36,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 22],
         isRomantic: true,
+        visitMinutes: 45,
     },
     baths: {
         label: 'Baths',
@@ -44,6 +47,7 @@ export default {
         usualHours: [9, 21],
         worth: 1.5,
         isRomantic: true,
+        visitMinutes: 90,
     },
     maze: {
         label: 'Maze',
@@ -82,6 +86,7 @@ export default {
         usualHours: [9, 22],
         worth: 2,
         isRomantic: true,
+        visitMinutes: 45,
     },
     theme_park: {
         label: 'Theme park',
@@ -103,6 +108,7 @@ export default {
         setting: 'outdoor',
         usualHours: [9, 17],
         worth: 1.5,
+        visitMinutes: 30,
     },
     market: {
         label: 'Market',
@@ -115,6 +121,7 @@ export default {
         worth: 0.6,
         isAlsoSight: true,
         daysOff: [0],
+        visitMinutes: 30,
     },
     occult_shop: {
         label: 'Occult shop',
@@ -137,6 +144,7 @@ export default {
         worth: 0.25,
         isShop: true,
         daysOff: [0],
+        ifUnexplained: 0.4,
     },
     record_shop: {
         label: 'Record shop',
@@ -211,6 +219,7 @@ export default {
         setting: 'outdoor',
         worth: 1.5,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     windmill: {
         label: 'Windmill',

@@ -11,6 +11,7 @@ export default {
         worth: 1.4,
         afterDark: 'shines',
         isRomantic: true,
+        ifUnexplained: 0.6,
     },
     botanical_garden: {
         label: 'Botanical garden',
@@ -52,6 +53,7 @@ export default {
         knownBy: 'contents',
         isRomantic: true,
         ifUnexplained: 0.6,
+        visitMinutes: 30,
     },
     park: {
         label: 'Park',
@@ -66,6 +68,7 @@ export default {
         knownBy: 'contents',
         implies: ['in_park', 'by_park'],
         ifUnexplained: 0.6,
+        visitMinutes: 30,
     },
     nature_reserve: {
         label: 'Nature reserve',
@@ -77,6 +80,7 @@ export default {
         worth: 1.3,
         isSprawling: true,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     beach: {
         label: 'Beach',
@@ -90,6 +94,7 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         implies: ['beside:sea', 'beside:lake'],
+        visitMinutes: 30,
     },
     waterfall: {
         label: 'Waterfall',
@@ -100,6 +105,7 @@ export default {
         priceLevel: 0,
         worth: 1.6,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     hot_spring: {
         label: 'Hot spring',
@@ -109,6 +115,7 @@ export default {
         setting: 'outdoor',
         worth: 1.5,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     swimming_spot: {
         label: 'Swimming spot',
@@ -119,6 +126,7 @@ export default {
         usualHours: [7, 20],
         worth: 0.7,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     lake: {
         label: 'Lake',
@@ -132,6 +140,7 @@ export default {
         worth: 1.2,
         isSprawling: true,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     forest: {
         label: 'Woods',
@@ -144,6 +153,7 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         resembles: 'nature_reserve',
+        visitMinutes: 30,
     },
     hill: {
         label: 'Hill',
@@ -156,6 +166,7 @@ export default {
         afterDark: 'unlit',
         worth: 0.5,
         resembles: 'viewpoint',
+        visitMinutes: 30,
     },
     trail: {
         label: 'Trail',
@@ -166,6 +177,7 @@ export default {
         priceLevel: 0,
         isSprawling: true,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
     promenade: {
         label: 'Promenade',
@@ -200,9 +212,10 @@ export default {
         setting: 'outdoor',
         priceLevel: 0,
         worth: 0.8,
-        afterDark: 'shines',
+        afterDark: 'unlit',
         isRomantic: true,
         resembles: 'promenade',
+        ifUnexplained: 0.4,
     },
     lighthouse: {
         label: 'Lighthouse',
@@ -222,5 +235,6 @@ export default {
         isSolemn: true,
         isSprawling: true,
         afterDark: 'unlit',
+        visitMinutes: 30,
     },
 };

@@ -7,6 +7,7 @@ export default {
         setting: 'indoor',
         usualHours: [12, 22],
         worth: 2,
+        visitMinutes: 45,
     },
     laser_tag: {
         label: 'Laser tag',
@@ -16,6 +17,7 @@ export default {
         setting: 'indoor',
         usualHours: [11, 21],
         worth: 1.2,
+        visitMinutes: 45,
     },
     virtual_reality: {
         label: 'Virtual reality arcade',
@@ -25,6 +27,7 @@ export default {
         setting: 'indoor',
         usualHours: [11, 22],
         worth: 1.5,
+        visitMinutes: 45,
     },
     go_karts: {
         label: 'Go-kart track',
@@ -34,6 +37,7 @@ export default {
         setting: 'outdoor',
         usualHours: [10, 20],
         worth: 1.5,
+        visitMinutes: 45,
     },
     trampolines: {
         label: 'Trampoline park',
@@ -43,6 +47,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 20],
         worth: 1.2,
+        visitMinutes: 45,
     },
     climbing_wall: {
         label: 'Climbing wall',
@@ -52,6 +57,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 22],
         worth: 0.7,
+        visitMinutes: 45,
     },
     pool_hall: {
         label: 'Pool hall',
@@ -60,6 +66,7 @@ export default {
         categories: ['night_moves'],
         setting: 'indoor',
         usualHours: [14, 25],
+        visitMinutes: 45,
     },
     comic_shop: {
         label: 'Comic shop',

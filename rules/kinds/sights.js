@@ -10,6 +10,7 @@ export default {
         isRomantic: true,
         resembles: 'viewpoint',
         usualHours: [9, 20],
+        visitMinutes: 30,
     },
     bridge: {
         label: 'Bridge',

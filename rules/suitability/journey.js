@@ -2,6 +2,7 @@
 import { kindOf } from '../kinds.js';
 
 const RUSHED = 0.02;
+const LONGER_THAN_THE_VISIT = 0.15;
 // As the crow flies. Anyone would ride rather than walk for longer.
 const WALKED_M_A_MINUTE = 60;
 const LONGEST_JOURNEY_MINUTES = 30;
@@ -18,8 +19,9 @@ export function nearness(distanceM, category) {
     return 1 / (1 + walk * walk * walk * walk * walk) + WOULD_RIDE / (1 + ride * ride);
 }
 
-/** Whether it stays open long enough for the journey and a visit. Only the phone knows enough to judge this. */
-export function timeEnough(place, distanceM, minutesLeft) {
+/** Whether the visit repays the journey, and it stays open for both. Only the phone knows enough to judge this. */
+export function timeWellSpent(place, distanceM, minutesLeft) {
     const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
-    return minutesLeft < journey + kindOf(place).visitMinutes ? RUSHED : 1;
+    const { visitMinutes } = kindOf(place);
+    return (minutesLeft < journey + visitMinutes ? RUSHED : 1) * (journey > visitMinutes ? LONGER_THAN_THE_VISIT : 1);
 }

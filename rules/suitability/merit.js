@@ -1,5 +1,5 @@
 // What is true of a place at any hour: whether it is worth setting off for, and likely to be still there.
-import { cuisinesOf, kindOf, specialitiesOf } from '../kinds.js';
+import { cuisinesOf, entryOf, kindOf, specialitiesOf } from '../kinds.js';
 import { TRAIT_FACTS } from '../traits.js';
 
 const AWAY_FROM_HOME = 0.6;
@@ -63,7 +63,7 @@ function substanceOf({ types, knownFor, areaM2 }) {
 function worthOf(place, category) {
     const kind = kindOf(place);
     return (
-        kind.worth *
+        (entryOf(place).worth ?? kind.worth) *
         (isExplained(place) ? 1 : kind.ifUnexplained) *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *

@@ -4,19 +4,20 @@ import { isUnlit, lightOf } from '../light.js';
 import { isUsuallyShut, usualStateOf } from '../usualHours.js';
 import { isExplained } from './merit.js';
 
-const ALSO_SUITS = { morning: ['breakfast', 'cuisine:breakfast', 'opens_early'], late: ['open_late'] };
+const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.006;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
-const IN_THE_DARK = { unlit: 0.004, lit: 0.7, shines: 3 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.5, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
 
 function suits(place, category, part) {
     const kind = kindOf(place);
-    if (ALSO_SUITS[part]?.some((trait) => place.types.includes(trait))) return true;
+    if (part === 'morning' && MAKES_BREAKFAST.some((trait) => place.types.includes(trait))) return true;
     // By then few want the open air, and a pub's kitchen has shut though its door has not.
-    if (part === 'late' && (kind.afterDark || (category === 'feed_me' && kind.categories[0] !== category)))
-        return false;
+    const isKitchenShut =
+        category === 'feed_me' && kind.categories[0] !== category && !place.types.includes('open_late');
+    if (part === 'late' && (kind.afterDark || isKitchenShut)) return false;
     const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
     const byKind = kind.suits.includes(part);
     // Bagels make a breakfast of any counter, but no dish makes a dinner of a café.
@@ -49,7 +50,7 @@ export function isLastResort(place, category, moment, isKnownOpen) {
     return isUnlit(place, moment) || (moment.hour < SIGHTS_OPEN_HOUR && isMinorSight(place));
 }
 
-const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...Object.values(ALSO_SUITS).flat()];
+const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', 'open_late', ...MAKES_BREAKFAST];
 
 /** Places with one key are alike to all of the above and to `varietyOf`, so a server judges them once. */
 export function profileKey(place) {

@@ -32,5 +32,5 @@ export function closingFacts(place, nowMs) {
     const matters = closes >= LATE && now >= EVENING;
     const [hooks, quips] = ['open', verb].map((doing) => ends.map((end) => `${doing} ${end}`));
     const modifiers = matters && closes > MIDNIGHT ? [closes >= DAWN ? 'All-night' : 'Late-night'] : [];
-    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips, modifiers, emoji: '🌙' })];
+    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips, modifiers })];
 }

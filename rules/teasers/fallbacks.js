@@ -72,7 +72,7 @@ export const CATEGORY_HOOKS = {
         'bring your favourite person',
         'phones face down',
         'an excuse to dress up',
-        'a future "remember when"',
+        'make a memory',
         'go hand in hand',
         'just you two',
         'linger a while',

@@ -28,13 +28,14 @@ function isSaid({ id, cuisine, label, modifiers, leads }, angle, kind) {
 }
 
 /** The facts that a card can state beside its lead, each with the `texts` that fit. */
-function statable({ place, facts, isSolemn }, angle, fits) {
+function statable({ place, facts, isSolemn }, angle, fits, leadsElsewhere) {
     // A park's size or age is not its fountain's.
     const holds = ({ id, item }) => !angle.isPart || item || TRUE_OF_EVERY_PART.includes(id);
     const unsaid = facts.filter((fact) => !isSaid(fact, angle, kindOf(place)) && holds(fact));
+    const pairable = unsaid.filter((fact) => !leadsElsewhere(fact));
     return unsaid
         .map((fact) => {
-            const texts = [...pairedHooks(fact, unsaid), ...(isSolemn ? [] : fact.quips), ...fact.hooks];
+            const texts = [...pairedHooks(fact, pairable), ...(isSolemn ? [] : fact.quips), ...fact.hooks];
             return { ...fact, texts: texts.filter(fits) };
         })
         .filter(({ texts }) => texts.length > 0);
@@ -42,17 +43,17 @@ function statable({ place, facts, isSolemn }, angle, fits) {
 
 /** A `{ hook, fact }` for each draft and its angle. Places with the fewest facts choose first. */
 export function chooseHooks(drafts, angles, random) {
+    const leadsElsewhere = ({ id }) => angles.some(({ fact }) => fact?.id === id);
     const options = drafts.map((draft, at) => {
         function fits(hook) {
             const teaser = teaserOf(angles[at].lead, hook);
             return teaser.split(' ').length <= MAX_WORDS && teaser.length <= TEASER_MAX && draft.hidesName(hook);
         }
-        return { at, fits, facts: statable(draft, angles[at], fits) };
+        return { at, fits, facts: statable(draft, angles[at], fits, leadsElsewhere) };
     });
 
     const chosen = [];
     const usesOf = ({ id }) => chosen.filter(({ fact }) => fact?.id === id).length;
-    const leadsElsewhere = ({ id }) => angles.some(({ fact }) => fact?.id === id);
     const interestOf = (fact) => fact.interest * ECHO ** usesOf(fact) * (leadsElsewhere(fact) ? LEADS_ELSEWHERE : 1);
     for (const { at, fits, facts } of options.sort((a, b) => a.facts.length - b.facts.length)) {
         const { lead } = angles[at];

@@ -145,6 +145,6 @@ export default {
         interest: 2,
         hooks: ['also to take away', 'available to go', 'does takeaway'],
     },
-    wifi: { label: 'Wi-Fi', interest: 1, hooks: ['with Wi-Fi', 'with internet on tap'] },
+    wifi: { label: 'Wi-Fi', interest: 1, hooks: ['with Wi-Fi', 'with wireless internet'] },
     step_free: { label: 'Step-free', interest: 1, hooks: ['with step-free access', 'wheelchair-friendly'] },
 };

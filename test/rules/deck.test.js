@@ -82,7 +82,7 @@ test('a deck holds at most two of one kind and cuisine while the pool has others
 test('a deck seldom holds two of one family, or two that read alike, while others lie as near', () => {
     const night = { category: 'night_moves', nowMs: hoursAfterNoon(9) };
     const ofKinds = (prefix, kinds) => kinds.split(' ').map((kind) => barePlace(prefix + kind, { types: [kind] }));
-    const others = ofKinds('other', 'wine_bar cocktail_bar karaoke jazz_club bowling_alley tiki_bar rooftop_bar');
+    const others = ofKinds('other', 'wine_bar cocktail_bar karaoke jazz_club bowling_alley pool_hall rooftop_bar');
     const beers = ofKinds('beer', 'pub bar gastropub brewery');
     assert.ok(shareOf('beer', decksOf([...beers, ...others], night)) < 1.2 / 8);
 

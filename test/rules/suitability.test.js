@@ -94,6 +94,14 @@ test('a large park with much in it beats a bare patch', () => {
     assert.ok(shareOf('large', decksOf(places, at(14, 'touch_grass'))) > 0.8);
 });
 
+test('of places that all need a ride, those with a longer visit take most of the cards', () => {
+    const far = (prefix, kind) => many(8, prefix, { types: [kind], metres: 2800, knownFor: { lead: prefix } });
+    assert.ok(
+        shareOf('long', decksOf([...far('long', 'forest'), ...far('short', 'picnic_spot')], at(14, 'touch_grass'))) >
+            0.6,
+    );
+});
+
 test('a pizza café makes no breakfast, and a pub no late meal', () => {
     const open = (places) => places.map((place) => ({ ...place, ...openUntil(24) }));
     const cafes = open([...ofKinds('pizza', 'cafe', 'cuisine:pizza'), ...ofKinds('light', 'cafe bakery')]);

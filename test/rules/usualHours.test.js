@@ -25,6 +25,7 @@ test('the ends of the usual hours, a usual day off and a Sunday night are doubtf
         ['bar', SUNDAY, 23, 'fringe'],
         ['nightclub', SUNDAY, 1, 'core'],
         ['nightclub', MONDAY, 1, 'fringe'],
+        ['restaurant', FRIDAY, 16, 'fringe'],
         ['restaurant opens_early', FRIDAY, 8, 'core'],
         ['park', FRIDAY, 14, null],
     ];
