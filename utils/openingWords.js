@@ -39,25 +39,24 @@ export function openingWords({ place, card }, phoneMs) {
     if (isLikelyShut(place, phoneMs) && (card.usuallyShut || !place.hoursText)) {
         return { status: 'likelyShut', text: 'Usually shut now' };
     }
-    if (place.hoursText !== null) return null;
-    return { status, text: isGateless(place) ? 'Outdoors' : 'No hours listed' };
+    return place.hoursText === null && !isGateless(place) ? { status, text: 'No hours listed' } : null;
 }
 
 /** What can be said for a place with no hours, or null. It is never called open. */
 export function usualHoursNote(place, nowMs) {
     const isInCoreHours = place.hoursText === null && usualStateOf(place, momentAt(place, nowMs)) === 'core';
-    return isInCoreHours ? 'This is well within the usual hours of places like it.' : null;
+    return isInCoreHours ? 'Well within usual hours for places like it.' : null;
 }
 
-/** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'lit' or 'unlit'. */
+/** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'night' or 'unlit'. */
 export function lightWords(place, nowMs) {
     if (place.setting !== 'outdoor' || !kindOf(place).afterDark) return null;
-    const sunsetMs = sunsetAt(place, nowMs);
     const moment = momentAt(place, nowMs);
     if (isUnlit(place, moment)) return { status: 'unlit', text: 'May be unlit' };
-    if (moment.isDark) return place.types.includes('lit') ? { status: 'lit', text: 'Lit at night' } : null;
+    if (moment.isDark) return { status: 'night', text: place.types.includes('lit') ? 'Lit at night' : 'Outdoors' };
+    const sunsetMs = sunsetAt(place, nowMs);
     const sunset = sunsetMs && timeThere(place, sunsetMs, nowMs);
-    return sunset && { status: 'day', text: `Daylight until ${sunset}` };
+    return { status: 'day', text: sunset ? `Daylight until ${sunset}` : 'Outdoors' };
 }
 
 /** A place's hours, with their times as the phone writes them. */

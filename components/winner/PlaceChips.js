@@ -13,7 +13,7 @@ import AppText from '../AppText.js';
 import Chip from '../Chip.js';
 
 const STATUS_HUES = { open: palette.teal, closing: palette.amber, likelyShut: palette.amber, closed: palette.coral };
-const LIGHT_LOOKS = { day: { icon: Sun }, lit: { icon: Moon }, unlit: { icon: Moon, hue: palette.amber } };
+const LIGHT_LOOKS = { day: { icon: Sun }, night: { icon: Moon }, unlit: { icon: Moon, hue: palette.amber } };
 
 /** What decides whether to set off: how far it is, whether it is open and lit, and whether it needs a ticket. */
 export default function PlaceChips({ entrant, view }) {

@@ -223,6 +223,7 @@ export default {
         leads: ['Lighthouse', 'Beacon', 'Coastal tower'],
         categories: ['touch_grass'],
         setting: 'outdoor',
+        afterDark: 'unlit',
     },
     cemetery: {
         label: 'Cemetery',

@@ -56,7 +56,7 @@ test('unknown hours are never called open, and keep the warning of a kind that i
 
 test('a free open-air place has no hours to miss, and one with a gate or a roof does', () => {
     const beach = { ...MUSEUM, types: ['beach'], setting: 'outdoor', priceLevel: 0 };
-    assert.deepEqual(openingWords({ place: beach, card: {} }, inTokyo(12)), { status: 'unknown', text: 'Outdoors' });
+    assert.equal(wordsAt(12, beach), undefined);
 
     const gated = [
         { types: ['park', 'ticketed'], priceLevel: null },
@@ -82,9 +82,9 @@ test('an open-air place says how long the daylight lasts, and after dark whether
     for (const hour of [7, 15]) assert.match(lightAt(hour, ['park']), /^Daylight until 17:4\d$/);
     assert.deepEqual(
         [['park'], ['park', 'lit'], ['square'], ['zoo']].map((types) => lightAt(21, types)),
-        ['May be unlit', 'Lit at night', undefined, undefined],
+        ['May be unlit', 'Lit at night', 'Outdoors', undefined],
     );
-    assert.equal(lightAt(12, ['park'], { lat: -89 }), undefined);
+    assert.equal(lightAt(12, ['park'], { lat: -89 }), 'Outdoors');
 });
 
 test("a time of day, and a place's hours, follow the phone's 24-hour switch", () => {
