@@ -26,11 +26,6 @@ export default class Block extends Pbf {
         this.strings = new Array(this.stringPositions.length).fill(null);
     }
 
-    at(position) {
-        this.pos = position;
-        return this;
-    }
-
     /** As `readVarint`, and quicker for the many that take one byte. */
     readSmall() {
         return this.buf[this.pos] < 0x80 ? this.buf[this.pos++] : this.readVarint();
@@ -52,7 +47,7 @@ export default class Block extends Pbf {
         return tag >> 3;
     }
 
-    /** The position of one field of a message. */
+    /** Moves to one field of a message, and gives its position. */
     find(position, field) {
         for (const end = this.enter(position); this.pos < end;) {
             const tag = this.readSmall();
@@ -64,9 +59,17 @@ export default class Block extends Pbf {
 
     /** Puts a packed list in every `step`th of some integers, from `first` on. Gives where a next one would go. */
     readIntegers(position, integers, first, step) {
-        let at = first;
-        for (const end = this.enter(position); this.pos < end; at += step) integers[at] = this.readSmall();
-        return at;
+        const end = this.enter(position);
+        const bytes = this.buf;
+        let into = first;
+        for (let at = this.pos; at < end; into += step) {
+            let byte = bytes[at++];
+            let integer = byte & 0x7f;
+            for (let shift = 7; byte > 0x7f; shift += 7) integer |= ((byte = bytes[at++]) & 0x7f) << shift;
+            integers[into] = integer;
+        }
+        this.pos = end;
+        return into;
     }
 
     /**

@@ -15,6 +15,12 @@ const TIMESTAMP = 2;
 
 const [ids, lats, lngs, edits, pairs, parts, types] = Array.from({ length: 7 }, () => new Tape());
 
+function greatestOn({ numbers, length }) {
+    let greatest = 0;
+    for (let at = 0; at < length; at++) if (numbers[at] > greatest) greatest = numbers[at];
+    return greatest;
+}
+
 /** Entities of one `type`. Groups share their memory, so each is good only until the next is made. */
 class Group {
     #positions = [];
@@ -44,15 +50,18 @@ class Group {
         block.readSums(this.#find(0, ID), ids);
         block.readSums(this.#find(0, LAT), lats);
         block.readSums(this.#find(0, LNG), lngs);
+        block.readSums(block.find(this.#find(0, DENSE_INFO), TIMESTAMP), edits);
         this.pairsEnd = block.readIntegers(this.#find(0, KEYS_AND_VALUES), this.pairs, 0, 1);
     }
 
     #readEntity(position) {
         const { block, pairs, pairsEnd: start } = this;
         const isNode = this.type === NODE;
+        let info = 0;
         for (const end = block.enter(position); block.pos < end;) {
             const tag = block.readSmall();
             const field = tag >> 3;
+            if (field === INFO) info = block.pos;
             if (field === ID) ids.push(isNode ? block.readSVarint() : block.readVarint(true));
             else if (field === KEYS) this.pairsEnd = block.readIntegers(block.pos, pairs, start, 2);
             else if (field === VALUES) block.readIntegers(block.pos, pairs, start + 1, 2);
@@ -61,6 +70,8 @@ class Group {
             else block.skip(tag);
         }
         pairs[this.pairsEnd++] = 0;
+        const timestamp = block.find(info, TIMESTAMP);
+        edits.push(timestamp && block.readVarint());
     }
 
     latAt(at) {
@@ -84,28 +95,13 @@ class Group {
         return memberIds.filter((_, member) => integers[member] === WAY);
     }
 
-    #denseEdits() {
-        const { block } = this;
-        return edits.length > 0 ? edits : block.readSums(block.find(this.#find(0, DENSE_INFO), TIMESTAMP), edits);
-    }
-
     /** 0 where the extract has no dates. */
     editSecondsAt(at) {
-        const { block } = this;
-        if (this.#isDense) return at < this.#denseEdits().length ? block.seconds(edits.numbers[at]) : 0;
-        const position = block.find(this.#find(at, INFO), TIMESTAMP);
-        return position && block.seconds(block.at(position).readVarint());
+        return at < edits.length ? this.block.seconds(edits.numbers[at]) : 0;
     }
 
     latestEditSeconds() {
-        let latest = 0;
-        if (this.#isDense) {
-            const { numbers, length } = this.#denseEdits();
-            for (let at = 0; at < length; at++) if (numbers[at] > latest) latest = numbers[at];
-            return this.block.seconds(latest);
-        }
-        for (let at = 0; at < ids.length; at++) latest = Math.max(latest, this.editSecondsAt(at));
-        return latest;
+        return this.block.seconds(greatestOn(edits));
     }
 }
 

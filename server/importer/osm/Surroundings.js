@@ -24,18 +24,20 @@ function samplesOf({ points }) {
     return samples;
 }
 
+const searchOf = (layer) => indexNearby(layer, (at) => layer.boxAt(at));
+
 /** Answers what lies around a shape, from the features of its tile. */
 export default class Surroundings {
     #layers;
-    #searches = {};
+    #searches = new Map();
 
     constructor(layers) {
         this.#layers = layers;
     }
 
     #near(name, point, reachM) {
-        const layer = this.#layers.get(name);
-        return (this.#searches[name] ??= indexNearby(layer, (at) => layer.boxAt(at)))(point, reachM);
+        if (!this.#searches.has(name)) this.#searches.set(name, searchOf(this.#layers.get(name)));
+        return this.#searches.get(name)(point, reachM);
     }
 
     /** The areas that it lies in, smallest first. A zoo is not inside itself. */
@@ -49,7 +51,7 @@ export default class Surroundings {
     /** The roles of the areas that lie just outside its door. */
     areasFaced(point) {
         const areas = this.#near('areas', point, FRONTAGE_M).filter(
-            (area) => metresToEdge(area, point) <= FRONTAGE_M && !isPavedStreet(area),
+            (area) => metresToEdge(area, point, FRONTAGE_M) <= FRONTAGE_M && !isPavedStreet(area),
         );
         return new Set(areas.map(({ role }) => role.id));
     }
@@ -59,8 +61,10 @@ export default class Surroundings {
         const waters = this.#near('waters', shape, shape.spanM + WATERSIDE_M);
         if (waters.length === 0) return undefined;
         const shore = samplesOf(shape);
-        const isBeside = (water) => shore.some((point) => metresToEdge(water, point) <= WATERSIDE_M);
-        return waters.toSorted((a, b) => a.role.index - b.role.index).find(isBeside)?.role.id;
+        const isBeside = (water) => shore.some((point) => metresToEdge(water, point, WATERSIDE_M) <= WATERSIDE_M);
+        let best;
+        for (const water of waters) if (!(best?.index <= water.role.index) && isBeside(water)) best = water.role;
+        return best?.id;
     }
 
     /** The roles of what lies inside it. */
@@ -96,11 +100,16 @@ export default class Surroundings {
         return this.#near('refreshments', point, NEIGHBOURHOOD_M).some(isEnough);
     }
 
-    #nearestStreet(point, reachM, accepts = () => true) {
-        let [nearest, least] = [undefined, reachM];
+    /** Of any street, or of one with that `name`. */
+    #nearestStreet(point, reachM, name) {
+        let nearest;
+        let leastM = reachM;
         for (const street of this.#near('streets', point, reachM)) {
-            const awayM = accepts(street) ? metresToEdge(street, point) : Infinity;
-            if (awayM < least || (awayM === least && street.name < nearest?.name)) [nearest, least] = [street, awayM];
+            const awayM = metresToEdge(street, point, leastM);
+            const isNearer = awayM < leastM || (awayM === leastM && street.name < nearest?.name);
+            if (!isNearer || (name && street.name !== name)) continue;
+            nearest = street;
+            leastM = awayM;
         }
         return nearest;
     }
@@ -115,7 +124,6 @@ export default class Surroundings {
 
     /** The role of the street that its door is on: the one that its address names, or else the nearest. */
     streetAtDoor(point, name) {
-        return this.#nearestStreet(point, name ? FRONTAGE_M : DOORSTEP_M, (street) => !name || street.name === name)
-            ?.role.id;
+        return this.#nearestStreet(point, name ? FRONTAGE_M : DOORSTEP_M, name)?.role.id;
     }
 }

@@ -3,6 +3,8 @@ import { lowerBound } from '../../places/lists.js';
 import { SpillWriter, readSpill } from '../spill.js';
 
 const ROW_NUMBERS = 3;
+// From the end of its row.
+const [ID, ASKER, DETAIL] = [-3, -2, -1];
 const BUCKETS_A_REQUEST = 2;
 
 /** Files each request with every run in a directory (runs.js) that may hold its id. */
@@ -32,40 +34,31 @@ export class Requests {
     #nextInBucket;
 
     constructor(folder, run) {
-        const { numbers, length } = readSpill(folder, { from: run.index });
-        const count = length / ROW_NUMBERS;
-        this.#rows = numbers;
-        this.#firstInBucket = new Int32Array(2 ** Math.ceil(Math.log2(1 + count * BUCKETS_A_REQUEST)));
-        this.#nextInBucket = new Int32Array(1 + count);
-        for (let request = 1; request <= count; request++) {
-            const bucket = this.#bucketOf(this.#idOf(request));
-            this.#nextInBucket[request] = this.#firstInBucket[bucket];
-            this.#firstInBucket[bucket] = request;
+        const { numbers: rows, length } = readSpill(folder, { from: run.index });
+        const next = new Int32Array(1 + length / ROW_NUMBERS);
+        const first = new Int32Array(2 ** Math.ceil(Math.log2(next.length * BUCKETS_A_REQUEST)));
+        [this.#rows, this.#firstInBucket, this.#nextInBucket] = [rows, first, next];
+        for (let request = 1; request < next.length; request++) {
+            const bucket = rows[request * ROW_NUMBERS + ID] & (first.length - 1);
+            next[request] = first[bucket];
+            first[bucket] = request;
         }
     }
 
-    #bucketOf(id) {
-        return id & (this.#firstInBucket.length - 1);
-    }
-
-    #idOf(request) {
-        return this.#rows[request * ROW_NUMBERS - 3];
-    }
-
     askerOf(request) {
-        return this.#rows[request * ROW_NUMBERS - 2];
+        return this.#rows[request * ROW_NUMBERS + ASKER];
     }
 
     detailOf(request) {
-        return this.#rows[request * ROW_NUMBERS - 1];
+        return this.#rows[request * ROW_NUMBERS + DETAIL];
     }
 
     /** Calls `visit(at, request)` for each request for one of these ids. */
     eachAmong(ids, visit) {
+        const [rows, first, next] = [this.#rows, this.#firstInBucket, this.#nextInBucket];
         for (let at = 0; at < ids.length; at++) {
-            let request = this.#firstInBucket[this.#bucketOf(ids[at])];
-            for (; request > 0; request = this.#nextInBucket[request]) {
-                if (this.#idOf(request) === ids[at]) visit(at, request);
+            for (let request = first[ids[at] & (first.length - 1)]; request > 0; request = next[request]) {
+                if (rows[request * ROW_NUMBERS + ID] === ids[at]) visit(at, request);
             }
         }
     }

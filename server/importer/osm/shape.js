@@ -1,5 +1,6 @@
 // A shape has a `lat` and `lng` on it, the `spanM` across it, and its `outline`. Its `points` run longitude, latitude,
 // longitude…, with a pair of NaN between two lines and for a node that the extract lacks.
+import { lowerBound } from '../../places/lists.js';
 import { METRES_PER_DEGREE, narrowingAt } from '../tiles.js';
 
 // Lines that enclose nothing; rings, though perhaps not all of them; every ring.
@@ -54,35 +55,30 @@ function joined(lines) {
     return points;
 }
 
-/** The longitudes at which a parallel crosses the rings. */
+/** The longitudes at which a parallel crosses the rings, from west to east. Each pair spans a stretch inside them. */
 function crossingsAt(points, lat) {
     const crossings = [];
     for (let at = 2; at < points.length; at += 2) {
         const from = points[at - 1];
         const to = points[at + 1];
-        if ((from > lat && to <= lat) || (from <= lat && to > lat)) {
-            crossings.push(points[at - 2] + ((points[at] - points[at - 2]) * (lat - from)) / (to - from));
-        }
+        if (!((from > lat && to <= lat) || (from <= lat && to > lat))) continue;
+        const crossing = points[at - 2] + ((points[at] - points[at - 2]) * (lat - from)) / (to - from);
+        let place = crossings.push(crossing) - 1;
+        for (; place > 0 && crossings[place - 1] > crossing; place--) crossings[place] = crossings[place - 1];
+        crossings[place] = crossing;
     }
     return crossings;
 }
 
-/** The `[west, east]` stretches of a parallel that lie inside the rings. */
-function stretchesAt(points, lat) {
-    const crossings = crossingsAt(points, lat).sort((a, b) => a - b);
-    const stretches = [];
-    for (let at = 1; at < crossings.length; at += 2) stretches.push([crossings[at - 1], crossings[at]]);
-    return stretches;
-}
-
 // The middle of a crescent-shaped park is not in the park, so the point is moved inside, or else onto the line.
 function pointOn(points, outline, lat, lng) {
-    const stretches = outline === OPEN ? [] : stretchesAt(points, lat);
-    if (stretches.length > 0) {
-        const [west, east] = stretches.reduce((widest, one) =>
-            one[1] - one[0] > widest[1] - widest[0] ? one : widest,
-        );
-        return { lat, lng: (west + east) / 2 };
+    const crossings = outline === OPEN ? [] : crossingsAt(points, lat);
+    if (crossings.length > 1) {
+        let widest = 1;
+        for (let at = 3; at < crossings.length; at += 2) {
+            if (crossings[at] - crossings[at - 1] > crossings[widest] - crossings[widest - 1]) widest = at;
+        }
+        return { lat, lng: (crossings[widest - 1] + crossings[widest]) / 2 };
     }
     let nearest = 0;
     let least = Infinity;
@@ -120,7 +116,7 @@ export function shapeOf(lines, hasEveryLine) {
 export const hasInside = ({ outline }) => outline !== OPEN;
 
 export function encloses(shape, { lat, lng }) {
-    return hasInside(shape) && crossingsAt(shape.points, lat).filter((crossing) => crossing < lng).length % 2 === 1;
+    return hasInside(shape) && lowerBound(crossingsAt(shape.points, lat), lng) % 2 === 1;
 }
 
 /** Summed in strips, which needs no sorting of the lines into outer rings and holes. A clipped outline has no area. */
@@ -130,21 +126,23 @@ export function areaM2Of(shape) {
     const step = (north - south) / AREA_STRIPS;
     let width = 0;
     for (let strip = 0.5; strip < AREA_STRIPS; strip++) {
-        for (const [west, east] of stretchesAt(shape.points, south + strip * step)) width += east - west;
+        const crossings = crossingsAt(shape.points, south + strip * step);
+        for (let at = 1; at < crossings.length; at += 2) width += crossings[at] - crossings[at - 1];
     }
     return width * narrowingAt(shape.lat) * step * METRES_PER_DEGREE ** 2;
 }
 
-/** From a point to the nearest of a shape's lines. */
-export function metresToEdge({ points }, { lat, lng }) {
+/** From a point to the nearest of a shape's lines. Past `reachM`, it tells only that it is past. */
+export function metresToEdge({ points }, { lat, lng }, reachM) {
     const narrowing = narrowingAt(lat);
-    let least = Infinity;
-    for (let at = 0; at < points.length; at += 2) {
-        const before = Math.max(0, at - 2);
-        const x = (points[at] - lng) * narrowing;
+    const reach = (1 + reachM) / METRES_PER_DEGREE;
+    let least = reach * reach;
+    for (let at = 0, before = 0; at < points.length; before = at, at += 2) {
         const y = points[at + 1] - lat;
-        const dx = (points[before] - points[at]) * narrowing;
         const dy = points[before + 1] - points[at + 1];
+        if (Math.abs(y) > reach + Math.abs(dy)) continue;
+        const x = (points[at] - lng) * narrowing;
+        const dx = (points[before] - points[at]) * narrowing;
         const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
         const squared = (x + along * dx) ** 2 + (y + along * dy) ** 2;
         if (squared < least) least = squared;

@@ -1,5 +1,5 @@
-// Finds the entities of a group that have a role. A block holds thousands of trees or streets with the same few tags,
-// so each tag is decoded once, and only if a role reads it.
+// Finds the entities of a group that have a role. A block holds thousands of trees or streets that differ in no tag
+// that a role reads, so the tags of only the first of each pattern are decoded and judged.
 import { NAME_KEY } from './names.js';
 import { ROLE_TABLE } from './roles.js';
 import { LONGEST_NO, addTokens } from './selectors.js';
@@ -10,7 +10,6 @@ const MAX_VALUE_LENGTH = 300;
 const ANY_VALUE = 0;
 // What a key is to the roles, as bits.
 const [IS_KNOWN, IS_NAME, IS_READ, IS_READ_FOR_VALUE, STARTS_A_ROLE] = [1, 2, 4, 8, 16];
-const [NAMED, NAMELESS] = [{ named: true }, { named: false }];
 
 function readingOf(key) {
     const reading = { presence: IS_READ, value: IS_READ | IS_READ_FOR_VALUE }[ROLE_TABLE.reads.get(key)];
@@ -29,50 +28,56 @@ export function valueAt({ block, pairs }, start, key) {
     return 0;
 }
 
-class Sieve {
-    #tokensByTag = new Map();
+/** The entities whose tags so far are alike to every role. */
+class Pattern {
+    #narrower = null;
+    #roles = [null, null];
 
-    constructor({ block, pairs }) {
-        this.block = block;
-        this.pairs = pairs;
-        this.readings = new Uint8Array(block.strings.length);
+    constructor(tokens) {
+        this.tokens = tokens;
     }
 
-    #tokensOf(key, value) {
-        const { block, readings } = this;
-        const isAny =
-            !(readings[key] & IS_READ_FOR_VALUE) && block.stringSize(value) > LONGEST_NO && isSound(block, value);
-        const tag = key * readings.length + (isAny ? ANY_VALUE : value);
-        let tokens = this.#tokensByTag.get(tag);
-        if (tokens) return tokens;
-        this.#tokensByTag.set(tag, (tokens = []));
-        if (isSound(block, value)) addTokens(tokens, block.string(key), isAny ? 'yes' : block.string(value));
-        return tokens;
+    with(block, key, value) {
+        const tag = key * block.strings.length + value;
+        let pattern = (this.#narrower ??= new Map()).get(tag);
+        if (pattern) return pattern;
+        const tokens = [...this.tokens];
+        if (value === ANY_VALUE) addTokens(tokens, block.string(key), 'yes');
+        else if (isSound(block, value)) addTokens(tokens, block.string(key), block.string(value));
+        this.#narrower.set(tag, (pattern = new Pattern(tokens)));
+        return pattern;
     }
 
-    rolesAt(start) {
-        const { block, pairs, readings } = this;
-        const tokens = [];
-        let isNamed = false;
-        for (let at = start; pairs[at] > 0; at += 2) {
-            const reading = readings[pairs[at]];
-            if (reading & IS_NAME) isNamed ||= isSound(block, pairs[at + 1]);
-            if (reading & IS_READ) for (const token of this.#tokensOf(pairs[at], pairs[at + 1])) tokens.push(token);
-        }
-        return ROLE_TABLE.allFor(tokens, isNamed ? NAMED : NAMELESS);
+    rolesIf(named) {
+        return (this.#roles[Number(named)] ??= ROLE_TABLE.allFor(this.tokens, { named }));
     }
+}
+
+function rolesAt({ block, pairs }, start, readings, anyPattern) {
+    let pattern = anyPattern;
+    let isNamed = false;
+    for (let at = start; pairs[at] > 0; at += 2) {
+        const reading = readings[pairs[at]];
+        const value = pairs[at + 1];
+        if (reading & IS_NAME) isNamed ||= isSound(block, value);
+        if (!(reading & IS_READ)) continue;
+        const isAny = !(reading & IS_READ_FOR_VALUE) && block.stringSize(value) > LONGEST_NO && isSound(block, value);
+        pattern = pattern.with(block, pairs[at], isAny ? ANY_VALUE : value);
+    }
+    return pattern.rolesIf(isNamed);
 }
 
 /** Calls `visit(at, roles, start)` for each entity with a role. */
 export function eachWithRole(group, visit) {
-    const sieve = new Sieve(group);
-    const { block, pairs, readings } = sieve;
-    for (let at = 0, next = 0; next < group.pairsEnd; at++, next++) {
+    const { block, pairs, pairsEnd } = group;
+    const readings = new Uint8Array(block.strings.length);
+    const anyPattern = new Pattern([]);
+    for (let at = 0, next = 0; next < pairsEnd; at++, next++) {
         const start = next;
         let reading = 0;
         for (; pairs[next] > 0; next += 2) reading |= readings[pairs[next]] ||= readingOf(block.string(pairs[next]));
         if (!(reading & STARTS_A_ROLE)) continue;
-        const roles = sieve.rolesAt(start);
+        const roles = rolesAt(group, start, readings, anyPattern);
         if (roles.length > 0) visit(at, roles, start);
     }
 }
