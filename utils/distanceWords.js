@@ -6,8 +6,11 @@ import { WALKABLE_M } from '../rules/mustHaves.js';
 import { distanceBand } from './cardWords.js';
 import { calendarDate, distanceText } from './format.js';
 
-const WALK_M_PER_MINUTE = 80;
-// Streets make a walk this much longer than the straight line.
+const WAYS = [
+    { by: 'foot', withinM: WALKABLE_M, metresAMinute: 80 },
+    { by: 'bike', withinM: 5000, metresAMinute: 250 },
+];
+// Streets make a journey this much longer than the straight line.
 const DETOUR = 1.3;
 
 /** "650 m", or only its band where no more is known. Null when the distance was not kept. */
@@ -27,8 +30,9 @@ export function distanceWords(entrant, view) {
     return distance && [distance, from, day].filter(Boolean).join(' ');
 }
 
-/** Null unless the player is known to be within a walk. */
-export function walkMinutes({ place }, { position }) {
+/** `{ by, minutes }` on foot or by bike. Null unless the player is known to be near enough for either. */
+export function journeyTo({ place }, { position }) {
     const metres = position ? metresBetween(position, place) : Infinity;
-    return metres <= WALKABLE_M ? Math.max(1, Math.round((metres * DETOUR) / WALK_M_PER_MINUTE)) : null;
+    const way = WAYS.find(({ withinM }) => metres <= withinM);
+    return way ? { by: way.by, minutes: Math.max(1, Math.round((metres * DETOUR) / way.metresAMinute)) } : null;
 }

@@ -1,3 +1,4 @@
+import Bike from 'lucide-react-native/icons/bike';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
@@ -6,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../rules/kinds.js';
 import { palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
-import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
+import { distanceTo, distanceWords, journeyTo } from '../../utils/distanceWords.js';
 import { capitalised } from '../../utils/format.js';
 import { lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
 import AppText from '../AppText.js';
@@ -15,15 +16,21 @@ import Chip from '../Chip.js';
 const STATUS_HUES = { open: palette.teal, closing: palette.amber, likelyShut: palette.amber, closed: palette.coral };
 const LIGHT_LOOKS = { day: { icon: Sun }, night: { icon: Moon }, unlit: { icon: Moon, hue: palette.amber } };
 
+function journeyChip(entrant, view) {
+    const { by, minutes } = journeyTo(entrant, view) ?? {};
+    if (by === 'foot') return { icon: Footprints, label: `${minutes} min walk` };
+    if (by === 'bike') return { icon: Bike, label: `${distanceTo(entrant, view)}, ${minutes} min by bike` };
+    const distance = distanceWords(entrant, view);
+    return distance && { label: capitalised(distance) };
+}
+
 /** What decides whether to set off: how far it is, whether it is open and lit, and whether it needs a ticket. */
 export default function PlaceChips({ entrant, view }) {
-    const minutes = walkMinutes(entrant, view);
-    const distance = distanceWords(entrant, view);
     const opening = openingWords(entrant, view.nowMs);
     const light = lightWords(entrant.place, view.nowMs);
     const note = usualHoursNote(entrant.place, view.nowMs);
     const chips = [
-        minutes ? { icon: Footprints, label: `${minutes} min walk` } : distance && { label: capitalised(distance) },
+        journeyChip(entrant, view),
         opening && { label: opening.text, hue: STATUS_HUES[opening.status] },
         light && { label: light.text, ...LIGHT_LOOKS[light.status] },
         kindOf(entrant.place).needsTicket && { icon: Ticket, label: 'Needs a ticket for a show', hue: palette.amber },

@@ -12,7 +12,7 @@ import { isLastResort, timeliness } from '../suitability/timeliness.js';
 import { isUsuallyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
-const CONTENDS_FROM = 1 / 10;
+const CONTENDS_FROM = 1 / 7;
 
 /**
  * The places of a pool that may be dealt, each with its score in two parts: `nearness`, and `appeal` for the rest.
@@ -30,21 +30,21 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         const isWanted = hasAll(place, mustHaves) && distanceM <= reachOf(mustHaves);
         if (!isDealable(status) || !isWanted || isHidden(place, hiddenIds)) return [];
         const minutesLeft = ((closesAt(place, nowMs) ?? Infinity) - nowMs) / MINUTE_MS;
+        const isKnownOpen = status === 'open';
         const appeal =
             meritOf(place, category, year) *
-            timeliness(place, category, moment, status === 'open') *
+            timeliness(place, category, moment, isKnownOpen) *
             timeWellSpent(place, distanceM, minutesLeft);
-        return appeal > 0
-            ? {
-                  place,
-                  distanceM,
-                  appeal,
-                  nearness: nearness(distanceM, category),
-                  usuallyShut: status === 'unknown' && isUsuallyShut(place, moment),
-                  unlit: isUnlit(place, moment),
-                  isLastResort: isLastResort(place, category, moment, status === 'open'),
-              }
-            : [];
+        if (appeal === 0) return [];
+        return {
+            place,
+            distanceM,
+            appeal,
+            nearness: nearness(distanceM, category),
+            usuallyShut: !isKnownOpen && isUsuallyShut(place, moment),
+            unlit: isUnlit(place, moment),
+            isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM }),
+        };
     }
 
     return groupByChain(places).flatMap((branches) => {

@@ -67,7 +67,7 @@ export default {
     diner: {
         label: 'Diner',
         emoji: ['🥓', '🍳'],
-        leads: ['Diner food', 'Comfort food', 'Short orders'],
+        leads: ['Diner food', 'Griddle classics', 'Comfort plates'],
         suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
         isCasual: true,
         resembles: 'breakfast',
@@ -150,7 +150,7 @@ export default {
         label: 'Pizza',
         emoji: ['🍕'],
         leads: ['Pizza', 'Cheesy slices', 'Topped flatbreads'],
-        verb: 'sliced',
+        verb: 'baked',
         isVeggie: true,
     },
     poke: { label: 'Poke', emoji: ['🐟', '🥗'], leads: ['Poke', 'Raw fish bowls', 'Hawaiian food'], isCasual: true },
@@ -206,7 +206,13 @@ export default {
         verb: 'folded',
         isCasual: true,
     },
-    tapas: { label: 'Tapas', emoji: ['🍤', '🍢'], leads: ['Tapas', 'Small plates', 'Spanish bites'], isRomantic: true },
+    tapas: {
+        label: 'Tapas',
+        emoji: ['🍤', '🍢'],
+        leads: ['Tapas', 'Small plates', 'Spanish bites'],
+        isRomantic: true,
+        resembles: 'spanish',
+    },
     tea: {
         label: 'Tea',
         emoji: ['🍵'],

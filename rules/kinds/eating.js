@@ -162,7 +162,7 @@ export default {
         suits: ['lunch', 'afternoon', 'evening', 'late'],
         knownBy: 'cuisine',
         visitMinutes: 70,
-        ifUnexplained: 0.15,
+        ifUnexplained: 0.08,
         lull: [14.5, 18],
     },
     bakery: {

@@ -49,7 +49,7 @@ export default {
     music: {
         label: 'Music museum',
         emoji: ['🎼', '🎻'],
-        leads: ['Music museum', 'Music history', 'Tuneful exhibits', 'Sound history'],
+        leads: ['Music museum', 'Music history', 'Song exhibits', 'Sound history'],
     },
     film: { label: 'Film museum', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Cinema history', 'Movie exhibits'] },
     photography: {
@@ -70,7 +70,7 @@ export default {
     person: {
         label: 'Biographical museum',
         emoji: ['🖋️', '👤'],
-        leads: ['Life-story museum', 'Biography exhibits', "One person's story"],
+        leads: ['Life-story museum', 'Life-story exhibits', "One person's past"],
     },
     literature: {
         label: 'Literary museum',

@@ -118,7 +118,7 @@ export default {
         worth: 2,
         knownBy: 'subject',
         visitMinutes: 75,
-        ifUnexplained: 0.2,
+        ifUnexplained: 0.12,
         daysOff: [1],
     },
     gallery: {
@@ -154,6 +154,7 @@ export default {
         usualHours: [9, 19],
         worth: 0.7,
         daysOff: [0],
+        ifUnexplained: 0.3,
     },
     bookshop: {
         label: 'Bookshop',

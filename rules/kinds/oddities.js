@@ -7,6 +7,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 22],
         visitMinutes: 75,
+        suits: ['lunch', 'afternoon', 'evening', 'late'],
     },
     arcade: {
         label: 'Arcade',

@@ -42,7 +42,7 @@ export default {
     garden: {
         label: 'Garden',
         emoji: ['🌸', '🌼', '🌷'],
-        leads: ['Garden', 'Green retreat', 'Planted corner'],
+        leads: ['Garden', 'Planted grounds', 'Green retreat'],
         nouns: ['garden', 'green retreat'],
         implies: ['has:flowers', 'by_park'],
         categories: ['touch_grass', 'date_night'],
@@ -167,6 +167,7 @@ export default {
         worth: 0.5,
         resembles: 'viewpoint',
         visitMinutes: 30,
+        ifUnexplained: 0.3,
     },
     trail: {
         label: 'Trail',

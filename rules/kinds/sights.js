@@ -75,7 +75,7 @@ export default {
         nouns: ['building', 'landmark'],
         categories: ['big_brain'],
         setting: 'outdoor',
-        worth: 0.5,
+        worth: 0.3,
         isVague: true,
         knownBy: 'subject',
         ifUnexplained: 0.2,

@@ -57,7 +57,7 @@ const BUILT = {
         leads: ['Memorial statue', 'Statue', 'Sculpted figure'],
         isFlavour: true,
     },
-    skyscraper: { label: 'Skyscraper', emoji: ['🏙️'], leads: ['Skyscraper', 'High-rise'] },
+    skyscraper: { label: 'Skyscraper', emoji: ['🏙️'], leads: ['Skyscraper', 'High-rise'], worth: 0.06 },
     terminal: { label: 'Landmark station', emoji: ['🚉'], leads: ['Landmark station', 'Railway hall'] },
     mansion: { label: 'Landmark house', emoji: ['🏡'], leads: ['Landmark house', 'Noted residence'] },
 };

@@ -2,6 +2,7 @@
 import { cuisinesOf, entryOf, kindOf, specialitiesOf } from '../kinds.js';
 import { TRAIT_FACTS } from '../traits.js';
 
+const MINOR_WORTH = 0.35;
 const AWAY_FROM_HOME = 0.6;
 const NEEDS_TICKET = 0.05;
 const WORLD_CHAIN = 1e-6;
@@ -49,8 +50,15 @@ function romanceOf(place) {
     );
 }
 
-/** Whether its record says more of what it is than its kind does. */
-export const isExplained = (place) => Boolean(place.knownFor) || specialitiesOf(place).length > 0;
+function worthOfItsSort(place) {
+    const kind = kindOf(place);
+    const isExplained = place.knownFor || entryOf(place) !== kind;
+    return (entryOf(place).worth ?? kind.worth) * (isExplained ? 1 : kind.ifUnexplained);
+}
+
+/** Such as a statue or a fountain of which nothing more is known. */
+export const isMinor = (place) =>
+    worthOfItsSort(place) <= MINOR_WORTH && !place.knownFor && !place.types.includes('famous');
 
 /** The more there is to tell of a place, and the larger its grounds, the more it repays the walk. */
 function substanceOf({ types, knownFor, areaM2 }) {
@@ -63,8 +71,7 @@ function substanceOf({ types, knownFor, areaM2 }) {
 function worthOf(place, category) {
     const kind = kindOf(place);
     return (
-        (entryOf(place).worth ?? kind.worth) *
-        (isExplained(place) ? 1 : kind.ifUnexplained) *
+        worthOfItsSort(place) *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
         renownOf(place) *

@@ -2,14 +2,15 @@
 import { kindOf, specialitiesOf, varietyOf } from '../kinds.js';
 import { isUnlit, lightOf } from '../light.js';
 import { isUsuallyShut, usualStateOf } from '../usualHours.js';
-import { isExplained } from './merit.js';
+import { isMinor } from './merit.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.006;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
-const IN_THE_DARK = { unlit: 0.004, lit: 0.5, shines: 1.5 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.3, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
+const WORTH_A_LOOK_WITHIN_M = 2000;
 
 function suits(place, category, part) {
     const kind = kindOf(place);
@@ -34,20 +35,15 @@ export function timeliness(place, category, moment, isKnownOpen) {
     );
 }
 
-/** A statue or a fountain of which nothing more is known. */
-function isMinorSight(place) {
-    const { usualHours, ifUnexplained } = kindOf(place);
-    return !usualHours && ifUnexplained < 1 && !isExplained(place) && !place.types.includes('famous');
-}
-
 /**
- * Whether it is dealt only to a player who has been told that most places are shut: it is usually shut itself, or is a
- * sight that is too dark to see, or too slight to go out for before the others open.
+ * Whether it is dealt only to a player who has been told that most places are shut. It is usually shut itself, or is a
+ * sight that is too dark to see, or too slight or far to go out for while the museums and shops are shut.
  */
-export function isLastResort(place, category, moment, isKnownOpen) {
+export function isLastResort(place, category, moment, { isKnownOpen, distanceM }) {
     if (!isKnownOpen && isUsuallyShut(place, moment)) return true;
-    if (!SIGHTSEEING.includes(category)) return false;
-    return isUnlit(place, moment) || (moment.hour < SIGHTS_OPEN_HOUR && isMinorSight(place));
+    const isOffHours = moment.isDark || moment.hour < SIGHTS_OPEN_HOUR;
+    if (!SIGHTSEEING.includes(category) || !isOffHours || !kindOf(place).afterDark) return false;
+    return isUnlit(place, moment) || isMinor(place) || distanceM > WORTH_A_LOOK_WITHIN_M;
 }
 
 const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', 'open_late', ...MAKES_BREAKFAST];
@@ -55,5 +51,5 @@ const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', 'open_late', ...MAKES_BREAK
 /** Places with one key are alike to all of the above and to `varietyOf`, so a server judges them once. */
 export function profileKey(place) {
     const traits = TIMELY_TRAITS.filter((trait) => place.types.includes(trait));
-    return `${varietyOf(place)} ${place.setting} ${isMinorSight(place)} ${traits}`;
+    return `${varietyOf(place)} ${place.setting} ${isMinor(place)} ${traits}`;
 }

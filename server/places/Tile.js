@@ -4,6 +4,7 @@ import { MUST_HAVE_IDS } from '../../rules/mustHaves.js';
 import { couldBeOpen, spansOf } from '../hours/spans.js';
 import { zoneClock } from '../hours/zoneClock.js';
 import { profileOf, timelinessAt } from './profiles.js';
+import { CM_PER_METRE, toVector } from './vector.js';
 
 // A place that can be dealt stays open for longer than this, so it is still open when the period ends.
 const SCORING_PERIOD_MS = 15 * 60 * 1000;
@@ -47,6 +48,10 @@ export default class Tile {
     /** A number that the branches of a chain share, or 0. */
     chainAt(row) {
         return this.#valueAt(row, CHAIN);
+    }
+
+    metresTo(row, point) {
+        return Math.hypot(...toVector(point).map((cm, axis) => cm - this.#valueAt(row, X + axis))) / CM_PER_METRE;
     }
 
     profileAt(row) {

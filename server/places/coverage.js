@@ -18,9 +18,10 @@ const TOWNS_BETWEEN_PAUSES = 1000;
 
 const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
 
-function isWorthDealing({ tile, row, spans }, category, nowMs) {
+function isWorthDealing({ tile, row, spans }, { category, ...point }, nowMs) {
     const moment = momentAt({ ...tile.middle, utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
-    return !isLastResort(tile.profileAt(row).example, category, moment, spans && isOpenAt(spans, nowMs));
+    const known = { isKnownOpen: spans && isOpenAt(spans, nowMs), distanceM: tile.metresTo(row, point) };
+    return !isLastResort(tile.profileAt(row).example, category, moment, known);
 }
 
 /** For each town, a bit for every category of which it has enough for a game, hours aside. */
@@ -67,7 +68,7 @@ export function createCoverage(places, towns) {
 
     return async (query, nowMs) => {
         const holdsGame = (category) => (matches) =>
-            holdsDeck(matches, nowMs, (pick) => isWorthDealing(pick, category, nowMs));
+            holdsDeck(matches, nowMs, (pick) => isWorthDealing(pick, { ...query, category }, nowMs));
         const [covered, offered, ...isPlayable] = await Promise.all([
             finds({ ...query, need: [] }, CATEGORY_IDS, nowMs, ({ count }) => count > 0),
             townsToOffer(query, query.category, nowMs),

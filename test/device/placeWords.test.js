@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { HOUR_MS } from '../../rules/calendar.js';
-import { distanceWords, walkMinutes } from '../../utils/distanceWords.js';
+import { distanceWords, journeyTo } from '../../utils/distanceWords.js';
 import { calendarDate } from '../../utils/format.js';
 import { hoursLines, lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
 import { clockTime, setPhoneClock } from '../../utils/time.js';
@@ -109,11 +109,10 @@ test('a distance says where it runs from, unless that is the player now', () => 
     assert.equal(words('approximate', 'solo'), 'in the area');
 });
 
-test('the walk is given only from a known position, and only when it is walkable', () => {
-    const minutesTo = (lat, position) => walkMinutes({ place: { lat, lng: 0 } }, { position });
-    const here = { lat: 0, lng: 0 };
+test('a journey is timed only from a known position: on foot when it is walkable, and by bike a little further', () => {
+    const to = (lat, position = { lat: 0, lng: 0 }) => journeyTo({ place: { lat, lng: 0 } }, { position });
     assert.deepEqual(
-        [minutesTo(0, here), minutesTo(0.0054, here), minutesTo(0.02, here), minutesTo(0, null)],
-        [1, 10, null, null],
+        [to(0), to(0.0054), to(0.02), to(0.05), to(0, null)],
+        [{ by: 'foot', minutes: 1 }, { by: 'foot', minutes: 10 }, { by: 'bike', minutes: 12 }, null, null],
     );
 });

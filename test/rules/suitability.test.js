@@ -81,6 +81,12 @@ test('a statue that nothing explains fills a deck by day, and is left out before
     assert.deepEqual([plainAt(8.5), plainAt(15)], [[0], [4]]);
 });
 
+test('a sight beyond a walk is worth the ride by day, and not before the others open', () => {
+    const odd = (prefix, metres) => many(4, prefix, { types: ['mural'], knownFor: { lead: 'Huge owl' }, metres });
+    const farAt = (hour) => countsOf('far', decksOf([...odd('near', 900), ...odd('far', 2600)], at(hour, 'get_weird')));
+    assert.deepEqual([farAt(8.5), farAt(15)], [[0], [4]]);
+});
+
 test('a lookout in a park is as dark as the park', () => {
     const places = [...ofKinds('street', 'viewpoint'), ...ofKinds('park', 'viewpoint', 'in_park')];
     assert.deepEqual(countsOf('park', decksOf(places, at(20, 'date_night'))), [0]);
