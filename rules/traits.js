@@ -2,6 +2,7 @@ import { CUISINES, SUBJECTS } from './kinds.js';
 import contents from './traits/contents.js';
 import offerings from './traits/offerings.js';
 import surroundings from './traits/surroundings.js';
+import { HOURS_TRAITS } from './usualHours.js';
 
 /** From a trait to the fact (facts.js) that it states. */
 export const TRAIT_FACTS = new Map(Object.entries({ ...contents, ...surroundings, ...offerings }));
@@ -15,7 +16,5 @@ export const TRAITS = [
     'world_chain',
     // It charges for entry, so it has a gate that shuts.
     'ticketed',
-    // These overrule the kind's usual hours: open by 08:00, and until midnight or later.
-    'opens_early',
-    'open_late',
+    ...Object.keys(HOURS_TRAITS),
 ];

@@ -1,40 +1,54 @@
 import { HOUR_MS } from './calendar.js';
 import { CLOSING_SOON_MS, openStatus } from './hours.js';
 import { kindOf } from './kinds.js';
-import { localHour } from './moment.js';
+import { momentAt } from './moment.js';
 
 const GATE_HOURS = [9, 19];
-const EARLY_HOUR = 8;
-const LATE_HOUR = 25;
-const [SUNDAY, SUNDAY_NIGHT_HOUR] = [0, 22];
 const CLOSING_SOON_HOURS = CLOSING_SOON_MS / HOUR_MS;
 // This far inside their kind's usual hours, most places that list their own are open.
 const FRINGE_HOURS = 1.5;
+const [SUNDAY, SUNDAY_NIGHT_HOUR] = [0, 22];
+
+/** The traits that overrule a kind's usual hours, each as what it makes of `[opens, closes]`. */
+export const HOURS_TRAITS = {
+    opens_early: ([opens, closes]) => [Math.min(opens, 8), closes],
+    open_late: ([opens, closes]) => [opens, Math.max(closes, 25)],
+    daytime_only: ([opens, closes]) => [Math.min(opens, 11), Math.min(closes, 17)],
+    evenings_only: ([opens, closes]) => [Math.max(opens, 17), Math.max(closes, 22)],
+};
+
+function usualHoursOf(place) {
+    const traits = place.types.filter((type) => Object.hasOwn(HOURS_TRAITS, type));
+    const hasDoor = place.setting === 'indoor' || place.types.includes('ticketed') || traits.includes('daytime_only');
+    const hours = kindOf(place).usualHours ?? (hasDoor ? GATE_HOURS : null);
+    return hours && traits.reduce((soFar, trait) => HOURS_TRAITS[trait](soFar), hours);
+}
 
 /**
  * Where a moment's `hour` and `weekday` fall in the usual hours of places like this one: 'core', 'fringe', or 'shut'
  * when they mostly are, or are about to be. Null for a place with no door.
  */
 export function usualStateOf(place, { hour, weekday }) {
-    const kind = kindOf(place);
-    const hasDoor = place.setting === 'indoor' || place.types.includes('ticketed');
-    const usualHours = kind.usualHours ?? (hasDoor ? GATE_HOURS : null);
-    if (!usualHours) return null;
-    const sureFrom = place.types.includes('opens_early') ? EARLY_HOUR : Infinity;
-    const opens = Math.min(usualHours[0], sureFrom);
-    const closes = Math.max(usualHours[1], place.types.includes('open_late') ? LATE_HOUR : 0);
-    const now = hour < opens ? hour + 24 : hour;
+    const hours = usualHoursOf(place);
+    if (!hours) return null;
+    const [opens, closes] = hours;
+    // The small hours belong to the night before.
+    const [now, day] = hour < opens ? [hour + 24, (weekday + 6) % 7] : [hour, weekday];
     if (now >= closes - CLOSING_SOON_HOURS) return 'shut';
-    const day = hour < opens ? (weekday + 6) % 7 : weekday;
-    const sureUntil = Math.min(closes - FRINGE_HOURS, day === SUNDAY ? SUNDAY_NIGHT_HOUR : Infinity);
-    const isInside = now >= Math.min(opens + FRINGE_HOURS, sureFrom) && now <= sureUntil;
-    const isInLull = now >= kind.lull?.[0] && now < kind.lull[1];
-    return isInside && !isInLull && !kind.daysOff.includes(day) ? 'core' : 'fringe';
+
+    const { lull, daysOff } = kindOf(place);
+    const isDoubtful =
+        (now < opens + FRINGE_HOURS && !place.types.includes('opens_early')) ||
+        now > closes - FRINGE_HOURS ||
+        (day === SUNDAY && now > SUNDAY_NIGHT_HOUR) ||
+        (lull && now >= lull[0] && now < lull[1]) ||
+        daysOff.includes(day);
+    return isDoubtful ? 'fringe' : 'core';
 }
 
 export const isUsuallyShut = (place, moment) => usualStateOf(place, moment) === 'shut';
 
 /** True when a place's hours are unknown, and places like it are mostly shut at its own time of day. */
 export function isLikelyShut(place, nowMs) {
-    return openStatus(place, nowMs) === 'unknown' && isUsuallyShut(place, { hour: localHour(place, nowMs) });
+    return openStatus(place, nowMs) === 'unknown' && isUsuallyShut(place, momentAt(place, nowMs));
 }

@@ -34,7 +34,7 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         const appeal =
             meritOf(place, category, year) *
             timeliness(place, category, moment, isKnownOpen) *
-            timeWellSpent(place, distanceM, minutesLeft);
+            timeWellSpent(place, moment, { distanceM, minutesLeft });
         if (appeal === 0) return [];
         return {
             place,

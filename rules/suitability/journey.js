@@ -3,25 +3,31 @@ import { kindOf } from '../kinds.js';
 
 const RUSHED = 0.02;
 const LONGER_THAN_THE_VISIT = 0.15;
+const [LONG_LATE_AT_NIGHT_MINUTES, LONG_LATE_AT_NIGHT] = [19, 0.15];
 // As the crow flies. Anyone would ride rather than walk for longer.
 const WALKED_M_A_MINUTE = 60;
 const LONGEST_JOURNEY_MINUTES = 30;
 
-// The pull of a walk halves here, and a small pull remains for a ride.
-const WALK_M = { forFood: 700, forAnOuting: 1050 };
-const WOULD_RIDE = 0.005;
+// The pull of a walk halves at `walkM`, and a small pull remains for a ride.
+const FOR_FOOD = { walkM: 650, wouldRide: 0.001 };
+const FOR_AN_OUTING = { walkM: 1000, wouldRide: 0.002 };
 const RIDE_M = 1500;
 
 /** It drops sharply at the end of a short walk, so a deck stays near wherever there is plenty, and gently after. */
 export function nearness(distanceM, category) {
-    const walk = (distanceM / (category === 'feed_me' ? WALK_M.forFood : WALK_M.forAnOuting)) ** 2;
+    const { walkM, wouldRide } = category === 'feed_me' ? FOR_FOOD : FOR_AN_OUTING;
+    const walk = (distanceM / walkM) ** 2;
     const ride = (distanceM / RIDE_M) ** 2;
-    return 1 / (1 + walk * walk * walk * walk * walk) + WOULD_RIDE / (1 + ride * ride);
+    return 1 / (1 + walk * walk * walk * walk * walk) + wouldRide / (1 + ride * ride);
 }
 
 /** Whether the visit repays the journey, and it stays open for both. Only the phone knows enough to judge this. */
-export function timeWellSpent(place, distanceM, minutesLeft) {
+export function timeWellSpent(place, moment, { distanceM, minutesLeft }) {
     const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
     const { visitMinutes } = kindOf(place);
-    return (minutesLeft < journey + visitMinutes ? RUSHED : 1) * (journey > visitMinutes ? LONGER_THAN_THE_VISIT : 1);
+    return (
+        (minutesLeft < journey + visitMinutes ? RUSHED : 1) *
+        (journey > visitMinutes ? LONGER_THAN_THE_VISIT : 1) *
+        (moment.part === 'late' && journey > LONG_LATE_AT_NIGHT_MINUTES ? LONG_LATE_AT_NIGHT : 1)
+    );
 }

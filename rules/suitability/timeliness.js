@@ -1,13 +1,13 @@
 // How well a place suits a moment (moment.js).
 import { kindOf, specialitiesOf, varietyOf } from '../kinds.js';
 import { isUnlit, lightOf } from '../light.js';
-import { isUsuallyShut, usualStateOf } from '../usualHours.js';
+import { HOURS_TRAITS, isUsuallyShut, usualStateOf } from '../usualHours.js';
 import { isMinor } from './merit.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.006;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
-const IN_THE_DARK = { unlit: 0.004, lit: 0.3, shines: 1.5 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.12, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
 const WORTH_A_LOOK_WITHIN_M = 2000;
@@ -46,7 +46,7 @@ export function isLastResort(place, category, moment, { isKnownOpen, distanceM }
     return isUnlit(place, moment) || isMinor(place) || distanceM > WORTH_A_LOOK_WITHIN_M;
 }
 
-const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', 'open_late', ...MAKES_BREAKFAST];
+const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...MAKES_BREAKFAST, ...Object.keys(HOURS_TRAITS)];
 
 /** Places with one key are alike to all of the above and to `varietyOf`, so a server judges them once. */
 export function profileKey(place) {

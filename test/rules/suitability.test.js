@@ -64,7 +64,7 @@ test('after dark, Date Night has no unlit garden, even to fill the deck', () => 
 });
 
 test('an unlit sight is left out after dark while four others can be dealt, and is marked when it is not', () => {
-    const places = [...ofKinds('dark', 'mural sculpture'), ...ofKinds('lit', 'fountain', 'lit')];
+    const places = [...ofKinds('dark', 'mural sculpture'), ...ofKinds('lit', 'fountain', 'lit', 'famous')];
     assert.deepEqual(countsOf('dark', decksOf(places, at(21, 'get_weird'))), [0]);
 
     const anyway = deal(places.slice(0, -1), at(21, 'get_weird'));

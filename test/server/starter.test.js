@@ -118,11 +118,17 @@ test('every trait is a tag', () => {
     );
 });
 
-test("opens_early and open_late overrule the kind's usual hours", () => {
-    const places = read(...['', 'opens_early', 'open_late'].map((tag) => `Elm ${tag},56.5,3,restaurant,${tag}`));
-    const shutAt = (hour) => places.map((place) => isUsuallyShut(place, { hour }));
-    assert.deepEqual(shutAt(8.5), [true, false, true]);
-    assert.deepEqual(shutAt(23.5), [true, true, false]);
+test("four tags overrule the kind's usual hours", () => {
+    const tags = ['', 'opens_early', 'open_late', 'daytime_only', 'evenings_only'];
+    const places = read(...tags.map((tag) => `Elm ${tag},56.5,3,restaurant,${tag}`));
+    const openAt = (hour) => tags.filter((_tag, at) => !isUsuallyShut(places[at], { hour }));
+    assert.deepEqual([8.5, 13, 19.5, 23.5].map(openAt), [
+        ['opens_early'],
+        ['', 'opens_early', 'open_late', 'daytime_only'],
+        ['', 'opens_early', 'open_late', 'evenings_only'],
+        ['open_late'],
+    ]);
+    assert.ok(isUsuallyShut(read(`${PARK},daytime_only`)[0], { hour: 19.5 }));
 });
 
 const MISTAKES = {
