@@ -22,6 +22,13 @@ const NEXT_SLOT = [
     [6, 'bId'],
 ];
 
+/** For two seeds of a full bracket, when every pick is a toss-up. */
+export function chanceOfMeeting(seed, otherSeed) {
+    const [slot, otherSlot] = [seed, otherSeed].map((one) => OPENING_SEEDS.findIndex((seeds) => seeds.includes(one)));
+    if (slot === otherSlot) return 1;
+    return NEXT_SLOT[slot][0] === NEXT_SLOT[otherSlot][0] ? 1 / 4 : 1 / 16;
+}
+
 function openMatchup(round, aId = null, bId = null) {
     return { round, aId, bId, pickedId: null, decisionMs: null, auto: false, reaction: null, bye: false };
 }

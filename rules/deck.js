@@ -1,4 +1,4 @@
-import { DECK_SIZE, MIN_DECK_SIZE } from './bracket.js';
+import { MIN_DECK_SIZE } from './bracket.js';
 import { worthDealing } from './deck/candidates.js';
 import { chooseCandidates } from './deck/choose.js';
 import { draftOf, writeTeasers } from './teasers/write.js';
@@ -19,9 +19,10 @@ function poolsOf(candidates) {
 
 /** Up to eight `cards`, nearest first, and their `places`. */
 export function dealDeck(candidates, { category, nowMs, random }) {
-    const pools = poolsOf(candidates);
-    const chosen = chooseCandidates(pools, DECK_SIZE, (place) => draftOf(place, category, nowMs), random);
-    chosen.sort((a, b) => a.distanceM - b.distanceM);
+    const chosen = chooseCandidates(poolsOf(candidates), {
+        draftOf: (place) => draftOf(place, category, nowMs),
+        random,
+    });
 
     const teasers = writeTeasers(
         chosen.map(({ draft }) => draft),

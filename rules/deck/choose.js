@@ -1,3 +1,4 @@
+import { DECK_SIZE, chanceOfMeeting } from '../bracket.js';
 import { familyOf, kindOf, varietyOf } from '../kinds.js';
 import { blurOf } from '../teasers/lookAlikes.js';
 import { contendersAmong, isResting } from './candidates.js';
@@ -6,77 +7,103 @@ import { pickWeighted } from './draw.js';
 const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
-
-// Each step of blur (lookAlikes.js) that a card would add to its deck multiplies its chance by this much.
-const BLUR = 0.1;
-
 // Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
-const ECHOES = { family: 0.01, fame: 0.85, shop: 0.1, show: 0.03, artwork: 0.3 };
-
-function likenessOf(place) {
-    const { isShop, needsTicket, isArtwork } = kindOf(place);
-    return {
-        family: familyOf(place),
-        fame: place.notable ? 'known' : 'obscure',
-        shop: isShop,
-        show: needsTicket,
-        artwork: isArtwork,
-    };
-}
+const ECHOES = { family: 0.02, fame: 0.85, shop: 0.1, show: 0.03, artwork: 0.3 };
+// And so does each step of blur (lookAlikes.js) that its card would add.
+const BLUR = 0.1;
+const REDRAWS = 10;
+// Two of a family that can meet only in the final are left to.
+const TOLERABLE_MEETINGS = 0.2;
 
 function entriesOf(candidates) {
     const restingSince = ({ wonAt, dealtAt }) => wonAt || dealtAt;
     const queue = [...new Set(candidates.filter(isResting).map(restingSince))].sort((a, b) => a - b);
-    return candidates.map((candidate) => ({
-        candidate,
-        appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
-        variety: varietyOf(candidate.place),
-        likeness: likenessOf(candidate.place),
-        pull: candidate.nearness,
-        sameVariety: 0,
-        blur: 0,
-    }));
+    return candidates.map((candidate) => {
+        const { place } = candidate;
+        const { isShop, needsTicket, isArtwork } = kindOf(place);
+        return {
+            candidate,
+            appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
+            variety: varietyOf(place),
+            likeness: {
+                family: familyOf(place),
+                fame: place.notable ? 'known' : 'obscure',
+                shop: isShop,
+                show: needsTicket,
+                artwork: isArtwork,
+            },
+            echo: 1,
+            blur: 0,
+        };
+    });
 }
 
-function dampenEchoes(entries, pick) {
-    for (const entry of entries) {
-        if (entry.variety === pick.variety) entry.sameVariety += 1;
-        for (const way in ECHOES) {
-            if (pick.likeness[way] && entry.likeness[way] === pick.likeness[way]) entry.pull *= ECHOES[way];
-        }
+/** Makes the others less likely for a card that joins the deck (`times` 1), or undoes that for one that leaves (-1). */
+function echo(entries, { likeness }, times) {
+    for (const way in ECHOES) {
+        if (!likeness[way]) continue;
+        const factor = ECHOES[way] ** times;
+        for (const entry of entries) if (entry.likeness[way] === likeness[way]) entry.echo *= factor;
     }
 }
 
-function drawOne(left, needed, random) {
-    const contenders = contendersAmong(left, needed);
-    const varied = contenders.filter(({ sameVariety }) => sameVariety < MAX_OF_A_VARIETY);
-    return pickWeighted(varied.length > 0 ? varied : contenders, ({ appeal, pull }) => appeal * pull, random);
+/** One more entry for a deck, from the first pool that has any left. */
+function drawBeside(chosen, pools, { draftOf, random }) {
+    const left = pools.map((pool) => pool.filter((entry) => !chosen.includes(entry))).find((pool) => pool.length > 0);
+    const contenders = contendersAmong(left, DECK_SIZE - chosen.length);
+    const full = chosen
+        .map(({ variety }) => variety)
+        .filter((one, _at, all) => all.filter((other) => other === one).length >= MAX_OF_A_VARIETY);
+    const varied = contenders.filter(({ variety }) => !full.includes(variety));
+    const drafts = chosen.map(({ draft }) => draft);
+    const blurSoFar = blurOf(drafts);
+    const chanceOf = (entry) => entry.appeal * entry.candidate.nearness * entry.echo * BLUR ** entry.blur;
+    // Drafting is the costly part of a deal, so a look-alike is found out only once drawn, and is then put back.
+    for (;;) {
+        const pick = pickWeighted(varied.length > 0 ? varied : contenders, chanceOf, random);
+        pick.draft ??= draftOf(pick.candidate.place);
+        const blur = blurOf([...drafts, pick.draft]) - blurSoFar;
+        if (blur <= pick.blur) return pick;
+        pick.blur = blur;
+    }
+}
+
+const bySeed = (entries) => [...entries].sort((a, b) => a.candidate.distanceM - b.candidate.distanceM);
+
+/** For each entry of a seeded deck, how many matchups it can expect against its own family. */
+function meetingsOf(deck) {
+    const against = (entry, at) => (sum, other, otherAt) =>
+        sum +
+        (other !== entry && other.likeness.family === entry.likeness.family ? chanceOfMeeting(at + 1, otherAt + 1) : 0);
+    const each = deck.map((entry, at) => deck.reduce(against(entry, at), 0));
+    return { each, total: each.reduce((sum, meetings) => sum + meetings / 2, 0) };
 }
 
 /**
- * Draws `size` candidates by their score, favouring the least alike, and gives each its `draft` by `draftOf(place)`.
- * A later pool only fills what the earlier leave.
+ * Draws a deck of candidates by their score, nearest first, each with the `draft` that `draftOf(place)` gives. It
+ * favours the least alike, and a later pool only fills what the earlier leave.
  */
-export function chooseCandidates(pools, size, draftOf, random) {
-    const entries = pools.map(entriesOf);
-    const chosen = [];
-    let blur = 0;
-    for (const left of entries) {
-        while (chosen.length < size && left.length > 0) {
-            const pick = drawOne(left, size - chosen.length, random);
-            // Drafting is the costly part of a deal, so a look-alike is found out only once drawn, and then put back.
-            pick.draft ??= draftOf(pick.candidate.place);
-            const added = blurOf([...chosen, pick].map(({ draft }) => draft)) - blur;
-            if (added > pick.blur) {
-                pick.pull *= BLUR ** (added - pick.blur);
-                pick.blur = added;
-                continue;
-            }
-            blur += added;
-            left.splice(left.indexOf(pick), 1);
-            chosen.push({ ...pick.candidate, draft: pick.draft });
-            dampenEchoes(entries.flat(), pick);
-        }
+export function chooseCandidates(candidatePools, dealer) {
+    const pools = candidatePools.map(entriesOf);
+    const entries = pools.flat();
+    let deck = [];
+    while (deck.length < Math.min(DECK_SIZE, entries.length)) {
+        const pick = drawBeside(deck, pools, dealer);
+        echo(entries, pick, 1);
+        deck = bySeed([...deck, pick]);
     }
-    return chosen;
+
+    // Seeds follow distance, so only another card can keep two of a family from meeting.
+    for (let redraw = 0; redraw < REDRAWS && entries.length > DECK_SIZE; redraw += 1) {
+        const { each, total } = meetingsOf(deck);
+        if (total <= TOLERABLE_MEETINGS) break;
+        const out = pickWeighted(deck, (entry) => each[deck.indexOf(entry)], dealer.random);
+        const rest = deck.filter((entry) => entry !== out);
+        echo(entries, out, -1);
+        const drawn = drawBeside(rest, pools, dealer);
+        const pick = meetingsOf(bySeed([...rest, drawn])).total < total ? drawn : out;
+        echo(entries, pick, 1);
+        deck = bySeed([...rest, pick]);
+    }
+    return deck.map(({ candidate, draft }) => ({ ...candidate, draft }));
 }

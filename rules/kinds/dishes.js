@@ -137,7 +137,12 @@ export default {
         verb: 'carved',
         isCasual: true,
     },
-    local: { label: 'Regional', emoji: ['🍲', '🥘'], leads: ['Local dishes', 'Regional food', 'Home cooking'] },
+    local: {
+        label: 'Regional',
+        emoji: ['🍲', '🥘'],
+        leads: ['Local dishes', 'Regional food', 'Home cooking'],
+        worth: 0.3,
+    },
     noodles: {
         label: 'Noodle',
         emoji: ['🍜', '🥢'],

@@ -103,7 +103,7 @@ export default {
         label: 'Tea house',
         emoji: ['🍵'],
         leads: ['Tea', 'Loose leaf', 'Hot brews'],
-        categories: ['feed_me'],
+        categories: ['feed_me', 'date_night'],
         setting: 'indoor',
         usualHours: [9, 21],
         suits: ['morning', 'afternoon'],

@@ -78,7 +78,7 @@ export default {
         emoji: ['👑', '🏰'],
         leads: ['Palace', 'Stately rooms', 'Grand residence'],
         nouns: ['palace'],
-        categories: ['big_brain'],
+        categories: ['big_brain', 'date_night'],
         setting: 'indoor',
         usualHours: [9, 18],
         worth: 1.6,

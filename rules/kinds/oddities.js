@@ -63,7 +63,7 @@ export default {
         label: 'Carousel',
         emoji: ['🎠'],
         leads: ['Carousel', 'Merry-go-round', 'Painted ponies'],
-        categories: ['get_weird'],
+        categories: ['get_weird', 'date_night'],
         setting: 'outdoor',
         usualHours: [10, 20],
         worth: 1.5,

@@ -1,4 +1,5 @@
 // What a card says about why this one.
+import { DECK_SIZE } from '../bracket.js';
 import { teaserOf } from '../card.js';
 import { lowest, pickWeighted } from '../deck/draw.js';
 import { kindOf } from '../kinds.js';
@@ -41,7 +42,10 @@ function statable({ place, facts, isSolemn }, angle, fits, leadsElsewhere) {
         .filter(({ texts }) => texts.length > 0);
 }
 
-/** A `{ hook, fact }` for each draft and its angle. Places with the fewest facts choose first. */
+/**
+ * A `{ hook, fact }` for each draft and its angle, which come by seed. Places with the fewest facts choose first, and
+ * none states what its rival in the first round does.
+ */
 export function chooseHooks(drafts, angles, random) {
     const leadsElsewhere = ({ id }) => angles.some(({ fact }) => fact?.id === id);
     const options = drafts.map((draft, at) => {
@@ -58,7 +62,9 @@ export function chooseHooks(drafts, angles, random) {
     for (const { at, fits, facts } of options.sort((a, b) => a.facts.length - b.facts.length)) {
         const { lead } = angles[at];
         const isNew = (hook) => !chosen.some((other) => other.lead === lead && other.hook === hook);
-        const allowed = facts.filter((fact) => usesOf(fact) < MAX_USES && fact.texts.some(isNew));
+        const rival = DECK_SIZE - 1 - at;
+        const isRivals = ({ id }) => id === chosen[rival]?.fact?.id || id === angles[rival]?.fact?.id;
+        const allowed = facts.filter((fact) => usesOf(fact) < MAX_USES && !isRivals(fact) && fact.texts.some(isNew));
         const [fact] = lowest(allowed, (each) => -interestOf(each));
         const texts = (fact?.texts ?? drafts[at].plainHooks.filter(fits)).filter(isNew);
         const freshest = lowest(texts, (text) => chosen.filter(({ hook }) => hook === text).length);

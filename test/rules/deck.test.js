@@ -93,6 +93,24 @@ test('a deck seldom holds two of one family, or two that read alike, while other
     assert.ok(shareOf('told', decks) > 1.5 * shareOf('bare', decks));
 });
 
+test('two of a family seldom meet in the first round, and rivals there state different facts', () => {
+    const places = ['pizza', 'sushi', 'thai', 'greek'].flatMap((cuisine, at) =>
+        [0, 1, 2, 3, 4, 5].map((step) =>
+            barePlace(`p${at}${step}`, {
+                types: ['restaurant', `cuisine:${cuisine}`, 'takeaway'],
+                metres: 40 * step + 10 * at,
+            }),
+        ),
+    );
+    const openers = decksOf(places).flatMap((cards) => [0, 1, 2, 3].map((at) => [cards[at], cards[7 - at]]));
+    // By chance, one in seven would.
+    assert.ok(openers.filter(([a, b]) => a.placeId[1] === b.placeId[1]).length < openers.length / 20);
+    assert.deepEqual(
+        openers.filter(([a, b]) => a.fact && a.fact === b.fact),
+        [],
+    );
+});
+
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {
     const museums = many(20, 'museum', { types: ['museum'] });
     const late = [
