@@ -100,6 +100,16 @@ function renown({ notable, types }) {
     };
 }
 
+function neighbour({ landmark }) {
+    if (!landmark) return null;
+    return {
+        id: 'by_landmark',
+        label: `By ${landmark}`,
+        interest: 5,
+        hooks: [`steps from ${landmark}`, `by ${landmark}`],
+    };
+}
+
 function claimToFame({ knownFor }) {
     return knownFor?.hook
         ? { id: `known_for:${knownFor.topic ?? 'story'}`, interest: 40, hooks: [knownFor.hook] }
@@ -121,15 +131,17 @@ function menu(cuisine, kind) {
     };
 }
 
-const READERS = [claimToFame, size, founding, height, elevation, authorship, renown];
+const READERS = [claimToFame, size, founding, height, elevation, authorship, renown, neighbour];
 
 /** The facts that hold at any hour, the most telling first. */
 export function factsOf(place) {
     const kind = kindOf(place);
-    const traits = place.types.filter((type) => TRAIT_FACTS.has(type) && !kind.implies.includes(type));
+    const read = READERS.flatMap((reader) => reader(place, kind) ?? []);
+    const isUnsaid = (trait) => !kind.implies.includes(trait) && !read.some(({ id }) => id === trait);
+    const traits = place.types.filter((type) => TRAIT_FACTS.has(type) && isUnsaid(type));
     return [
         ...traits.map((id) => ({ id, ...TRAIT_FACTS.get(id) })),
-        ...READERS.flatMap((read) => read(place, kind) ?? []),
+        ...read,
         ...cuisinesOf(place).map((cuisine) => menu(cuisine, kind)),
     ]
         .map(fact)

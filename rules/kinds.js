@@ -64,6 +64,8 @@ const ANY_KIND = {
     isShop: false,
     /** It is a single work of art. */
     isArtwork: false,
+    /** When it is well known, it says where its neighbours are. */
+    isLandmark: false,
     /** It gets no jokes. */
     isSolemn: false,
     /** It is so large that two maps put its middle far apart. */

@@ -97,6 +97,8 @@ export const Place = v.object({
     elevationM: v.nullish(number(-500, 9000)),
     /** The artist or architect. */
     maker: v.nullish(text(300)),
+    /** The name of a well-known building that it stands by. */
+    landmark: v.nullish(text(300)),
     knownFor: v.nullish(KnownFor),
     /** The last year in which a mapper checked or edited it. */
     updatedYear: v.nullish(integer(2000, 2200)),

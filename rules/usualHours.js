@@ -7,7 +7,7 @@ const GATE_HOURS = [9, 19];
 const CLOSING_SOON_HOURS = CLOSING_SOON_MS / HOUR_MS;
 // This far inside their kind's usual hours, most places that list their own are open.
 const FRINGE_HOURS = 1.5;
-const [SUNDAY, SUNDAY_NIGHT_HOUR] = [0, 22];
+const [SUNDAY, MIDNIGHT] = [0, 24];
 
 /** The traits that overrule a kind's usual hours, each as what it makes of `[opens, closes]`. */
 export const HOURS_TRAITS = {
@@ -31,16 +31,16 @@ function usualHoursOf(place) {
 export function usualStateOf(place, { hour, weekday }) {
     const hours = usualHoursOf(place);
     if (!hours) return null;
-    const [opens, closes] = hours;
+    const [opens, mostlyCloses] = hours;
     // The small hours belong to the night before.
     const [now, day] = hour < opens ? [hour + 24, (weekday + 6) % 7] : [hour, weekday];
+    const closes = day === SUNDAY && mostlyCloses >= MIDNIGHT ? mostlyCloses - 1 : mostlyCloses;
     if (now >= closes - CLOSING_SOON_HOURS) return 'shut';
 
     const { lull, daysOff } = kindOf(place);
     const isDoubtful =
         (now < opens + FRINGE_HOURS && !place.types.includes('opens_early')) ||
         now > closes - FRINGE_HOURS ||
-        (day === SUNDAY && now > SUNDAY_NIGHT_HOUR) ||
         (lull && now >= lull[0] && now < lull[1]) ||
         daysOff.includes(day);
     return isDoubtful ? 'fringe' : 'core';

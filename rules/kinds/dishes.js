@@ -67,7 +67,7 @@ export default {
     diner: {
         label: 'Diner',
         emoji: ['🥓', '🍳'],
-        leads: ['Diner food', 'Griddle classics', 'Comfort plates'],
+        leads: ['Diner food', 'Comfort food', 'Short orders'],
         suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
         isCasual: true,
         resembles: 'breakfast',
@@ -221,7 +221,7 @@ export default {
     tea: {
         label: 'Tea',
         emoji: ['🍵'],
-        leads: ['Tea', 'Loose leaf', 'Hot brews'],
+        leads: ['Tea', 'Hot leaf brews', 'A cuppa'],
         suits: ['morning', 'afternoon'],
         isCasual: true,
         isVeggie: true,

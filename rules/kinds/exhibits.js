@@ -104,7 +104,7 @@ export default {
     cartoons: { label: 'Cartoon museum', emoji: ['💬', '✏️'], leads: ['Cartoon museum', 'Comic art', 'Drawn stories'] },
     industry: { label: 'Industrial museum', emoji: ['🏭', '⚙️'], leads: ['Industrial museum', 'Working history'] },
     illusions: { label: 'Illusion museum', emoji: ['🌀', '👁️'], leads: ['Optical illusions', 'Eye tricks'] },
-    wax: { label: 'Wax museum', emoji: ['🕴️'], leads: ['Waxworks', 'Lifelike dummies'] },
+    wax: { label: 'Wax museum', emoji: ['🕴️'], leads: ['Waxworks', 'Lifelike figure exhibits'] },
     torture: { label: 'Torture museum', emoji: ['⛓️'], leads: ['Torture museum', 'Gruesome punishments'] },
     toys: { label: 'Toy museum', emoji: ['🧸', '🪀'], leads: ['Toy museum', 'Old playthings'] },
     perfume: { label: 'Perfume museum', emoji: ['👃'], leads: ['Perfume museum', 'Scent exhibits'] },

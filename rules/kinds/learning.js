@@ -84,6 +84,7 @@ export default {
         worth: 1.6,
         visitMinutes: 75,
         daysOff: [1],
+        isLandmark: true,
     },
     castle: {
         label: 'Castle',
@@ -94,6 +95,7 @@ export default {
         usualHours: [9, 18],
         worth: 1.6,
         visitMinutes: 75,
+        isLandmark: true,
     },
     historic_house: {
         label: 'Historic house',
@@ -120,6 +122,7 @@ export default {
         visitMinutes: 75,
         ifUnexplained: 0.12,
         daysOff: [1],
+        isLandmark: true,
     },
     gallery: {
         label: 'Art gallery',
@@ -142,6 +145,7 @@ export default {
         usualHours: [10, 20],
         worth: 0.4,
         resembles: 'gallery',
+        ifUnexplained: 0.25,
     },
     library: {
         label: 'Library',
@@ -176,6 +180,7 @@ export default {
         setting: 'indoor',
         usualHours: [8, 19],
         isSolemn: true,
+        isLandmark: true,
     },
     church: {
         label: 'Church',

@@ -77,6 +77,7 @@ export default {
         usualHours: [10, 22],
         worth: 1.2,
         isRomantic: true,
+        isLandmark: true,
     },
     scenic_ride: {
         label: 'Scenic ride',

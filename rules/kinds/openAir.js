@@ -42,7 +42,7 @@ export default {
     garden: {
         label: 'Garden',
         emoji: ['🌸', '🌼', '🌷'],
-        leads: ['Garden', 'Planted grounds', 'Green retreat'],
+        leads: ['Garden', 'Green retreat', 'Planted corner'],
         nouns: ['garden', 'green retreat'],
         implies: ['has:flowers', 'by_park'],
         categories: ['touch_grass', 'date_night'],
@@ -81,6 +81,7 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         visitMinutes: 30,
+        ifUnexplained: 0.6,
     },
     beach: {
         label: 'Beach',

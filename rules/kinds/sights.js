@@ -11,6 +11,7 @@ export default {
         resembles: 'viewpoint',
         usualHours: [9, 20],
         visitMinutes: 30,
+        isLandmark: true,
     },
     bridge: {
         label: 'Bridge',
@@ -36,7 +37,7 @@ export default {
         afterDark: 'shines',
         implies: ['on_square', 'car_free_street'],
         knownBy: 'contents',
-        ifUnexplained: 0.4,
+        ifUnexplained: 0.25,
     },
     marina: {
         label: 'Marina',
@@ -81,6 +82,7 @@ export default {
         ifUnexplained: 0.2,
         afterDark: 'unlit',
         resembles: 'monument',
+        isLandmark: true,
     },
     curiosity: {
         label: 'Local attraction',

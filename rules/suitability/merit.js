@@ -12,6 +12,7 @@ const WELL_KNOWN = 1.5;
 
 // Traits of this much interest in all double a place's worth, as does a word on what it is known for.
 const DOUBLING_INTEREST = 18;
+const BY_A_LANDMARK = 1.4;
 const USUAL_PARK_M2 = 10000;
 const [SIZE_MATTERS, LEAST_BY_SIZE, MOST_BY_SIZE] = [0.4, 0.35, 2.5];
 
@@ -61,11 +62,11 @@ export const isMinor = (place) =>
     worthOfItsSort(place) <= MINOR_WORTH && !place.knownFor && !place.types.includes('famous');
 
 /** The more there is to tell of a place, and the larger its grounds, the more it repays the walk. */
-function substanceOf({ types, knownFor, areaM2 }) {
+function substanceOf({ types, knownFor, landmark, areaM2 }) {
     const interest = types.reduce((sum, type) => sum + (TRAIT_FACTS.get(type)?.interest ?? 0), 0);
     const toTell = Math.max(interest / DOUBLING_INTEREST, knownFor?.hook ? 1 : 0);
     const bySize = areaM2 ? (areaM2 / USUAL_PARK_M2) ** SIZE_MATTERS : 1;
-    return (1 + toTell) * Math.min(MOST_BY_SIZE, Math.max(LEAST_BY_SIZE, bySize));
+    return (1 + toTell) * (landmark ? BY_A_LANDMARK : 1) * Math.min(MOST_BY_SIZE, Math.max(LEAST_BY_SIZE, bySize));
 }
 
 function worthOf(place, category) {

@@ -7,7 +7,7 @@ import { isMinor } from './merit.js';
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.006;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
-const IN_THE_DARK = { unlit: 0.004, lit: 0.12, shines: 1.5 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.2, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
 const WORTH_A_LOOK_WITHIN_M = 2000;

@@ -44,7 +44,6 @@ export default {
         label: 'Rooftop',
         interest: 10,
         hooks: ['up on a roof', 'above street level'],
-        quips: ['at pigeon altitude'],
         modifiers: ['Rooftop', 'Top-floor'],
         emoji: '🌇',
     },

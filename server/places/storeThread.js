@@ -1,5 +1,6 @@
 // The backend's store. Reading, merging and packing places happen here, so they never hold up a request or a group.
 import { workerData } from 'piscina';
+import { withLandmarks } from './landmarks.js';
 import { packTile } from './packTile.js';
 import { Store } from './store.js';
 
@@ -11,5 +12,5 @@ export async function refresh() {
 }
 
 export default function readTile({ cell, year }) {
-    return packTile(cell, store.recordsIn(cell), year);
+    return packTile(cell, withLandmarks(store.recordsIn(cell)), year);
 }

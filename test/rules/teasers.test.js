@@ -30,6 +30,7 @@ const EXAMPLES = [
     ],
     [{ types: ['park'], areaM2: 300000 }, 'Park, big as 42 football pitches'],
     [{ types: ['jazz_club'], foundedYear: 1959 }, 'Jazz, going since 1959'],
+    [{ types: ['wine_bar', 'by_landmark'], landmark: 'Fable Palace' }, 'Wine bar, steps from Fable Palace'],
     [{ types: ['tower'], heightM: 90 }, 'Viewing tower, 90 m tall'],
     [{ types: ['sculpture'], maker: 'Ada Fable' }, 'Sculpture, made by Ada Fable'],
     [{ types: ['museum', 'subject:science'], notable: true }, 'Science museum, a well-known one'],

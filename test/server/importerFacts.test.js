@@ -10,7 +10,9 @@ import { createMap, importOne, square, tagsOf } from '../support/osmMap.js';
 test('the map can give every kind and trait, and no others', () => {
     assert.deepEqual(Object.keys(KIND_SELECTORS).sort(), Object.keys(KINDS).sort());
     const selected = new Set([SUBJECT_SELECTORS, ...Object.values(traitTables)].flatMap(Object.keys));
-    const fromSelectors = TRAITS.filter((trait) => !/^cuisine:|^(world_chain|opens_early|open_late)$/.test(trait));
+    const fromSelectors = TRAITS.filter(
+        (trait) => !/^cuisine:|^(world_chain|opens_early|open_late|daytime_only|evenings_only)$/.test(trait),
+    );
     assert.deepEqual([...selected].sort(), fromSelectors.sort());
 });
 

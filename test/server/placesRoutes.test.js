@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DECK_SIZE } from '../../rules/bracket.js';
+import { HOUR_MS } from '../../rules/calendar.js';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { canBeDealt } from '../../rules/hours.js';
 import { buildApp } from '../../server/app.js';
@@ -14,12 +15,12 @@ const SEARCH = { ...FIXTURE_POINT, radius: 3000, category: 'feed_me' };
 
 const pointOf = (query) => towns.suggest(query).map(({ lat, lng }) => ({ lat, lng }))[0];
 
-async function serve(t, records) {
+async function serve(t, records, nowMs = NOON_MS) {
     const app = await buildApp({
         settings: readSettings({}),
         places: await catalogOf(records),
         towns,
-        now: () => NOON_MS,
+        now: () => nowMs,
     });
     t.after(() => app.close());
     return (url, query) => app.inject({ url, query });
@@ -34,6 +35,23 @@ test('the fixture town has a full deck in every category', async (t) => {
         assert.ok(response.json().places.filter((place) => canBeDealt(place, NOON_MS)).length >= DECK_SIZE, category);
     }
     assert.deepEqual((await get('/places', { ...SEARCH, lat: 0, lng: 0 })).json(), { places: [] });
+});
+
+test('a place is served with the well-known building that it stands by, and never with a memorial', async (t) => {
+    const at = (metres, name, fields) => placeRecords(1, { ...northBy(metres), name, ...fields });
+    const sight = (metres, name, ...types) => at(metres, name, { types, categories: ['big_brain'], notable: true });
+    const get = await serve(t, [
+        ...[0, 500, 1000].flatMap((metres) => at(metres, `Diner ${metres}`)),
+        ...sight(20, 'Clock Museum', 'museum'),
+        ...sight(100, 'Fable Palace', 'palace', 'famous'),
+        ...sight(520, 'Museum of the Massacre', 'museum'),
+        ...sight(1200, 'Far Castle', 'castle'),
+    ]);
+    const { places } = (await get('/places', SEARCH)).json();
+    assert.deepEqual(
+        places.flatMap(({ name, landmark }) => (landmark ? `${name}: ${landmark}` : [])),
+        ['Diner 0: Fable Palace'],
+    );
 });
 
 test('a bad parameter gets a 400 that names it', async (t) => {
@@ -94,6 +112,22 @@ test('coverage offers no category that is usually shut now, or that lacks a must
     const playableWith = async (need) => (await get('/coverage', { ...SEARCH, need })).json().playable;
     assert.deepEqual(await playableWith(''), ['feed_me', 'get_weird', 'touch_grass']);
     assert.deepEqual(await playableWith('cheap,indoors'), ['touch_grass']);
+});
+
+test('after dark, coverage offers sights only where four are lit and within a walk', async (t) => {
+    const sights = (metres, ...traits) =>
+        placeRecords(4, {
+            ...northBy(metres),
+            types: ['mural', 'famous', ...traits],
+            categories: ['get_weird'],
+            setting: 'outdoor',
+        });
+    async function playableWith(records) {
+        const get = await serve(t, records, NOON_MS + 12 * HOUR_MS);
+        return (await get('/coverage', SEARCH)).json().playable;
+    }
+    assert.deepEqual(await playableWith([...sights(500), ...sights(2500, 'lit')]), []);
+    assert.deepEqual(await playableWith(sights(500, 'lit')), ['get_weird']);
 });
 
 test('an uncovered point is offered the nearest cities with a game, and not their suburbs', async (t) => {
