@@ -2,8 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { CATEGORY_IDS } from '../../rules/categories.js';
-import { createRegionWriter } from '../places/regionWriter.js';
-import { loadTowns } from '../towns/gazetteer.js';
 import { openExtract } from './osm/extractFile.js';
 import { readExtract } from './osm/readExtract.js';
 import { createPool } from './pool.js';
@@ -44,7 +42,10 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
     const worthStarting = THREADS_FROM_MB.filter((megabytes) => extract.size >= megabytes * 1e6).length;
     const pool = createPool(threads ?? Math.min(worthStarting, availableParallelism()), onProgress);
     try {
+        // These load while the threads do.
+        const { loadTowns } = await import('../towns/gazetteer.js');
         const { dataDate } = await readExtract(extract, { pool, scratch, towns: towns ?? loadTowns(), today });
+        const { createRegionWriter } = await import('../places/regionWriter.js');
         const writer = createRegionWriter(placesDir, scratch);
         const counts = await refine(pool, scratch, writer);
         if (![counts.closed, ...Object.values(counts.byCategory)].some(Boolean))

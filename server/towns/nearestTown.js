@@ -58,17 +58,17 @@ export function townFinder(records) {
         CELLS_REMEMBERED,
         (row, column) => {
             const middle = { lat: row / CELLS_PER_DEGREE, lng: column / CELLS_PER_DEGREE };
-            return aroundPoint(middle, { count: TOWNS_WEIGHED }).map((index) => records[index]);
+            const towns = aroundPoint(middle, { count: TOWNS_WEIGHED }).map((index) => records[index]);
+            return { towns, states: [...new Set(towns.map(({ state }) => state))] };
         },
         (row, column) => row * 361 * CELLS_PER_DEGREE + column,
     );
-    const townsAround = ({ lat, lng }) =>
-        aroundCell(Math.round(lat * CELLS_PER_DEGREE), Math.round(lng * CELLS_PER_DEGREE));
+    const cellAt = ({ lat, lng }) => aroundCell(Math.round(lat * CELLS_PER_DEGREE), Math.round(lng * CELLS_PER_DEGREE));
 
     return {
         /** The record of the town that a point lies in. */
-        nearestTown: (point) => likeliestTown(point, townsAround(point)),
+        nearestTown: (point) => likeliestTown(point, cellAt(point).towns),
         /** The `state` of each town nearby, once. There are several near a border. */
-        statesAround: (point) => [...new Set(townsAround(point).map(({ state }) => state))],
+        statesAround: (point) => cellAt(point).states,
     };
 }

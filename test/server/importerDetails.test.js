@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { phoneOf } from '../../server/importer/osm/contact.js';
+import { phoneOf } from '../../server/importer/osm/phone.js';
 import { createMap, importTags, tagsOf } from '../support/osmMap.js';
 
 const importCafe = async (tags, town) => (await importTags([{ amenity: 'cafe', ...tags }], town))[0];
@@ -75,7 +75,7 @@ test('one number that can be dialled is kept', async () => {
 
 test('near a border, a number gains no country code', () => {
     assert.equal(
-        phoneOf({ phone: '03 88 55 50 10' }, 'DE', () => true),
+        phoneOf('03 88 55 50 10', 'DE', () => true),
         '0388555010',
     );
 });

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { KINDS } from '../../../rules/kinds.js';
 import { newRecord } from '../records.js';
 import Clues from './Clues.js';
-import { DETAILS } from './details.js';
+import { DETAILS, questionOn } from './details.js';
 import { updatedYearOf } from './facts.js';
 import { behindGates } from './gates.js';
 import { FOR_ADULTS, KIND_SELECTORS, LEFT_OUT } from './kindSelectors.js';
@@ -35,7 +35,16 @@ function candidateOf(feature, { surroundings, thisYear }) {
     const updatedYear = updatedYearOf(tags, feature.entity.editSeconds, thisYear);
     if (!tags.name?.trim()) tags.name = nameOf(tags);
     const clues = new Clues(tags, feature, surroundings);
-    return { feature, tags, clues, updatedYear, kind: undefined, town: undefined, record: undefined };
+    return {
+        feature,
+        tags,
+        clues,
+        updatedYear,
+        kind: undefined,
+        gateHours: undefined,
+        town: undefined,
+        record: undefined,
+    };
 }
 
 /** What places and closures both have. */
@@ -59,20 +68,28 @@ function formerPlaceOf(candidate, { surroundings }) {
     return Object.assign(identify({ ...candidate, tags, kind }), { isClosed: true });
 }
 
-/** Takes a place through any gates around it, and closes its record if a player could not get in. */
+/** The closure for a place that a player could not get into. */
+function closureOf({ providerId, name, nameEn, lat, lng, types: [kind], updatedYear }) {
+    const fields = { providerId, name: withoutNotice(name), nameEn, lat, lng, types: [kind], updatedYear };
+    return Object.assign(newRecord(), fields, { isClosed: true });
+}
+
 function admit(place, { today }) {
     const { tags, clues, kind, record } = place;
-    place.tags = behindGates(tags, KINDS[kind], clues.areas);
-    if (isForAdults(tags, clues) || isShut(tags, today) || (place.tags !== tags && isShut(place.tags, today))) {
-        record.name = withoutNotice(record.name);
-        record.isClosed = true;
-    }
+    if (isForAdults(tags, clues) || isShut(tags, today)) place.record = closureOf(record);
+    else Object.assign(place, behindGates(tags, KINDS[kind], clues.areas));
+}
+
+async function withAnswers(records, asking) {
+    const answers = (await asking).reverse();
+    const answered = (record, answer) => (answer ? Object.assign(record, answer) : closureOf(record));
+    return records.map((record) => (record.isClosed ? record : answered(record, answers.pop())));
 }
 
 /**
- * The records of some features: places, and closures for those that are gone, private or for adults only. What was
- * never worth dealing has none. All of them take each step together, which is a third faster than one after another,
- * since the code of one step fits the processor's caches.
+ * Resolves to the records of some features: places, and closures for those that are gone, private or for adults only.
+ * What was never worth dealing has none. All of them take each step together, which is a third faster than one after
+ * another, since the code of one step fits the processor's caches.
  */
 export function describe(features, context) {
     const candidates = features.map((feature) => candidateOf(feature, context));
@@ -84,5 +101,9 @@ export function describe(features, context) {
     for (const each of kept) if (each.kind) admit(each, context);
     const open = kept.filter(({ record }) => !record.isClosed);
     for (const addDetail of DETAILS) for (const place of open) addDetail(place, context);
-    return kept.map(({ record }) => record);
+    const asking = context.ask(open.map((place) => questionOn(place, context)));
+    return withAnswers(
+        kept.map(({ record }) => record),
+        asking,
+    );
 }

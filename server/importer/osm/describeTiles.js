@@ -1,3 +1,4 @@
+import { on } from 'node:events';
 import { townFinder } from '../../towns/nearestTown.js';
 import { RecordWriter } from '../records.js';
 import { describe } from './describe.js';
@@ -19,16 +20,32 @@ function latestCopies(layer) {
     return [...latest.values()];
 }
 
-export function describeTiles({ folder, scratch, batch, townsByTile, today }) {
-    const writer = new RecordWriter(scratch);
-    for (const [tile, layers] of readFeatures(folder, batch, townsByTile.keys())) {
-        const surroundings = new Surroundings(layers);
-        const context = { surroundings, today, thisYear: parseInt(today), ...townFinder(townsByTile.get(tile)) };
-        const [features, records] = [latestCopies(layers.get('places')), []];
-        for (let at = 0; at < features.length; at += PLACES_AT_ONCE) {
-            records.push(...describe(features.slice(at, at + PLACES_AT_ONCE), context));
-        }
-        writer.addTile(records);
+function describeTile(layers, context) {
+    const [features, describing] = [latestCopies(layers.get('places')), []];
+    for (let at = 0; at < features.length; at += PLACES_AT_ONCE) {
+        describing.push(describe(features.slice(at, at + PLACES_AT_ONCE), context));
     }
-    writer.flush();
+    return Promise.all(describing);
+}
+
+/** At the other end of the `port` is lookups.js, which works on each list of questions while this thread goes on. */
+export async function describeTiles({ folder, scratch, batch, townsByTile, today, port }) {
+    const replies = on(port, 'message');
+    function ask(questions) {
+        port.postMessage(questions);
+        return replies.next().then(({ value: [answers] }) => answers);
+    }
+
+    try {
+        const tiles = Array.from(readFeatures(folder, batch, townsByTile.keys()), ([tile, layers]) => {
+            const towns = townFinder(townsByTile.get(tile));
+            const surroundings = new Surroundings(layers);
+            return describeTile(layers, { surroundings, today, thisYear: parseInt(today), ask, ...towns });
+        });
+        const writer = new RecordWriter(scratch);
+        for (const tile of tiles) writer.addTile((await tile).flat());
+        writer.flush();
+    } finally {
+        port.close();
+    }
 }

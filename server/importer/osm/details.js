@@ -1,14 +1,12 @@
 import { KINDS } from '../../../rules/kinds.js';
-import { readHours } from '../../hours/read.js';
-import { zoneOf } from '../../hours/zones.js';
 import { declareChain } from '../chains.js';
 import { addressOf } from './address.js';
-import { phoneOf, websiteOf } from './contact.js';
 import { addFigures, traitsOf } from './facts.js';
 import { isFree } from './gates.js';
 import { SETTING_SELECTORS } from './kindSelectors.js';
 import { oneLine } from './names.js';
 import { Table } from './selectors.js';
+import { websiteOf } from './website.js';
 
 const SETTING_TABLE = new Table(Object.entries(SETTING_SELECTORS));
 
@@ -40,19 +38,8 @@ function addAddress({ record, tags, town, feature }, { surroundings }) {
     record.address = oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(feature)));
 }
 
-function addHours({ record, tags }, { statesAround }) {
-    record.hours = readHours(tags.opening_hours).hours ?? undefined;
-    record.rawHours = tags.opening_hours === record.hours ? undefined : tags.opening_hours;
-    record.zone = zoneOf(record, statesAround);
-}
-
 function addWebsite({ record, tags }) {
     record.website = websiteOf(tags);
-}
-
-function addPhone({ record, tags, town, feature }, { statesAround }) {
-    const isNearBorder = () => statesAround(feature).some((state) => !state.startsWith(town.country));
-    record.phone = phoneOf(tags, tags['addr:country']?.toUpperCase() ?? town.country, isNearBorder);
 }
 
 function addChain({ record, tags, town }) {
@@ -61,4 +48,18 @@ function addChain({ record, tags, town }) {
 }
 
 /** The steps that fill in the `record` of a candidate (describe.js) that is open, in order. */
-export const DETAILS = [addTraits, addFacts, addTown, addAddress, addHours, addWebsite, addPhone, addChain];
+export const DETAILS = [addTraits, addFacts, addTown, addAddress, addWebsite, addChain];
+
+/** What lookups.js needs to give the rest of its details. */
+export function questionOn({ record, tags, town, gateHours }, { statesAround }) {
+    return {
+        lat: record.lat,
+        lng: record.lng,
+        states: statesAround(record),
+        country: town.country,
+        ownHours: tags.opening_hours,
+        gateHours,
+        phone: tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile,
+        phoneCountry: tags['addr:country']?.toUpperCase(),
+    };
+}

@@ -53,6 +53,7 @@ async function gatherInAnyOrder(runs, context) {
 
 /** Hands an extract's places to records.js. Gives its `dataDate`, unless neither its header nor its edits have one. */
 export async function readExtract(extract, { pool, scratch, towns, today }) {
+    const answerQuestions = pool.startAssistant(new URL('lookups.js', import.meta.url));
     const folder = join(scratch, 'osm');
     const findsLatestEdit = extract.dateSeconds < EARLIEST_SECONDS;
     const { tiles, editSeconds } = await gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit });
@@ -66,7 +67,9 @@ export async function readExtract(extract, { pool, scratch, towns, today }) {
                 townsByTile.set(tile, towns.recordsAround(middleOf(tile), TILE_RADIUS_M));
             }
         }
-        return pool.run('describeTiles', { folder, scratch, batch, townsByTile, today });
+        const { port1: port, port2: otherPort } = new MessageChannel();
+        const describing = pool.run('describeTiles', { folder, scratch, batch, townsByTile, today, port }, [port]);
+        return Promise.all([describing, answerQuestions(otherPort, [otherPort])]);
     });
     await rm(folder, { recursive: true });
 

@@ -1,5 +1,4 @@
 import { fold } from '../../../rules/text.js';
-import { readHours } from '../../hours/read.js';
 import { PAST_STATES, isRetired } from './lifecycle.js';
 import { matcherFor } from './selectors.js';
 
@@ -86,11 +85,16 @@ function nameBars(name) {
     return NAME_NOTICE.test(folded) || PRIVATE_NAME.test(folded) || name.match(CAPITALS_AT_AN_END)?.some(isNotice);
 }
 
-const remarkBars = (remark) => [REMARK_NOTICE, FOR_INSIDERS].some((pattern) => pattern.test(fold(remark).trim()));
+export function remarkBars(remark) {
+    const folded = fold(remark).trim();
+    return REMARK_NOTICE.test(folded) || FOR_INSIDERS.test(folded);
+}
 
-/** Closed down, not yet open, or not somewhere that a player can walk into on a whim. `today` is YYYY-MM-DD. */
+/**
+ * Closed down, not yet open, or not somewhere that a player can walk into on a whim, by any tag but its hours. `today`
+ * is YYYY-MM-DD.
+ */
 export function isShut(tags, today) {
-    const hoursRemark = tags.opening_hours?.replaceAll('"', '');
     return Boolean(
         isTaggedClosed(tags) ||
         isTaggedPrivate(tags) ||
@@ -98,8 +102,7 @@ export function isShut(tags, today) {
         hasEnded(tags, today) ||
         dateIn(tags.opening_date) > today ||
         dateIn(tags.start_date) > today ||
-        readHours(tags.opening_hours).isNeverOpen ||
         [tags.name, tags['name:en']].some((name) => name && nameBars(name)) ||
-        [tags.note, tags.fixme, tags.description, hoursRemark].some((remark) => remark && remarkBars(remark)),
+        [tags.note, tags.fixme, tags.description].some((remark) => remark && remarkBars(remark)),
     );
 }

@@ -1,27 +1,10 @@
 import { PhoneNumber, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-// A semicolon or a space can be part of an address, so it ends one only where another, or a remark, begins.
-const NEXT_ADDRESS =
-    /[\s;,|]+(?=https?:\/\/|www\.)|[\s;]+(?=[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.(?!pdf|html?|php)\p{L}{2,}(?:$|[\s;/]))|;\s|;$|\s+\([^)]*\)$/iu;
-const MAX_ADDRESS_LENGTH = 2000;
 const DIALLED = /^(?:tel[.:]*\s*)?(\(?\+?[\d ()./-]+)/i;
 const NOT_DIALLED = /[^+\d/]/g;
 const WITH_COUNTRY_CODE = /^\+\d{8,12}$/;
 const MAX_DIGIT_GROUPS = 16;
 const [LEAST_DIGITS, USUAL_DIGITS] = [6, 11];
-
-/** An http or https address, since the app opens it. Mappers often leave the scheme out. */
-export function websiteOf(tags) {
-    const [text] = (tags.website || tags['contact:website'] || tags.url)?.trim().split(NEXT_ADDRESS, 1) ?? [];
-    const url = text && URL.parse(/^[a-z]+:/i.test(text) ? text : `http://${text}`);
-    return url &&
-        /^https?:$/.test(url.protocol) &&
-        url.hostname.includes('.') &&
-        !url.username &&
-        url.href.length <= MAX_ADDRESS_LENGTH
-        ? url.href
-        : undefined;
-}
 
 function parse(text, country) {
     const defaultCountry = isSupportedCountry(country) ? country : undefined;
@@ -58,8 +41,7 @@ function firstNumber(groups, country) {
  * The first number, without an extension or any character that a dialler would act on. It gains its country's code,
  * unless `isNearBorder()` leaves the country in doubt.
  */
-export function phoneOf(tags, country, isNearBorder) {
-    const text = tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile;
+export function phoneOf(text, country, isNearBorder) {
     const groups = text
         ?.normalize('NFKC')
         .replace(/\p{Cf}/gu, '')
