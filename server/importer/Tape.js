@@ -58,6 +58,14 @@ export default class Tape {
         return this;
     }
 
+    /** As `pushList`, for part of a list. */
+    pushSlice(list, start, end) {
+        const { numbers, length } = this.push(end - start).reserve(end - start);
+        for (let at = start; at < end; at++) numbers[length + at - start] = list[at];
+        this.length += end - start;
+        return this;
+    }
+
     /** Pushes the text that `write(bytes, start)` lays down, which is at most `room` bytes. It gives where that ends. */
     pushWritten(room, write) {
         const start = (this.reserve(1 + numbersFor(room)).length + 1) * NUMBER_BYTES;

@@ -90,7 +90,6 @@ class Feature {
 class Layer {
     #rows;
     #starts = [];
-    #features;
 
     constructor(rows) {
         this.#rows = rows;
@@ -105,8 +104,7 @@ class Layer {
     }
 
     at(index) {
-        this.#features ??= new Array(this.length).fill(null);
-        return (this.#features[index] ??= new Feature(this.#rows, this.#starts[index]));
+        return new Feature(this.#rows, this.#starts[index]);
     }
 
     boxAt(index) {

@@ -1,64 +1,91 @@
-// A request asks another run about an entity. It is the entity's id, a number for who asks, and one for a detail.
+// A request asks another run about some entities. Its row is a number for who asks, one for a detail, how many of the
+// asker's ids come before these, and the list of their ids.
 import { lowerBound } from '../../places/lists.js';
 import { SpillWriter, readSpill } from '../spill.js';
 
-const ROW_NUMBERS = 3;
-// From the end of its row.
-const [ID, ASKER, DETAIL] = [-3, -2, -1];
-const BUCKETS_A_REQUEST = 2;
+const HEAD_NUMBERS = 3;
 
-/** Files each request with every run in a directory (runs.js) that may hold its id. */
 export class RequestWriter extends SpillWriter {
+    /** The `directory` is from runs.js. */
     constructor(folder, directory) {
         super(folder);
         this.directory = directory;
     }
 
-    add(id, asker, detail) {
+    /** Files each id with every run that may hold it. Those that follow one another into one run share a row. */
+    add(asker, detail, ids) {
         const { indexes, lows, highs, highests } = this.directory;
-        for (let at = lowerBound(highests, id); at < lows.length && lows[at] <= id; at++) {
-            if (id <= highs[at])
-                this.row(indexes[at] | 0)
-                    .push(id)
-                    .push(asker)
-                    .push(detail);
+        for (let start = 0, end = 1; start < ids.length; start = end++) {
+            const first = lowerBound(highests, ids[start]);
+            const above = first > 0 ? highests[first - 1] : -Infinity;
+            const below = first + 1 < lows.length ? lows[first + 1] : Infinity;
+            while (end < ids.length && above < ids[end] && ids[end] < below) end++;
+            for (let at = first; at < lows.length && (at === first || lows[at] <= ids[start]); at++) {
+                if (ids[start] > highs[at]) continue;
+                this.row(indexes[at]).push(asker).push(detail).push(start).pushSlice(ids, start, end);
+            }
         }
     }
 }
 
-/** The requests that were filed with one run, numbered from 1. */
+/** The requests that were filed with one run. Each id in them is known by its `slot`, which is below `length`. */
 export class Requests {
     #rows;
+    #starts = [];
     // A hash table on an id's low bits, since a Map would put every id on the heap.
     #firstInBucket;
     #nextInBucket;
 
     constructor(folder, run) {
-        const { numbers: rows, length } = readSpill(folder, { from: run.index });
-        const next = new Int32Array(1 + length / ROW_NUMBERS);
-        const first = new Int32Array(2 ** Math.ceil(Math.log2(next.length * BUCKETS_A_REQUEST)));
-        [this.#rows, this.#firstInBucket, this.#nextInBucket] = [rows, first, next];
-        for (let request = 1; request < next.length; request++) {
-            const bucket = rows[request * ROW_NUMBERS + ID] & (first.length - 1);
-            next[request] = first[bucket];
-            first[bucket] = request;
+        const rows = (this.#rows = readSpill(folder, { from: run.index }));
+        this.length = rows.length;
+        this.#firstInBucket = new Int32Array(2 ** Math.ceil(Math.log2(1 + 2 * rows.length)));
+        this.#nextInBucket = new Int32Array(rows.length);
+        while (rows.position < rows.length) {
+            this.#starts.push(rows.position);
+            this.#index(rows.seek(rows.position + HEAD_NUMBERS).skipList(), rows.position);
         }
     }
 
-    askerOf(request) {
-        return this.#rows[request * ROW_NUMBERS + ASKER];
+    #index(start, end) {
+        const { numbers } = this.#rows;
+        const first = this.#firstInBucket;
+        for (let slot = start; slot < end; slot++) {
+            const bucket = numbers[slot] & (first.length - 1);
+            this.#nextInBucket[slot] = first[bucket];
+            first[bucket] = slot;
+        }
     }
 
-    detailOf(request) {
-        return this.#rows[request * ROW_NUMBERS + DETAIL];
+    #requestAt(start) {
+        const rows = this.#rows.seek(start);
+        return {
+            asker: rows.next(),
+            detail: rows.next(),
+            before: rows.next(),
+            from: rows.skipList(),
+            to: rows.position,
+        };
     }
 
-    /** Calls `visit(at, request)` for each request for one of these ids. */
+    /** A request has its `asker` and `detail`, the count of ids `before` it, and the slots `from` up to `to`. */
+    requestOf(slot) {
+        return this.#requestAt(this.#starts[lowerBound(this.#starts, slot) - 1]);
+    }
+
+    forEach(visit) {
+        for (const start of this.#starts) visit(this.#requestAt(start));
+    }
+
+    /** Calls `visit(at, slot)` wherever one of these ids is asked for. */
     eachAmong(ids, visit) {
-        const [rows, first, next] = [this.#rows, this.#firstInBucket, this.#nextInBucket];
+        const { numbers } = this.#rows;
+        const first = this.#firstInBucket;
+        const next = this.#nextInBucket;
+        const mask = first.length - 1;
         for (let at = 0; at < ids.length; at++) {
-            for (let request = first[ids[at] & (first.length - 1)]; request > 0; request = next[request]) {
-                if (rows[request * ROW_NUMBERS + ID] === ids[at]) visit(at, request);
+            for (let slot = first[ids[at] & mask]; slot > 0; slot = next[slot]) {
+                if (numbers[slot] === ids[at]) visit(at, slot);
             }
         }
     }

@@ -78,7 +78,7 @@ export function directoryOf(runs, type) {
     const column = (valueOf) => Float64Array.from(holders, valueOf);
     let highest = -Infinity;
     return {
-        indexes: column(({ index }) => index),
+        indexes: Int32Array.from(holders, ({ index }) => index),
         lows: column(({ spans }) => spans[type][0]),
         highs: column(({ spans }) => spans[type][1]),
         highests: column(({ spans }) => (highest = Math.max(highest, spans[type][1]))),

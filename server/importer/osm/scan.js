@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { addTo } from '../../addTo.js';
 import { SpillWriter, partitionOf } from '../spill.js';
+import { borrowTape } from '../Tape.js';
 import { FeatureWriter } from './features.js';
 import { NODE, RELATION, WAY } from './Group.js';
 import { noteFor, pushNote } from './notes.js';
@@ -16,6 +17,12 @@ const SKETCH_NODES = 6;
 
 /** In place of a role, for a way that is traced as part of a relation. */
 export const MEMBER = -1;
+
+/** Room for so many points, which are missing until they are filled in. */
+export const blankPoints = (count) =>
+    borrowTape()
+        .reserve(2 * count)
+        .numbers.fill(NaN, 0, 2 * count);
 
 const needsOutline = (roles) => roles.some(({ form }) => form !== 'point');
 
@@ -38,7 +45,7 @@ export function scanRelations(job) {
             const isOutline = OUTLINE_RELATIONS.includes(type);
             if (!(isOutline || type === SITE_RELATION) || !isLatest(at)) return;
             const [id, wayIds] = [group.ids[at], new Set(group.wayIdsAt(at))];
-            for (const wayId of wayIds) requests.add(wayId, id, Number(needsOutline(roles)));
+            requests.add(id, Number(needsOutline(roles)), Float64Array.from(wayIds));
             for (const role of roles) {
                 const row = relations.row(partitionOf(id));
                 row.push(id)
@@ -59,14 +66,12 @@ export function scanWays(job) {
     const asked = new Requests(join(folder, 'wayRequests'), run);
     const ways = new SpillWriter(folder, 'ways', `${run.index}`);
     const requests = new RequestWriter(join(folder, 'nodeRequests'), directory);
-    let pointCount = 0;
+    const nodeIds = borrowTape();
 
     function requestNodes({ numbers: ids, length }, isOutlined) {
-        const first = pointCount;
+        const first = nodeIds.length;
         const step = isOutlined ? 1 : Math.ceil(length / SKETCH_NODES);
-        for (let at = 0; at < length - 1 + step; at += step) {
-            requests.add(ids[Math.min(at, length - 1)], run.index, pointCount++);
-        }
+        for (let at = 0; at < length - 1 + step; at += step) nodeIds.push(ids[Math.min(at, length - 1)]);
         return first;
     }
 
@@ -75,34 +80,36 @@ export function scanWays(job) {
             if (!isLatest(at)) return;
             const first = requestNodes(group.nodeIdsAt(at), needsOutline(roles));
             for (const role of roles) {
-                const row = ways.row(0).push(first).push(pointCount).push(role.index);
+                const row = ways.row(0).push(first).push(nodeIds.length).push(role.index);
                 pushNote(row, role, noteFor(role, group, at, start));
             }
         });
         const requestsByWay = new Map();
-        asked.eachAmong(group.ids, (at, request) => isLatest(at) && addTo(requestsByWay, at, request));
+        asked.eachAmong(group.ids, (at, slot) => isLatest(at) && addTo(requestsByWay, at, asked.requestOf(slot)));
         for (const [at, list] of requestsByWay) {
-            const isOutlined = list.some((request) => asked.detailOf(request));
+            const isOutlined = list.some(({ detail }) => detail);
             const first = requestNodes(group.nodeIdsAt(at), isOutlined);
             for (const request of list) {
-                ways.row(0).push(first).push(pointCount).push(MEMBER).push(asked.askerOf(request)).push(group.ids[at]);
+                ways.row(0).push(first).push(nodeIds.length).push(MEMBER).push(request.asker).push(group.ids[at]);
             }
         }
     });
     ways.flush();
+    requests.add(run.index, 0, nodeIds.view());
     requests.flush();
-    return { editSeconds, pointCount };
+    return { editSeconds, pointCount: nodeIds.length };
 }
 
 export function scanNodes(job) {
     const { folder, part: run } = job;
     const asked = new Requests(join(folder, 'nodeRequests'), run);
     const [features, positions] = [new FeatureWriter(folder), new SpillWriter(folder, 'positions')];
+    const points = blankPoints(asked.length);
     const editSeconds = scan(job, NODE, (group, isLatest) => {
-        asked.eachAmong(group.ids, (at, request) => {
+        asked.eachAmong(group.ids, (at, slot) => {
             if (!isLatest(at)) return;
-            const row = positions.row(asked.askerOf(request) | 0);
-            row.push(asked.detailOf(request)).push(group.lngAt(at)).push(group.latAt(at));
+            points[2 * slot] = group.lngAt(at);
+            points[2 * slot + 1] = group.latAt(at);
         });
         eachWithRole(group, (at, roles, start) => {
             if (!isLatest(at)) return;
@@ -110,6 +117,12 @@ export function scanNodes(job) {
             for (const role of roles) features.addShape(role, shape, noteFor(role, group, at, start));
         });
     });
+    asked.forEach(({ asker, before, from, to }) =>
+        positions
+            .row(asker | 0)
+            .push(before)
+            .pushSlice(points, 2 * from, 2 * to),
+    );
     positions.flush();
     return { editSeconds, tiles: features.close() };
 }

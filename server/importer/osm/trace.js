@@ -1,24 +1,22 @@
 // Puts the answers to scan.js's requests together: positions into ways, and ways into relations.
 import { join } from 'node:path';
-import { SpillWriter, eachRow, partitionOf, readSpill } from '../spill.js';
-import { borrowTape } from '../Tape.js';
+import { SpillWriter, eachRow, partitionOf } from '../spill.js';
 import { FeatureWriter } from './features.js';
 import { nextNote } from './notes.js';
 import { ROLES } from './roles.js';
-import { MEMBER } from './scan.js';
+import { MEMBER, blankPoints } from './scan.js';
 
-function placePoints(points, { numbers, length }) {
-    for (let at = 0; at < length; at += 3) {
-        points[2 * numbers[at]] = numbers[at + 1];
-        points[2 * numbers[at] + 1] = numbers[at + 2];
+/** Where several runs were asked for a node, only one has it. */
+function placePoints(points, row) {
+    const { numbers } = row;
+    for (let into = 2 * row.nextInteger(), at = row.skipList(); at < row.position; at++, into++) {
+        if (!Number.isNaN(numbers[at])) points[into] = numbers[at];
     }
 }
 
 export function traceWays({ folder, part: run }) {
-    const points = borrowTape()
-        .reserve(2 * run.pointCount)
-        .numbers.fill(NaN, 0, 2 * run.pointCount);
-    placePoints(points, readSpill(join(folder, 'positions'), { from: run.index }));
+    const points = blankPoints(run.pointCount);
+    eachRow(join(folder, 'positions'), { from: run.index }, (row) => placePoints(points, row));
 
     const [features, members] = [new FeatureWriter(folder), new SpillWriter(folder, 'members')];
     eachRow(join(folder, 'ways', `${run.index}`), { from: 0 }, (row) => {
