@@ -9,7 +9,7 @@ import { batchesOf } from './spill.js';
 
 // The size of extract that repays each further thread. Each loads and compiles the code anew, which until the last of
 // these keeps a fourth core as busy as a fourth thread would.
-const THREADS_FROM_MB = [6, 12, 18, 400];
+const THREADS_FROM_MB = [6, 12, 18, 80];
 // Of the time that an import takes. The reader has the rest.
 const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
 
