@@ -7,14 +7,14 @@ const PRICE_BANDS = ['free', '$', '$$', '$$$', '$$$'];
 
 const winnersLast = (pool) => [pool.filter(({ wonAt }) => !wonAt), pool.filter(({ wonAt }) => wonAt)];
 
-/** A last resort gets in only when a game needs it, and a usually shut one only when it still does. */
+/** Last resorts get in only when a game needs them, and those that can at least be visited come first. */
 function poolsOf(candidates) {
-    const tiers = [
-        worthDealing(candidates),
-        candidates.filter(({ isLastResort, usuallyShut }) => isLastResort && !usuallyShut),
-        candidates.filter(({ usuallyShut }) => usuallyShut),
-    ];
-    return tiers.filter((_tier, at) => tiers.slice(0, at).flat().length < MIN_DECK_SIZE).flatMap(winnersLast);
+    const worthy = worthDealing(candidates);
+    const lastResorts = worthy.length < MIN_DECK_SIZE ? candidates.filter(({ isLastResort }) => isLastResort) : [];
+    const visitableFirst = [false, true].map((isShut) =>
+        lastResorts.filter(({ usuallyShut }) => usuallyShut === isShut),
+    );
+    return [worthy, ...visitableFirst].flatMap(winnersLast);
 }
 
 /** Up to eight `cards`, nearest first, and their `places`. */

@@ -4,7 +4,7 @@ import AppText from '../AppText.js';
 export default function PlaceSource({ places }) {
     const credits = [
         places.some(osmLink) && '© OpenStreetMap contributors',
-        places.some(isStarterPlace) && 'Model-written starter set',
+        places.some((place) => isStarterPlace(place) || place.knownFor) && 'Model-written starter set',
     ];
 
     return (

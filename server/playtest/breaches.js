@@ -17,8 +17,10 @@ const CHECKS = {
     'two branches of a chain': ({ places }) =>
         hasRepeat(places.map(({ name }) => fold(name))) || hasRepeat(places.flatMap(({ chain }) => chain ?? [])),
     'two equal teasers': ({ cards }) => hasRepeat(cards.map(({ teaser }) => teaser)),
-    'a usually shut place among four others': ({ cards }) =>
-        cards.some(({ usuallyShut }) => usuallyShut) && cards.filter(({ usuallyShut }) => !usuallyShut).length >= 4,
+    'a usually shut place among four others': ({ cards, shortfall }) =>
+        !shortfall &&
+        cards.some(({ usuallyShut }) => usuallyShut) &&
+        cards.filter(({ usuallyShut }) => !usuallyShut).length >= 4,
 };
 
 /** The promises that a game's deck breaks. `hoursOf(place)` gives its opening_hours tag. */

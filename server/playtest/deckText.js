@@ -4,10 +4,14 @@ const TEASER_COLUMNS = 48;
 
 /** A game's cards beside their names, with a * at the winner. */
 export function deckText({ cards, places, winnerPlaceId, shortfall }) {
-    const lines = cards.map(({ placeId, emoji, teaser, distanceM, priceBand, usuallyShut }, at) => {
-        const details = [labelOf(places[at]), `${distanceM} m`, priceBand, usuallyShut && 'usually shut'].filter(
-            Boolean,
-        );
+    const lines = cards.map(({ placeId, emoji, teaser, distanceM, priceBand, usuallyShut, unlit }, at) => {
+        const details = [
+            labelOf(places[at]),
+            `${distanceM} m`,
+            priceBand,
+            usuallyShut && 'usually shut',
+            unlit && 'unlit',
+        ].filter(Boolean);
         const card = `${placeId === winnerPlaceId ? '*' : ' '} ${emoji} ${teaser.padEnd(TEASER_COLUMNS)}`;
         return `${card} ${JSON.stringify(places[at].name)} (${details.join(', ')})\n`;
     });
