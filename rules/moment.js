@@ -13,12 +13,11 @@ const PARTS = [
     ['lunch', 14.5],
     ['afternoon', 17.5],
     ['evening', 22],
-    ['late', 24],
 ];
 
 /** `hour` counts from midnight, so 19:30 is 19.5. */
 export function partOfDay(hour) {
-    return PARTS.find(([, endsAt]) => hour < endsAt)[0];
+    return PARTS.find(([, endsAt]) => hour < endsAt)?.[0] ?? 'late';
 }
 
 /** A moment as a place's own clock shows it, in milliseconds. */

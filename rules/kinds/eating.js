@@ -147,7 +147,7 @@ export default {
         suits: ['lunch', 'afternoon', 'evening', 'late'],
         worth: 0.9,
         knownBy: 'cuisine',
-        visitMinutes: 45,
+        visitMinutes: 55,
         resembles: 'restaurant',
         ifUnexplained: 0.15,
     },

@@ -79,7 +79,7 @@ export default {
         worth: 0.3,
         isVague: true,
         knownBy: 'subject',
-        ifUnexplained: 0.2,
+        ifUnexplained: 0.08,
         afterDark: 'unlit',
         resembles: 'monument',
         isLandmark: true,

@@ -3,7 +3,8 @@ import { kindOf } from '../kinds.js';
 
 const RUSHED = 0.02;
 const LONGER_THAN_THE_VISIT = 0.15;
-const [LONG_LATE_AT_NIGHT_MINUTES, LONG_LATE_AT_NIGHT] = [19, 0.15];
+// Late at night, or to stand outside in the dark, a journey this long halves the appeal, and a longer one soon ends it.
+const LONG_AT_NIGHT_MINUTES = 15;
 // As the crow flies. Anyone would ride rather than walk for longer.
 const WALKED_M_A_MINUTE = 60;
 const LONGEST_JOURNEY_MINUTES = 30;
@@ -24,10 +25,11 @@ export function nearness(distanceM, category) {
 /** Whether the visit repays the journey, and it stays open for both. Only the phone knows enough to judge this. */
 export function timeWellSpent(place, moment, { distanceM, minutesLeft }) {
     const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
-    const { visitMinutes } = kindOf(place);
+    const { visitMinutes, afterDark } = kindOf(place);
+    const isAtNight = moment.part === 'late' || (moment.isDark && afterDark);
     return (
         (minutesLeft < journey + visitMinutes ? RUSHED : 1) *
         (journey > visitMinutes ? LONGER_THAN_THE_VISIT : 1) *
-        (moment.part === 'late' && journey > LONG_LATE_AT_NIGHT_MINUTES ? LONG_LATE_AT_NIGHT : 1)
+        (isAtNight ? 1 / (1 + (journey / LONG_AT_NIGHT_MINUTES) ** 5) : 1)
     );
 }

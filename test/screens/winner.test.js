@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { recordNameOf } from '../../stores/gameRecord.js';
-import { detailedGame, guestGame, storedGame, storedOldGames, storedRow } from '../support/playedGames.js';
+import { KNOWN_MURAL, detailedGame, guestGame, storedGame, storedOldGames, storedRow } from '../support/playedGames.js';
 import { lastOpenedLink, launch, playToWinner, press, skipReveal } from './phone.js';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
@@ -65,6 +65,21 @@ test('a theatre with no hours, site or phone warns twice, and can still be looke
     await press(/Look it up/);
     expect(lastOpenedLink().protocol).toBe(Platform.select({ ios: 'https:', android: 'geo:' }));
     expect(lastOpenedLink().searchParams.get('q')).toBe('Fixture Diner 1, 1 Fixture Street');
+});
+
+test('a mural says what it is known for, whose words those are, and how long the daylight lasts', async () => {
+    jest.setSystemTime(Date.parse('2027-03-10T12:00:00Z'));
+    await openFromHistory(storedGame(detailedGame(KNOWN_MURAL)));
+    expect(screen.getByTestId('known-for')).toHaveTextContent('Giant owl mural: painted across six floors');
+    expect(chips()).toHaveTextContent(/Daylight until/);
+    expect(screen.getByText(/Model-written starter set/)).toBeOnTheScreen();
+});
+
+test('a museum with no hours says that this is a usual hour, and never that it is open', async () => {
+    jest.setSystemTime(Date.parse('2027-03-10T13:00:00Z'));
+    await openFromHistory(storedGame(detailedGame({ types: ['museum'], hoursText: null, openSpans: null })));
+    expect(chips()).toHaveTextContent(/No hours listed.*usual hours/);
+    expect(chips()).not.toHaveTextContent(/open/i);
 });
 
 test("a guest sees their own vote beside the group's, and distances from the host", async () => {

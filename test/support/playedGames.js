@@ -106,3 +106,14 @@ export function storedOldGames(length) {
     });
     return Object.assign({}, ...rows);
 }
+
+export const KNOWN_MURAL = {
+    types: ['mural'],
+    setting: 'outdoor',
+    priceLevel: 0,
+    hoursText: null,
+    openSpans: null,
+    utcOffsetMinutes: 0,
+    landmark: 'Fable Palace',
+    knownFor: { lead: 'Giant owl mural', emoji: '🦉', topic: 'look', hook: 'painted across six floors' },
+};

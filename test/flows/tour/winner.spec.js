@@ -1,6 +1,6 @@
 import { inspect, inspectOnce, onEachPhone } from '../../support/inspect.js';
 import { findBrokenWords, setTextScale } from '../../support/largeText.js';
-import { detailedGame, guestGame, storedGame, storedOldGames } from '../../support/playedGames.js';
+import { KNOWN_MURAL, detailedGame, guestGame, storedGame, storedOldGames } from '../../support/playedGames.js';
 import { expect, test } from '../harness.js';
 import { LONG_NAMES } from '../world.js';
 
@@ -33,6 +33,13 @@ onEachPhone((viewport) => {
         await inspectOnce(player, 'Bring back', 'hidden');
         await player.press('unhide');
         await inspectOnce(player, 'Nothing is hidden', 'hidden-empty');
+    });
+
+    test('a sight that is known for something', async ({ arrive }) => {
+        const player = await arrive({ device: { viewport } });
+        await player.install(storedGame(detailedGame(KNOWN_MURAL)));
+        for (const step of ['open-history', 'history-row']) await player.press(step);
+        await inspectOnce(player, 'painted across six floors', 'winner-known-for');
     });
 
     test('rows at twice the text size break no word', async ({ arrive }) => {
