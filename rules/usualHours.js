@@ -17,6 +17,11 @@ export const HOURS_TRAITS = {
     evenings_only: ([opens, closes]) => [Math.max(opens, 17), Math.max(closes, 22)],
 };
 
+const TRAIT_FOR_PART = { morning: 'opens_early', late: 'open_late' };
+
+/** Whether its own record, and not just its kind, vouches for a moment's `part` of the day. */
+export const keepsHoursFor = (place, { part }) => place.types.includes(TRAIT_FOR_PART[part]);
+
 function usualHoursOf(place) {
     const traits = place.types.filter((type) => Object.hasOwn(HOURS_TRAITS, type));
     const hasDoor = place.setting === 'indoor' || place.types.includes('ticketed') || traits.includes('daytime_only');

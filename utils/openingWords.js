@@ -3,8 +3,10 @@ import { closesAt, openStatus } from '../rules/hours.js';
 import { kindOf } from '../rules/kinds.js';
 import { isUnlit, sunsetAt } from '../rules/light.js';
 import { localHour, momentAt } from '../rules/moment.js';
-import { isLikelyShut, usualStateOf } from '../rules/usualHours.js';
+import { isLikelyShut, keepsHoursFor, usualStateOf } from '../rules/usualHours.js';
 import { clockTime, phoneTime } from './time.js';
+
+const OWN_HOURS_NOTES = { morning: 'It is known for its early start.', late: 'It is known to run past midnight.' };
 
 const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
 
@@ -44,8 +46,9 @@ export function openingWords({ place, card }, phoneMs) {
 
 /** What can be said for a place with no hours, or null. It is never called open. */
 export function usualHoursNote(place, nowMs) {
-    const isInCoreHours = place.hoursText === null && usualStateOf(place, momentAt(place, nowMs)) === 'core';
-    return isInCoreHours ? 'Well within usual hours for places like it.' : null;
+    const moment = momentAt(place, nowMs);
+    if (place.hoursText !== null || usualStateOf(place, moment) !== 'core') return null;
+    return keepsHoursFor(place, moment) ? OWN_HOURS_NOTES[moment.part] : 'Well within usual hours for places like it.';
 }
 
 /** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'night' or 'unlit'. */

@@ -1,12 +1,13 @@
 // How well a place suits a moment (moment.js).
 import { kindOf, specialitiesOf, varietyOf } from '../kinds.js';
 import { isUnlit, lightOf } from '../light.js';
-import { HOURS_TRAITS, isUsuallyShut, usualStateOf } from '../usualHours.js';
+import { HOURS_TRAITS, isUsuallyShut, keepsHoursFor, usualStateOf } from '../usualHours.js';
 import { isMinor } from './merit.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.006;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
+const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.2, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
@@ -25,13 +26,16 @@ function suits(place, category, part) {
     return part === 'morning' ? (byDish ?? byKind) : byKind && byDish !== false;
 }
 
+const chanceOfOpen = (place, moment) =>
+    (UNSURE_OPEN[usualStateOf(place, moment)] ?? 1) * (keepsHoursFor(place, moment) ? KEEPS_SUCH_HOURS : 1);
+
 /** For a place that is not known to be closed. 0 rules it out. */
 export function timeliness(place, category, moment, isKnownOpen) {
     if (category === 'date_night' && isUnlit(place, moment)) return 0;
     return (
         (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[lightOf(place, moment)] ?? 1) *
-        (isKnownOpen ? 1 : (UNSURE_OPEN[usualStateOf(place, moment)] ?? 1))
+        (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }
 

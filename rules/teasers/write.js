@@ -49,10 +49,20 @@ function choosePictures(lists) {
     return chosen;
 }
 
+/** The landmark that a place stands by may be another card, whose name must stay hidden. */
+function withoutDealtLandmarks(drafts) {
+    const names = drafts.map(({ place }) => place.nameEn ?? place.name);
+    return drafts.map((draft) =>
+        names.includes(draft.place.landmark)
+            ? { ...draft, facts: draft.facts.filter(({ id }) => id !== 'by_landmark') }
+            : draft,
+    );
+}
+
 /** The `{ teaser, lead, emoji, fact }` of each of a deck's drafts, in order. */
 export function writeTeasers(drafts, random) {
     const angles = chooseAngles(drafts);
-    const hooks = chooseHooks(drafts, angles, random);
+    const hooks = chooseHooks(withoutDealtLandmarks(drafts), angles, random);
     const pictures = choosePictures(drafts.map((draft, at) => picturesOf(draft, angles[at])));
     return angles.map(({ lead }, at) => ({
         teaser: teaserOf(lead, hooks[at].hook),

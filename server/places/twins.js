@@ -93,12 +93,16 @@ function shareMostWords(a, b) {
     return shared > 0 && 2 * shared >= Math.min(one.length, other.length);
 }
 
+// A park often has an official name on the map and another in speech, and two parks do not share a middle.
+const shareGrounds = (a, b) => [a, b].every((place) => kindOf(place).knownBy === 'contents');
+
 /** Whether two place records stand for one real place. */
 export function areTwins(a, b) {
     if (a.providerId === b.providerId) return true;
     const apartM = metresBetween(a, b);
     if (apartM > reachM(a, b) || !areAlike(a, b, apartM)) return false;
-    return shareName(a, b) || (apartM <= SAME_DOOR_M && isStarter(a) !== isStarter(b) && shareMostWords(a, b));
+    if (shareName(a, b)) return true;
+    return apartM <= SAME_DOOR_M && isStarter(a) !== isStarter(b) && (shareMostWords(a, b) || shareGrounds(a, b));
 }
 
 /** Two imported places whose names make them twins have one of these in common. */

@@ -74,6 +74,9 @@ test('a place with no hours is reassured only well inside the usual hours of its
         [true, false, false],
     );
     assert.equal(hasNote(12, opening([14, 18])), false);
+
+    const lateBarAt = (hour) => usualHoursNote({ ...MUSEUM, lat: 35.7, types: ['pub', 'open_late'] }, inTokyo(hour));
+    assert.match(`${lateBarAt(19)} ${lateBarAt(23)}`, /places like it.*past midnight/);
 });
 
 test('an open-air place says how long the daylight lasts, and after dark whether it is lit', () => {

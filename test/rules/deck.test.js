@@ -114,7 +114,7 @@ test('two of a family seldom meet in the first round, and rivals there state dif
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {
     const museums = many(20, 'museum', { types: ['museum'] });
     const late = [
-        ...many(3, 'sight', { types: ['monument', 'lit'] }),
+        ...many(3, 'sight', { types: ['monument', 'lit', 'famous'] }),
         barePlace('late', { types: ['museum'], ...openUntil(12) }),
     ];
     const options = { category: 'big_brain', nowMs: hoursAfterNoon(11) };

@@ -96,6 +96,12 @@ test("a place's page says what it is, and lists its facts", () => {
     assert.equal(labelOf({ types: ['monument', 'subject:war'] }), 'War memorial');
 });
 
+test('no card names a landmark that is itself in the deck', () => {
+    const beside = barePlace('a', { types: ['library'], landmark: 'Fable Palace', metres: 100 });
+    const [card] = deal([beside, barePlace('b', { types: ['palace'], name: 'Дворец', nameEn: 'Fable Palace' })]);
+    assert.doesNotMatch(card.teaser, /Fable/);
+});
+
 const SNAIL = { lead: 'Giant snail', emoji: '🐌', hook: 'wearing a saddle', topic: 'look' };
 
 test('what a place is known for is its card, as far as that hides the name', () => {

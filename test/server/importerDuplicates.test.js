@@ -125,6 +125,8 @@ const PAIRS = [
     [true, 5, 'starter music_venue Zed Music Hall', 'osm theatre Zed Music Hall'],
     [true, 60, 'starter comedy_club The Zed', 'osm theatre Zed'],
     [false, 20, 'starter cafe Zed Cafe', 'osm cafe Quill Cafe'],
+    [true, 20, 'starter garden Zed Square Gardens', 'osm park Ada Quill Park'],
+    [false, 90, 'starter garden Zed Square Gardens', 'osm park Ada Quill Park'],
     [true, 1200, 'starter park Zed Park', 'osm park Zed Park'],
     [false, 1200, 'starter bar Zed', 'osm bar Zed'],
 ];
