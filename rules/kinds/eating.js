@@ -2,7 +2,7 @@ export default {
     animal_cafe: {
         label: 'Animal café',
         emoji: ['🐾', '🐱'],
-        leads: ['Animal café', 'Furry company', 'Pets and drinks'],
+        leads: ['Animal café', 'Pets and drinks', 'Furry company'],
         categories: ['get_weird', 'feed_me'],
         setting: 'indoor',
         usualHours: [10, 20],
@@ -24,7 +24,7 @@ export default {
     food_hall: {
         label: 'Food hall',
         emoji: ['🍱', '🥡'],
-        leads: ['Food hall', 'Many kitchens', 'Stall hopping'],
+        leads: ['Food hall', 'Food court', 'Many kitchens'],
         categories: ['feed_me'],
         setting: 'indoor',
         priceLevel: 1,

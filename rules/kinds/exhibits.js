@@ -3,12 +3,12 @@ export default {
     art: {
         label: 'Art museum',
         emoji: ['🖼️', '🎨'],
-        leads: ['Art museum', 'Art collection', 'Gallery halls', 'Creative exhibits'],
+        leads: ['Art museum', 'Art exhibits', 'Gallery', 'Creative exhibits'],
     },
     modern_art: {
         label: 'Modern art museum',
         emoji: ['🎨', '🔶'],
-        leads: ['Modern art', 'Contemporary works', 'Recent creations'],
+        leads: ['Modern art', 'Contemporary gallery', 'Gallery of today'],
         resembles: 'art',
     },
     history: {
@@ -34,12 +34,12 @@ export default {
     transport: {
         label: 'Transport museum',
         emoji: ['🚂', '⚙️'],
-        leads: ['Transport museum', 'Historic vehicles', 'Moving machines'],
+        leads: ['Transport museum', 'Vehicle exhibits', 'Historic vehicles', 'Moving machines'],
     },
     maritime: {
         label: 'Maritime museum',
         emoji: ['⚓', '⛵'],
-        leads: ['Maritime museum', 'Seafaring history', 'Ships, sailors'],
+        leads: ['Maritime museum', 'Seafaring exhibits', 'Ships and sailors'],
     },
     military: {
         label: 'Military museum',
@@ -49,9 +49,9 @@ export default {
     music: {
         label: 'Music museum',
         emoji: ['🎼', '🎻'],
-        leads: ['Music museum', 'Music history', 'Song exhibits', 'Sound history'],
+        leads: ['Music museum', 'Music exhibits', 'Exhibits on sound', 'Song history'],
     },
-    film: { label: 'Film museum', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Cinema history', 'Movie exhibits'] },
+    film: { label: 'Film museum', emoji: ['🎬', '🎞️'], leads: ['Film museum', 'Movie exhibits', 'Cinema history'] },
     photography: {
         label: 'Photography museum',
         emoji: ['📷'],
@@ -65,7 +65,7 @@ export default {
     money: {
         label: 'Money museum',
         emoji: ['💰', '💵'],
-        leads: ['Money museum', 'Money exhibits', 'Financial history'],
+        leads: ['Money museum', 'Money exhibits', 'Finance exhibits', 'Coins and notes'],
     },
     person: {
         label: 'Biographical museum',
@@ -75,14 +75,18 @@ export default {
     literature: {
         label: 'Literary museum',
         emoji: ['✒️', '📖'],
-        leads: ['Literary museum', 'Literary exhibits', "Writers' history"],
+        leads: ['Literary museum', 'Exhibits on writers', 'Book history'],
     },
     religion: {
         label: 'Religious museum',
         emoji: ['🕯️'],
-        leads: ['Religious exhibits', 'Sacred objects', 'Faith, explained'],
+        leads: ['Religious exhibits', 'Exhibits on faith', 'Sacred objects'],
     },
-    sport: { label: 'Sports museum', emoji: ['🏆'], leads: ['Sports museum', 'Sporting history', 'Athletic exhibits'] },
+    sport: {
+        label: 'Sports museum',
+        emoji: ['🏆'],
+        leads: ['Sports museum', 'Sports exhibits', 'Exhibits on athletes', 'Trophy history'],
+    },
     children: {
         label: "Children's museum",
         emoji: ['🧸'],
@@ -92,24 +96,36 @@ export default {
     medicine: {
         label: 'Medical museum',
         emoji: ['🩺', '💊'],
-        leads: ['Medical museum', 'Healing history', 'Health exhibits'],
+        leads: ['Medical museum', 'Medical exhibits', 'Health exhibits', 'Healing history'],
     },
-    peoples: { label: 'Ethnographic museum', emoji: ['🌍', '🧶'], leads: ['Peoples and cultures', 'Folk traditions'] },
+    peoples: {
+        label: 'Ethnographic museum',
+        emoji: ['🌍', '🧶'],
+        leads: ['Folk culture museum', 'Folk culture exhibits', 'Peoples and traditions'],
+    },
     jewish: {
         label: 'Jewish museum',
         emoji: ['🕎'],
-        leads: ['Jewish museum', 'Judaism and culture', 'Heritage exhibits'],
+        leads: ['Jewish museum', 'Exhibits on Judaism', 'Heritage displays'],
     },
-    post: { label: 'Postal museum', emoji: ['📮'], leads: ['Postal museum', 'Mail history', 'Stamps and letters'] },
+    post: { label: 'Postal museum', emoji: ['📮'], leads: ['Postal museum', 'Mail exhibits', 'Stamps and letters'] },
     cartoons: { label: 'Cartoon museum', emoji: ['💬', '✏️'], leads: ['Cartoon museum', 'Comic art', 'Drawn stories'] },
-    industry: { label: 'Industrial museum', emoji: ['🏭', '⚙️'], leads: ['Industrial museum', 'Working history'] },
-    illusions: { label: 'Illusion museum', emoji: ['🌀', '👁️'], leads: ['Optical illusions', 'Eye tricks'] },
+    industry: {
+        label: 'Industrial museum',
+        emoji: ['🏭', '⚙️'],
+        leads: ['Industrial museum', 'Industry exhibits', 'Working history'],
+    },
+    illusions: { label: 'Illusion museum', emoji: ['🌀', '👁️'], leads: ['Optical illusions', 'Visual trick exhibits'] },
     wax: { label: 'Wax museum', emoji: ['🕴️'], leads: ['Waxworks', 'Lifelike figure exhibits'] },
-    torture: { label: 'Torture museum', emoji: ['⛓️'], leads: ['Torture museum', 'Gruesome punishments'] },
-    toys: { label: 'Toy museum', emoji: ['🧸', '🪀'], leads: ['Toy museum', 'Old playthings'] },
+    torture: { label: 'Torture museum', emoji: ['⛓️'], leads: ['Torture museum', 'Punishment exhibits'] },
+    toys: { label: 'Toy museum', emoji: ['🧸', '🪀'], leads: ['Toy museum', 'Toy exhibits', 'Childhood exhibits'] },
     perfume: { label: 'Perfume museum', emoji: ['👃'], leads: ['Perfume museum', 'Scent exhibits'] },
-    anatomy: { label: 'Anatomy museum', emoji: ['💀', '🧠'], leads: ['Anatomy museum', 'Body exhibits'] },
-    arcade_machines: { label: 'Arcade museum', emoji: ['🕹️'], leads: ['Old arcade machines', 'Coin-op classics'] },
+    anatomy: { label: 'Anatomy museum', emoji: ['💀', '🧠'], leads: ['Anatomy museum', 'Human body exhibits'] },
+    arcade_machines: {
+        label: 'Arcade museum',
+        emoji: ['🕹️'],
+        leads: ['Old arcade machines', 'Retro video games', 'Coin-op classics'],
+    },
     upside_down: { label: 'Upside-down house', emoji: ['🙃'], leads: ['Upside-down house', 'Topsy-turvy rooms'] },
     selfies: { label: 'Selfie museum', emoji: ['🤳'], leads: ['Selfie museum', 'Photo sets'] },
 };

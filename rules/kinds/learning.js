@@ -76,7 +76,7 @@ export default {
     palace: {
         label: 'Palace',
         emoji: ['👑', '🏰'],
-        leads: ['Palace', 'Stately rooms', 'Grand residence'],
+        leads: ['Palace', 'Grand mansion', 'Stately home'],
         nouns: ['palace'],
         categories: ['big_brain', 'date_night'],
         setting: 'indoor',
@@ -139,7 +139,7 @@ export default {
     arts_centre: {
         label: 'Arts centre',
         emoji: ['🎨', '🎭'],
-        leads: ['Arts centre', 'Arts venue', 'Culture hub'],
+        leads: ['Arts centre', 'Arts venue', 'Cultural venue', 'Creative hub'],
         categories: ['big_brain'],
         setting: 'indoor',
         usualHours: [10, 20],
@@ -174,7 +174,7 @@ export default {
     cathedral: {
         label: 'Cathedral',
         emoji: ['⛪', '🕯️'],
-        leads: ['Cathedral', 'Great church', 'Sacred building'],
+        leads: ['Cathedral', 'Grand church', 'Sacred building'],
         nouns: ['cathedral'],
         categories: ['big_brain'],
         setting: 'indoor',

@@ -2,7 +2,7 @@ export default {
     escape_room: {
         label: 'Escape room',
         emoji: ['🗝️', '🧩'],
-        leads: ['Escape room', 'Puzzle room', 'Locked-room game', 'Puzzle challenge'],
+        leads: ['Escape room', 'Puzzle room', 'Locked-room game', 'Locked-in puzzles', 'Timed riddles'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
@@ -128,7 +128,7 @@ export default {
     occult_shop: {
         label: 'Occult shop',
         emoji: ['🔮', '🧿'],
-        leads: ['Occult shop', 'Mystic things', 'Esoterica'],
+        leads: ['Occult shop', 'Occult store', 'Mystic things'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 19],
@@ -138,7 +138,7 @@ export default {
     antique_shop: {
         label: 'Antique shop',
         emoji: ['🕰️', '🗝️'],
-        leads: ['Antiques', 'Vintage finds', 'Old treasures'],
+        leads: ['Antiques', 'Old treasures shop', 'Vintage finds'],
         implies: ['second_hand'],
         categories: ['get_weird'],
         setting: 'indoor',
@@ -161,7 +161,7 @@ export default {
     game_shop: {
         label: 'Game shop',
         emoji: ['🎲', '🃏'],
-        leads: ['Game shop', 'Dice shop', 'Tabletop finds'],
+        leads: ['Game shop', 'Dice shop', 'Tabletop hobby store'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 20],
@@ -171,7 +171,7 @@ export default {
     odd_shop: {
         label: 'Specialist shop',
         emoji: ['🎁', '🧸'],
-        leads: ['Niche shop', 'Odd finds', 'Unusual wares'],
+        leads: ['Niche shop', 'Unusual store', 'Odd finds'],
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 19],

@@ -8,7 +8,7 @@ const POURED = {
     },
     izakaya: { label: 'Izakaya', emoji: ['🏮', '🍢'], leads: ['Japanese tavern', 'Izakaya', 'Drinks and plates'] },
     taproom: { label: 'Beer bar', emoji: ['🍻'], leads: ['Beer bar', 'Taproom', 'Ales and lagers'], isFlavour: true },
-    whisky: { label: 'Whisky bar', emoji: ['🥃'], leads: ['Whisky bar', 'Whisky', 'Barrel-aged spirits'] },
+    whisky: { label: 'Whisky bar', emoji: ['🥃'], leads: ['Whisky bar', 'Whisky', 'Malt spirits'] },
     gin: { label: 'Gin bar', emoji: ['🍸'], leads: ['Gin bar', 'Gin', 'G&Ts'] },
     rum: { label: 'Rum bar', emoji: ['🏴‍☠️'], leads: ['Rum bar', 'Rum', 'Sugarcane spirits'] },
     agave: { label: 'Agave bar', emoji: ['🌵'], leads: ['Mexican spirits', 'Agave drinks'] },
@@ -18,12 +18,12 @@ const POURED = {
 };
 
 const SOLD = {
-    tricks: { label: 'Magic shop', emoji: ['🎩'], leads: ['Magic shop', 'Conjuring tricks'] },
+    tricks: { label: 'Magic shop', emoji: ['🎩'], leads: ['Magic shop', 'Conjuring trick store'] },
     jokes: { label: 'Joke shop', emoji: ['🤡'], leads: ['Joke shop', 'Pranks for sale'] },
     anime: { label: 'Anime shop', emoji: ['🎎'], leads: ['Anime shop', 'Japanese cartoon merch'] },
-    collectables: { label: "Collectors' shop", emoji: ['🔍'], leads: ["Collectors' shop", 'Rare finds'] },
+    collectables: { label: "Collectors' shop", emoji: ['🔍'], leads: ["Collectors' shop", 'Rare finds store'] },
     taxidermy: { label: 'Taxidermy shop', emoji: ['🦊'], leads: ['Taxidermy shop', 'Stuffed animals'] },
-    umbrellas: { label: 'Umbrella shop', emoji: ['☂️'], leads: ['Umbrella shop', 'Brollies galore'] },
+    umbrellas: { label: 'Umbrella shop', emoji: ['☂️'], leads: ['Umbrella shop', 'Brolly store'] },
     kites: { label: 'Kite shop', emoji: ['🪁'], leads: ['Kite shop', 'Flying toys'] },
 };
 
