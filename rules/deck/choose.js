@@ -1,48 +1,36 @@
-import { DECK_SIZE, chanceOfMeeting } from '../bracket.js';
-import { familyOf, kindOf, varietyOf } from '../kinds.js';
+import { DECK_SIZE } from '../bracket.js';
+import { varietyOf } from '../kinds.js';
 import { blurOf } from '../teasers/lookAlikes.js';
 import { contendersAmong, isResting } from './candidates.js';
 import { pickWeighted } from './draw.js';
+import { WAYS, dullMatchupsOf, likenessOf } from './likeness.js';
 
 const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
 const RESTING = 0.004;
-// Each chosen card that is like a candidate in one of these ways multiplies the candidate's chance by this much.
-const ECHOES = { family: 0.02, fame: 0.85, shop: 0.1, show: 0.03, artwork: 0.3 };
-// And so does each step of blur (lookAlikes.js) that its card would add.
+// Each step of blur (lookAlikes.js) that a card would add to its deck multiplies its chance by this much.
 const BLUR = 0.1;
 const REDRAWS = 10;
-// Two of a family that can meet only in the final are left to.
-const TOLERABLE_MEETINGS = 0.2;
+const TOLERABLE_DULLNESS = 0.4;
 
 function entriesOf(candidates) {
     const restingSince = ({ wonAt, dealtAt }) => wonAt || dealtAt;
     const queue = [...new Set(candidates.filter(isResting).map(restingSince))].sort((a, b) => a - b);
-    return candidates.map((candidate) => {
-        const { place } = candidate;
-        const { isShop, needsTicket, isArtwork } = kindOf(place);
-        return {
-            candidate,
-            appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
-            variety: varietyOf(place),
-            likeness: {
-                family: familyOf(place),
-                fame: place.notable ? 'known' : 'obscure',
-                shop: isShop,
-                show: needsTicket,
-                artwork: isArtwork,
-            },
-            echo: 1,
-            blur: 0,
-        };
-    });
+    return candidates.map((candidate) => ({
+        candidate,
+        appeal: candidate.appeal * RESTING ** (queue.indexOf(restingSince(candidate)) + 1),
+        variety: varietyOf(candidate.place),
+        likeness: likenessOf(candidate.place),
+        echo: 1,
+        blur: 0,
+    }));
 }
 
 /** Makes the others less likely for a card that joins the deck (`times` 1), or undoes that for one that leaves (-1). */
 function echo(entries, { likeness }, times) {
-    for (const way in ECHOES) {
+    for (const way in WAYS) {
         if (!likeness[way]) continue;
-        const factor = ECHOES[way] ** times;
+        const factor = WAYS[way].echo ** times;
         for (const entry of entries) if (entry.likeness[way] === likeness[way]) entry.echo *= factor;
     }
 }
@@ -69,15 +57,8 @@ function drawBeside(chosen, pools, { draftOf, random }) {
 }
 
 const bySeed = (entries) => [...entries].sort((a, b) => a.candidate.distanceM - b.candidate.distanceM);
-
-/** For each entry of a seeded deck, how many matchups it can expect against its own family. */
-function meetingsOf(deck) {
-    const against = (entry, at) => (sum, other, otherAt) =>
-        sum +
-        (other !== entry && other.likeness.family === entry.likeness.family ? chanceOfMeeting(at + 1, otherAt + 1) : 0);
-    const each = deck.map((entry, at) => deck.reduce(against(entry, at), 0));
-    return { each, total: each.reduce((sum, meetings) => sum + meetings / 2, 0) };
-}
+const dullMatchupsIn = (deck) => dullMatchupsOf(deck.map(({ likeness }) => likeness));
+const sumOf = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
 /**
  * Draws a deck of candidates by their score, nearest first, each with the `draft` that `draftOf(place)` gives. It
@@ -93,15 +74,15 @@ export function chooseCandidates(candidatePools, dealer) {
         deck = bySeed([...deck, pick]);
     }
 
-    // Seeds follow distance, so only another card can keep two of a family from meeting.
+    // Seeds follow distance, so only another card can keep two that are alike from meeting.
     for (let redraw = 0; redraw < REDRAWS && entries.length > DECK_SIZE; redraw += 1) {
-        const { each, total } = meetingsOf(deck);
-        if (total <= TOLERABLE_MEETINGS) break;
-        const out = pickWeighted(deck, (entry) => each[deck.indexOf(entry)], dealer.random);
+        const dullness = dullMatchupsIn(deck);
+        if (sumOf(dullness) <= TOLERABLE_DULLNESS) break;
+        const out = pickWeighted(deck, (entry) => dullness[deck.indexOf(entry)], dealer.random);
         const rest = deck.filter((entry) => entry !== out);
         echo(entries, out, -1);
         const drawn = drawBeside(rest, pools, dealer);
-        const pick = meetingsOf(bySeed([...rest, drawn])).total < total ? drawn : out;
+        const pick = sumOf(dullMatchupsIn(bySeed([...rest, drawn]))) < sumOf(dullness) ? drawn : out;
         echo(entries, pick, 1);
         deck = bySeed([...rest, pick]);
     }

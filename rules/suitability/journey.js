@@ -1,7 +1,7 @@
 // What getting there takes from a place's score.
 import { kindOf } from '../kinds.js';
 
-const RUSHED = 0.02;
+const RUSHED = 0.008;
 const LONGER_THAN_THE_VISIT = 0.15;
 // Late at night, or to stand outside in the dark, a journey this long halves the appeal, and a longer one soon ends it.
 const LONG_AT_NIGHT_MINUTES = 15;

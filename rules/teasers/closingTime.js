@@ -6,6 +6,7 @@ import { localHour, localMs } from '../moment.js';
 
 const [NOON, EVENING, LATE, MIDNIGHT, DAWN] = [12, 17, 22, 24, 29];
 const STEPS_AN_HOUR = 12;
+const SOON_HOURS = 1.5;
 // Words read the same on every phone in a group, whatever its time format.
 const HOUR_WORDS = 'midnight one two three four five six seven eight nine ten eleven'.split(' ');
 
@@ -29,8 +30,8 @@ export function closingFacts(place, nowMs) {
 
     const verb = specialitiesOf(place)[0]?.verb ?? kindOf(place).verb;
     const ends = untilWords(closes);
-    const matters = closes >= LATE && now >= EVENING;
+    const isLate = closes >= LATE && now >= EVENING;
     const [hooks, quips] = ['open', verb].map((doing) => ends.map((end) => `${doing} ${end}`));
-    const modifiers = matters && closes > MIDNIGHT ? [closes >= DAWN ? 'All-night' : 'Late-night'] : [];
-    return [fact({ id: 'hours', interest: matters ? 7 : 1, hooks, quips, modifiers })];
+    const modifiers = isLate && closes > MIDNIGHT ? [closes >= DAWN ? 'All-night' : 'Late-night'] : [];
+    return [fact({ id: 'hours', interest: isLate || hoursLeft <= SOON_HOURS ? 7 : 1, hooks, quips, modifiers })];
 }
