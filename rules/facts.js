@@ -38,7 +38,7 @@ const DECADES_FROM_YEAR = 1000;
 const OLD_BEFORE_YEAR = 1990;
 const TALL_FROM_M = 4;
 const HIGH_FROM_M = 40;
-const MAKER_MAX = 22;
+const NAME_MAX = 22;
 
 // Intl's first number would cost more than the rest of a deal.
 const whole = (number) => String(Math.round(number)).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -85,7 +85,7 @@ function elevation({ elevationM }) {
 
 function authorship({ maker }, kind) {
     if (!maker) return null;
-    const hooks = maker.length > MAKER_MAX ? [] : [`${kind.isArtwork ? 'made' : 'designed'} by ${maker}`];
+    const hooks = maker.length > NAME_MAX ? [] : [`${kind.isArtwork ? 'made' : 'designed'} by ${maker}`];
     return { id: 'maker', label: `By ${maker}`, interest: 4, hooks };
 }
 
@@ -102,12 +102,8 @@ function renown({ notable, types }) {
 
 function neighbour({ landmark }) {
     if (!landmark) return null;
-    return {
-        id: 'by_landmark',
-        label: `By ${landmark}`,
-        interest: 5,
-        hooks: [`steps from ${landmark}`, `by ${landmark}`],
-    };
+    const hooks = landmark.length > NAME_MAX ? [] : [`steps from ${landmark}`, `by ${landmark}`];
+    return { id: 'by_landmark', label: `By ${landmark}`, interest: 5, hooks };
 }
 
 function claimToFame({ knownFor }) {

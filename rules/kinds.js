@@ -56,6 +56,8 @@ const ANY_KIND = {
     afterDark: null,
     /** It suits a date as it is. */
     isRomantic: false,
+    /** It suits a date when it has water beside it, a view or a hearth. */
+    canBeRomantic: false,
     /** It reliably feeds vegetarians. */
     isVeggie: false,
     /** It is only worth going with a ticket, when there is a show. */

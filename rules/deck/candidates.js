@@ -60,8 +60,8 @@ export const worthDealing = (candidates) => candidates.filter((candidate) => !ca
 export const isResting = ({ wonAt, dealtAt }) => wonAt > 0 || dealtAt > 0;
 
 /** A place with a small share of the appeal that the `needed` best all have is not in the running, however near. */
-export function contendersAmong(candidates, needed) {
-    const appeals = Float64Array.from(candidates, ({ appeal }) => appeal).sort();
-    const bar = appeals[Math.max(0, appeals.length - needed)] * CONTENDS_FROM;
-    return candidates.filter(({ appeal }) => appeal >= bar);
+export function contendersAmong(candidates, needed, appealOf = ({ appeal }) => appeal) {
+    const appeals = candidates.map(appealOf);
+    const bar = Float64Array.from(appeals).sort()[Math.max(0, appeals.length - needed)] * CONTENDS_FROM;
+    return candidates.filter((_candidate, at) => appeals[at] >= bar);
 }

@@ -10,6 +10,8 @@ const MAX_OF_A_VARIETY = 2;
 const RESTING = 0.004;
 // Each step of blur (lookAlikes.js) that a card would add to its deck multiplies its chance by this much.
 const BLUR = 0.1;
+// Echoes count a little in who contends, or one rich family would keep all others out.
+const ECHO_IN_CONTENDING = 0.2;
 const REDRAWS = 10;
 const TOLERABLE_DULLNESS = 0.4;
 
@@ -38,7 +40,11 @@ function echo(entries, { likeness }, times) {
 /** One more entry for a deck, from the first pool that has any left. */
 function drawBeside(chosen, pools, { draftOf, random }) {
     const left = pools.map((pool) => pool.filter((entry) => !chosen.includes(entry))).find((pool) => pool.length > 0);
-    const contenders = contendersAmong(left, DECK_SIZE - chosen.length);
+    const contenders = contendersAmong(
+        left,
+        DECK_SIZE - chosen.length,
+        (entry) => entry.appeal * entry.echo ** ECHO_IN_CONTENDING,
+    );
     const full = chosen
         .map(({ variety }) => variety)
         .filter((one, _at, all) => all.filter((other) => other === one).length >= MAX_OF_A_VARIETY);

@@ -135,6 +135,7 @@ export default {
         suits: ['morning', 'lunch', 'afternoon'],
         knownBy: 'cuisine',
         ifUnexplained: 0.5,
+        canBeRomantic: true,
     },
     casual_restaurant: {
         label: 'Casual restaurant',

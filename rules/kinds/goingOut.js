@@ -185,6 +185,7 @@ export default {
         worth: 1.2,
         resembles: 'pub',
         visitMinutes: 45,
+        canBeRomantic: true,
     },
     gastropub: {
         label: 'Pub with food',
@@ -197,6 +198,7 @@ export default {
         visitMinutes: 60,
         nouns: ['pub', 'pints'],
         resembles: 'pub',
+        canBeRomantic: true,
     },
     pub: {
         label: 'Pub',
@@ -227,6 +229,7 @@ export default {
         implies: ['takeaway', 'own_bar'],
         ifUnexplained: 0.3,
         knownBy: 'subject',
+        canBeRomantic: true,
     },
     nightclub: {
         label: 'Nightclub',

@@ -69,6 +69,7 @@ export default {
         implies: ['in_park', 'by_park'],
         ifUnexplained: 0.6,
         visitMinutes: 30,
+        canBeRomantic: true,
     },
     nature_reserve: {
         label: 'Nature reserve',

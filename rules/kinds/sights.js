@@ -24,6 +24,7 @@ export default {
         worth: 0.6,
         afterDark: 'shines',
         resembles: 'promenade',
+        canBeRomantic: true,
     },
     square: {
         label: 'Square',

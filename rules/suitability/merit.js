@@ -1,5 +1,6 @@
 // What is true of a place at any hour: whether it is worth setting off for, and likely to be still there.
-import { cuisinesOf, entryOf, kindOf, specialitiesOf } from '../kinds.js';
+import { entryOf, kindOf } from '../kinds.js';
+import { romanceOf } from '../romance.js';
 import { TRAIT_FACTS } from '../traits.js';
 
 const MINOR_WORTH = 0.35;
@@ -16,14 +17,6 @@ const BY_A_LANDMARK = 1.4;
 const USUAL_PARK_M2 = 10000;
 const [SIZE_MATTERS, LEAST_BY_SIZE, MOST_BY_SIZE] = [0.4, 0.35, 2.5];
 
-// For each of what it is and where it is.
-const ROMANTIC = 4;
-const ROMANTIC_TRAITS = /^(rooftop|view|historic|fireplace|live_music|beside:.+)$/;
-const AN_OCCASION = 2;
-const OCCASION_TRAITS = /^(bookings|wine|cocktails|own_bar|outdoor_seating)$/;
-const EVERYDAY = 0.15;
-const EVERYDAY_TRAITS = /^(takeaway|breakfast|opens_early|cash_only)$/;
-
 // By how many of hours, a website and a phone the record has.
 const STILL_TRADING = [0.05, 0.65, 0.85, 1];
 const KEPT_EACH_YEAR = 0.88;
@@ -36,19 +29,6 @@ function renownOf(place) {
     if (place.chain) return LOCAL_CHAIN;
     if (place.types.includes('famous')) return FAMOUS;
     return place.notable ? WELL_KNOWN : 1;
-}
-
-function romanceOf(place) {
-    const kind = kindOf(place);
-    const has = (traits) => place.types.some((type) => traits.test(type));
-    const isEveryday =
-        has(EVERYDAY_TRAITS) || place.priceLevel === 1 || cuisinesOf(place).some(({ isCasual }) => isCasual);
-    return (
-        (kind.isRomantic || specialitiesOf(place)[0]?.isRomantic ? ROMANTIC : 1) *
-        (has(ROMANTIC_TRAITS) ? ROMANTIC : 1) *
-        (has(OCCASION_TRAITS) || place.priceLevel > 2 ? AN_OCCASION : 1) *
-        (isEveryday && kind.knownBy === 'cuisine' ? EVERYDAY : 1)
-    );
 }
 
 function worthOfItsSort(place) {

@@ -111,6 +111,14 @@ test('two of a family seldom meet in the first round, and rivals there state dif
     );
 });
 
+test('one far better family does not take the whole deck', () => {
+    const bars = many(20, 'bar', { types: ['cocktail_bar', 'view'] });
+    const meals = ['thai', 'korean', 'peruvian', 'indian'].map((id) =>
+        barePlace(id, { types: ['restaurant', `cuisine:${id}`] }),
+    );
+    assert.ok(shareOf('bar', decksOf([...bars, ...meals], { category: 'date_night', nowMs: hoursAfterNoon(8) })) < 0.7);
+});
+
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {
     const museums = many(20, 'museum', { types: ['museum'] });
     const late = [

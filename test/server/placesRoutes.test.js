@@ -54,6 +54,21 @@ test('a place is served with the well-known building that it stands by, and neve
     );
 });
 
+test('a bar by the water is also a date, unless it is a chain', async (t) => {
+    const bar = (name, traits, fields) =>
+        placeRecords(1, { name, types: ['bar', ...traits], categories: ['night_moves'], ...fields });
+    const get = await serve(t, [
+        ...bar('Quay', ['beside:river']),
+        ...bar('Plain', []),
+        ...bar('Branch', ['beside:river'], { chain: 'b' }),
+    ]);
+    const { places } = (await get('/places', { ...SEARCH, category: 'date_night' })).json();
+    assert.deepEqual(
+        places.map(({ name }) => name),
+        ['Quay'],
+    );
+});
+
 test('a bad parameter gets a 400 that names it', async (t) => {
     const get = await serve(t, []);
     const notNumbers = ['', ' ', 'NaN', 'Infinity', '-Infinity', '1e999', 'north', '56,5', ['1', '2']];
