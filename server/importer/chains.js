@@ -76,12 +76,14 @@ export const isBrandMark = (mark) => mark.startsWith(BRAND_MARK);
 /** A few to speak for each tile, so that thousands of namesakes cost no more each than two. */
 function witnessesAmong(businesses) {
     const byTile = new Map();
-    for (const business of businesses.toSorted(strongestFirst)) {
-        const chosen = byTile.get(tileAt(business)) ?? [];
+    return businesses.toSorted(strongestFirst).filter((business) => {
+        const tile = tileAt(business);
+        const chosen = byTile.get(tile) ?? [];
         const isNewHouse = chosen.every((other) => metresBetween(business, other) > SAME_HOUSE_M);
-        if (chosen.length < WITNESSES_A_TILE && isNewHouse) addTo(byTile, tileAt(business), business);
-    }
-    return [...byTile.values()].flat();
+        const isWitness = chosen.length < WITNESSES_A_TILE && isNewHouse;
+        if (isWitness) addTo(byTile, tile, business);
+        return isWitness;
+    });
 }
 
 /**
@@ -91,6 +93,7 @@ function witnessesAmong(businesses) {
 export function* chainsAmong(businesses, isBrand) {
     if (businesses.every(({ rank }) => rank >= BRAND)) return;
     const witnesses = isBrand ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
+    if (witnesses.length === 0) return;
     const witnessesNear = indexNearby(witnessesAmong(witnesses));
     for (const business of businesses) {
         if (business.rank >= BRAND) continue;

@@ -44,7 +44,12 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
     try {
         // These load while the threads do.
         const { loadTowns } = await import('../towns/gazetteer.js');
-        const { dataDate } = await readExtract(extract, { pool, scratch, towns: towns ?? loadTowns(), today });
+        const { dataDate } = await readExtract(extract, {
+            pool,
+            scratch,
+            towns: towns ?? loadTowns(undefined, { hasKeys: false }),
+            today,
+        });
         const { createRegionWriter } = await import('../places/regionWriter.js');
         const writer = createRegionWriter(placesDir, scratch);
         const counts = await refine(pool, scratch, writer);

@@ -17,9 +17,9 @@ function prominenceOf(population, nameCount) {
     return Math.max(population, MIN_PROMINENCE) * Math.max(1, nameCount / ORDINARY_NAME_COUNT) ** 3;
 }
 
-/** The world's towns, indexed from 0 to `count` - 1 in order of falling population. */
-export function loadTowns(path = GAZETTEER_PATH) {
-    const tables = readGazetteerFile(path);
+/** The world's towns, indexed from 0 to `count` - 1 in order of falling population. Only `suggest` needs keys. */
+export function loadTowns(path = GAZETTEER_PATH, { hasKeys = true } = {}) {
+    const tables = readGazetteerFile(path, hasKeys ? [] : ['townKeys', 'areaKeys']);
     const { names, lats, lngs, populations, nameCounts, cityIndexes, areaIndexes, needsCounty } = tables.towns;
     const { areas } = tables;
 

@@ -49,7 +49,8 @@ export function writeGazetteerFile(path, { credit, ...tables }) {
     renameSync(`${path}.draft`, path);
 }
 
-export function readGazetteerFile(path) {
+/** Its tables, other than any that are `unwanted`. */
+export function readGazetteerFile(path, unwanted = []) {
     const file = brotliDecompressSync(readFileSync(path), { chunkSize: UNPACK_CHUNK_BYTES });
     let offset = file.indexOf('\n') + 1;
     const header = JSON.parse(file.toString('utf8', 0, offset));
@@ -62,6 +63,7 @@ export function readGazetteerFile(path) {
     const tables = {};
     for (const { table = 'towns', name, rows, bytes } of header.layout) {
         const data = file.subarray(offset, (offset += bytes));
+        if (unwanted.includes(table)) continue;
         const Type = NUMBER_COLUMNS[name];
         tables[table] ??= {};
         // A copy, because a typed array must start on a multiple of its element size.

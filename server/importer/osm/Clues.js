@@ -1,15 +1,18 @@
 import { cuisinesOf } from './cuisines.js';
 import { matcherFor } from './selectors.js';
+import { enclosing, isFaced } from './Surroundings.js';
 import { Wording } from './wording.js';
 
 const LINK_KEYS = ['wikidata', 'wikipedia'];
 const LINK_OWNERS = ['brand', 'operator', 'subject', 'artist', 'network', 'species', 'name:etymology'];
+const OTHERS_LINKS = LINK_KEYS.flatMap((key) => LINK_OWNERS.map((owner) => ({ key, other: `${owner}:${key}` })));
 const BEFORE_1800 = /^\D*(1[0-7]\d\d|\d{3}|C\d|C1[0-8])\b/;
 const [KNOWN_ABROAD_FROM_LANGUAGES, FAMOUS_FROM_LANGUAGES] = [4, 7];
 const [HIGHLAND_FROM_M, ALPINE_FROM_M] = [1000, 2000];
 const [TINY_UNDER_M, SMALL_UNDER_M, LARGE_FROM_M, VAST_FROM_M] = [40, 300, 600, 25000];
 const [HIGH_FROM_LEVEL, HIGH_RISE_FROM_LEVELS] = [10, 30];
 
+const isLinked = matcherFor(LINK_KEYS);
 const takesBookings = matcherFor(['reservation']);
 const isProtected = matcherFor([
     'wikipedia heritage',
@@ -29,8 +32,7 @@ const only = (value) => ({ has: (other) => other === value });
 
 // Mappers often copy the link of a chain, or of the person on the plinth, onto the place itself.
 function hasOwnLink(tags) {
-    const links = LINK_KEYS.filter((key) => tags[key]);
-    return links.length > 0 && !links.some((key) => LINK_OWNERS.some((owner) => tags[`${owner}:${key}`] === tags[key]));
+    return isLinked(tags) && !OTHERS_LINKS.some(({ key, other }) => tags[other] && tags[other] === tags[key]);
 }
 
 /** What the tables' selectors can ask about a feature, as `@clue`. Most are worked out only when asked for. */
@@ -38,7 +40,7 @@ export default class Clues {
     #areas;
     #contents;
     #cuisines;
-    #faced;
+    #nearAreas;
     #neighbours;
     #street;
     #water;
@@ -59,8 +61,12 @@ export default class Clues {
         this.notable = hasOwnLink(tags);
     }
 
+    get nearAreas() {
+        return (this.#nearAreas ??= this.surroundings.areasBy(this.shape));
+    }
+
     get areas() {
-        return (this.#areas ??= this.surroundings.areasAround(this.shape));
+        return (this.#areas ??= enclosing(this.nearAreas, this.shape));
     }
 
     get cuisines() {
@@ -143,7 +149,7 @@ export default class Clues {
     }
 
     get faces() {
-        return (this.#faced ??= this.surroundings.areasFaced(this.shape));
+        return { has: (id) => this.nearAreas.some((area) => area.role.id === id && isFaced(area, this.shape)) };
     }
 
     get beside() {

@@ -24,6 +24,15 @@ function samplesOf({ points }) {
     return samples;
 }
 
+/** Those of some areas that a shape lies in, smallest first. A zoo is not inside itself. */
+export function enclosing(areas, shape) {
+    const around = areas.filter((area) => shape.spanM < area.spanM && encloses(area, shape) && !isPavedStreet(area));
+    return around.sort((a, b) => a.spanM - b.spanM);
+}
+
+/** Whether an area lies just outside a door. */
+export const isFaced = (area, point) => metresToEdge(area, point, FRONTAGE_M) <= FRONTAGE_M && !isPavedStreet(area);
+
 const searchOf = (layer) => indexNearby(layer, (at) => layer.boxAt(at));
 
 /** Answers what lies around a shape, from the features of its tile. */
@@ -40,20 +49,9 @@ export default class Surroundings {
         return this.#searches.get(name)(point, reachM);
     }
 
-    /** The areas that it lies in, smallest first. A zoo is not inside itself. */
-    areasAround(shape) {
-        const areas = this.#near('areas', shape, 0).filter(
-            (area) => shape.spanM < area.spanM && encloses(area, shape) && !isPavedStreet(area),
-        );
-        return areas.sort((a, b) => a.spanM - b.spanM);
-    }
-
-    /** The roles of the areas that lie just outside its door. */
-    areasFaced(point) {
-        const areas = this.#near('areas', point, FRONTAGE_M).filter(
-            (area) => metresToEdge(area, point, FRONTAGE_M) <= FRONTAGE_M && !isPavedStreet(area),
-        );
-        return new Set(areas.map(({ role }) => role.id));
+    /** The areas that it may lie in or face. */
+    areasBy(point) {
+        return this.#near('areas', point, FRONTAGE_M);
     }
 
     /** The role of the water that it stands by. A harbor says more than the sea that it opens on. */

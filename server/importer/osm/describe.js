@@ -5,6 +5,7 @@ import Clues from './Clues.js';
 import { DETAILS, questionOn } from './details.js';
 import { updatedYearOf } from './facts.js';
 import { behindGates } from './gates.js';
+import { TYPE_NAMES } from './Group.js';
 import { FOR_ADULTS, KIND_SELECTORS, LEFT_OUT } from './kindSelectors.js';
 import { formerTags, isVacant } from './lifecycle.js';
 import { latinNameOf, nameOf } from './names.js';
@@ -26,7 +27,7 @@ const rounded = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_
 function providerIdOf({ type, id }, { name, lat, lng }) {
     const number =
         id > 0 ? id : -createHash('sha256').update(`${name} ${lat} ${lng}`).digest().readUIntBE(0, HASH_BYTES);
-    return `osm:${type}/${number}`;
+    return `osm:${TYPE_NAMES[type]}/${number}`;
 }
 
 /** A feature that may be a place, with room for what each step learns of it. */

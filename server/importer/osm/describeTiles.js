@@ -3,27 +3,31 @@ import { townFinder } from '../../towns/nearestTown.js';
 import { RecordWriter } from '../records.js';
 import { describe } from './describe.js';
 import { readFeatures } from './features.js';
+import { TYPE_NAMES } from './Group.js';
 import Surroundings from './Surroundings.js';
 
 // Few enough that their tags stay in the processor's cache from one step of `describe` to the next.
 const PLACES_AT_ONCE = 128;
 
-/** Where extracts joined by "osmium cat" overlap, a place comes twice. A hand-drawn id names no one place. */
+/**
+ * The indexes of a layer's places. Where extracts joined by "osmium cat" overlap, a place comes twice. A hand-drawn id
+ * names no one place.
+ */
 function latestCopies(layer) {
     const latest = new Map();
     for (let at = 0; at < layer.length; at++) {
-        const feature = layer.at(at);
-        const { type, id, editSeconds } = feature.entity;
-        const key = id > 0 ? type + id : feature;
-        if (!(latest.get(key)?.entity.editSeconds > editSeconds)) latest.set(key, feature);
+        const { type, id, editSeconds } = layer.at(at).entity;
+        const key = id > 0 ? id * TYPE_NAMES.length + type : -1 - at;
+        if (!latest.has(key) || layer.at(latest.get(key)).entity.editSeconds <= editSeconds) latest.set(key, at);
     }
     return [...latest.values()];
 }
 
-function describeTile(layers, context) {
-    const [features, describing] = [latestCopies(layers.get('places')), []];
-    for (let at = 0; at < features.length; at += PLACES_AT_ONCE) {
-        describing.push(describe(features.slice(at, at + PLACES_AT_ONCE), context));
+function describeTile(places, context) {
+    const [indexes, describing] = [latestCopies(places), []];
+    for (let from = 0; from < indexes.length; from += PLACES_AT_ONCE) {
+        const features = indexes.slice(from, from + PLACES_AT_ONCE).map((at) => places.at(at));
+        describing.push(describe(features, context));
     }
     return Promise.all(describing);
 }
@@ -40,7 +44,13 @@ export async function describeTiles({ folder, scratch, batch, townsByTile, today
         const tiles = Array.from(readFeatures(folder, batch, townsByTile.keys()), ([tile, layers]) => {
             const towns = townFinder(townsByTile.get(tile));
             const surroundings = new Surroundings(layers);
-            return describeTile(layers, { surroundings, today, thisYear: parseInt(today), ask, ...towns });
+            return describeTile(layers.get('places'), {
+                surroundings,
+                today,
+                thisYear: parseInt(today),
+                ask,
+                ...towns,
+            });
         });
         const writer = new RecordWriter(scratch);
         for (const tile of tiles) writer.addTile((await tile).flat());

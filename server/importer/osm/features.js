@@ -55,34 +55,49 @@ export class FeatureWriter {
     }
 }
 
+const roleAt = (rows, row) => ROLES[rows.numbers[row + ROLE] | 0];
+
+function pastPoints(rows, row) {
+    rows.seek(row + POINTS);
+    if (roleAt(rows, row).form !== 'point') rows.skipList();
+    return rows;
+}
+
 class Feature {
     #rows;
-    #noteAt;
-    #name;
-    #entity;
+    #row;
+    #points;
 
     constructor(rows, row) {
-        const { numbers } = rows.seek(row + POINTS);
-        this.role = ROLES[numbers[row + ROLE] | 0];
+        const { numbers } = rows;
+        this.role = roleAt(rows, row);
         this.lat = numbers[row + LAT];
         this.lng = numbers[row + LNG];
         this.spanM = numbers[row + SPAN];
         this.outline = numbers[row + OUTLINE] | 0;
-        this.points = this.role.form === 'point' ? null : rows.nextList();
         this.#rows = rows;
-        this.#noteAt = this.role.keeps && rows.skipList();
+        this.#row = row;
+    }
+
+    get points() {
+        return (this.#points ??= this.#rows.seek(this.#row + POINTS).nextList());
+    }
+
+    #note() {
+        const rows = pastPoints(this.#rows, this.#row);
+        return rows.seek(rows.skipList());
     }
 
     get name() {
-        return (this.#name ??= this.role.keeps === 'name' ? nameIn(this.#rows.seek(this.#noteAt)) : '');
+        return this.role.keeps === 'name' ? nameIn(this.#note()) : '';
     }
 
     get entity() {
-        return (this.#entity ??= entityIn(this.#rows.seek(this.#noteAt)));
+        return entityIn(this.#note());
     }
 
     readTags() {
-        return tagsIn(this.#rows.seek(this.#noteAt));
+        return tagsIn(this.#note());
     }
 }
 
@@ -110,31 +125,24 @@ class Layer {
     boxAt(index) {
         const row = this.#starts[index];
         const rows = this.#rows.seek(row + POINTS);
-        if (ROLES[rows.numbers[row + ROLE] | 0].form === 'point') return boxIn(rows.numbers, row + LNG, row + LAT + 1);
+        if (roleAt(rows, row).form === 'point') return boxIn(rows.numbers, row + LNG, row + LAT + 1);
         return boxIn(rows.numbers, rows.skipList(), rows.position);
     }
 }
 
 const LAYER_NAMES = [...new Set(ROLES.map(({ layer }) => layer))];
 
-/** `[tile, layers]` for each of some tiles in a batch, with the layers by name. */
-export function* readFeatures(folder, batch, tiles) {
+/** For each of some tiles in a batch, its layers by name. */
+export function readFeatures(folder, batch, tiles) {
     const rows = readSpill(join(folder, 'features'), batch);
     const newLayers = () => new Map(LAYER_NAMES.map((name) => [name, new Layer(rows)]));
     const byTile = new Map(Array.from(tiles, (tile) => [tile, newLayers()]));
     for (let row = 0; row < rows.length; row = rows.position) {
-        const role = ROLES[rows.numbers[row + ROLE] | 0];
-        byTile
-            .get(rows.numbers[row + TILE] | 0)
-            ?.get(role.layer)
-            .add(row);
-        rows.seek(row + POINTS);
-        if (role.form !== 'point') rows.skipList();
-        if (role.keeps) rows.skipList();
+        const { layer, keeps } = roleAt(rows, row);
+        const layers = byTile.get(rows.numbers[row + TILE] | 0);
+        layers?.get(layer).add(row);
+        pastPoints(rows, row);
+        if (keeps) rows.skipList();
     }
-    for (const [tile, layers] of byTile) {
-        // So that its features die young.
-        byTile.delete(tile);
-        yield [tile, layers];
-    }
+    return byTile;
 }

@@ -13,7 +13,10 @@ const ODD_SPACING = /(?! [^\s\p{Cc}\u200b])[\s\p{Cc}\u200b]+/gu;
 export const oneLine = (text) => text.replace(ODD_SPACING, ' ').trim();
 
 const listed = (text) => text?.split(';').map(oneLine).filter(Boolean) ?? [];
-const underKeys = (tags, pattern) => Object.keys(tags).flatMap((key) => (pattern.test(key) ? listed(tags[key]) : []));
+const underKeys = (tags, pattern) =>
+    Object.keys(tags)
+        .filter((key) => pattern.test(key))
+        .flatMap((key) => listed(tags[key]));
 const isLatin = (text) => !OTHER_SCRIPT.test(text);
 const spelledOut = (text) =>
     NOT_AN_ALPHABET.test(text)
@@ -34,7 +37,7 @@ export function nameOf(tags) {
 export function latinNameOf(name, tags) {
     if (isLatin(name)) return undefined;
     const given =
-        [tags['name:en'], tags.int_name, tags.name].flatMap(listed).find(isLatin) ??
+        listed([tags['name:en'], tags.int_name, tags.name].join(';')).find(isLatin) ??
         underKeys(tags, ROMANISED_KEY).find(isLatin);
     if (!given) return spelledOut(name);
     return fold(name).includes(fold(given)) ? undefined : given;

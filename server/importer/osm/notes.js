@@ -1,7 +1,6 @@
 // A note is what a role keeps of an entity: its name, or else its identity and tags. Most are never read, so their
 // strings travel as the extract's own bytes.
 import Tape from '../Tape.js';
-import { TYPE_NAMES } from './Group.js';
 import { oneLine } from './names.js';
 import { tagsFrom } from './selectors.js';
 import { isSound, valueAt } from './sieve.js';
@@ -59,7 +58,7 @@ function stringsIn(bytes, start, end) {
 // These read a note from where it starts on a tape.
 export const nameIn = (tape) => oneLine(tape.nextText());
 
-export const entityIn = (tape) => ({ type: TYPE_NAMES[tape.nextInteger()], id: tape.next(), editSeconds: tape.next() });
+export const entityIn = (tape) => ({ type: tape.nextInteger(), id: tape.next(), editSeconds: tape.next() });
 
 export function tagsIn(tape) {
     entityIn(tape);
