@@ -3,22 +3,24 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { openExtract } from './osm/extractFile.js';
-import { readExtract } from './osm/readExtract.js';
+import { prepareToRead, readExtract } from './osm/readExtract.js';
 import { createPool } from './pool.js';
 import { batchesOf } from './spill.js';
 
-// The size of extract that repays each further thread. Each loads and compiles the code anew, which until the last of
-// these keeps a fourth core as busy as a fourth thread would.
-const THREADS_FROM_MB = [6, 12, 18, 80];
+// The size of extract that repays each further thread, since each loads and compiles its code anew.
+const THREADS_FROM_MB = [1, 1, 12, 24];
 // Of the time that an import takes. The reader has the rest.
-const SHARES = { merge: 0.09, link: 0.03, finish: 0.04 };
+const SHARES = { merge: 0.03, link: 0.03, finish: 0.03 };
+
+// This and the region's writer are loaded only once the threads are under way.
+const loadTowns = async () => (await import('../towns/gazetteer.js')).loadTowns(undefined, { hasKeys: false });
 
 /** Takes a reader's records, whatever their source, through duplicates and chains to the region's writer. */
 async function refine(pool, scratch, writer) {
     const counts = { closed: 0, duplicates: 0, byCategory: Object.fromEntries(CATEGORY_IDS.map((id) => [id, 0])) };
     async function stage(task, spill, share, take = () => {}) {
         const batches = batchesOf(join(scratch, spill));
-        await pool.each(batches, share, async (batch) => take(await pool.run(task, { scratch, batch })));
+        await pool.each(batches, share, async (batch, call) => take(await call(task, { scratch, batch })), pool.crew);
     }
 
     await stage('mergeTiles', 'unsettled', SHARES.merge, (duplicates) => (counts.duplicates += duplicates));
@@ -36,20 +38,14 @@ async function refine(pool, scratch, writer) {
  * header as `region`, those that it `replaced`, and `counts`. Working files go in `scratchDir`.
  */
 export async function importRegion(path, { placesDir, scratchDir, onProgress = () => {}, ...options }) {
-    const { name, source, validators, threads, towns, today = new Date().toISOString().slice(0, 10) } = options;
+    const { name, source, validators, threads, today = new Date().toISOString().slice(0, 10) } = options;
     const extract = openExtract(path);
     const scratch = await mkdtemp(join(scratchDir, 'import-'));
     const worthStarting = THREADS_FROM_MB.filter((megabytes) => extract.size >= megabytes * 1e6).length;
     const pool = createPool(threads ?? Math.min(worthStarting, availableParallelism()), onProgress);
     try {
-        // These load while the threads do.
-        const { loadTowns } = await import('../towns/gazetteer.js');
-        const { dataDate } = await readExtract(extract, {
-            pool,
-            scratch,
-            towns: towns ?? loadTowns(undefined, { hasKeys: false }),
-            today,
-        });
+        const [towns] = await Promise.all([options.towns ?? loadTowns(), prepareToRead(pool)]);
+        const { dataDate } = await readExtract(extract, { pool, scratch, towns, today });
         const { createRegionWriter } = await import('../places/regionWriter.js');
         const writer = createRegionWriter(placesDir, scratch);
         const counts = await refine(pool, scratch, writer);

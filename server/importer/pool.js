@@ -1,46 +1,50 @@
 import Piscina from 'piscina';
+import runTask from './tasks.js';
 
-const TASKS = new URL('tasks.js', import.meta.url);
-// V8 lets garbage pile up in step with the limit, so these are what hold the threads under 2 GB.
-const HEAP = { maxOldGenerationSizeMb: 380, maxYoungGenerationSizeMb: 48 };
+const ONE_THREAD = {
+    filename: new URL('tasks.js', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: 1,
+    // With atomics an idle thread is blocked, and a port that it has closed never says so.
+    atomics: 'disabled',
+    // V8 lets garbage pile up in step with the limit, so these are what hold four threads under 2 GB.
+    resourceLimits: { maxOldGenerationSizeMb: 380, maxYoungGenerationSizeMb: 48 },
+};
 
-/** Runs the functions of tasks.js on so many threads, or with 0 on this one. */
-export function createPool(threads, onProgress) {
-    const started = [];
+const callerOf = (runner) => (name, job, transferList) => runner.run({ name, job }, { transferList });
+
+/**
+ * Starts so many threads, or with 0 uses this one. Each is a function `call(name, job, ports)` for tasks.js. A thread
+ * compiles for itself all that it runs, so the last stages are split between an `assistant` and the `crew`.
+ */
+export function createPool(count, onProgress) {
+    const workers = Array.from(
+        { length: count },
+        () => new Piscina({ ...ONE_THREAD, concurrentTasksPerWorker: count + 1 }),
+    );
+    const threads = (count > 0 ? workers : [{ run: runTask }]).map(callerOf);
     let done = 0;
 
-    /** Gives a way to call a module's default export, with an argument and any ports in that. */
-    function start({ href: filename }, count, concurrentTasksPerWorker) {
-        if (threads === 0) return async (argument) => (await import(filename)).default(argument);
-        const size = { minThreads: count, maxThreads: count, concurrentTasksPerWorker };
-        // With atomics an idle thread is blocked, and a port that it has closed never says so.
-        const workers = new Piscina({ filename, ...size, resourceLimits: HEAP, atomics: 'disabled' });
-        started.push(workers);
-        return (argument, transferList) => workers.run(argument, { transferList });
-    }
-
-    /** Awaits `work(item)` for each item, just enough at once to keep the threads busy. It is `share` of the import. */
-    async function each(items, share, work) {
+    /** Awaits `work(item, call)` for each item, on whichever thread is free. It is `share` of the import. */
+    async function each(items, share, work, among = threads) {
         const waiting = items.toReversed();
-        async function lane() {
+        async function lane(call) {
             while (waiting.length > 0) {
-                await work(waiting.pop());
+                await work(waiting.pop(), call);
                 onProgress(Math.min(1, (done += share / items.length)));
             }
         }
-        const lanes = Array.from({ length: threads + 1 }, lane);
+        const lanes = among.map(lane);
         await Promise.all(lanes).finally(() => {
             waiting.length = 0;
             return Promise.allSettled(lanes);
         });
     }
 
-    const runTask = start(TASKS, threads, 1);
     return {
         each,
-        run: (name, job, ports) => runTask({ name, job }, ports),
-        /** As `start`, on one more thread, which can serve every task at once. */
-        startAssistant: (module) => start(module, 1, threads + 1),
-        close: () => Promise.all(started.map((workers) => workers.destroy())),
+        assistant: threads[0],
+        crew: count > 1 ? threads.slice(1) : threads,
+        close: () => Promise.all(workers.map((worker) => worker.destroy())),
     };
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { CATEGORY_IDS } from '../../rules/categories.js';
 import { lineOf } from '../places/batch.js';
 import { idHashesOf } from '../places/idTable.js';
+import { storedPartOf } from '../places/record.js';
 import { addTo } from '../addTo.js';
 import { asBranch, claimOf, isBrandMark, marksOf } from './chains.js';
 import { hashOf } from './hash.js';
@@ -46,7 +47,7 @@ export class SettledWriter {
         row.push(Number(isClosed))
             .push(chain ? hashOf(chain) : 0)
             .push(bitsOf(categories));
-        row.pushList(idHashesOf(record)).pushText(lineOf(record));
+        row.pushList(idHashesOf(record)).pushText(lineOf(record.article ? storedPartOf(record) : record));
     }
 
     add(records) {

@@ -24,12 +24,20 @@ export function survey(groups) {
     };
 }
 
-export const lineOf = (record) => `${JSON.stringify(storedPartOf(record))}\n`;
+export const lineOf = (stored) => `${JSON.stringify(stored)}\n`;
 
 /** A record's `line` in a place file, with as much of it as the file's tables need. */
 export function entryOf(record) {
     const { lat, lng, isClosed, chain, categories } = record;
-    return { lat, lng, isClosed, chain, categories, idHashes: idHashesOf(record), line: Buffer.from(lineOf(record)) };
+    return {
+        lat,
+        lng,
+        isClosed,
+        chain,
+        categories,
+        idHashes: idHashesOf(record),
+        line: Buffer.from(lineOf(storedPartOf(record))),
+    };
 }
 
 /** Entries as a region writer takes them. A batch can be made in one thread and written in another. */

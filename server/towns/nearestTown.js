@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { metresBetween } from '../../rules/geo.js';
+import { EARTH_RADIUS_M, RADIANS, metresBetween } from '../../rules/geo.js';
 import { memoize } from '../memoize.js';
 
 export const TOWNS_WEIGHED = 12;
@@ -45,7 +45,10 @@ export function likeliestTown(point, towns) {
     let likeliest;
     let least = Infinity;
     for (const town of towns) {
-        const remoteness = metresBetween(point, town) / Math.sqrt(reachM(town.population));
+        const pull = Math.sqrt(reachM(town.population));
+        // The latitudes alone rule most of them out.
+        if (Math.abs(point.lat - town.lat) * RADIANS * EARTH_RADIUS_M > least * pull) continue;
+        const remoteness = metresBetween(point, town) / pull;
         if (remoteness < least) [likeliest, least] = [town, remoteness];
     }
     return likeliest;

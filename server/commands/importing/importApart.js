@@ -14,7 +14,6 @@ const V8_OPTIONS = [
     '--min-semi-space-size=16',
     '--initial-old-space-size=200',
     '--no-allocation-site-pretenuring',
-    '--single-threaded-gc',
 ];
 
 /** `importRegion`, in a process of its own, so that running out of memory costs only this extract. */

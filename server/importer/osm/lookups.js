@@ -23,7 +23,7 @@ function lookUp({ lat, lng, states, country, ownHours, gateHours, phone, phoneCo
 }
 
 /** Answers each list of questions that comes through a port, until it closes. */
-export default async function answerQuestions(port) {
+export async function answerQuestions(port) {
     try {
         for await (const [questions] of on(port, 'message', { close: ['close'] }))
             port.postMessage(questions.map(lookUp));

@@ -9,18 +9,20 @@ import { NODE, RELATION, WAY } from './Group.js';
 import { OUT_OF_ORDER, directoryOf, presumedSpans, splitIntoRuns } from './runs.js';
 
 // Of the time that a whole import takes.
-const SHARES = { survey: 0.01, relations: 0.02, ways: 0.13, nodes: 0.19, trace: 0.05, describe: 0.42 };
+const SHARES = { survey: 0.01, relations: 0.02, ways: 0.14, nodes: 0.2, trace: 0.05, describe: 0.47 };
 // An extract without dates gives 1970.
 const EARLIEST_SECONDS = Date.UTC(2004) / 1000;
+
+const discard = (...path) => rm(join(...path), { recursive: true, force: true });
 
 /** Files every feature under its tiles. Gives the `tiles` that have a place in them, and the latest edit. */
 async function gatherFeatures(runs, { pool, folder, findsLatestEdit }) {
     const found = { tiles: new Set(), editSeconds: 0 };
     const runsOf = (type) => runs.filter(({ spans }) => spans[type]);
     const stage = (task, parts, share, directory) =>
-        pool.each(parts, share, async (part) => {
+        pool.each(parts, share, async (part, call) => {
             const job = { folder, part, directory, findsLatestEdit };
-            const { tiles = [], editSeconds = 0, pointCount } = await pool.run(task, job);
+            const { tiles = [], editSeconds = 0, pointCount } = await call(task, job);
             if (pointCount !== undefined) part.pointCount = pointCount;
             for (const tile of tiles) found.tiles.add(tile);
             found.editSeconds = Math.max(found.editSeconds, editSeconds);
@@ -29,38 +31,36 @@ async function gatherFeatures(runs, { pool, folder, findsLatestEdit }) {
     await stage('scanRelations', runsOf(RELATION), SHARES.relations, directoryOf(runs, WAY));
     await stage('scanWays', runsOf(WAY), SHARES.ways, directoryOf(runs, NODE));
     await stage('scanNodes', runsOf(NODE), SHARES.nodes);
-    await rm(join(folder, 'nodeRequests'), { recursive: true, force: true });
-    await stage('traceWays', runsOf(WAY), SHARES.trace);
-    await rm(join(folder, 'positions'), { recursive: true, force: true });
-    await stage('traceRelations', batchesOf(join(folder, 'members')), SHARES.relations);
+    await Promise.all([stage('traceWays', runsOf(WAY), SHARES.trace), discard(folder, 'nodeRequests')]);
+    const batches = batchesOf(join(folder, 'members'));
+    await Promise.all([
+        stage('traceRelations', batches, SHARES.relations),
+        discard(folder, 'positions'),
+        discard(folder, 'ways'),
+    ]);
     return found;
 }
 
 async function gatherInAnyOrder(runs, context) {
     const { pool, folder } = context;
     try {
-        await pool.each(runs, SHARES.survey, async (run) => (run.first = await pool.run('firstEntityIn', run)));
+        await pool.each(runs, SHARES.survey, async (run, call) => (run.first = await call('firstEntityIn', run)));
         for (const run of runs) run.next = runs[run.index + 1]?.first;
         for (const run of runs) run.spans = presumedSpans(run, run.next);
         return await gatherFeatures(runs, context);
     } catch (error) {
         if (error.message !== OUT_OF_ORDER) throw error;
-        await rm(folder, { recursive: true, force: true });
-        await pool.each(runs, 0, async (run) => (run.spans = await pool.run('spansIn', run)));
+        await discard(folder);
+        await pool.each(runs, 0, async (run, call) => (run.spans = await call('spansIn', run)));
         return gatherFeatures(runs, context);
     }
 }
 
-/** Hands an extract's places to records.js. Gives its `dataDate`, unless neither its header nor its edits have one. */
-export async function readExtract(extract, { pool, scratch, towns, today }) {
-    const answerQuestions = pool.startAssistant(new URL('lookups.js', import.meta.url));
-    const folder = join(scratch, 'osm');
-    const findsLatestEdit = extract.dateSeconds < EARLIEST_SECONDS;
-    const { tiles, editSeconds } = await gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit });
-
+async function describePlaces(tiles, { pool, folder, scratch, towns, today }) {
     const tilesIn = new Map();
     for (const tile of tiles) addTo(tilesIn, partitionOf(tile), tile);
-    await pool.each(batchesOf(join(folder, 'features')), SHARES.describe, (batch) => {
+
+    function describeBatch(batch, call) {
         const townsByTile = new Map();
         for (let partition = batch.from; partition < batch.to; partition++) {
             for (const tile of tilesIn.get(partition) ?? []) {
@@ -68,10 +68,26 @@ export async function readExtract(extract, { pool, scratch, towns, today }) {
             }
         }
         const { port1: port, port2: otherPort } = new MessageChannel();
-        const describing = pool.run('describeTiles', { folder, scratch, batch, townsByTile, today, port }, [port]);
-        return Promise.all([describing, answerQuestions(otherPort, [otherPort])]);
-    });
-    await rm(folder, { recursive: true });
+        return Promise.all([
+            pool.assistant('answerQuestions', otherPort, [otherPort]),
+            call('describeTiles', { folder, scratch, batch, townsByTile, today, port }, [port]),
+        ]);
+    }
+    await pool.each(batchesOf(join(folder, 'features')), SHARES.describe, describeBatch, pool.crew);
+}
+
+/** Has each thread load what it will need to describe places. */
+export function prepareToRead({ assistant, crew }) {
+    return Promise.all([assistant('answerQuestions'), ...crew.map((call) => call('describeTiles'))]);
+}
+
+/** Hands an extract's places to records.js. Gives its `dataDate`, unless neither its header nor its edits have one. */
+export async function readExtract(extract, { pool, scratch, towns, today }) {
+    const folder = join(scratch, 'osm');
+    const findsLatestEdit = extract.dateSeconds < EARLIEST_SECONDS;
+    const { tiles, editSeconds } = await gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit });
+    await describePlaces(tiles, { pool, folder, scratch, towns, today });
+    await discard(folder);
 
     const seconds = findsLatestEdit ? editSeconds : extract.dateSeconds;
     return { dataDate: seconds < EARLIEST_SECONDS ? undefined : new Date(seconds * 1000).toISOString() };

@@ -104,6 +104,13 @@ export function matcherFor(selectors) {
 /** The selector as far as tags alone can tell, so it lets too many through. */
 export const withoutClues = (selector) => selector.replace(/ !?@\S+/g, '');
 
+/** The same test as some selectors, without those that only add terms to another. */
+export function widestOf(selectors) {
+    const all = new Set(selectors);
+    const narrows = (selector) => [...selector.matchAll(/ /g)].some(({ index }) => all.has(selector.slice(0, index)));
+    return [...all].filter((selector) => !narrows(selector));
+}
+
 /**
  * Rows of `[answer, selectors]`. A selector is looked up by its first term, which should be its rarest and no negation.
  */

@@ -33,14 +33,18 @@ function nodesFoundOf(line) {
 }
 
 const lacksNode = (line) => 2 * nodesFoundOf(line) < line.length;
+const isLoop = (line) => line[0] === line[line.length - 2] && line[1] === line[line.length - 1];
 const endsOf = (line) => [pointAt(line, 0), pointAt(line, line.length - 2)];
 const westToEast = (a, b) => a.lng - b.lng || a.lat - b.lat;
 
 /** Lines close into rings when no node is missing and every end meets another. */
 function formsRings(lines) {
+    if (lines.length === 1) return isLoop(lines[0]) && !lacksNode(lines[0]);
     if (lines.some(lacksNode)) return false;
-    if (lines.length === 1) return westToEast(...endsOf(lines[0])) === 0;
-    const ends = lines.flatMap(endsOf).sort(westToEast);
+    const ends = lines
+        .filter((line) => !isLoop(line))
+        .flatMap(endsOf)
+        .sort(westToEast);
     return ends.every((end, at) => at % 2 === 1 || westToEast(end, ends[at + 1]) === 0);
 }
 

@@ -12,7 +12,8 @@ const ANY_VALUE = 0;
 const [IS_KNOWN, IS_NAME, IS_READ, IS_READ_FOR_VALUE, STARTS_A_ROLE] = [1, 2, 4, 8, 16];
 
 function readingOf(key) {
-    const reading = { presence: IS_READ, value: IS_READ | IS_READ_FOR_VALUE }[ROLE_TABLE.reads.get(key)];
+    const read = ROLE_TABLE.reads.get(key);
+    const reading = read === 'value' ? IS_READ | IS_READ_FOR_VALUE : read ? IS_READ : 0;
     return IS_KNOWN | reading | (NAME_KEY.test(key) && IS_NAME) | (ROLE_TABLE.keys.has(key) && STARTS_A_ROLE);
 }
 
