@@ -45,10 +45,13 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
     const pool = createPool(threads ?? Math.min(worthStarting, availableParallelism()), onProgress);
     try {
         const [towns] = await Promise.all([options.towns ?? loadTowns(), prepareToRead(pool)]);
-        const { dataDate } = await readExtract(extract, { pool, scratch, towns, today });
-        const { createRegionWriter } = await import('../places/regionWriter.js');
+        const folder = join(scratch, 'reader');
+        const [{ dataDate }, { createRegionWriter }] = await Promise.all([
+            readExtract(extract, { pool, scratch, folder, towns, today }),
+            import('../places/regionWriter.js'),
+        ]);
         const writer = createRegionWriter(placesDir, scratch);
-        const counts = await refine(pool, scratch, writer);
+        const [counts] = await Promise.all([refine(pool, scratch, writer), rm(folder, { recursive: true })]);
         if (![counts.closed, ...Object.values(counts.byCategory)].some(Boolean))
             throw new Error('It holds no places that Whimbout can deal.');
         // The writer needs the threads' memory to sort a large region's ids.
@@ -58,6 +61,6 @@ export async function importRegion(path, { placesDir, scratchDir, onProgress = (
         return { ...saved, counts };
     } finally {
         await pool.close();
-        await rm(scratch, { recursive: true });
+        await rm(scratch, { recursive: true, force: true });
     }
 }

@@ -7,7 +7,7 @@ import Tape, { NUMBER_BYTES, borrowTape } from './Tape.js';
 
 const FILE_NUMBERS = (16 * 2 ** 20) / NUMBER_BYTES;
 const [MIN_BATCH_BYTES, MAX_BATCH_BYTES] = [2 ** 19, 8 * 2 ** 20];
-const LEAST_BATCHES = 32;
+const LEAST_BATCHES = 48;
 const HASHED_PARTITIONS = 8191;
 
 /** The partition for an integer key, where keys are too many to have one each. */

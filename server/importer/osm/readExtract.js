@@ -81,13 +81,14 @@ export function prepareToRead({ assistant, crew }) {
     return Promise.all([assistant('answerQuestions'), ...crew.map((call) => call('describeTiles'))]);
 }
 
-/** Hands an extract's places to records.js. Gives its `dataDate`, unless neither its header nor its edits have one. */
-export async function readExtract(extract, { pool, scratch, towns, today }) {
-    const folder = join(scratch, 'osm');
+/**
+ * Hands an extract's places to records.js, and leaves its own working files in `folder`. Gives its `dataDate`, unless
+ * neither its header nor its edits have one.
+ */
+export async function readExtract(extract, { pool, scratch, folder, towns, today }) {
     const findsLatestEdit = extract.dateSeconds < EARLIEST_SECONDS;
     const { tiles, editSeconds } = await gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit });
     await describePlaces(tiles, { pool, folder, scratch, towns, today });
-    await discard(folder);
 
     const seconds = findsLatestEdit ? editSeconds : extract.dateSeconds;
     return { dataDate: seconds < EARLIEST_SECONDS ? undefined : new Date(seconds * 1000).toISOString() };

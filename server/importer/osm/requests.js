@@ -2,8 +2,17 @@
 // asker's ids come before these, and the list of their ids.
 import { lowerBound } from '../../places/lists.js';
 import { SpillWriter, readSpill } from '../spill.js';
+import { borrowTape } from '../Tape.js';
 
 const HEAD_NUMBERS = 3;
+// Most nodes are not asked for, and are quickest passed over when their bucket is empty.
+const [BUCKETS_AN_ID, MOST_BUCKET_BITS] = [8, 22];
+
+const zeros = (count) =>
+    borrowTape()
+        .reserve(Math.ceil(count / 2))
+        .integers.subarray(0, count)
+        .fill(0);
 
 export class RequestWriter extends SpillWriter {
     /** The `directory` is from runs.js. */
@@ -39,8 +48,10 @@ export class Requests {
     constructor(folder, run) {
         const rows = (this.#rows = readSpill(folder, { from: run.index }));
         this.length = rows.length;
-        this.#firstInBucket = new Int32Array(2 ** Math.ceil(Math.log2(1 + 2 * rows.length)));
-        this.#nextInBucket = new Int32Array(rows.length);
+        this.#firstInBucket = zeros(
+            2 ** Math.min(MOST_BUCKET_BITS, Math.ceil(Math.log2(1 + BUCKETS_AN_ID * rows.length))),
+        );
+        this.#nextInBucket = zeros(rows.length);
         while (rows.position < rows.length) {
             this.#starts.push(rows.position);
             this.#index(rows.seek(rows.position + HEAD_NUMBERS).skipList(), rows.position);
