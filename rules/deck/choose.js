@@ -7,7 +7,7 @@ import { WAYS, dullMatchupsOf, likenessOf } from './likeness.js';
 
 const MAX_OF_A_VARIETY = 2;
 // The longest rested keep this share of their appeal, the next longest this share of that, and so on.
-const RESTING = 0.004;
+const RESTING = 0.0015;
 // Each step of blur (lookAlikes.js) that a card would add to its deck multiplies its chance by this much.
 const BLUR = 0.1;
 // Echoes count a little in who contends, or one rich family would keep all others out.

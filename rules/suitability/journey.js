@@ -10,7 +10,7 @@ const WALKED_M_A_MINUTE = 60;
 const LONGEST_JOURNEY_MINUTES = 30;
 
 // The pull of a walk halves at `walkM`, and a small pull remains for a ride.
-const FOR_FOOD = { walkM: 650, wouldRide: 0.001 };
+const FOR_FOOD = { walkM: 600, wouldRide: 0.0003 };
 const FOR_AN_OUTING = { walkM: 1000, wouldRide: 0.002 };
 const RIDE_M = 1500;
 

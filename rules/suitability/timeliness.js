@@ -5,7 +5,7 @@ import { HOURS_TRAITS, isUsuallyShut, keepsHoursFor, usualStateOf } from '../usu
 import { isMinor } from './merit.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
-const WRONG_TIME_OF_DAY = 0.006;
+const WRONG_TIME_OF_DAY = 0.002;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
 const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.2, shines: 1.5 };

@@ -2,11 +2,9 @@ import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
 import { HOUR_MS, MINUTE_MS } from '../../rules/calendar.js';
 import { CATEGORY_IDS, NIGHT_OPENS_HOUR } from '../../rules/categories.js';
 import { WIDEST_RADIUS_M } from '../../rules/search.js';
-import { BREAKFAST, DINNER } from './figures.js';
+import { BREAKFAST, DINNER, inTenGames } from './figures.js';
 
 const HOURS = [BREAKFAST, 12.5, 15.5, DINNER, 23];
-// After dinner, few towns have 80 kitchens open.
-const FEED_ME_RUN = 10;
 // A Monday near an equinox, in a week with few holidays and no change of clocks.
 const WEEK_START_MS = Date.UTC(2027, 2, 1);
 
@@ -21,7 +19,7 @@ export async function playWeek(playtest, points, random) {
             const [nearby] = await playtest.getPlaces({ ...origin, radius: WIDEST_RADIUS_M, category }, WEEK_START_MS);
             const nowMs = WEEK_START_MS + (24 * day + hour) * HOUR_MS - (nearby?.utcOffsetMinutes ?? 0) * MINUTE_MS;
 
-            const length = category === 'feed_me' && hour <= DINNER ? FEED_ME_RUN : FREE_GAMES_PER_DAY;
+            const length = inTenGames({ category, hour }) ? 10 : FREE_GAMES_PER_DAY;
             const games = [];
             for await (const game of playtest.playRun({ origin, category, nowMs, length })) {
                 if (game.winnerPlaceId) games.push(game);

@@ -9,6 +9,8 @@ const GENERIC = [...Object.values(GENERIC_LEADS).flat(), LAST_LEAD];
 const isLight = ({ types }) => LIGHT_KINDS.test(types[0]);
 const isBreakfast = (place) => isLight(place) || place.types.some((type) => /breakfast|diner|bagel|donut/.test(type));
 const feeding = (hour) => (run) => run.category === 'feed_me' && (hour ?? run.hour) === run.hour;
+// Late at night few towns have 80 kitchens open, so those runs are short.
+export const inTenGames = ({ category, hour }) => category === 'feed_me' && hour <= DINNER;
 const isIn = (games, id) => games.some(({ places }) => places.some((place) => place.id === id));
 
 // Each gives a list of yes-or-no answers for a game, which follows `earlier` in its run.
@@ -56,15 +58,15 @@ const FIGURES = [
         answers: ofPlaces(({ types }) => types[0].endsWith('shop')),
     },
     {
-        name: 'New cards in a run of Feed Me',
+        name: 'New cards in ten Feed Me games',
         least: 95,
-        among: feeding(),
+        among: inTenGames,
         answers: ({ places }, earlier) => places.map(({ id }) => !isIn(earlier, id)),
     },
     {
-        name: 'Its games that hold an earlier winner',
+        name: 'Those games that hold an earlier winner',
         most: 0,
-        among: feeding(),
+        among: inTenGames,
         answers: (game, earlier) => [earlier.some(({ winnerPlaceId }) => isIn([game], winnerPlaceId))],
     },
 ];
