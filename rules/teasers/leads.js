@@ -25,16 +25,18 @@ function factAngles({ place, facts, isSolemn }) {
     });
 }
 
-/** In the morning, what makes a breakfast comes first. */
+/** In the morning, what makes a breakfast comes first, and an Italian café shows a cup before pasta. */
 function specialityAngles(draft) {
-    const { cuisineNoun } = kindOf(draft.place);
-    const isBreakfast = ({ suits }) => draft.part === 'morning' && Boolean(suits?.includes('morning'));
+    const { cuisineNoun, emoji: ownEmoji } = kindOf(draft.place);
+    const isMorning = draft.part === 'morning';
+    const isBreakfast = ({ suits }) => isMorning && Boolean(suits?.includes('morning'));
     const angles = specialitiesOf(draft.place)
         .sort((a, b) => isBreakfast(b) - isBreakfast(a))
-        .map(({ label, leads, emoji, isDish }) => ({
-            leads: cuisineNoun && !isDish ? [`${label} ${cuisineNoun}`, ...leads] : leads,
-            emoji,
-        }));
+        .map(({ label, leads, emoji, isDish }) =>
+            cuisineNoun && !isDish
+                ? { leads: [`${label} ${cuisineNoun}`, ...leads], emoji: isMorning ? ownEmoji : emoji }
+                : { leads, emoji },
+        );
     return angles.length > 0 ? [...angles, ...factAngles(draft)] : [];
 }
 
