@@ -1,6 +1,7 @@
 export const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
 
 const FIRST_NUMBERS = 2 ** 13;
+const MOST_KEPT_BYTES = 20 * 2 ** 20;
 const MOST_BYTES_A_CHARACTER = 3;
 
 const numbersFor = (size) => (size + NUMBER_BYTES - 1) >> 3;
@@ -115,12 +116,14 @@ export default class Tape {
     }
 }
 
-const tapes = [];
+let tapes = [];
 let lentCount = 0;
 
 /** An empty tape, which is the borrower's until its task ends. */
 export const borrowTape = () => (tapes[lentCount++] ??= new Tape()).clear();
 
+/** The next task gets the same tapes, other than any that have grown too large to hold on to. */
 export function takeTapesBack() {
+    tapes = tapes.map((tape) => (tape?.bytes.length <= MOST_KEPT_BYTES ? tape : undefined));
     lentCount = 0;
 }

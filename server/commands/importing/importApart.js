@@ -12,7 +12,7 @@ const V8_OPTIONS = [
     '--no-turbo-loop-peeling',
     '--no-regexp-tier-up',
     '--min-semi-space-size=16',
-    '--initial-old-space-size=200',
+    '--initial-old-space-size=100',
     '--no-allocation-site-pretenuring',
 ];
 
