@@ -1,8 +1,7 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { nameWords, namesOf, withoutKindWords } from '../places/twins.js';
+import { namesOf, withoutKindWords } from '../places/twins.js';
 import { addTo } from '../addTo.js';
-import { knownBrand } from './brands/knownBrands.js';
 import { indexNearby } from './nearby.js';
 import { tileAt } from './tiles.js';
 
@@ -10,8 +9,6 @@ import { tileAt } from './tiles.js';
 const [SAME_HOUSE_M, NAMESAKE_REACH_M] = [100, 25000];
 const WITNESSES_A_TILE = 3;
 const BRAND_WORDS = 3;
-const BRANCH_NAME = /\s\S+[^本商飯書茶理]店$/;
-const BRANCH_PAGE = /\/(locations?|stores|branches|filialen?|standorte?)[/.]/i;
 const PASTIME_CHAINS = ['cinema', 'escape_room', 'arcade'];
 const BRAND_MARK = 'brand:';
 
@@ -22,23 +19,7 @@ const strongestFirst = (a, b) => b.rank - a.rank || (a.key < b.key ? -1 : Number
 const isBusiness = (kind) => kind.isVenue || kind.isShop || PASTIME_CHAINS.includes(kind.id);
 
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
-const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
-
-/**
- * Puts a record in the chain that it declares: by its name or web page, or by the map's word that it `isBranch`,
- * perhaps of a `brand` with the Wikidata item `brandId`.
- */
-export function declareChain(record, { isBranch, brand, brandId, country }) {
-    const { name, website } = record;
-    const known = knownBrand(
-        brandId,
-        brand ? nameWords(brand) : kindOf(record).isVenue ? namesOf(record)[0] : [],
-        country,
-    );
-    if (!isBranch && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return;
-    record.chain = chainKey(nameWords(known?.name ?? brand ?? name.replace(BRANCH_NAME, '')));
-    if (known?.isWorldwide) record.types.push('world_chain');
-}
+export const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
 
 export function claimOf(record) {
     const { chain, types } = record;

@@ -1,4 +1,4 @@
-/** A number of 52 bits for a text. Two texts in one city share one about once in ten thousand imports of the planet. */
+/** A number of 52 bits for a text. With the 32 of a CRC, a few names in any large city would share one. */
 export function hashOf(text) {
     let [low, high] = [0x811c9dc5 | 0, text.length];
     for (let at = 0; at < text.length; at++) {

@@ -12,6 +12,7 @@ import { SpillWriter, eachRow, partitionOf, readSpill } from './spill.js';
 import { tileAt } from './tiles.js';
 
 const MARK_PARTITIONS = 1024;
+const BUSINESS_NUMBERS = 4;
 const CATEGORIES_BY_BITS = Array.from({ length: 2 ** CATEGORY_IDS.length }, (_, bits) =>
     CATEGORY_IDS.filter((_, at) => bits & (1 << at)),
 );
@@ -44,9 +45,8 @@ export class SettledWriter {
     #addPlace(record) {
         const { providerId, lat, lng, isClosed = false, chain, categories } = record;
         const row = this.#places.row(homeOf(record)).push(hashOf(providerId)).push(lat).push(lng);
-        row.push(Number(isClosed))
-            .push(chain ? hashOf(chain) : 0)
-            .push(bitsOf(categories));
+        const chainNumber = chain ? hashOf(chain) : 0;
+        row.push(Number(isClosed)).push(chainNumber).push(bitsOf(categories));
         row.pushList(idHashesOf(record)).pushText(lineOf(record.article ? storedPartOf(record) : record));
     }
 
@@ -85,7 +85,7 @@ export function* readSharedMarks(scratch, batch) {
     const startsByMark = new Map();
     while (rows.position < rows.length) {
         addTo(startsByMark, rows.next(), rows.position);
-        rows.seek(rows.position + 4).nextWritten(() => {});
+        rows.seek(rows.position + BUSINESS_NUMBERS).nextWritten(() => {});
     }
     function businessAt(start) {
         rows.seek(start);

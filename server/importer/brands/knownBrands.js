@@ -5,6 +5,8 @@ import { addTo } from '../../addTo.js';
 const WORLD = '001';
 const WORLDWIDE_FROM_COUNTRIES = 5;
 
+const keyOf = (name) => nameWords(name).join('');
+
 const [byId, byName] = [new Map(), new Map()];
 for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     .trim()
@@ -13,15 +15,14 @@ for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     const areas = codes.split(' ');
     const brand = { name: names[0], areas, isWorldwide: /\d/.test(codes) || areas.length >= WORLDWIDE_FROM_COUNTRIES };
     if (id) byId.set(id, brand);
-    for (const name of names) addTo(byName, nameWords(name).join(''), brand);
+    for (const name of names) addTo(byName, keyOf(name), brand);
 }
 
 /**
- * The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under these very `nameWords` in the country.
+ * The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under this very name in the country.
  */
-export function knownBrand(id, words, country) {
+export function knownBrand(id, name, country) {
     return (
-        byId.get(id) ??
-        byName.get(words.join(''))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))
+        byId.get(id) ?? byName.get(keyOf(name))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))
     );
 }

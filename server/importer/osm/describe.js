@@ -81,15 +81,21 @@ function admit(place, { today }) {
     else Object.assign(place, behindGates(tags, KINDS[kind], clues.areas));
 }
 
+function answered(record, answer) {
+    if (!answer) return closureOf(record);
+    if (answer.chain?.isWorldwide) record.types.push('world_chain');
+    answer.chain &&= answer.chain.key;
+    return Object.assign(record, answer);
+}
+
 async function withAnswers(records, asking) {
     const answers = (await asking).reverse();
-    const answered = (record, answer) => (answer ? Object.assign(record, answer) : closureOf(record));
     return records.map((record) => (record.isClosed ? record : answered(record, answers.pop())));
 }
 
 /**
  * Resolves to the records of some features: places, and closures for those that are gone, private or for adults only.
- * What was never worth dealing has none. All of them take each step together, which is a third faster than one after
+ * What was never worth dealing has none. All of them take each step together, which is a quarter faster than one after
  * another, since the code of one step fits the processor's caches.
  */
 export function describe(features, context) {

@@ -1,12 +1,10 @@
 import { KINDS } from '../../../rules/kinds.js';
-import { declareChain } from '../chains.js';
 import { addressOf } from './address.js';
 import { addFigures, traitsOf } from './facts.js';
 import { isFree } from './gates.js';
 import { SETTING_SELECTORS } from './kindSelectors.js';
 import { oneLine } from './names.js';
 import { Table } from './selectors.js';
-import { websiteOf } from './website.js';
 
 const SETTING_TABLE = new Table(Object.entries(SETTING_SELECTORS));
 
@@ -38,28 +36,24 @@ function addAddress({ record, tags, town, feature }, { surroundings }) {
     record.address = oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(feature)));
 }
 
-function addWebsite({ record, tags }) {
-    record.website = websiteOf(tags);
-}
-
-function addChain({ record, tags, town }) {
-    const { brand, 'brand:wikidata': brandId, branch } = tags;
-    declareChain(record, { isBranch: Boolean(brand || brandId || branch), brand, brandId, country: town.country });
-}
-
 /** The steps that fill in the `record` of a candidate (describe.js) that is open, in order. */
-export const DETAILS = [addTraits, addFacts, addTown, addAddress, addWebsite, addChain];
+export const DETAILS = [addTraits, addFacts, addTown, addAddress];
 
 /** What lookups.js needs to give the rest of its details. */
-export function questionOn({ record, tags, town, gateHours }, { statesAround }) {
+export function questionOn({ record, kind, tags, town, gateHours }, { statesAround }) {
+    const { brand, 'brand:wikidata': brandId, branch } = tags;
     return {
+        name: record.name,
+        isVenue: KINDS[kind].isVenue,
         lat: record.lat,
         lng: record.lng,
         states: statesAround(record),
         country: town.country,
         ownHours: tags.opening_hours,
         gateHours,
+        website: tags.website || tags['contact:website'] || tags.url,
         phone: tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile,
         phoneCountry: tags['addr:country']?.toUpperCase(),
+        branchOf: (brand || brandId || branch) && { brand, brandId },
     };
 }

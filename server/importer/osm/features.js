@@ -4,7 +4,7 @@ import { SpillWriter, partitionOf, readSpill } from '../spill.js';
 import { eachTileNear } from '../tiles.js';
 import { entityIn, nameIn, pushNote, tagsIn } from './notes.js';
 import { ROLES } from './roles.js';
-import { boxIn, shapeOf } from './shape.js';
+import { boxIn, shapeOf, shiftedEast } from './shape.js';
 
 // A coast goes to each tile in short pieces, and not whole to every tile along it.
 const PIECE_NUMBERS = 2 * 24;
@@ -24,16 +24,10 @@ export class FeatureWriter {
     addShape(role, shape, note) {
         if (!shape || shape.spanM > MAX_SPAN_M) return;
         eachTileNear(shape, role.form === 'place' ? 0 : shape.spanM + role.reachM, (tile, shift) => {
-            const { lat, lng, spanM, outline, points } = shape;
+            const { lat, lng, spanM, outline, points } = shift ? shiftedEast(shape, shift) : shape;
             const row = this.#spill.row(partitionOf(tile));
-            row.push(tile)
-                .push(role.index)
-                .push(lng + shift)
-                .push(lat)
-                .push(spanM)
-                .push(outline);
-            if (role.form !== 'point')
-                row.pushList(shift ? points.map((each, at) => (at % 2 ? each : each + shift)) : points);
+            row.push(tile).push(role.index).push(lng).push(lat).push(spanM).push(outline);
+            if (role.form !== 'point') row.pushList(points);
             if (role.form === 'place') this.#tiles.add(tile);
             pushNote(row, role, note);
         });

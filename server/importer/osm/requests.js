@@ -8,11 +8,10 @@ const HEAD_NUMBERS = 3;
 // Most nodes are not asked for, and are quickest passed over when their bucket is empty.
 const [BUCKETS_AN_ID, MOST_BUCKET_BITS] = [8, 22];
 
-const zeros = (count) =>
-    borrowTape()
-        .reserve(Math.ceil(count / 2))
-        .integers.subarray(0, count)
-        .fill(0);
+function zeros(count) {
+    const { integers } = borrowTape().reserve(Math.ceil(count / 2));
+    return integers.subarray(0, count).fill(0);
+}
 
 export class RequestWriter extends SpillWriter {
     /** The `directory` is from runs.js. */

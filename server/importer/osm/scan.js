@@ -19,10 +19,10 @@ const SKETCH_NODES = 6;
 export const MEMBER = -1;
 
 /** Room for so many points, which are missing until they are filled in. */
-export const blankPoints = (count) =>
-    borrowTape()
-        .reserve(2 * count)
-        .numbers.fill(NaN, 0, 2 * count);
+export function blankPoints(count) {
+    const { numbers } = borrowTape().reserve(2 * count);
+    return numbers.fill(NaN, 0, 2 * count);
+}
 
 const needsOutline = (roles) => roles.some(({ form }) => form !== 'point');
 
@@ -45,12 +45,10 @@ export function scanRelations(job) {
             const isOutline = OUTLINE_RELATIONS.includes(type);
             if (!(isOutline || type === SITE_RELATION) || !isLatest(at)) return;
             const [id, wayIds] = [group.ids[at], new Set(group.wayIdsAt(at))];
+            const outlineWayCount = isOutline ? wayIds.size : 0;
             requests.add(id, Number(needsOutline(roles)), Float64Array.from(wayIds));
             for (const role of roles) {
-                const row = relations.row(partitionOf(id));
-                row.push(id)
-                    .push(isOutline ? wayIds.size : 0)
-                    .push(role.index);
+                const row = relations.row(partitionOf(id)).push(id).push(outlineWayCount).push(role.index);
                 pushNote(row, role, noteFor(role, group, at, start));
             }
         }),
@@ -117,12 +115,10 @@ export function scanNodes(job) {
             for (const role of roles) features.addShape(role, shape, noteFor(role, group, at, start));
         });
     });
-    asked.forEach(({ asker, before, from, to }) =>
-        positions
-            .row(asker | 0)
-            .push(before)
-            .pushSlice(points, 2 * from, 2 * to),
-    );
+    asked.forEach(({ asker, before, from, to }) => {
+        const row = positions.row(asker | 0);
+        row.push(before).pushSlice(points, 2 * from, 2 * to);
+    });
     positions.flush();
     return { editSeconds, tiles: features.close() };
 }

@@ -117,6 +117,14 @@ export function shapeOf(lines, hasEveryLine) {
     return { lat, lng, spanM, outline, points };
 }
 
+export function shiftedEast(shape, degrees) {
+    return {
+        ...shape,
+        lng: shape.lng + degrees,
+        points: shape.points.map((each, at) => (at % 2 ? each : each + degrees)),
+    };
+}
+
 export const hasInside = ({ outline }) => outline !== OPEN;
 
 export function encloses(shape, { lat, lng }) {

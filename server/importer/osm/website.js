@@ -4,8 +4,8 @@ const NEXT_ADDRESS =
 const MAX_ADDRESS_LENGTH = 2000;
 
 /** An http or https address, since the app opens it. Mappers often leave the scheme out. */
-export function websiteOf(tags) {
-    const [text] = (tags.website || tags['contact:website'] || tags.url)?.trim().split(NEXT_ADDRESS, 1) ?? [];
+export function websiteOf(addresses) {
+    const [text] = addresses?.trim().split(NEXT_ADDRESS, 1) ?? [];
     const url = text && URL.parse(/^[a-z]+:/i.test(text) ? text : `http://${text}`);
     return url &&
         /^https?:$/.test(url.protocol) &&
