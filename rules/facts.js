@@ -102,8 +102,8 @@ function renown({ notable, types }) {
 
 function neighbour({ landmark }) {
     if (!landmark) return null;
-    const hooks = landmark.length > NAME_MAX ? [] : [`steps from ${landmark}`, `by ${landmark}`];
-    return { id: 'by_landmark', label: `By ${landmark}`, interest: 5, hooks };
+    const hooks = landmark.length > NAME_MAX ? [] : [`steps from ${landmark}`, `next to ${landmark}`];
+    return { id: 'by_landmark', label: `Next to ${landmark}`, interest: 5, hooks };
 }
 
 function claimToFame({ knownFor }) {

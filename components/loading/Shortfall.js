@@ -29,7 +29,7 @@ function explain({ cause, mustHave, category, coverage }) {
         return {
             icon: MoonStar,
             title: 'Most places are shut',
-            text: `Few ${places} near here are likely to be open, or worth the trip, now.`,
+            text: `Few ${places} near here are open or worth the trip right now.`,
         };
     if (coverage?.covered === false)
         return { icon: MapPinOff, title: 'This area is not covered yet', text: 'We have no places here so far.' };
