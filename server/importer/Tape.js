@@ -119,7 +119,7 @@ export default class Tape {
 let tapes = [];
 let lentCount = 0;
 
-/** An empty tape, which is the borrower's until its task ends. */
+/** An empty tape, which is the borrower's until its task ends or awaits. */
 export const borrowTape = () => (tapes[lentCount++] ??= new Tape()).clear();
 
 /** The next task gets the same tapes, other than any that have grown too large to hold on to. */

@@ -5,6 +5,8 @@ const ONE_THREAD = {
     filename: new URL('tasks.js', import.meta.url).href,
     minThreads: 1,
     maxThreads: 1,
+    // Enough for the assistant to answer every other task.
+    concurrentTasksPerWorker: 16,
     // With atomics an idle thread is blocked, and a port that it has closed never says so.
     atomics: 'disabled',
     // V8 lets garbage pile up in step with the limit, so these are what hold four threads under 2 GB.
@@ -18,10 +20,7 @@ const callerOf = (runner) => (name, job, transferList) => runner.run({ name, job
  * compiles for itself all that it runs, so the last stages are split between an `assistant` and the `crew`.
  */
 export function createPool(count, onProgress) {
-    const workers = Array.from(
-        { length: count },
-        () => new Piscina({ ...ONE_THREAD, concurrentTasksPerWorker: count + 1 }),
-    );
+    const workers = Array.from({ length: count }, () => new Piscina(ONE_THREAD));
     const threads = (count > 0 ? workers : [{ run: runTask }]).map(callerOf);
     let done = 0;
 

@@ -16,15 +16,9 @@ const MODULES = {
     finishPlaces: './refine.js',
 };
 
-let runningCount = 0;
-
 /** Without a `job`, it only loads the task. */
 export default async function runTask({ name, job }) {
     const { [name]: task } = await import(MODULES[name]);
-    runningCount++;
-    try {
-        return job && (await task(job));
-    } finally {
-        if (--runningCount === 0) takeTapesBack();
-    }
+    takeTapesBack();
+    return job && task(job);
 }

@@ -52,8 +52,9 @@ export async function describeTiles({ folder, scratch, batch, townsByTile, today
                 ...towns,
             });
         });
+        const described = await Promise.all(tiles);
         const writer = new RecordWriter(scratch);
-        for (const tile of tiles) writer.addTile((await tile).flat());
+        for (const records of described) writer.addTile(records.flat());
         writer.flush();
     } finally {
         port.close();

@@ -73,7 +73,8 @@ async function describePlaces(tiles, { pool, folder, scratch, towns, today }) {
             call('describeTiles', { folder, scratch, batch, townsByTile, today, port }, [port]),
         ]);
     }
-    await pool.each(batchesOf(join(folder, 'features')), SHARES.describe, describeBatch, pool.crew);
+    // Two batches each, so that a thread has work while it waits for its answers.
+    await pool.each(batchesOf(join(folder, 'features')), SHARES.describe, describeBatch, [...pool.crew, ...pool.crew]);
 }
 
 /** Has each thread load what it will need to describe places. */
