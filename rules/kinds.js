@@ -2,6 +2,7 @@
 import cuisines from './kinds/cuisines.js';
 import curios from './kinds/curios.js';
 import dishes from './kinds/dishes.js';
+import drinking from './kinds/drinking.js';
 import eating from './kinds/eating.js';
 import exhibits from './kinds/exhibits.js';
 import goingOut from './kinds/goingOut.js';
@@ -9,6 +10,7 @@ import learning from './kinds/learning.js';
 import oddities from './kinds/oddities.js';
 import openAir from './kinds/openAir.js';
 import pastimes from './kinds/pastimes.js';
+import shops from './kinds/shops.js';
 import sights from './kinds/sights.js';
 import subjects from './kinds/subjects.js';
 
@@ -78,7 +80,7 @@ const ANY_KIND = {
     isVague: false,
 };
 
-/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb`, `resembles`, `isRomantic` and `isVeggie`, and these. */
+/** A cuisine has a kind's `label`, `emoji`, `leads`, `verb`, `worth`, `resembles`, `isRomantic` and `isVeggie`, and: */
 const ANY_CUISINE = {
     /** The parts of the day in which people want it. Null leaves that to the kind. */
     suits: null,
@@ -97,7 +99,19 @@ function catalogue(entries, complete) {
     );
 }
 
-const ENTRIES = { ...eating, ...goingOut, ...learning, ...oddities, ...pastimes, ...curios, ...openAir, ...sights };
+const ENTRIES = Object.assign(
+    {},
+    eating,
+    drinking,
+    goingOut,
+    learning,
+    oddities,
+    shops,
+    pastimes,
+    curios,
+    openAir,
+    sights,
+);
 
 export const KINDS = catalogue(ENTRIES, (kind) => ({
     ...ANY_KIND,

@@ -82,7 +82,6 @@ export default {
         knownBy: 'subject',
         ifUnexplained: 0.08,
         afterDark: 'unlit',
-        resembles: 'monument',
         isLandmark: true,
     },
     curiosity: {

@@ -6,7 +6,8 @@ import { isMinor } from './merit.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.002;
-const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 0.001 };
+// What is usually shut lies far below all else, so that it never crowds an open place out of the server's sample.
+const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 1e-7 };
 const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.2, shines: 1.5 };
 const SIGHTSEEING = ['get_weird', 'big_brain'];
@@ -18,7 +19,7 @@ function suits(place, category, part) {
     if (part === 'morning' && MAKES_BREAKFAST.some((trait) => place.types.includes(trait))) return true;
     // By then few want the open air, and a pub's kitchen has shut though its door has not.
     const isKitchenShut =
-        category === 'feed_me' && kind.categories[0] !== category && !place.types.includes('open_late');
+        category === 'feed_me' && kind.categories[0] === 'night_moves' && !place.types.includes('open_late');
     if (part === 'late' && (kind.afterDark || isKitchenShut)) return false;
     const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
     const byKind = kind.suits.includes(part);

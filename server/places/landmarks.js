@@ -9,13 +9,11 @@ const READS_AT_A_GLANCE = /^[\p{sc=Latin}\d\s.'’&-]{3,30}$/u;
 const nameOf = ({ name, nameEn }) => nameEn ?? name;
 const isFamous = ({ types }) => types.includes('famous');
 
-// A cathedral is solemn by its kind, but nobody should be sent for drinks by way of a memorial.
 function isLandmark(place) {
     const kind = kindOf(place);
-
-    return (
-        kind.isLandmark && place.notable && (kind.isSolemn || !isSolemn(place)) && READS_AT_A_GLANCE.test(nameOf(place))
-    );
+    if (!kind.isLandmark || !place.notable || !READS_AT_A_GLANCE.test(nameOf(place))) return false;
+    // A cathedral is solemn by its kind, but nobody should be sent for drinks by way of a memorial.
+    return kind.isSolemn || !isSolemn(place);
 }
 
 /** Gives each of some places the `landmark` among them that it stands by: a famous one first, then the nearest. */

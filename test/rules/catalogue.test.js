@@ -33,6 +33,18 @@ test('no one word of a name rules out all the leads of anything', () => {
     }
 });
 
+test('an entry resembles only one of its own table that heads a family', () => {
+    for (const table of [KINDS, CUISINES, SUBJECTS]) {
+        const isAstray = ({ resembles, family }) => resembles && table[resembles]?.family !== family;
+        assert.deepEqual(
+            Object.values(table)
+                .filter(isAstray)
+                .map(({ id }) => id),
+            [],
+        );
+    }
+});
+
 test('a kind implies only traits that exist', () => {
     assert.deepEqual(
         Object.values(KINDS).flatMap(({ implies }) => implies.filter((trait) => !TRAITS.includes(trait))),
