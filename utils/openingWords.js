@@ -48,7 +48,7 @@ export function openingWords({ place, card }, phoneMs) {
 export function usualHoursNote(place, nowMs) {
     const moment = momentAt(place, nowMs);
     if (place.hoursText !== null || usualStateOf(place, moment) !== 'core') return null;
-    return keepsHoursFor(place, moment) ? OWN_HOURS_NOTES[moment.part] : 'Well within usual hours for places like it.';
+    return keepsHoursFor(place, moment) ? OWN_HOURS_NOTES[moment.part] : 'Within usual hours for places like it.';
 }
 
 /** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'night' or 'unlit'. */
