@@ -74,6 +74,18 @@ test('a place can face a park, lie down an alley, or stand by a station or a lan
     );
 });
 
+test('a lookout or a bridge is lit by the street that it stands on, and a park or a bar is not', async () => {
+    const map = createMap();
+    map.way(tagsOf('highway=primary, name=High Road, lit=yes'), eastward(0));
+    map.way(tagsOf('highway=residential, name=Back Lane'), eastward(500));
+    map.node(tagsOf('tourism=viewpoint, name=Bright'), [0, 8]);
+    map.node(tagsOf('tourism=viewpoint, name=Dim'), [0, 508]);
+    map.way(tagsOf('man_made=bridge, tourism=attraction, name=Span'), square(20, [300, 0]));
+    map.way(tagsOf('leisure=park, name=Lawn'), square(200, [-500, 0]));
+    map.node(tagsOf('amenity=bar, name=Tap'), [600, 8]);
+    assert.deepEqual(await traitsIn(map), { Bright: 'lit', Dim: '', Span: 'lit', Lawn: '', Tap: '' });
+});
+
 test('a small park is lit by a few lamps and made solemn by a memorial, and a large one is neither', async () => {
     const map = createMap();
     for (const [name, sideM, east] of [

@@ -38,7 +38,8 @@ const GATES = {
 
 // Lines, for what lies along them. The tables read these as `@street` and `@beside`.
 const STREETS = {
-    street: [`highway=${ROADS} name !tunnel`, 'highway=service name !tunnel service!=alley'],
+    street: [`highway=${ROADS} name !tunnel lit!=yes`, 'highway=service name !tunnel service!=alley'],
+    lit: [`highway=${ROADS} name !tunnel lit=yes`],
     alley: ['service=alley name !tunnel'],
     car_free: ['highway=pedestrian name !tunnel !indoor'],
 };

@@ -63,13 +63,14 @@ export const SPOT_SELECTORS = {
     // A place with an article may be that landmark.
     by_landmark: ['@nextTo=landmark !@notable tourism!=attraction'],
     by_station: ['@nextTo=station'],
+    lit: ['tourism=viewpoint lit', 'tourism=viewpoint @street=lit lit!=no'],
 };
 
 /** For open ground, such as a park or a square. */
 export const GROUNDS_SELECTORS = {
     ...each('has', 'lake pond fountain playground cafe sports dog_run flowers woods art', (id) => [`@holds=${id}`]),
     ...each('has', 'viewpoint picnic_tables animals bandstand benches lawns trees', (id) => [`@holds=${id}`]),
-    lit: ['lit', '@holds=lamps lit!=no'],
+    lit: ['lit', '@holds=lamps lit!=no', 'man_made=bridge @street=lit lit!=no', 'place=square @street=lit lit!=no'],
     // A large park is more than the memorial in one corner of it.
     solemn: ['@size=tiny|small @holds=memorial', 'leisure=garden @size=medium @holds=memorial'],
 };
