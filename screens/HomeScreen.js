@@ -21,14 +21,32 @@ import { livingStreak } from '../rules/streak.js';
 import GroupNotices from './GroupNotices.js';
 import LapseNotice from './LapseNotice.js';
 
-export default function HomeScreen({ navigation }) {
-    const { settings, progress, locator } = useStores();
-    const { manualLocation, mustHaves } = useSettings();
-    const { usage, streak, bestScore } = useStore(progress);
+// Home lies beneath every game. These two watch what a game changes, so that its start and end redraw nothing else.
+function PlayerStats() {
+    const { usage, streak, bestScore } = useStore(useStores().progress);
+    const isPro = useIsPro();
+    const now = useNow();
+
+    return (
+        <Stats
+            isPro={isPro}
+            gamesLeft={freeGamesLeft(usage, now)}
+            streak={livingStreak(streak, now.date)}
+            bestScore={bestScore}
+        />
+    );
+}
+
+function WinnerNotice() {
     const { unrevealedGame, openReveal } = useWaitingWinner();
+    return unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={openReveal} />;
+}
+
+export default function HomeScreen({ navigation }) {
+    const { settings, locator } = useStores();
+    const { manualLocation, mustHaves } = useSettings();
     const isApproximate = useStore(locator, ({ origin }) => origin?.measuredFrom === 'approximate');
     const isLeavingTown = useStore(locator, ({ isLocating }) => isLocating && manualLocation !== null);
-    const isPro = useIsPro();
     const now = useNow();
     const startGame = useStartGame();
 
@@ -74,15 +92,10 @@ export default function HomeScreen({ navigation }) {
                 onChange={() => navigation.navigate('Location')}
                 onUseDevice={handleUseDevice}
             />
-            <Stats
-                isPro={isPro}
-                gamesLeft={freeGamesLeft(usage, now)}
-                streak={livingStreak(streak, now.date)}
-                bestScore={bestScore}
-            />
+            <PlayerStats />
             <GroupNotices />
             <LapseNotice />
-            {unrevealedGame && <WaitingWinner category={unrevealedGame.category} onPress={openReveal} />}
+            <WinnerNotice />
             <CategoryGrid now={now} town={manualLocation} onPress={(category) => startGame({ category })} />
         </Screen>
     );
