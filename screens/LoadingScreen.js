@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import Button from '../components/Button.js';
 import Delayed from '../components/Delayed.js';
@@ -27,12 +28,12 @@ import { clockTime } from '../utils/time.js';
 // A quicker deal would only flash it.
 const PROGRESS_AFTER_MS = 200;
 
-export default function LoadingScreen({ navigation, machine }) {
+function Step({ machine }) {
     const { step, request, measuredFrom, radius, shortfall, coverage, error } = useStore(machine);
     const { category } = request;
     const { name, hue } = CATEGORY_LOOKS[category];
     const { AdSlot } = useServices();
-    const { unit, mustHaves, manualLocation } = useSettings();
+    const { unit, manualLocation } = useSettings();
     const now = useNow();
     const contactSupport = useSupport();
 
@@ -41,75 +42,79 @@ export default function LoadingScreen({ navigation, machine }) {
     const others = CATEGORY_IDS.filter((id) => id !== category && !isCategoryLocked(id, now));
     const failure = { error, onRetry: handleRestart, onSupport: contactSupport };
 
-    function renderStep() {
-        switch (step) {
-            case 'locked':
-                return (
-                    <>
-                        <NoGame
-                            icon={Sunrise}
-                            hue={hue}
-                            title="That's it for tonight"
-                            text={`${name} closes at ${clockTime(NIGHT_CLOSES_HOUR)} and unlocks at ${clockTime(NIGHT_OPENS_HOUR)}.`}
-                        />
-                        <OtherCategories title="Try another mood" ids={others} onPress={handleCategory} />
-                    </>
-                );
-            case 'shortfall':
-                return (
-                    <Shortfall
-                        {...shortfall}
-                        category={category}
-                        others={others}
-                        coverage={coverage}
-                        town={manualLocation}
-                        unit={unit}
-                        onCategory={handleCategory}
-                        onTown={machine.chooseTown}
-                        onSupport={contactSupport}
+    switch (step) {
+        case 'locked':
+            return (
+                <>
+                    <NoGame
+                        icon={Sunrise}
+                        hue={hue}
+                        title="That's it for tonight"
+                        text={`${name} closes at ${clockTime(NIGHT_CLOSES_HOUR)} and unlocks at ${clockTime(NIGHT_OPENS_HOUR)}.`}
                     />
-                );
-            case 'failed':
-                return <Failure icon={WifiOff} topic="Loading places" title="You're offline" {...failure} />;
-            case 'refused':
-                return <Failure icon={Users} topic="Hosting" title="Couldn't open a group" {...failure} />;
-            case 'ad':
-                return <AdBreak AdSlot={AdSlot} onDone={machine.finishAd} />;
-            case 'lesson':
-                return <HowToPlay onDone={machine.finishLesson} />;
-            default:
-                return (
-                    <Delayed ms={PROGRESS_AFTER_MS}>
-                        <Progress
-                            step={step}
-                            category={category}
-                            radius={radius}
-                            unit={unit}
-                            isApproximate={measuredFrom === 'approximate'}
-                        />
-                    </Delayed>
-                );
-        }
+                    <OtherCategories title="Try another mood" ids={others} onPress={handleCategory} />
+                </>
+            );
+        case 'shortfall':
+            return (
+                <Shortfall
+                    {...shortfall}
+                    category={category}
+                    others={others}
+                    coverage={coverage}
+                    town={manualLocation}
+                    unit={unit}
+                    onCategory={handleCategory}
+                    onTown={machine.chooseTown}
+                    onSupport={contactSupport}
+                />
+            );
+        case 'failed':
+            return <Failure icon={WifiOff} topic="Loading places" title="You're offline" {...failure} />;
+        case 'refused':
+            return <Failure icon={Users} topic="Hosting" title="Couldn't open a group" {...failure} />;
+        case 'ad':
+            return <AdBreak AdSlot={AdSlot} onDone={machine.finishAd} />;
+        case 'lesson':
+            return <HowToPlay onDone={machine.finishLesson} />;
+        default:
+            return (
+                <Delayed ms={PROGRESS_AFTER_MS}>
+                    <Progress
+                        step={step}
+                        category={category}
+                        radius={radius}
+                        unit={unit}
+                        isApproximate={measuredFrom === 'approximate'}
+                    />
+                </Delayed>
+            );
     }
+}
 
-    function renderWayOn({ cause, mustHave }) {
-        if (cause === 'mustHave') {
-            const label = `Drop ${MUST_HAVES[mustHave].label}`;
-            return <Button label={label} onPress={() => machine.dropMustHave(mustHave)} testID="drop-must-have" />;
-        }
-        if (cause === 'shut')
-            return <Button label="Play anyway" look="quiet" onPress={machine.playAnyway} testID="play-anyway" />;
-        return <Button label="Try another town" icon={MapPin} look="quiet" onPress={machine.changeLocation} />;
+function WayOn({ machine, cause, mustHave }) {
+    if (cause === 'mustHave') {
+        const label = `Drop ${MUST_HAVES[mustHave].label}`;
+        return <Button label={label} onPress={() => machine.dropMustHave(mustHave)} testID="drop-must-have" />;
     }
+    if (cause === 'shut')
+        return <Button label="Play anyway" look="quiet" onPress={machine.playAnyway} testID="play-anyway" />;
+    return <Button label="Try another town" icon={MapPin} look="quiet" onPress={machine.changeLocation} />;
+}
 
+/** The steps of a quick start redraw nothing round them. */
+export default memo(function LoadingScreen({ navigation, machine }) {
+    const category = useStore(machine, ({ request }) => request.category);
+    const shortfall = useStore(machine, (state) => state.step === 'shortfall' && state.shortfall);
+    const { mustHaves } = useSettings();
     const subtitle = dotted(mustHavesIn(category, mustHaves).map((id) => MUST_HAVES[id].label));
 
     return (
         <Screen
-            header={<Header title={name} subtitle={subtitle} onClose={navigation.goBack} />}
-            footer={step === 'shortfall' && renderWayOn(shortfall)}
+            header={<Header title={CATEGORY_LOOKS[category].name} subtitle={subtitle} onClose={navigation.goBack} />}
+            footer={shortfall && <WayOn machine={machine} {...shortfall} />}
         >
-            {renderStep()}
+            <Step machine={machine} />
         </Screen>
     );
-}
+});
