@@ -10,8 +10,12 @@ export function isDeliberateTouch(touchedAt, shownAt) {
 }
 
 /** Every time in a play is a reading of one steady clock, in milliseconds. */
+export function startClock(play, now) {
+    return { ...play, shownAt: now, deadline: now + GAME_MS };
+}
+
 export function startPlay(cards, now) {
-    return { cards, matchups: createMatchups(cards), shownAt: now, deadline: now + GAME_MS };
+    return startClock({ cards, matchups: createMatchups(cards) }, now);
 }
 
 /** From the deadline on, every open matchup goes to the lower seed. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { currentIndex, winnerId } from '../rules/bracket.js';
 import { judgePick } from '../rules/reactions.js';
-import { applyPick, enforceDeadline, startPlay } from '../rules/soloPlay.js';
+import { applyPick, enforceDeadline, startClock, startPlay } from '../rules/soloPlay.js';
 
 /** One solo game, from its first pair to its `outcome`. */
 export default function createSoloStore({ position, ...deal }, { gameLog, dealer }, { clock, newId }) {
@@ -56,7 +56,7 @@ export default function createSoloStore({ position, ...deal }, { gameLog, dealer
 
         /** Starts the clock and counts the game. The returned function abandons it if it has not finished. */
         run() {
-            const play = startPlay(deal.cards, clock.now());
+            const play = startClock(store.getState().play, clock.now());
             store.setState({ play });
             gameLog.begin(asGame(play));
             dealer.noteDealt(facts);

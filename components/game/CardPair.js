@@ -12,10 +12,10 @@ const SMALLEST_CARD = { width: 280, height: 200 };
 /** The two cards, with `children` between them. */
 export default function CardPair({ cards, matchups, category, unit, measuredFrom, children, ...slotProps }) {
     const { fontScale } = useWindowDimensions();
-    const [{ width, height }, measured] = useSize(SMALLEST_CARD);
+    const [size, measured] = useSize(SMALLEST_CARD);
     const look = useMemo(
-        () => ({ category, unit, measuredFrom, width, height, fontScale }),
-        [category, unit, measuredFrom, width, height, fontScale],
+        () => size && { category, unit, measuredFrom, fontScale, ...size },
+        [category, unit, measuredFrom, fontScale, size],
     );
 
     const index = currentIndex(matchups);

@@ -47,7 +47,7 @@ export default memo(function CardSlot({ side, votedFor, now, onPick, ref, onLayo
 
     return (
         <View ref={ref} onLayout={onLayout} style={styles.slot}>
-            {card && (
+            {card && look && (
                 <GestureDetector gesture={gesture}>
                     <Animated.View collapsable={false} style={[styles.fill, motion.liveStyle]}>
                         <View

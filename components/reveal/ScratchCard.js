@@ -48,8 +48,8 @@ function Face({ emoji, hue, side, title, subtitle, titleTestID }) {
 
 /** The winning card, as large a square as fits. Only its teaser lies under the foil: the name waits for `isRevealed`. */
 export default function ScratchCard({ category, card, place, isRevealed, onCleared }) {
-    const [{ width, height }, measured] = useSize(SMALLEST_ROOM);
-    const side = Math.min(width, height, LARGEST_SIDE);
+    const [room, measured] = useSize(SMALLEST_ROOM);
+    const side = room && Math.min(room.width, room.height, LARGEST_SIDE);
     const hue = cardTint(card);
     const { lead, hook } = teaserParts(card);
     const words = isRevealed
@@ -59,16 +59,18 @@ export default function ScratchCard({ category, card, place, isRevealed, onClear
 
     return (
         <LiveRegion text={isRevealed && fullName(place)} style={styles.room} {...measured}>
-            <View style={[styles.card, frame]}>
-                <Face
-                    key={isRevealed}
-                    emoji={card.emoji ?? CATEGORY_LOOKS[category].emoji}
-                    hue={hue}
-                    side={side}
-                    {...words}
-                />
-                {!isRevealed && <ScratchLayer side={side - 2 * RIM_WIDTH} onCleared={onCleared} />}
-            </View>
+            {room && (
+                <View style={[styles.card, frame]}>
+                    <Face
+                        key={isRevealed}
+                        emoji={card.emoji ?? CATEGORY_LOOKS[category].emoji}
+                        hue={hue}
+                        side={side}
+                        {...words}
+                    />
+                    {!isRevealed && <ScratchLayer side={side - 2 * RIM_WIDTH} onCleared={onCleared} />}
+                </View>
+            )}
         </LiveRegion>
     );
 }
