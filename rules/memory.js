@@ -26,10 +26,9 @@ export function withGame(memory, { startedAt, places, winnerPlaceId }) {
 /** A function from the branches of a chain to their latest `{ wonAt, dealtAt }`. Each is 0 once its rest is over. */
 export function recall(memory, nowMs) {
     const [won, dealt] = [new Map(), new Map()];
-    const note = (times, id, { dealtAt }) => times.set(id, Math.max(dealtAt, times.get(id) ?? 0));
-    for (const game of memory) {
-        if (ageOf(game, nowMs) < WINNER_REST_MS) note(won, game.winnerId, game);
-        if (ageOf(game, nowMs) < CARD_REST_MS) for (const id of game.placeIds) note(dealt, id, game);
+    for (const game of [...memory].sort((a, b) => a.dealtAt - b.dealtAt)) {
+        if (ageOf(game, nowMs) < WINNER_REST_MS) won.set(game.winnerId, game.dealtAt);
+        if (ageOf(game, nowMs) < CARD_REST_MS) for (const id of game.placeIds) dealt.set(id, game.dealtAt);
     }
     const latest = (times, places) => Math.max(...places.flatMap(idsOf).map((id) => times.get(id) ?? 0));
     return (branches) => ({ wonAt: latest(won, branches), dealtAt: latest(dealt, branches) });

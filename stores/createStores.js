@@ -60,6 +60,7 @@ export default function createStores(services) {
         /** Resolves when Home can show. The store's answer about the plan is not waited for. */
         async launch() {
             await Promise.all(persistedStores.map((store) => store.load()));
+            dealer.load();
             entitlement.verify();
             renewReminder().catch((error) => logFailure('Setting the reminder', error));
             stopListening = services.clock.onResume(() => {
@@ -83,6 +84,7 @@ export default function createStores(services) {
             await records.remove(await records.names());
             writes.forget();
             persistedStores.forEach((store) => store.reset());
+            dealer.load();
             locator.reset();
             acceptedShortfalls.clear();
             entitlement.verify();

@@ -5,7 +5,7 @@ import { mustHavesIn } from '../rules/mustHaves.js';
 import { savedPlaces, withSearch } from '../rules/offline.js';
 import { searchAndDeal } from '../rules/search.js';
 import { logFailure } from '../utils/logger.js';
-import { within } from '../utils/time.js';
+import { wait, within } from '../utils/time.js';
 import { memoryRecord, searchesRecord } from './dealerRecords.js';
 
 // On a weak signal, a saved search stands in after this long. With none, the wait goes on.
@@ -18,26 +18,16 @@ const isPlayable = ({ deck }) => deck.cards.length >= MIN_DECK_SIZE;
 
 /** Turns a position into a deck. What it stores only makes later deals better, so a failure there stops nothing. */
 export default function createDealer({ records }, { places, random }) {
-    const pending = [];
-    let saving = Promise.resolve();
+    // A promise of each category's dealing memory, so that no deal waits for the disk.
+    const memories = new Map();
+    let saving;
 
-    function savePending() {
-        for (const { record, change } of pending.splice(0)) {
-            saving = saving
-                .then(async () => records.write(record, change((await records.read(record)) ?? [])))
-                .catch((error) => logFailure('Keeping places', error));
-        }
-        return saving;
-    }
+    const read = async (record) => (await records.read(record).catch(() => null)) ?? [];
 
     function update(record, change) {
-        pending.push({ record, change });
-        setTimeout(savePending, SAVE_AFTER_MS);
-    }
-
-    async function read(record) {
-        await savePending();
-        return (await records.read(record).catch(() => null)) ?? [];
+        saving = Promise.all([saving, wait(SAVE_AFTER_MS)])
+            .then(async () => records.write(record, change((await records.read(record)) ?? [])))
+            .catch((error) => logFailure('Keeping places', error));
     }
 
     async function dealLive(request, onRadius) {
@@ -61,6 +51,11 @@ export default function createDealer({ records }, { places, random }) {
     }
 
     return {
+        /** Reads the dealing memory, which `noteDealt` then keeps up to date. */
+        load() {
+            for (const category of CATEGORY_IDS) memories.set(category, read(memoryRecord(category)));
+        },
+
         /** Resolves to a Deck with its `shortfall` (rules/search.js). Rejects when no search can be made or reused. */
         async deal({ origin, category, mustHaves = [], hiddenIds = [], onRadius }) {
             const request = {
@@ -68,7 +63,7 @@ export default function createDealer({ records }, { places, random }) {
                 category,
                 mustHaves: mustHavesIn(category, mustHaves),
                 hiddenIds,
-                memory: (await Promise.all(CATEGORY_IDS.map(memoryRecord).map(read))).flat(),
+                memory: (await Promise.all(memories.values())).flat(),
                 nowMs: Date.now(),
                 random,
             };
@@ -80,7 +75,9 @@ export default function createDealer({ records }, { places, random }) {
 
         /** Rests a game's cards, and its winner once it has one. */
         noteDealt(game) {
-            update(memoryRecord(game.category), (memory) => withGame(memory, game));
+            const change = (memory) => withGame(memory, game);
+            memories.set(game.category, memories.get(game.category).then(change));
+            update(memoryRecord(game.category), change);
         },
     };
 }

@@ -15,7 +15,7 @@ async function openPhone(t, rows = {}, now = NOON_MS) {
     const clock = FakeTimers.install({ now, toFake: ['Date', 'setTimeout', 'clearTimeout'] });
     t.after(() => clock.uninstall());
     const places = {};
-    const { dealer } = await launchStores({ storage: memoryStorage(rows), places, random: seededRandom(1) });
+    const { dealer, eraseAll } = await launchStores({ storage: memoryStorage(rows), places, random: seededRandom(1) });
 
     async function deal(answer, fields) {
         places.nearby = answer;
@@ -23,7 +23,7 @@ async function openPhone(t, rows = {}, now = NOON_MS) {
         const [deck] = await Promise.all([dealing, clock.tickAsync('01:00')]);
         return deck;
     }
-    return { clock, dealer, deal };
+    return { clock, dealer, deal, eraseAll };
 }
 
 test('cards rest across categories, those of an abandoned game too', async (t) => {
@@ -33,6 +33,16 @@ test('cards rest across categories, those of an abandoned game too', async (t) =
 
     const { cards } = await deal(() => [...many(8, 'old'), ...many(8, 'new')], { category: 'date_night' });
     assert.equal(countOf('new', cards), 8);
+});
+
+test('deleting all local data ends every rest', async (t) => {
+    const { clock, dealer, deal, eraseAll } = await openPhone(t);
+    dealer.noteDealt({ ...(await deal(() => many(8, 'old'))), startedAt: new Date().toISOString() });
+    await clock.tickAsync('01:00');
+    await eraseAll();
+
+    const { cards } = await deal(() => [...many(8, 'old'), ...many(8, 'new')]);
+    assert.ok(countOf('old', cards) > 0);
 });
 
 test('on a weak signal a saved search stands in early, and with none the wait goes on', async (t) => {
