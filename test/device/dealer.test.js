@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import FakeTimers from '@sinonjs/fake-timers';
 import { countOf, hoursAfterNoon, many, NOON_MS } from '../support/deckPool.js';
+import { FIXTURE_POINT } from '../support/placesDir.js';
 import seededRandom from '../support/seededRandom.js';
 import { launchStores, memoryStorage } from '../support/standIns.js';
+import storedBy from '../support/storedBy.js';
 
-const RELEASE_1 = JSON.parse(readFileSync(new URL('../fixtures/stored-1.0.0.json', import.meta.url)));
 const NO_SIGNAL = new Error('No signal');
 const failing = () => Promise.reject(NO_SIGNAL);
 
@@ -73,14 +73,16 @@ test('a saved search has its hours judged again, whatever `openNow` said', async
     assert.equal(countOf('dinner', (await deal(failing)).cards), 8);
 });
 
-test("release 1's saved search plays offline, and its last winner still rests", async (t) => {
-    const { origin, savedAt } = RELEASE_1['whimbout:places:feed_me'].data;
-    const rows = Object.fromEntries(Object.entries(RELEASE_1).map(([key, row]) => [key, JSON.stringify(row)]));
-    const { deal } = await openPhone(t, rows, Date.parse(savedAt));
-    const { winnerPlaceId } = RELEASE_1['whimbout:dealt:feed_me'].data;
+for (const [release, time, winnerId] of [
+    ['1.0.0', '2027-01-07T19:07Z', 'osm:node/900000000012'],
+    ['1.2.0', '2027-01-08T12:00Z', 'osm:node/5'],
+]) {
+    test(`the search that release ${release} saved plays offline, and its winner still rests`, async (t) => {
+        const { deal } = await openPhone(t, storedBy(release).rows, Date.parse(time));
 
-    const { places } = await deal(failing, { origin });
-    assert.ok(places.length >= 4);
-    const winner = { ...many(1, 'won', { metres: 1 })[0], providerId: winnerPlaceId };
-    assert.equal(countOf('new', (await deal(() => [winner, ...many(8, 'new', { metres: 2900 })])).cards), 8);
-});
+        const { places } = await deal(failing, { origin: FIXTURE_POINT });
+        assert.ok(places.length >= 4);
+        const winner = { ...many(1, 'won', { metres: 1 })[0], providerId: winnerId };
+        assert.equal(countOf('new', (await deal(() => [winner, ...many(8, 'new', { metres: 2900 })])).cards), 8);
+    });
+}

@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { mock, test } from 'node:test';
+import { memoryRecord, searchesRecord } from '../../stores/dealerRecords.js';
 import { gameRecord, recordNameOf } from '../../stores/gameRecord.js';
 import createRecords from '../../stores/records.js';
 import { entrantsOf, winnerOf } from '../../utils/gameSummary.js';
 import { damaged, pathsIn, valueAt } from '../support/damage.js';
 import { detailedGame, guestGame, storedGame, storedRow } from '../support/playedGames.js';
 import { launchStores, memoryStorage } from '../support/standIns.js';
+import storedBy from '../support/storedBy.js';
 
 mock.method(console, 'warn', () => {});
 
-const RELEASE_1 = JSON.parse(readFileSync(new URL('../fixtures/stored-1.0.0.json', import.meta.url)));
-const RELEASE_1_ROWS = Object.fromEntries(Object.entries(RELEASE_1).map(([key, row]) => [key, JSON.stringify(row)]));
-const release1 = (name) => RELEASE_1[`whimbout:${name}`].data;
+const release1 = storedBy('1.0.0').dataOf;
 
 // No declared field takes this.
 const JUNK = -1e300;
@@ -84,7 +83,7 @@ test('the lost fields of a game that follow from others come back', async () => 
 });
 
 test('a version 1 game with one bad field keeps its winner and its score', async () => {
-    const game = Object.values(RELEASE_1).find(({ data }) => data.mode === 'group').data;
+    const game = release1('game:2027-01-07T19:06:48.055Z:51daaaf9-89fb-4c27-8775-35887da49ad3');
     const winnersName = ['cards', 'cards,5', 'cards,5,5'];
     for (const path of pathsIn(game).filter((each) => !winnersName.includes(`${each}`))) {
         const read = await readGame(recordNameOf(game), damaged(game, path, JUNK), 1);
@@ -93,7 +92,7 @@ test('a version 1 game with one bad field keeps its winner and its score', async
 });
 
 test('everything that release 1.0.0 stored opens whole', async () => {
-    const stores = await launchWith({ ...RELEASE_1_ROWS });
+    const stores = await launchWith(storedBy('1.0.0').rows);
     for (const name of Object.keys(SAMPLES))
         assert.deepEqual(lossesOutside(['nothing'], release1(name), stores[name].getState()), []);
 
@@ -114,6 +113,23 @@ test('everything that release 1.0.0 stored opens whole', async () => {
             }));
         assert.deepEqual(lossesOutside(['nothing'], release1(name), { ...game, cards, picks }), []);
     }
+});
+
+test('everything that release 1.2.0 stored opens whole', async () => {
+    const { rows, dataOf } = storedBy('1.2.0');
+    const stores = await launchWith(rows);
+    const records = createRecords(stores.services.storage);
+    // Each launch renews a plan's `hold`.
+    const assertWhole = (name, read) => assert.deepEqual(lossesOutside(['hold'], dataOf(name), read), [], name);
+
+    for (const name of [...Object.keys(SAMPLES), 'hidden', 'guest']) assertWhole(name, stores[name].getState());
+    for (const record of [memoryRecord('feed_me'), searchesRecord('feed_me')])
+        assertWhole(record.name, await records.read(record));
+
+    await stores.history.open();
+    const games = stores.history.getState().rows;
+    assert.equal(games.length, 3);
+    for (const { name, game } of games) assertWhole(name, game);
 });
 
 test("a record's migrations run in order, from the version that was stored", async () => {

@@ -4,7 +4,8 @@ import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import RELEASE_1 from '../fixtures/stored-1.0.0.json';
+import STORED_1_0 from '../fixtures/stored-1.0.0.json';
+import STORED_1_2 from '../fixtures/stored-1.2.0.json';
 import {
     lastOpenedLink,
     launch,
@@ -12,6 +13,7 @@ import {
     press,
     setAppState,
     setNotificationsAllowed,
+    skipReveal,
     startFirstGame,
     wait,
 } from './phone.js';
@@ -102,10 +104,14 @@ test('an ad that never ends can be skipped, and a deck left waiting behind it is
     expect(places.nearby).toHaveBeenCalledTimes(2);
 });
 
-test('everything that release 1.0.0 stored still opens', async () => {
-    await AsyncStorage.multiSet(Object.entries(RELEASE_1).map(([key, record]) => [key, JSON.stringify(record)]));
-    jest.setSystemTime(Date.parse(RELEASE_1['whimbout:places:feed_me'].data.savedAt));
+async function launchOfflineWith(stored) {
+    await AsyncStorage.multiSet(Object.entries(stored).map(([key, record]) => [key, JSON.stringify(record)]));
+    jest.setSystemTime(Date.parse(stored['whimbout:entitlement'].data.lastVerifiedAt));
     await launch({ places: { nearby: () => Promise.reject(new Error('No signal')) } });
+}
+
+test('everything that release 1.0.0 stored still opens', async () => {
+    await launchOfflineWith(STORED_1_0);
     expect(screen.getByTestId('games-left')).toHaveTextContent('Unlimited');
     expect(screen.getByTestId('streak')).toHaveTextContent(/1 day/);
     expect(screen.getByTestId('origin')).toHaveTextContent('Fableton');
@@ -121,4 +127,12 @@ test('everything that release 1.0.0 stored still opens', async () => {
 
     await press('category-feed_me');
     expect(screen.getByTestId('card-a')).toHaveTextContent(/ mi/);
+});
+
+test('the winner that release 1.2.0 left unscratched still waits', async () => {
+    await launchOfflineWith(STORED_1_2);
+    await press('waiting-winner');
+    await skipReveal();
+    expect(screen.getAllByTestId('ranked-player')).toHaveLength(2);
+    expect(screen.getAllByTestId('other-place')).toHaveLength(7);
 });

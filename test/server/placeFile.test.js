@@ -14,12 +14,16 @@ import { openStore } from '../../server/places/store.js';
 import { catalogOf, importedIn, namesOf, northBy, placesAt } from '../support/placesAt.js';
 import { createFolder, createPlacesDir, placeRecord, saveRegion } from '../support/placesDir.js';
 import seededRandom from '../support/seededRandom.js';
+import storedBy from '../support/storedBy.js';
 
 const namesIn = async (directory) => namesOf(await importedIn(directory));
 
-async function folderWithVersion1() {
+async function folderFrom(release) {
     const directory = createFolder();
-    await copyFile(new URL('../fixtures/fableton-1.0.0.places', import.meta.url), join(directory, 'fableton.places'));
+    await copyFile(
+        new URL(`../fixtures/fableton-${release}.places`, import.meta.url),
+        join(directory, 'fableton.places'),
+    );
     return directory;
 }
 
@@ -163,7 +167,7 @@ test('a write that fails leaves the folder as it was', async () => {
 });
 
 test('a version-1 file opens whole', async () => {
-    const catalog = await loadPlaces(await folderWithVersion1());
+    const catalog = await loadPlaces(await folderFrom('1.0.0'));
     const noodlesAt = async (time) => (await placesAt(catalog, { category: 'date_night', nowMs: Date.parse(time) }))[0];
     const { hoursText, openSpans, ...fields } = await noodlesAt('2027-01-08T12:00Z');
     assert.deepEqual(fields, {
@@ -194,8 +198,23 @@ test('a version-1 file opens whole', async () => {
     assert.deepEqual([park.name, park.openNow], ['Daydream Park', true]);
 });
 
+test('a version-2 file opens whole, and serves what release 1.2.0 served from it', async () => {
+    const directory = await folderFrom('1.2.0');
+    const catalog = await loadPlaces(directory);
+    const [{ places: served }] = storedBy('1.2.0').dataOf('places:feed_me');
+    const byId = (places) => Object.fromEntries(places.map((place) => [place.id, place]));
+    assert.deepEqual(byId(await placesAt(catalog, { nowMs: Date.parse(served[0].fetchedAt) })), byId(served));
+
+    const [park] = await placesAt(catalog, { category: 'touch_grass' });
+    const [cathedral] = await placesAt(catalog, { category: 'big_brain' });
+    assert.deepEqual([park.areaM2, cathedral.heightM, cathedral.maker], [40004, 60, 'Ann Onymous']);
+
+    const [{ count, source, validators }] = listRegions(directory).regions;
+    assert.deepEqual([count, new URL(source).pathname, validators.etag], [12, '/fableton.osm.pbf', '"1"']);
+});
+
 test('a version-1 file counts as the oldest, and an import of its name and area replaces it', async () => {
-    const directory = await folderWithVersion1();
+    const directory = await folderFrom('1.0.0');
     saveRegion(directory, { name: 'ancient', dataDate: '2005-01-01' }, [
         placeRecord({ providerId: 'osm:node/1', name: 'Renamed' }),
     ]);
@@ -211,7 +230,7 @@ test('a version-1 file counts as the oldest, and an import of its name and area 
 test('each file that cannot be read is named with its reason, and the rest is served', async () => {
     const directory = await createPlacesDir([placeRecord({ name: 'Whole' })]);
     const good = await readFile(join(directory, 'fixture.places'));
-    const old = await readFile(join(await folderWithVersion1(), 'fableton.places'));
+    const old = await readFile(join(await folderFrom('1.0.0'), 'fableton.places'));
     const FILES = {
         '._fixture.places': ['\0\x05\x16\x07\0\x02\0\0Mac OS X', /not a place file/],
         'empty.places': ['', /not a place file/],
