@@ -122,11 +122,16 @@ function priceLevelOf(twins, types) {
 // The date of a landmark is not that of the pub inside it.
 const NOT_SHARED = { foundedYear: undefined, heightM: undefined, maker: undefined, knownFor: undefined };
 
+/** "A shop" says more than "an attraction": that it has a door, and when that is open. */
+const isClearerThan = (place, other) =>
+    kindOf(other).isVague && place.types.length > 0 && !kindOf(place).isVague && !isVenue(place);
+
 /** The record that serves for both twins: `kept`, with whatever only `twin` knows. */
 export function withFactsOf(kept, twin) {
     const known = Object.entries(kept).filter(([, value]) => value != null);
     const { hours, rawHours, zone } = twin.hours && !kept.hours ? twin : kept;
-    const types = union(kept.types, twin.types.slice(1));
+    const clearer = isClearerThan(twin, kept) ? twin : kept;
+    const types = union(clearer.types.slice(0, 1), kept.types.slice(1), twin.types.slice(1));
     return {
         ...twin,
         ...(isVenue(kept) !== isVenue(twin) && NOT_SHARED),
@@ -134,6 +139,7 @@ export function withFactsOf(kept, twin) {
         address: hasStreet(twin) && !hasStreet(kept) ? twin.address : kept.address,
         categories: union(kept.categories, twin.categories),
         types,
+        setting: clearer.setting,
         priceLevel: priceLevelOf([kept, twin], types),
         hours,
         rawHours,

@@ -105,6 +105,13 @@ test('an imported place replaces its starter twin, and no other, and keeps what 
         assert.deepEqual(served[field], starter[field]);
 });
 
+test("a place that is mapped only as an attraction takes its starter twin's kind, and so its door", async () => {
+    const { name, lat, lng, providerId } = STARTERS.find(({ types }) => types[0] === 'odd_shop');
+    const mapped = { name, lat, lng, types: ['curiosity'], categories: ['get_weird'], setting: 'outdoor' };
+    const { types, setting } = (await openStore(await createPlacesDir([placeRecord(mapped)]))).find(providerId);
+    assert.deepEqual([types[0], setting], ['odd_shop', 'indoor']);
+});
+
 test('a starter place that an import marks closed, or shows as an empty unit, is not served', async () => {
     for (const types of [twin.types, []]) {
         const store = await openStore(await createPlacesDir([{ ...twin, types, isClosed: true }]));
