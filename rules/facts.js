@@ -8,6 +8,8 @@ const ANY_FACT = {
     id: null,
     /** How a place's page lists it. */
     label: null,
+    /** How a page's headline sets the scene with it, as in "Dinner by the canal". */
+    scene: null,
     /** How much it tells: from 1 to 10 for what a map can say. */
     interest: 1,
     /** Plain ways for a card to say it, in up to five words. */
@@ -102,8 +104,8 @@ function renown({ notable, types }) {
 
 function neighbour({ landmark }) {
     if (!landmark) return null;
-    const hooks = landmark.length > NAME_MAX ? [] : [`steps from ${landmark}`, `next to ${landmark}`];
-    return { id: 'by_landmark', label: `Next to ${landmark}`, interest: 5, hooks };
+    const hooks = landmark.length > NAME_MAX ? [] : [`close to ${landmark}`, `near ${landmark}`];
+    return { id: 'by_landmark', label: `Near ${landmark}`, scene: `near ${landmark}`, interest: 5, hooks };
 }
 
 function claimToFame({ knownFor }) {
@@ -129,8 +131,8 @@ function menu(cuisine, kind) {
 
 const READERS = [claimToFame, size, founding, height, elevation, authorship, renown, neighbour];
 
-/** The facts that hold at any hour, the most telling first. */
-export function factsOf(place) {
+/** The facts that hold in a `part` of the day, the most telling first. */
+export function factsOf(place, part) {
     const kind = kindOf(place);
     const read = READERS.flatMap((reader) => reader(place, kind) ?? []);
     const isUnsaid = (trait) => !kind.implies.includes(trait) && !read.some(({ id }) => id === trait);
@@ -141,11 +143,8 @@ export function factsOf(place) {
         ...cuisinesOf(place).map((cuisine) => menu(cuisine, kind)),
     ]
         .map(fact)
+        .filter(({ suits }) => !suits || suits.includes(part))
         .sort((a, b) => b.interest - a.interest);
-}
-
-export function factLabels(place) {
-    return factsOf(place).flatMap(({ label }) => label ?? []);
 }
 
 /** What a place is, for its page: "Ramen restaurant". */

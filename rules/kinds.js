@@ -28,6 +28,8 @@ const ANY_KIND = {
     cuisineNoun: null,
     /** What goes on there while it is open, as in "slurped until midnight". */
     verb: 'open',
+    /** What a page calls going there, as in "An evening stroll". */
+    outing: 'visit',
     /** The traits that go without saying. */
     implies: [],
     /** Where it is dealt. It is most at home in the first. */
@@ -40,7 +42,9 @@ const ANY_KIND = {
     usualHours: null,
     /** [from, until] for the hours in between in which many like it shut. */
     lull: null,
-    /** The weekdays on which many like it stay shut, where Sunday is 0. */
+    /** The weekdays on which most like it open, where Sunday is 0. Null for all of them. */
+    usualDays: null,
+    /** Those of them on which many stay shut. */
     daysOff: [],
     /** The least time that makes a visit worth it, in minutes. */
     visitMinutes: 25,
@@ -58,7 +62,7 @@ const ANY_KIND = {
     afterDark: null,
     /** It suits a date as it is. */
     isRomantic: false,
-    /** It suits a date when it has water beside it, a view or a hearth. */
+    /** It suits a date when it has a setting or a charm (romance.js). */
     canBeRomantic: false,
     /** It reliably feeds vegetarians. */
     isVeggie: false,
@@ -99,19 +103,21 @@ function catalogue(entries, complete) {
     );
 }
 
-const ENTRIES = Object.assign(
-    {},
-    eating,
-    drinking,
-    goingOut,
-    learning,
-    oddities,
-    shops,
-    pastimes,
-    curios,
-    openAir,
-    sights,
-);
+const allOf = (kinds, shared) =>
+    Object.fromEntries(Object.entries(kinds).map(([id, kind]) => [id, { ...shared, ...kind }]));
+
+const ENTRIES = {
+    ...allOf(eating, { outing: 'meal' }),
+    ...allOf(drinking, { outing: 'drink' }),
+    ...allOf(goingOut, { outing: 'outing' }),
+    ...learning,
+    ...oddities,
+    ...allOf(shops, { outing: 'browse' }),
+    ...allOf(pastimes, { outing: 'session' }),
+    ...allOf(curios, { outing: 'photo stop' }),
+    ...allOf(openAir, { outing: 'stroll' }),
+    ...sights,
+};
 
 export const KINDS = catalogue(ENTRIES, (kind) => ({
     ...ANY_KIND,

@@ -40,9 +40,9 @@ export function usualStateOf(place, { hour, weekday }) {
     // The small hours belong to the night before.
     const [now, day] = hour < opens ? [hour + 24, (weekday + 6) % 7] : [hour, weekday];
     const closes = day === SUNDAY && mostlyCloses >= MIDNIGHT ? mostlyCloses - 1 : mostlyCloses;
-    if (now >= closes - CLOSING_SOON_HOURS) return 'shut';
+    const { usualDays, daysOff, lull } = kindOf(place);
+    if (now >= closes - CLOSING_SOON_HOURS || usualDays?.includes(day) === false) return 'shut';
 
-    const { lull, daysOff } = kindOf(place);
     const isDoubtful =
         (now < opens + FRINGE_HOURS && !place.types.includes('opens_early')) ||
         now > closes - FRINGE_HOURS ||

@@ -1,12 +1,12 @@
 import { DAY_MS } from '../rules/calendar.js';
 import { closesAt, openStatus } from '../rules/hours.js';
 import { kindOf } from '../rules/kinds.js';
-import { isUnlit, sunsetAt } from '../rules/light.js';
+import { isUnlit, sunsetAt } from '../rules/openAir.js';
 import { localHour, momentAt } from '../rules/moment.js';
 import { isLikelyShut, keepsHoursFor, usualStateOf } from '../rules/usualHours.js';
 import { clockTime, phoneTime } from './time.js';
 
-const OWN_HOURS_NOTES = { morning: 'It is known for its early start.', late: 'It is known to run past midnight.' };
+const OWN_HOURS_NOTES = { morning: 'It is known for its early start.', late: 'On most nights it runs past midnight.' };
 
 const endTime = (hour) => (hour % 24 === 0 ? 'midnight' : clockTime(hour));
 
@@ -47,8 +47,10 @@ export function openingWords({ place, card }, phoneMs) {
 /** What can be said for a place with no hours, or null. It is never called open. */
 export function usualHoursNote(place, nowMs) {
     const moment = momentAt(place, nowMs);
-    if (place.hoursText !== null || usualStateOf(place, moment) !== 'core') return null;
-    return keepsHoursFor(place, moment) ? OWN_HOURS_NOTES[moment.part] : 'Within usual hours for places like it.';
+    const state = place.hoursText === null && usualStateOf(place, moment);
+    if (!state || state === 'shut') return null;
+    if (keepsHoursFor(place, moment)) return OWN_HOURS_NOTES[moment.part];
+    return state === 'core' ? 'Within usual hours for places like it.' : null;
 }
 
 /** `{ status, text }` for the light at an open-air place, or null. `status` is 'day', 'night' or 'unlit'. */

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { factLabels, labelOf } from '../../rules/facts.js';
 import { cardTint, palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
 import useRoom from '../../styles/useRoom.js';
-import { capitalised } from '../../utils/format.js';
 import { hasPoint } from '../../utils/placeLinks.js';
+import placeWords from '../../utils/placeWords.js';
 import AppText from '../AppText.js';
 import Disc from '../Disc.js';
 import DottedText from '../DottedText.js';
@@ -14,28 +13,19 @@ import PlaceChips from './PlaceChips.js';
 import PlaceName from './PlaceName.js';
 import WaysToCheck from './WaysToCheck.js';
 
-const FACTS_SHOWN = 3;
-
-/** An old game kept no kind, so its teaser has to say what the place is. */
-function whatItIs({ place, card }) {
-    const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
-    return [kind, capitalised(card.priceBand ?? ''), ...factLabels(place).slice(0, FACTS_SHOWN)];
-}
-
-const knownForLine = ({ lead, hook }) => capitalised([lead, hook].filter(Boolean).join(': '));
-
 export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
     const { place, card, emoji } = entrant;
     const { isCompact } = useRoom();
+    const { headline, details } = placeWords(entrant, view);
     const chips = <PlaceChips entrant={entrant} view={view} />;
 
     return (
         <HeroCard faceStyle={styles.face}>
             <View style={styles.heading}>
                 <PlaceName place={place} />
-                {place.knownFor && (
-                    <AppText variant="strong" testID="known-for">
-                        {knownForLine(place.knownFor)}
+                {headline && (
+                    <AppText variant="strong" testID="place-headline">
+                        {headline}
                     </AppText>
                 )}
                 <View style={styles.what}>
@@ -43,7 +33,7 @@ export default function PlaceCard({ entrant, view, PlaceMap, onOpenLink }) {
                     <View style={styles.words}>
                         <DottedText
                             accessible
-                            parts={whatItIs(entrant)}
+                            parts={details}
                             variant="chip"
                             color={palette.accentText}
                             testID="place-facts"

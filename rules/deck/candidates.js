@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../calendar.js';
 import { metresBetween } from '../geo.js';
 import { isHidden } from '../hiding.js';
 import { closesAt, isDealable, openStatus } from '../hours.js';
-import { isUnlit } from '../light.js';
+import { isUnlit } from '../openAir.js';
 import { recall } from '../memory.js';
 import { momentAt } from '../moment.js';
 import { hasAll, reachOf } from '../mustHaves.js';
@@ -12,7 +12,7 @@ import { isLastResort, timeliness } from '../suitability/timeliness.js';
 import { isUsuallyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
-const CONTENDS_FROM = 1 / 7;
+const CONTENDS_FROM = 1 / 5;
 
 /**
  * The places of a pool that may be dealt, each with its score in two parts: `nearness`, and `appeal` for the rest.
@@ -31,19 +31,16 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         if (!isDealable(status) || !isWanted || isHidden(place, hiddenIds)) return [];
         const minutesLeft = ((closesAt(place, nowMs) ?? Infinity) - nowMs) / MINUTE_MS;
         const isKnownOpen = status === 'open';
-        const appeal =
-            meritOf(place, category, year) *
-            timeliness(place, category, moment, isKnownOpen) *
-            timeWellSpent(place, moment, { distanceM, minutesLeft });
-        if (appeal === 0) return [];
+        const scoreAtDoor = meritOf(place, category, year) * timeliness(place, category, moment, isKnownOpen);
+        if (scoreAtDoor === 0) return [];
         return {
             place,
             distanceM,
-            appeal,
+            appeal: scoreAtDoor * timeWellSpent(place, moment, { distanceM, minutesLeft }),
             nearness: nearness(distanceM, category),
             usuallyShut: !isKnownOpen && isUsuallyShut(place, moment),
             unlit: isUnlit(place, moment),
-            isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM }),
+            isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM, scoreAtDoor }),
         };
     }
 

@@ -1,5 +1,6 @@
 import { chanceOfMeeting } from '../bracket.js';
 import { familyOf, kindOf } from '../kinds.js';
+import { hasOutlook } from '../openAir.js';
 
 // The ways in which two places can be alike. Each chosen card multiplies the chance of those like it by the `echo`, and
 // `dulls` is how far it spoils a matchup.
@@ -12,14 +13,13 @@ export const WAYS = {
     fame: { echo: 0.85, dulls: 0 },
 };
 const DULLING = Object.keys(WAYS).filter((way) => WAYS[way].dulls > 0);
-const OUTLOOKS = /^(beside:.+|view|(has:)?viewpoint|bridge|pier)$/;
 
 /** Two places are alike in a way when they have the same value for it, and that is not false. */
 export function likenessOf(place) {
-    const { isShop, needsTicket, isArtwork, afterDark } = kindOf(place);
+    const { id, isShop, needsTicket, isArtwork } = kindOf(place);
     return {
         family: familyOf(place),
-        outlook: Boolean(afterDark) && place.types.some((type) => OUTLOOKS.test(type)),
+        outlook: hasOutlook(place) || id === 'viewpoint',
         artwork: isArtwork,
         shop: isShop,
         show: needsTicket,

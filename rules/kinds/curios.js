@@ -9,7 +9,8 @@ export default {
         priceLevel: 0,
         worth: 0.8,
         afterDark: 'unlit',
-        ifUnexplained: 0.4,
+        ifUnexplained: 0.15,
+        visitMinutes: 15,
     },
     stairway: {
         label: 'Stairway',
@@ -21,6 +22,7 @@ export default {
         priceLevel: 0,
         worth: 0.9,
         afterDark: 'unlit',
+        outing: 'climb',
     },
     old_aircraft: {
         label: 'Retired aircraft',
@@ -31,6 +33,7 @@ export default {
         setting: 'outdoor',
         implies: ['historic'],
         afterDark: 'unlit',
+        visitMinutes: 15,
     },
     old_engine: {
         label: 'Retired locomotive',
@@ -41,6 +44,7 @@ export default {
         setting: 'outdoor',
         implies: ['historic'],
         afterDark: 'unlit',
+        visitMinutes: 15,
     },
     watermill: {
         label: 'Watermill',
@@ -61,6 +65,7 @@ export default {
         usualHours: [10, 17],
         worth: 1.5,
         visitMinutes: 45,
+        outing: 'dose of history',
     },
     folly: {
         label: 'Folly',
@@ -84,6 +89,7 @@ export default {
         afterDark: 'unlit',
         resembles: 'sculpture',
         ifUnexplained: 0.5,
+        visitMinutes: 15,
     },
     odd_rock: {
         label: 'Rock formation',

@@ -9,6 +9,7 @@ export default {
         suits: ['lunch', 'afternoon'],
         worth: 1.5,
         visitMinutes: 45,
+        outing: 'visit',
     },
     game_cafe: {
         label: 'Board game café',
@@ -20,6 +21,7 @@ export default {
         usualHours: [11, 23],
         worth: 1.5,
         visitMinutes: 45,
+        outing: 'game',
     },
     food_hall: {
         label: 'Food hall',
@@ -60,6 +62,8 @@ export default {
         worth: 0.7,
         isVeggie: true,
         implies: ['takeaway'],
+        canBeRomantic: true,
+        outing: 'treat',
     },
     bubble_tea: {
         label: 'Bubble tea shop',
@@ -72,6 +76,7 @@ export default {
         suits: ['afternoon'],
         worth: 0.3,
         isVeggie: true,
+        outing: 'treat',
     },
     juice_bar: {
         label: 'Juice bar',
@@ -84,6 +89,7 @@ export default {
         suits: ['morning', 'afternoon'],
         worth: 0.4,
         isVeggie: true,
+        outing: 'juice',
     },
     fast_food: {
         label: 'Takeaway',
@@ -109,6 +115,8 @@ export default {
         suits: ['morning', 'afternoon'],
         worth: 0.7,
         isVeggie: true,
+        canBeRomantic: true,
+        outing: 'tea',
     },
     coffee_shop: {
         label: 'Coffee shop',
@@ -122,6 +130,8 @@ export default {
         usualHours: [7, 20],
         suits: ['morning', 'afternoon'],
         isVeggie: true,
+        canBeRomantic: true,
+        outing: 'coffee',
     },
     cafe: {
         label: 'Café',
@@ -178,6 +188,8 @@ export default {
         suits: ['morning', 'afternoon'],
         isVeggie: true,
         implies: ['breakfast', 'takeaway'],
+        canBeRomantic: true,
+        outing: 'treat',
     },
     dessert_shop: {
         label: 'Patisserie',
@@ -191,6 +203,8 @@ export default {
         worth: 0.8,
         isVeggie: true,
         resembles: 'bakery',
+        canBeRomantic: true,
+        outing: 'treat',
     },
     deli: {
         label: 'Deli',

@@ -9,6 +9,7 @@ export default {
         worth: 2,
         isRomantic: true,
         visitMinutes: 45,
+        outing: 'dose of science',
     },
     observatory: {
         label: 'Observatory',
@@ -18,6 +19,7 @@ export default {
         setting: 'indoor',
         usualHours: [10, 22],
         visitMinutes: 45,
+        outing: 'dose of science',
     },
     aquarium: {
         label: 'Aquarium',
@@ -59,6 +61,7 @@ export default {
         usualHours: [9, 18],
         worth: 1.2,
         visitMinutes: 45,
+        outing: 'dose of history',
     },
     odd_museum: {
         label: 'Offbeat museum',
@@ -72,6 +75,7 @@ export default {
         knownBy: 'subject',
         ifUnexplained: 0.15,
         daysOff: [1],
+        outing: 'dose of the strange',
     },
     palace: {
         label: 'Palace',
@@ -85,6 +89,7 @@ export default {
         visitMinutes: 75,
         daysOff: [1],
         isLandmark: true,
+        outing: 'dose of history',
     },
     castle: {
         label: 'Castle',
@@ -96,6 +101,7 @@ export default {
         worth: 1.6,
         visitMinutes: 75,
         isLandmark: true,
+        outing: 'dose of history',
     },
     historic_house: {
         label: 'Historic house',
@@ -108,6 +114,7 @@ export default {
         worth: 1.4,
         visitMinutes: 50,
         daysOff: [1],
+        outing: 'dose of history',
     },
     museum: {
         label: 'Museum',
@@ -123,6 +130,7 @@ export default {
         ifUnexplained: 0.12,
         daysOff: [1],
         isLandmark: true,
+        outing: 'dose of culture',
     },
     gallery: {
         label: 'Art gallery',
@@ -135,6 +143,7 @@ export default {
         worth: 0.6,
         daysOff: [1],
         ifUnexplained: 0.5,
+        outing: 'dose of culture',
     },
     arts_centre: {
         label: 'Arts centre',
@@ -146,6 +155,7 @@ export default {
         worth: 0.4,
         resembles: 'gallery',
         ifUnexplained: 0.25,
+        outing: 'dose of culture',
     },
     library: {
         label: 'Library',
@@ -158,7 +168,7 @@ export default {
         usualHours: [9, 19],
         worth: 0.7,
         daysOff: [0],
-        ifUnexplained: 0.3,
+        ifUnexplained: 0.12,
     },
     bookshop: {
         label: 'Bookshop',
@@ -170,6 +180,7 @@ export default {
         usualHours: [10, 20],
         worth: 0.06,
         isShop: true,
+        outing: 'browse',
     },
     cathedral: {
         label: 'Cathedral',
@@ -245,5 +256,7 @@ export default {
         setting: 'outdoor',
         worth: 0.7,
         afterDark: 'unlit',
+        ifUnexplained: 0.25,
+        outing: 'dose of history',
     },
 };

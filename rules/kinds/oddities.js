@@ -8,6 +8,9 @@ export default {
         usualHours: [10, 22],
         visitMinutes: 75,
         suits: ['lunch', 'afternoon', 'evening', 'late'],
+        outing: 'game',
+        worth: 0.5,
+        ifUnexplained: 0.4,
     },
     arcade: {
         label: 'Arcade',
@@ -18,6 +21,7 @@ export default {
         usualHours: [11, 23],
         worth: 2,
         visitMinutes: 45,
+        outing: 'game',
     },
     mini_golf: {
         label: 'Mini golf',
@@ -28,6 +32,7 @@ export default {
         usualHours: [10, 22],
         worth: 2,
         visitMinutes: 45,
+        outing: 'game',
     },
     ice_rink: {
         label: 'Ice rink',
@@ -38,6 +43,7 @@ export default {
         usualHours: [10, 22],
         isRomantic: true,
         visitMinutes: 45,
+        outing: 'skate',
     },
     baths: {
         label: 'Baths',
@@ -46,9 +52,10 @@ export default {
         categories: ['get_weird', 'date_night'],
         setting: 'indoor',
         usualHours: [9, 21],
-        worth: 1.5,
+        worth: 0.5,
         isRomantic: true,
         visitMinutes: 90,
+        outing: 'soak',
     },
     maze: {
         label: 'Maze',
@@ -58,6 +65,7 @@ export default {
         setting: 'outdoor',
         worth: 2,
         afterDark: 'unlit',
+        outing: 'puzzle',
     },
     carousel: {
         label: 'Carousel',
@@ -67,6 +75,8 @@ export default {
         setting: 'outdoor',
         usualHours: [10, 20],
         worth: 1.5,
+        outing: 'ride',
+        ifUnexplained: 0.4,
     },
     ferris_wheel: {
         label: 'Ferris wheel',
@@ -78,6 +88,7 @@ export default {
         worth: 1.2,
         isRomantic: true,
         isLandmark: true,
+        outing: 'ride',
     },
     scenic_ride: {
         label: 'Scenic ride',
@@ -89,6 +100,7 @@ export default {
         worth: 0.8,
         isRomantic: true,
         visitMinutes: 45,
+        outing: 'ride',
     },
     theme_park: {
         label: 'Theme park',
@@ -100,6 +112,7 @@ export default {
         worth: 1.5,
         isSprawling: true,
         visitMinutes: 120,
+        ifUnexplained: 0.4,
     },
     flea_market: {
         label: 'Flea market',
@@ -111,6 +124,7 @@ export default {
         usualHours: [9, 17],
         worth: 1.5,
         visitMinutes: 30,
+        outing: 'browse',
     },
     market: {
         label: 'Market',
@@ -124,6 +138,7 @@ export default {
         isAlsoSight: true,
         daysOff: [0],
         visitMinutes: 30,
+        outing: 'browse',
     },
     shipwreck: {
         label: 'Shipwreck',
@@ -134,6 +149,7 @@ export default {
         priceLevel: 0,
         worth: 1.5,
         afterDark: 'unlit',
+        outing: 'photo stop',
     },
     war_relic: {
         label: 'Military relic',
@@ -144,7 +160,9 @@ export default {
         worth: 0.7,
         isSolemn: true,
         afterDark: 'unlit',
-        ifUnexplained: 0.5,
+        ifUnexplained: 0.3,
+        outing: 'dose of history',
+        visitMinutes: 15,
     },
     famous_tree: {
         label: 'Famous tree',
@@ -156,6 +174,8 @@ export default {
         worth: 0.8,
         afterDark: 'unlit',
         ifUnexplained: 0.1,
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
     cave: {
         label: 'Cave',
@@ -175,6 +195,7 @@ export default {
         setting: 'outdoor',
         worth: 1.5,
         afterDark: 'unlit',
+        outing: 'photo stop',
     },
     fountain: {
         label: 'Fountain',
@@ -188,6 +209,8 @@ export default {
         worth: 0.5,
         afterDark: 'unlit',
         ifUnexplained: 0.15,
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
     mural: {
         label: 'Mural',
@@ -201,6 +224,8 @@ export default {
         isArtwork: true,
         afterDark: 'unlit',
         ifUnexplained: 0.2,
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
     art_installation: {
         label: 'Art installation',
@@ -215,6 +240,8 @@ export default {
         resembles: 'sculpture',
         afterDark: 'unlit',
         ifUnexplained: 0.2,
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
     statue: {
         label: 'Statue',
@@ -228,6 +255,8 @@ export default {
         isArtwork: true,
         ifUnexplained: 0.08,
         afterDark: 'unlit',
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
     sculpture: {
         label: 'Sculpture',
@@ -241,5 +270,7 @@ export default {
         isArtwork: true,
         ifUnexplained: 0.12,
         afterDark: 'unlit',
+        outing: 'photo stop',
+        visitMinutes: 15,
     },
 };

@@ -8,10 +8,11 @@ export default {
         categories: ['touch_grass', 'date_night'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 1.4,
+        worth: 1,
         afterDark: 'shines',
         isRomantic: true,
-        ifUnexplained: 0.6,
+        ifUnexplained: 0.25,
+        outing: 'view',
     },
     botanical_garden: {
         label: 'Botanical garden',
@@ -52,7 +53,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         isRomantic: true,
-        ifUnexplained: 0.6,
+        ifUnexplained: 0.7,
         visitMinutes: 30,
     },
     park: {
@@ -67,7 +68,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         implies: ['in_park', 'by_park'],
-        ifUnexplained: 0.6,
+        ifUnexplained: 0.7,
         visitMinutes: 30,
         canBeRomantic: true,
     },
@@ -129,6 +130,7 @@ export default {
         worth: 0.7,
         afterDark: 'unlit',
         visitMinutes: 30,
+        outing: 'swim',
     },
     lake: {
         label: 'Lake',
@@ -170,7 +172,8 @@ export default {
         worth: 0.5,
         resembles: 'viewpoint',
         visitMinutes: 30,
-        ifUnexplained: 0.3,
+        ifUnexplained: 0.2,
+        outing: 'climb',
     },
     trail: {
         label: 'Trail',
@@ -207,6 +210,7 @@ export default {
         priceLevel: 0,
         worth: 0.4,
         afterDark: 'unlit',
+        outing: 'picnic',
     },
     pier: {
         label: 'Pier',

@@ -58,6 +58,7 @@ export default {
         usualHours: [10, 22],
         worth: 0.7,
         visitMinutes: 45,
+        outing: 'climb',
     },
     pool_hall: {
         label: 'Pool hall',
@@ -67,5 +68,6 @@ export default {
         setting: 'indoor',
         usualHours: [14, 25],
         visitMinutes: 45,
+        outing: 'game',
     },
 };

@@ -11,7 +11,7 @@ const LONGEST_JOURNEY_MINUTES = 30;
 
 // The pull of a walk halves at `walkM`, and a small pull remains for a ride.
 const FOR_FOOD = { walkM: 600, wouldRide: 0.0003 };
-const FOR_AN_OUTING = { walkM: 1000, wouldRide: 0.002 };
+const FOR_AN_OUTING = { walkM: 850, wouldRide: 0.001 };
 const RIDE_M = 1500;
 
 /** It drops sharply at the end of a short walk, so a deck stays near wherever there is plenty, and gently after. */

@@ -1,9 +1,9 @@
 // What is true of a place at any hour: whether it is worth setting off for, and likely to be still there.
 import { entryOf, kindOf } from '../kinds.js';
+import { hasOutlook } from '../openAir.js';
 import { romanceOf } from '../romance.js';
 import { TRAIT_FACTS } from '../traits.js';
 
-const MINOR_WORTH = 0.35;
 const AWAY_FROM_HOME = 0.6;
 const NEEDS_TICKET = 0.05;
 const WORLD_CHAIN = 1e-6;
@@ -33,13 +33,10 @@ function renownOf(place) {
 
 function worthOfItsSort(place) {
     const kind = kindOf(place);
-    const isExplained = place.knownFor || entryOf(place) !== kind;
+    const isExplained =
+        place.knownFor || entryOf(place) !== kind || place.types.includes('famous') || hasOutlook(place);
     return (entryOf(place).worth ?? kind.worth) * (isExplained ? 1 : kind.ifUnexplained);
 }
-
-/** Such as a statue or a fountain of which nothing more is known. */
-export const isMinor = (place) =>
-    worthOfItsSort(place) <= MINOR_WORTH && !place.knownFor && !place.types.includes('famous');
 
 /** The more there is to tell of a place, and the larger its grounds, the more it repays the walk. */
 function substanceOf({ types, knownFor, landmark, areaM2 }) {

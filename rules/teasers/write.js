@@ -21,12 +21,11 @@ function plainHooksOf(place, category) {
 /** All that a place's card could say, before the rest of its deck is known. */
 export function draftOf(place, category, nowMs) {
     const part = partOfDay(localHour(place, nowMs));
-    const facts = kindOf(place).needsTicket ? [] : [...factsOf(place), ...closingFacts(place, nowMs)];
     const draft = {
         place,
         category,
         part,
-        facts: facts.filter(({ suits }) => !suits || suits.includes(part)),
+        facts: kindOf(place).needsTicket ? [] : [...factsOf(place, part), ...closingFacts(place, nowMs)],
         plainHooks: plainHooksOf(place, category),
         isSolemn: isSolemn(place),
         hidesName: hidesNameOf(place),

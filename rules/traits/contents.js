@@ -7,6 +7,7 @@ export default {
         emoji: '🦢',
         item: 'a lake',
         leads: ['Lakeside walk', 'Open water'],
+        scene: 'by the lake',
     },
     'has:animals': {
         label: 'Animals',
@@ -25,6 +26,7 @@ export default {
         emoji: '🦆',
         item: 'a pond',
         leads: ['Pond', 'Still water'],
+        scene: 'by the pond',
     },
     'has:viewpoint': {
         label: 'Viewpoint',
@@ -33,6 +35,7 @@ export default {
         emoji: '🌄',
         item: 'a view',
         leads: ['Lookout', 'Big view'],
+        scene: 'to the lookout',
     },
     'has:cafe': {
         label: 'Café',
@@ -48,6 +51,7 @@ export default {
         emoji: '⛲',
         item: 'a fountain',
         leads: ['Fountain', 'Water feature'],
+        scene: 'by the fountain',
     },
     'has:woods': {
         label: 'Woods',
@@ -56,6 +60,7 @@ export default {
         emoji: '🌲',
         item: 'woods',
         leads: ['Woods', 'Tall trees'],
+        scene: 'through the woods',
     },
     'has:flowers': {
         label: 'Flower beds',
@@ -64,6 +69,7 @@ export default {
         emoji: '🌷',
         item: 'flower beds',
         leads: ['Flower beds', 'Planted borders'],
+        scene: 'among the flower beds',
     },
     'has:art': {
         label: 'Outdoor art',
@@ -72,6 +78,7 @@ export default {
         emoji: '🎨',
         item: 'art',
         leads: ['Outdoor art'],
+        scene: 'past outdoor art',
     },
     'has:bandstand': {
         label: 'Bandstand',
@@ -124,12 +131,14 @@ export default {
         emoji: '🌱',
         item: 'lawns',
         leads: ['Lawns', 'Open grass'],
+        scene: 'beside the lawns',
     },
     'has:trees': {
         label: 'Trees',
         interest: 2,
         hooks: ['with trees overhead', 'under branches'],
         item: 'trees',
+        scene: 'under the trees',
     },
     'has:benches': {
         label: 'Benches',

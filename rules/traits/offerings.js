@@ -6,6 +6,7 @@ export default {
         hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
         emoji: '⛱️',
+        scene: 'with seats outside',
     },
     vegan: {
         label: 'Vegan',
@@ -100,6 +101,7 @@ export default {
         quips: ['with games: loser buys'],
         modifiers: ['Games'],
         emoji: '🎯',
+        scene: 'with games to play',
     },
     dancing: {
         label: 'Dancing',
@@ -114,6 +116,7 @@ export default {
         hooks: ['with a fireplace', 'with a hearth'],
         modifiers: ['Fireside'],
         emoji: '🔥',
+        scene: 'by the fireplace',
     },
     lgbtq: {
         label: 'LGBTQ+',

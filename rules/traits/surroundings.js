@@ -7,6 +7,7 @@ export default {
         modifiers: ['Harborside'],
         id: 'water',
         emoji: '⛵',
+        scene: 'by the harbor',
     },
     'beside:sea': {
         label: 'By the sea',
@@ -15,6 +16,7 @@ export default {
         modifiers: ['Waterfront', 'Coastal'],
         id: 'water',
         emoji: '🌊',
+        scene: 'on the waterfront',
     },
     'beside:river': {
         label: 'By a river',
@@ -23,6 +25,7 @@ export default {
         modifiers: ['Riverside', 'Waterside'],
         id: 'water',
         emoji: '🌊',
+        scene: 'by the river',
     },
     'beside:canal': {
         label: 'By a canal',
@@ -31,6 +34,7 @@ export default {
         modifiers: ['Canalside', 'Waterside'],
         id: 'water',
         emoji: '🛶',
+        scene: 'by the canal',
     },
     'beside:lake': {
         label: 'By a lake',
@@ -39,6 +43,7 @@ export default {
         modifiers: ['Lakeside', 'Waterside'],
         id: 'water',
         emoji: '🦢',
+        scene: 'by the lake',
     },
     rooftop: {
         label: 'Rooftop',
@@ -46,6 +51,7 @@ export default {
         hooks: ['up on a roof', 'above street level'],
         modifiers: ['Rooftop', 'Top-floor'],
         emoji: '🌇',
+        scene: 'up on a roof',
     },
     view: {
         label: 'A view',
@@ -53,6 +59,7 @@ export default {
         hooks: ['with a view', 'with views'],
         modifiers: ['Panoramic'],
         emoji: '🌆',
+        scene: 'with a view',
     },
     basement: {
         label: 'In a basement',
@@ -60,29 +67,34 @@ export default {
         hooks: ['down in a basement', 'below street level'],
         modifiers: ['Basement', 'Cellar'],
         emoji: '🕯️',
+        scene: 'down in a basement',
     },
     in_park: {
         label: 'In a park',
         interest: 5,
         hooks: ['inside a park', 'set in greenery'],
         modifiers: ['Parkside'],
+        scene: 'in the park',
     },
     on_square: {
         label: 'On a square',
         interest: 4,
         hooks: ['on a square', 'out on a plaza'],
         modifiers: ['Plaza'],
+        scene: 'on the square',
     },
     car_free_street: {
         label: 'Car-free street',
         interest: 3,
         hooks: ['on a car-free street', 'on a pedestrian lane'],
+        scene: 'on a car-free street',
     },
     by_park: {
         label: 'By a park',
         interest: 4,
         hooks: ['right by a park', 'with greenery next door'],
         modifiers: ['Parkside'],
+        scene: 'by the park',
     },
     down_an_alley: {
         label: 'Down an alley',
@@ -90,6 +102,7 @@ export default {
         hooks: ['down an alley', 'tucked into a back lane'],
         modifiers: ['Backstreet'],
         emoji: '🏮',
+        scene: 'down an alley',
     },
     upstairs: {
         label: 'Upstairs',
@@ -118,6 +131,7 @@ export default {
         hooks: ['in a historic setting', 'with history behind it', 'a piece of heritage'],
         modifiers: ['Historic', 'Heritage'],
         emoji: '🕰️',
+        scene: 'in a historic setting',
     },
     'made_of:bronze': {
         label: 'Bronze',

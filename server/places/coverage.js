@@ -3,6 +3,7 @@ import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { momentAt } from '../../rules/moment.js';
 import { SEARCH_RADII_M } from '../../rules/search.js';
+import { nearness } from '../../rules/suitability/journey.js';
 import { isLastResort } from '../../rules/suitability/timeliness.js';
 import { isOpenAt } from '../hours/spans.js';
 import { memoize } from '../memoize.js';
@@ -18,9 +19,11 @@ const TOWNS_BETWEEN_PAUSES = 1000;
 
 const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
 
-function isWorthDealing({ tile, row, spans }, { category, ...point }, nowMs) {
+function isWorthDealing({ tile, row, spans }, score, { category, ...point }, nowMs) {
     const moment = momentAt({ ...tile.middle, utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
-    const known = { isKnownOpen: spans && isOpenAt(spans, nowMs), distanceM: tile.metresTo(row, point) };
+    const distanceM = tile.metresTo(row, point);
+    const scoreAtDoor = score / nearness(distanceM, category);
+    const known = { isKnownOpen: spans && isOpenAt(spans, nowMs), distanceM, scoreAtDoor };
     return !isLastResort(tile.profileAt(row).example, category, moment, known);
 }
 
@@ -68,7 +71,9 @@ export function createCoverage(places, towns) {
 
     return async (query, nowMs) => {
         const holdsGame = (category) => (matches) =>
-            holdsDeck(matches, nowMs, (pick) => isWorthDealing(pick, { ...query, category }, nowMs));
+            holdsDeck(matches, nowMs, (pick) =>
+                isWorthDealing(pick, matches.scores[pick.match], { ...query, category }, nowMs),
+            );
         const [covered, offered, ...isPlayable] = await Promise.all([
             finds({ ...query, need: [] }, CATEGORY_IDS, nowMs, ({ count }) => count > 0),
             townsToOffer(query, query.category, nowMs),

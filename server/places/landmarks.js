@@ -4,6 +4,8 @@ import { isSolemn } from '../../rules/solemn.js';
 import { indexNearby } from '../importer/nearby.js';
 
 const STONES_THROW_M = 130;
+// A famous building is the setting of the open ground around it, whose middle lies further off.
+const SETTING_M = 250;
 const READS_AT_A_GLANCE = /^[\p{sc=Latin}\d\s.'’&-]{3,30}$/u;
 
 const nameOf = ({ name, nameEn }) => nameEn ?? name;
@@ -21,8 +23,9 @@ export function withLandmarks(places) {
     const nearby = indexNearby(places.filter(isLandmark));
     return places.map((place) => {
         const apart = (other) => metresBetween(place, other);
-        const [landmark] = nearby(place, STONES_THROW_M)
-            .filter((other) => apart(other) <= STONES_THROW_M)
+        const reachOf = (other) => (isFamous(other) && place.setting === 'outdoor' ? SETTING_M : STONES_THROW_M);
+        const [landmark] = nearby(place, SETTING_M)
+            .filter((other) => apart(other) <= reachOf(other))
             .sort((a, b) => isFamous(b) - isFamous(a) || apart(a) - apart(b));
         return landmark && landmark !== place ? { ...place, landmark: nameOf(landmark) } : place;
     });

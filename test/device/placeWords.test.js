@@ -4,6 +4,7 @@ import { HOUR_MS } from '../../rules/calendar.js';
 import { distanceWords, journeyTo } from '../../utils/distanceWords.js';
 import { calendarDate } from '../../utils/format.js';
 import { hoursLines, lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
+import placeWords from '../../utils/placeWords.js';
 import { clockTime, setPhoneClock } from '../../utils/time.js';
 
 process.env.TZ = 'Asia/Tokyo';
@@ -118,4 +119,33 @@ test('a journey is timed only from a known position: on foot when it is walkable
         [to(0), to(0.0054), to(0.02), to(0.05), to(0, null)],
         [{ by: 'foot', minutes: 1 }, { by: 'foot', minutes: 10 }, { by: 'bike', minutes: 12 }, null, null],
     );
+});
+
+function pageOf(types, category, hour, view) {
+    const place = { ...MUSEUM, name: 'Zq', lat: 35, types: types.split(' ') };
+    return placeWords({ place, card: {} }, { game: { category }, nowMs: inTokyo(hour), ...view });
+}
+
+test('a headline names the outing that a place makes at this hour, in its setting', () => {
+    const CASES = [
+        ['restaurant beside:canal outdoor_seating', 'date_night', 19, 'Dinner for two by the canal'],
+        ['gastropub fireplace', 'night_moves', 23, 'A late-night drink by the fireplace'],
+        ['gastropub fireplace', 'feed_me', 12, 'Lunch by the fireplace'],
+        ['park has:woods', 'touch_grass', 8, 'A morning stroll through the woods'],
+        ['statue solemn in_park', 'get_weird', 15, 'An afternoon visit in the park'],
+    ];
+    for (const [types, category, hour, headline] of CASES)
+        assert.equal(pageOf(types, category, hour).headline, headline);
+});
+
+test('with no setting, a headline speaks only of a walk that is known to be short, and a past game has none', () => {
+    const from = (lat) => pageOf('coffee_shop', 'feed_me', 8, { position: lat && { lat, lng: MUSEUM.lng } }).headline;
+    assert.deepEqual([35.002, 35.012, null].map(from), ['A morning coffee a few minutes away', null, null]);
+    assert.equal(pageOf('bar rooftop', 'night_moves', 20, { isPast: true }).headline, null);
+});
+
+test('the details leave out the fact in the headline, and those that do not hold at this hour', () => {
+    const detailsAt = (hour) => pageOf('park has:pond has:cafe has:benches', 'touch_grass', hour).details.join();
+    assert.deepEqual([12, 21].map(detailsAt), ['Park,Café,Benches', 'Park,Benches']);
+    assert.deepEqual(pageOf('monument subject:war', 'big_brain', 12).details, ['War memorial']);
 });

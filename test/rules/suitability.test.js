@@ -124,6 +124,27 @@ test('after dark, Touch Grass leads with viewpoints, promenades and squares', ()
     assert.ok(shareOf('bright', decksOf(places, at(14, 'touch_grass'))) < 0.55);
 });
 
+test('after dark, Touch Grass leaves out what is unlit, plain or far, and late at night all but the best', () => {
+    const places = [
+        ...many(4, 'best', { types: ['promenade', 'beside:river', 'lit'] }),
+        ...many(1, 'fair', { types: ['square', 'beside:canal'] }),
+        ...ofKinds('poor', 'park square'),
+        ...many(4, 'poorFar', { types: ['viewpoint', 'beside:river'], metres: 2500 }),
+    ];
+    const countsAt = (hour) =>
+        ['best', 'fair', 'poor'].map((id) => countsOf(id, decksOf(places, at(hour, 'touch_grass'))));
+    assert.deepEqual(countsAt(20), [[4], [1], [0]]);
+    assert.deepEqual(countsAt(23), [[4], [0], [0]]);
+});
+
+test('a famous square is worth more than a lookout of which nothing is known', () => {
+    const places = [
+        ...many(8, 'famous', { types: ['square', 'famous'] }),
+        ...many(8, 'bare', { types: ['viewpoint'] }),
+    ];
+    assert.ok(shareOf('famous', decksOf(places, at(14, 'touch_grass'))) > 0.5);
+});
+
 test('a show is rare, and says that it needs a ticket', () => {
     const shows = ofKinds('show', 'theatre concert_hall', 'step_free');
     assert.ok(shareOf('show', decksOf([...meals('meal'), ...shows], at(19, 'date_night'))) < 0.08);

@@ -25,7 +25,7 @@ test('the ends of the usual hours, a usual day off and a Sunday night are doubtf
         ['bar', SUNDAY, 23.75, 'fringe'],
         ['pub', SUNDAY, 23, 'shut'],
         ['nightclub', SUNDAY, 1, 'core'],
-        ['nightclub', MONDAY, 1, 'fringe'],
+        ['nightclub', MONDAY, 1, 'shut'],
         ['restaurant', FRIDAY, 16, 'fringe'],
         ['restaurant opens_early', FRIDAY, 8, 'core'],
         ['park', FRIDAY, 14, null],

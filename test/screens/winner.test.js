@@ -70,7 +70,7 @@ test('a theatre with no hours, site or phone warns twice, and can still be looke
 test('a mural says what it is known for, whose words those are, and how long the daylight lasts', async () => {
     jest.setSystemTime(Date.parse('2027-03-10T12:00:00Z'));
     await openFromHistory(storedGame(detailedGame(KNOWN_MURAL)));
-    expect(screen.getByTestId('known-for')).toHaveTextContent('Giant owl mural: painted across six floors');
+    expect(screen.getByTestId('place-headline')).toHaveTextContent('Giant owl mural: painted across six floors');
     expect(chips()).toHaveTextContent(/Daylight until/);
     expect(screen.getByText(/Model-written starter set/)).toBeOnTheScreen();
 });

@@ -42,31 +42,32 @@ test('a place is served with the well-known building that it stands by, and neve
     const sight = (metres, name, ...types) => at(metres, name, { types, categories: ['big_brain'], notable: true });
     const get = await serve(t, [
         ...[0, 500, 1000].flatMap((metres) => at(metres, `Diner ${metres}`)),
+        ...at(300, 'Indoors'),
+        ...at(310, 'Outdoors', { setting: 'outdoor' }),
         ...sight(20, 'Clock Museum', 'museum'),
         ...sight(100, 'Fable Palace', 'palace', 'famous'),
         ...sight(520, 'Museum of the Massacre', 'museum'),
         ...sight(1200, 'Far Castle', 'castle'),
     ]);
     const { places } = (await get('/places', SEARCH)).json();
-    assert.deepEqual(
-        places.flatMap(({ name, landmark }) => (landmark ? `${name}: ${landmark}` : [])),
-        ['Diner 0: Fable Palace'],
-    );
+    assert.deepEqual(places.flatMap(({ name, landmark }) => (landmark ? `${name}: ${landmark}` : [])).sort(), [
+        'Diner 0: Fable Palace',
+        'Outdoors: Fable Palace',
+    ]);
 });
 
-test('a bar by the water is also a date, unless it is a chain', async (t) => {
+test('a bar with a setting or a charm is also a date, unless it is a chain or a quick meal', async (t) => {
     const bar = (name, traits, fields) =>
         placeRecords(1, { name, types: ['bar', ...traits], categories: ['night_moves'], ...fields });
     const get = await serve(t, [
         ...bar('Quay', ['beside:river']),
+        ...bar('Old', ['historic']),
+        ...bar('Grill', ['beside:river', 'cuisine:kebab']),
         ...bar('Plain', []),
         ...bar('Branch', ['beside:river'], { chain: 'b' }),
     ]);
     const { places } = (await get('/places', { ...SEARCH, category: 'date_night' })).json();
-    assert.deepEqual(
-        places.map(({ name }) => name),
-        ['Quay'],
-    );
+    assert.deepEqual(places.map(({ name }) => name).sort(), ['Old', 'Quay']);
 });
 
 test('a bad parameter gets a 400 that names it', async (t) => {
