@@ -5,7 +5,7 @@ import { memoize } from '../memoize.js';
 
 const CACHED_READINGS = 20000;
 const OFF = /\b(off|closed)\b/i;
-const DEPENDS_ON_WHERE = /sun(rise|set)|dawn|dusk/;
+const DEPENDS_ON_WHERE = /sun(rise|set)|dawn|dusk|\bSH\b/;
 const LAST_NIGHT_ENDS_HOUR = 7;
 
 /** Null for a string that the library refuses or has to guess at, since people may read that another way. */

@@ -68,12 +68,15 @@ test('the audit names each promise that a bad deck breaks, and each figure that 
     assert.deepEqual([figures.length, held], [10, ['Hooks that state a fact']]);
 });
 
-test('raw hours count as closed only beyond doubt', () => {
+test('raw hours count as closed only beyond doubt, and quietly', (t) => {
+    const complaints = t.mock.method(console, 'error').mock;
     const onMondayAt = (hour, text) => saysClosed(text, hoursAfterNoon(hour - 14), 120);
     assert.equal(onMondayAt(18, 'Mo-Fr 09:00-17:00'), true);
     assert.equal(onMondayAt(12, '09:00-17:00; Mo off'), true);
     assert.equal(onMondayAt(1, 'Su 18:00-02:00; Mo 18:00-22:00'), false);
     assert.equal(onMondayAt(18, 'whenever'), false);
+    assert.equal(onMondayAt(14, 'Mo off; SH Mo 13:00-18:00'), false);
+    assert.equal(complaints.callCount(), 0);
 });
 
 test('every starter city can start a game in every category at every hour', async (t) => {
