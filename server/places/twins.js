@@ -126,6 +126,9 @@ const NOT_SHARED = { foundedYear: undefined, heightM: undefined, maker: undefine
 const isClearerThan = (place, other) =>
     kindOf(other).isVague && place.types.length > 0 && !kindOf(place).isVague && !isVenue(place);
 
+// A map's bare "attraction" counts as an oddity only until its twin shows it to be, say, the cathedral.
+const categoriesBeside = (place, twin) => (isClearerThan(twin, place) && !isStarter(place) ? [] : place.categories);
+
 /** The record that serves for both twins: `kept`, with whatever only `twin` knows. */
 export function withFactsOf(kept, twin) {
     const known = Object.entries(kept).filter(([, value]) => value != null);
@@ -137,7 +140,7 @@ export function withFactsOf(kept, twin) {
         ...(isVenue(kept) !== isVenue(twin) && NOT_SHARED),
         ...Object.fromEntries(known),
         address: hasStreet(twin) && !hasStreet(kept) ? twin.address : kept.address,
-        categories: union(kept.categories, twin.categories),
+        categories: union(categoriesBeside(kept, twin), categoriesBeside(twin, kept)),
         types,
         setting: clearer.setting,
         priceLevel: priceLevelOf([kept, twin], types),

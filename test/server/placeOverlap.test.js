@@ -105,11 +105,13 @@ test('an imported place replaces its starter twin, and no other, and keeps what 
         assert.deepEqual(served[field], starter[field]);
 });
 
-test("a place that is mapped only as an attraction takes its starter twin's kind, and so its door", async () => {
-    const { name, lat, lng, providerId } = STARTERS.find(({ types }) => types[0] === 'odd_shop');
+test("a place that is mapped only as an attraction takes its starter twin's kind, door and categories", async () => {
+    const { name, lat, lng, providerId } = STARTERS.find(({ types }) => types[0] === 'cathedral');
     const mapped = { name, lat, lng, types: ['curiosity'], categories: ['get_weird'], setting: 'outdoor' };
-    const { types, setting } = (await openStore(await createPlacesDir([placeRecord(mapped)]))).find(providerId);
-    assert.deepEqual([types[0], setting], ['odd_shop', 'indoor']);
+    const { types, setting, categories } = (await openStore(await createPlacesDir([placeRecord(mapped)]))).find(
+        providerId,
+    );
+    assert.deepEqual([types[0], setting, categories], ['cathedral', 'indoor', ['big_brain']]);
 });
 
 test('a starter place that an import marks closed, or shows as an empty unit, is not served', async () => {
