@@ -60,6 +60,8 @@ const ANY_KIND = {
     knownBy: null,
     /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
     afterDark: null,
+    /** Few want it in winter. */
+    needsWarmth: false,
     /** It suits a date as it is. */
     isRomantic: false,
     /** It suits a date when it has a setting or a charm (romance.js). */

@@ -1,10 +1,12 @@
-import { getPosition } from 'suncalc';
+import { getPosition, getTimes } from 'suncalc';
 import { MINUTE_MS } from './calendar.js';
 
 const SOLAR_MINUTES_PER_DEGREE = 4;
 // A player needs time to get there, so the light is judged a little ahead.
 const ARRIVAL_MS = 20 * MINUTE_MS;
 const DUSK_DEGREES = -4;
+// The noon sun stays below this from October to mid-March in London, and never does in the tropics.
+const WINTER_NOON_DEGREES = 35;
 
 // Each part of the day, with the hour at which it ends.
 const PARTS = [
@@ -34,7 +36,12 @@ export function localHour(place, atMs) {
 /** The time as it is lived at `{ lat, lng, utcOffsetMinutes }`. Sunday is `weekday` 0. */
 export function momentAt(spot, nowMs) {
     const hour = localHour(spot, nowMs);
-    const { altitude } = getPosition(new Date(nowMs + ARRIVAL_MS), spot.lat, spot.lng);
-    const weekday = new Date(localMs(spot, nowMs)).getUTCDay();
-    return { hour, weekday, part: partOfDay(hour), isDark: altitude < DUSK_DEGREES };
+    const sunAt = (date) => getPosition(date, spot.lat, spot.lng).altitude;
+    return {
+        hour,
+        weekday: new Date(localMs(spot, nowMs)).getUTCDay(),
+        part: partOfDay(hour),
+        isDark: sunAt(new Date(nowMs + ARRIVAL_MS)) < DUSK_DEGREES,
+        isWinter: sunAt(getTimes(new Date(nowMs), spot.lat, spot.lng).solarNoon) < WINTER_NOON_DEGREES,
+    };
 }

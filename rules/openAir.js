@@ -1,7 +1,7 @@
 import { getTimes } from 'suncalc';
 import { kindOf } from './kinds.js';
 
-const OUTLOOKS = /^(beside:.+|view|has:viewpoint|bridge)$/;
+const OUTLOOKS = /^(beside:.+|view|has:viewpoint)$/;
 
 /** Whether it is a sight or a stretch of ground under the sky, and not a business. */
 export const isOpenAir = (place) => kindOf(place).afterDark !== null && place.setting !== 'indoor';

@@ -19,7 +19,7 @@ export function likenessOf(place) {
     const { id, isShop, needsTicket, isArtwork } = kindOf(place);
     return {
         family: familyOf(place),
-        outlook: hasOutlook(place) || id === 'viewpoint',
+        outlook: hasOutlook(place) || ['viewpoint', 'bridge', 'pier'].includes(id),
         artwork: isArtwork,
         shop: isShop,
         show: needsTicket,

@@ -135,6 +135,7 @@ export default {
         resembles: 'pub',
         visitMinutes: 45,
         canBeRomantic: true,
+        needsWarmth: true,
     },
     gastropub: {
         label: 'Pub with food',

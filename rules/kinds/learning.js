@@ -203,6 +203,7 @@ export default {
         usualHours: [9, 19],
         worth: 0.5,
         isSolemn: true,
+        ifUnexplained: 0.4,
     },
     mosque: {
         label: 'Mosque',
@@ -213,6 +214,7 @@ export default {
         usualHours: [9, 19],
         worth: 0.5,
         isSolemn: true,
+        ifUnexplained: 0.4,
     },
     synagogue: {
         label: 'Synagogue',
@@ -223,6 +225,7 @@ export default {
         usualHours: [10, 17],
         worth: 0.5,
         isSolemn: true,
+        ifUnexplained: 0.4,
     },
     shrine: {
         label: 'Shrine',

@@ -55,6 +55,7 @@ export default {
         isRomantic: true,
         ifUnexplained: 0.7,
         visitMinutes: 30,
+        suits: ['morning', 'lunch', 'afternoon', 'evening'],
     },
     park: {
         label: 'Park',
@@ -71,6 +72,7 @@ export default {
         ifUnexplained: 0.7,
         visitMinutes: 30,
         canBeRomantic: true,
+        suits: ['morning', 'lunch', 'afternoon', 'evening'],
     },
     nature_reserve: {
         label: 'Nature reserve',
@@ -98,6 +100,7 @@ export default {
         afterDark: 'unlit',
         implies: ['beside:sea', 'beside:lake'],
         visitMinutes: 30,
+        needsWarmth: true,
     },
     waterfall: {
         label: 'Waterfall',
@@ -131,6 +134,7 @@ export default {
         afterDark: 'unlit',
         visitMinutes: 30,
         outing: 'swim',
+        needsWarmth: true,
     },
     lake: {
         label: 'Lake',
@@ -211,6 +215,8 @@ export default {
         worth: 0.4,
         afterDark: 'unlit',
         outing: 'picnic',
+        suits: ['lunch', 'afternoon'],
+        needsWarmth: true,
     },
     pier: {
         label: 'Pier',
@@ -219,11 +225,10 @@ export default {
         categories: ['touch_grass', 'date_night'],
         setting: 'outdoor',
         priceLevel: 0,
-        worth: 0.8,
+        worth: 0.45,
         afterDark: 'unlit',
         isRomantic: true,
         resembles: 'promenade',
-        ifUnexplained: 0.4,
     },
     lighthouse: {
         label: 'Lighthouse',
@@ -245,5 +250,6 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         visitMinutes: 30,
+        ifUnexplained: 0.4,
     },
 };

@@ -27,6 +27,7 @@ export default {
         resembles: 'promenade',
         canBeRomantic: true,
         outing: 'stroll',
+        ifUnexplained: 0.15,
     },
     square: {
         label: 'Square',

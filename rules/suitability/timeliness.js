@@ -9,7 +9,8 @@ const WRONG_TIME_OF_DAY = 0.002;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 1e-7 };
 const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.15, shines: 1.2 };
-const OUT_LATE = 0.01;
+const OUT_LATE = 0.003;
+const OUT_OF_SEASON = 0.1;
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
 
@@ -41,6 +42,7 @@ export function timeliness(place, category, moment, isKnownOpen) {
         (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[lightOf(place, moment)] ?? 1) *
         (moment.part === 'late' && isOpenAir(place) ? OUT_LATE : 1) *
+        (moment.isWinter && kindOf(place).needsWarmth ? OUT_OF_SEASON : 1) *
         (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }

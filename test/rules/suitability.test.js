@@ -145,6 +145,18 @@ test('a famous square is worth more than a lookout of which nothing is known', (
     assert.ok(shareOf('famous', decksOf(places, at(14, 'touch_grass'))) > 0.5);
 });
 
+test('a beach gives way in winter, on either side of the equator', () => {
+    function beachShare(lat, month) {
+        const places = ofKinds('', 'beach park forest waterfall lake').map((place) => ({ ...place, lat }));
+        const options = { category: 'touch_grass', origin: { lat, lng: 0 }, nowMs: Date.UTC(2026, month, 15, 12) };
+        return shareOf('beach', decksOf(places, options));
+    }
+    const [JULY, DECEMBER] = [6, 11];
+    assert.ok(beachShare(50, DECEMBER) < beachShare(50, JULY));
+    assert.ok(beachShare(-45, JULY) < beachShare(-45, DECEMBER));
+    assert.equal(beachShare(10, DECEMBER), beachShare(10, JULY));
+});
+
 test('a show is rare, and says that it needs a ticket', () => {
     const shows = ofKinds('show', 'theatre concert_hall', 'step_free');
     assert.ok(shareOf('show', decksOf([...meals('meal'), ...shows], at(19, 'date_night'))) < 0.08);

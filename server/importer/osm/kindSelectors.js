@@ -112,7 +112,7 @@ export const KIND_SELECTORS = {
     obelisk: ['man_made=obelisk @documented historic!=memorial'],
     odd_rock: ['natural=rock|stone|arch tourism=attraction', 'natural=rock|stone|arch @notable !@remote'],
     clock: ['amenity=clock tourism', 'amenity=clock @notable', 'historic=clock'],
-    stairway: ['highway=steps tourism', 'highway=steps wikipedia @notable'],
+    stairway: ['highway=steps tourism', 'highway=steps wikipedia @notable @says=steps'],
     fountain: ['amenity=fountain tourism', 'amenity=fountain @notable'],
     mural: ['tourism=artwork artwork_type=mural|graffiti|mosaic|street_art'],
     art_installation: ['tourism=artwork artwork_type=installation|interactive|sundial|land_art'],

@@ -50,6 +50,7 @@ const TOPICS = {
     square: 'square plaza place piazza piazzale placa praca largo *platz *plein *torg* plac namesti площадь 広場',
     stand_up: 'comedy_club comedy_store comedy_cellar stand_up improv стендап',
     stationery: 'paper stationery schreibwaren papeterie cartoleria пвз',
+    steps: 'steps stair* *treppe* *stiege escalier* escalera* escalinata escada* scala scalinata *trap *trappa* schody лестница 階段',
     striptease:
         'strip_bar strip_club striptease centerfold* showgirls gentlemen_s_club lap_danc* table_dance topless стриптиз* стрип',
     tiki: 'tiki',
