@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FREE_GAMES_PER_DAY } from '../../rules/access.js';
 import { radius, space } from '../../styles/spacing.js';
@@ -7,8 +8,22 @@ import { counted } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Panel from '../Panel.js';
 
-export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
+const Stat = memo(function Stat({ id, label, value }) {
     const { isCompact } = useRoom();
+
+    return (
+        <Panel accessible style={[styles.stat, isCompact && styles.compact]}>
+            <AppText variant={isCompact ? 'chip' : 'strong'} maxFontSizeMultiplier={FIXED_BOX_SCALE} testID={id}>
+                {value}
+            </AppText>
+            <AppText variant="label" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
+                {label}
+            </AppText>
+        </Panel>
+    );
+});
+
+export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
     const stats = [
         { id: 'games-left', label: 'Today', value: isPro ? 'Unlimited' : `${gamesLeft} of ${FREE_GAMES_PER_DAY} left` },
         { id: 'streak', label: 'Streak', value: `${streak > 0 ? '🔥 ' : ''}${counted(streak, 'day')}` },
@@ -17,19 +32,8 @@ export default function Stats({ isPro, gamesLeft, streak, bestScore }) {
 
     return (
         <View style={styles.stats}>
-            {stats.map(({ id, label, value }) => (
-                <Panel key={id} accessible style={[styles.stat, isCompact && styles.compact]}>
-                    <AppText
-                        variant={isCompact ? 'chip' : 'strong'}
-                        maxFontSizeMultiplier={FIXED_BOX_SCALE}
-                        testID={id}
-                    >
-                        {value}
-                    </AppText>
-                    <AppText variant="label" maxFontSizeMultiplier={FIXED_BOX_SCALE}>
-                        {label}
-                    </AppText>
-                </Panel>
+            {stats.map((stat) => (
+                <Stat key={stat.id} {...stat} />
             ))}
         </View>
     );
