@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { currentIndex, FINAL_INDEX } from '../../rules/bracket.js';
 import IconButton from '../IconButton.js';
 import Screen from '../Screen.js';
@@ -47,19 +47,18 @@ const BetweenCards = memo(function BetweenCards({ pick, matchups, ...words }) {
 
 /** The playing field of solo and group games. `lastPick` comes from `judgePick`, and `warning` replaces the hint. */
 export default function Arena({ countdown, lastPick, hint, warning, onLeave, ...pair }) {
+    const latest = useMemo(() => ({ matchups: pair.matchups, pick: lastPick, hint }), [pair.matchups, lastPick, hint]);
     // The next pair is drawn first, and all that is round it just after.
-    const matchups = useBrieflyDeferred(pair.matchups);
-    const pick = useBrieflyDeferred(lastPick);
-    const shownHint = useBrieflyDeferred(hint);
+    const shown = useBrieflyDeferred(latest);
 
     return (
         <Screen
             fixed
-            backdrop={<ReactionGlow pick={pick} />}
-            header={<Scoreboard matchups={matchups} now={pair.now} onLeave={onLeave} {...countdown} />}
+            backdrop={<ReactionGlow pick={shown.pick} />}
+            header={<Scoreboard matchups={shown.matchups} now={pair.now} onLeave={onLeave} {...countdown} />}
         >
             <CardPair {...pair}>
-                <BetweenCards pick={pick} matchups={matchups} hint={shownHint} warning={warning} />
+                <BetweenCards {...shown} warning={warning} />
             </CardPair>
         </Screen>
     );

@@ -25,6 +25,26 @@ function VoteStamp({ hue }) {
     );
 }
 
+// These parts mostly stay the same from one card to the next, so a pick seldom draws them.
+const Corner = memo(function Corner({ emoji, votedHue }) {
+    return (
+        <View style={[styles.row, styles.corner]}>
+            {emoji && <Emoji size={20}>{emoji}</Emoji>}
+            {votedHue && <VoteStamp hue={votedHue} />}
+        </View>
+    );
+});
+
+const CardChip = memo(function CardChip({ label, isWarning, ...type }) {
+    return (
+        <View style={[styles.chip, isWarning && styles.warning]}>
+            <CardText variant="chip" color={isWarning ? palette.ink : palette.text} style={type}>
+                {label}
+            </CardText>
+        </View>
+    );
+});
+
 /** `look` is what all of a game's cards share: `{ category, unit, measuredFrom, width, height, fontScale }`. */
 export default memo(function CardFace({ card, look, isVoted, teaserTestID }) {
     const { lead, hook } = teaserParts(card);
@@ -37,10 +57,7 @@ export default memo(function CardFace({ card, look, isVoted, teaserTestID }) {
         <View style={[styles.card, { padding, borderColor: hue }]}>
             <View style={styles.top}>
                 <CardPicture emoji={card.emoji ?? categoryEmoji} hue={hue} size={pictureSize} />
-                <View style={[styles.row, styles.corner]}>
-                    {card.emoji && <Emoji size={20}>{categoryEmoji}</Emoji>}
-                    {isVoted && <VoteStamp hue={hue} />}
-                </View>
+                <Corner emoji={card.emoji && categoryEmoji} votedHue={isVoted && hue} />
             </View>
             <View testID={teaserTestID}>
                 {lead && (
@@ -57,12 +74,8 @@ export default memo(function CardFace({ card, look, isVoted, teaserTestID }) {
                 </CardText>
             </View>
             <View style={[styles.row, styles.chips]}>
-                {chips.map(({ label, isWarning }, at) => (
-                    <View key={at} style={[styles.chip, isWarning && styles.warning]}>
-                        <CardText variant="chip" color={isWarning ? palette.ink : palette.text} style={chipType}>
-                            {label}
-                        </CardText>
-                    </View>
+                {chips.map((chip, at) => (
+                    <CardChip key={at} {...chip} {...chipType} />
                 ))}
             </View>
         </View>

@@ -4,24 +4,24 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { radius } from '../../styles/spacing.js';
 import assistivePress from '../../utils/assistivePress.js';
 import { spokenCard } from '../../utils/cardWords.js';
-import Delayed from '../Delayed.js';
 import CardFace from './CardFace.js';
 import createCardMotion, { FLIGHT_MS } from './cardMotion.js';
 import createPickGesture from './pickGesture.js';
 import useIsRecent from './useIsRecent.js';
 
-// The first pair shows sooner without its copy, and cannot be picked this early.
-const COPY_AFTER_MS = 150;
-
-/** The chosen card as it flies away. Between flights it is an unseen copy of the live card, so a pick need not draw it. */
+/**
+ * The chosen card as it flies away. Between flights it is an unseen copy of the live card, so a pick need not draw it.
+ * The first pair shows without its copy too.
+ */
 function FlyingCard({ motion, index, card, previous, didAdvance, look }) {
     const isChanging = useIsRecent(index, FLIGHT_MS);
     const drawn = isChanging ? previous : card;
+    if (!drawn) return null;
 
     return (
         <View aria-hidden style={[styles.overlay, !(isChanging && didAdvance) && styles.unseen]}>
             <Animated.View needsOffscreenAlphaCompositing style={[styles.fill, motion.flightStyle]}>
-                {drawn && <CardFace card={drawn} look={look} />}
+                <CardFace card={drawn} look={look} />
             </Animated.View>
         </View>
     );
@@ -61,9 +61,7 @@ export default memo(function CardSlot({ side, votedFor, now, onPick, ref, onLayo
                     </Animated.View>
                 </GestureDetector>
             )}
-            <Delayed ms={COPY_AFTER_MS}>
-                <FlyingCard motion={motion} {...cards} />
-            </Delayed>
+            {look && <FlyingCard motion={motion} {...cards} />}
         </View>
     );
 });
