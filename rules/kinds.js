@@ -52,7 +52,7 @@ const ANY_KIND = {
     suits: ['morning', 'lunch', 'afternoon', 'evening', 'late'],
     /** How well it repays setting off, against 1 for most kinds. */
     worth: 1,
-    /** The share of that which is left when no cuisine, subject or `knownFor` says more than the kind. */
+    /** The share of that which is left when a place's record gives no reason to go beyond its kind (merit.js). */
     ifUnexplained: 1,
     /** The entry that makes much the same outing, and heads its family. So does any with the same first picture. */
     resembles: null,
@@ -60,7 +60,7 @@ const ANY_KIND = {
     knownBy: null,
     /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
     afterDark: null,
-    /** Few want it in winter. */
+    /** Few want it outdoors in winter. */
     needsWarmth: false,
     /** It suits a date as it is. */
     isRomantic: false,

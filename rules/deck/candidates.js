@@ -31,16 +31,19 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
         if (!isDealable(status) || !isWanted || isHidden(place, hiddenIds)) return [];
         const minutesLeft = ((closesAt(place, nowMs) ?? Infinity) - nowMs) / MINUTE_MS;
         const isKnownOpen = status === 'open';
-        const scoreAtDoor = meritOf(place, category, year) * timeliness(place, category, moment, isKnownOpen);
-        if (scoreAtDoor === 0) return [];
+        const appeal =
+            meritOf(place, category, year) *
+            timeliness(place, category, moment, isKnownOpen) *
+            timeWellSpent(place, moment, { distanceM, minutesLeft });
+        if (appeal === 0) return [];
         return {
             place,
             distanceM,
-            appeal: scoreAtDoor * timeWellSpent(place, moment, { distanceM, minutesLeft }),
+            appeal,
             nearness: nearness(distanceM, category),
             usuallyShut: !isKnownOpen && isUsuallyShut(place, moment),
             unlit: isUnlit(place, moment),
-            isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM, scoreAtDoor }),
+            isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }),
         };
     }
 

@@ -6,6 +6,8 @@ import { hasOutlook } from '../openAir.js';
 // `dulls` is how far it spoils a matchup.
 export const WAYS = {
     family: { echo: 0.02, dulls: 1 },
+    // What lies in them tells parks apart.
+    park: { echo: 0.15, dulls: 0.7 },
     outlook: { echo: 0.6, dulls: 0.5 },
     artwork: { echo: 0.3, dulls: 0.5 },
     shop: { echo: 0.1, dulls: 0 },
@@ -18,7 +20,8 @@ const DULLING = Object.keys(WAYS).filter((way) => WAYS[way].dulls > 0);
 export function likenessOf(place) {
     const { id, isShop, needsTicket, isArtwork } = kindOf(place);
     return {
-        family: familyOf(place),
+        family: id !== 'park' && familyOf(place),
+        park: id === 'park',
         outlook: hasOutlook(place) || ['viewpoint', 'bridge', 'pier'].includes(id),
         artwork: isArtwork,
         shop: isShop,

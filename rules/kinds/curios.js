@@ -10,7 +10,7 @@ export default {
         worth: 0.8,
         afterDark: 'unlit',
         ifUnexplained: 0.15,
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     stairway: {
         label: 'Stairway',
@@ -34,7 +34,7 @@ export default {
         setting: 'outdoor',
         implies: ['historic'],
         afterDark: 'unlit',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     old_engine: {
         label: 'Retired locomotive',
@@ -45,7 +45,7 @@ export default {
         setting: 'outdoor',
         implies: ['historic'],
         afterDark: 'unlit',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     watermill: {
         label: 'Watermill',
@@ -90,7 +90,7 @@ export default {
         afterDark: 'unlit',
         resembles: 'sculpture',
         ifUnexplained: 0.5,
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     odd_rock: {
         label: 'Rock formation',

@@ -127,7 +127,7 @@ export default {
         worth: 2,
         knownBy: 'subject',
         visitMinutes: 75,
-        ifUnexplained: 0.12,
+        ifUnexplained: 0.3,
         daysOff: [1],
         isLandmark: true,
         outing: 'dose of culture',

@@ -33,6 +33,7 @@ export default {
         worth: 2,
         visitMinutes: 45,
         outing: 'game',
+        needsWarmth: true,
     },
     ice_rink: {
         label: 'Ice rink',
@@ -162,7 +163,7 @@ export default {
         afterDark: 'unlit',
         ifUnexplained: 0.3,
         outing: 'dose of history',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     famous_tree: {
         label: 'Famous tree',
@@ -175,7 +176,7 @@ export default {
         afterDark: 'unlit',
         ifUnexplained: 0.1,
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     cave: {
         label: 'Cave',
@@ -210,7 +211,7 @@ export default {
         afterDark: 'unlit',
         ifUnexplained: 0.15,
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     mural: {
         label: 'Mural',
@@ -225,7 +226,7 @@ export default {
         afterDark: 'unlit',
         ifUnexplained: 0.2,
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     art_installation: {
         label: 'Art installation',
@@ -241,7 +242,7 @@ export default {
         afterDark: 'unlit',
         ifUnexplained: 0.2,
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     statue: {
         label: 'Statue',
@@ -256,7 +257,7 @@ export default {
         ifUnexplained: 0.08,
         afterDark: 'unlit',
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     sculpture: {
         label: 'Sculpture',
@@ -271,6 +272,6 @@ export default {
         ifUnexplained: 0.12,
         afterDark: 'unlit',
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
 };

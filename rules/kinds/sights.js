@@ -41,9 +41,9 @@ export default {
         afterDark: 'shines',
         implies: ['on_square', 'car_free_street'],
         knownBy: 'contents',
-        ifUnexplained: 0.25,
+        ifUnexplained: 0.3,
         outing: 'stroll',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     street: {
         label: 'Street to stroll',
@@ -92,7 +92,7 @@ export default {
         ifUnexplained: 0.15,
         resembles: 'sculpture',
         outing: 'dose of history',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     landmark: {
         label: 'Landmark',
@@ -108,7 +108,7 @@ export default {
         afterDark: 'unlit',
         isLandmark: true,
         outing: 'photo stop',
-        visitMinutes: 15,
+        visitMinutes: 20,
     },
     curiosity: {
         label: 'Local attraction',

@@ -22,8 +22,8 @@ export function nearness(distanceM, category) {
     return 1 / (1 + walk * walk * walk * walk * walk) + wouldRide / (1 + ride * ride);
 }
 
-/** Whether the visit repays the journey, and it stays open for both. Only the phone knows enough to judge this. */
-export function timeWellSpent(place, moment, { distanceM, minutesLeft }) {
+/** Whether the visit repays the journey, and it stays open for both. A sample leaves this to the phone. */
+export function timeWellSpent(place, moment, { distanceM, minutesLeft = Infinity }) {
     const journey = Math.min(distanceM / WALKED_M_A_MINUTE, LONGEST_JOURNEY_MINUTES);
     const { visitMinutes, afterDark } = kindOf(place);
     const isAtNight = moment.part === 'late' || (moment.isDark && afterDark);

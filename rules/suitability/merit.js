@@ -31,12 +31,9 @@ function renownOf(place) {
     return place.notable ? WELL_KNOWN : 1;
 }
 
-function worthOfItsSort(place) {
-    const kind = kindOf(place);
-    const isExplained =
-        place.knownFor || entryOf(place) !== kind || place.types.includes('famous') || hasOutlook(place);
-    return (entryOf(place).worth ?? kind.worth) * (isExplained ? 1 : kind.ifUnexplained);
-}
+/** Whether its record gives a reason to go beyond its kind. */
+const isExplained = (place) =>
+    place.knownFor || entryOf(place) !== kindOf(place) || place.types.includes('famous') || hasOutlook(place);
 
 /** The more there is to tell of a place, and the larger its grounds, the more it repays the walk. */
 function substanceOf({ types, knownFor, landmark, areaM2 }) {
@@ -49,7 +46,8 @@ function substanceOf({ types, knownFor, landmark, areaM2 }) {
 function worthOf(place, category) {
     const kind = kindOf(place);
     return (
-        worthOfItsSort(place) *
+        (entryOf(place).worth ?? kind.worth) *
+        (isExplained(place) ? 1 : kind.ifUnexplained) *
         (kind.needsTicket ? NEEDS_TICKET : 1) *
         (kind.categories[0] === category ? 1 : AWAY_FROM_HOME) *
         renownOf(place) *

@@ -8,16 +8,15 @@ const WRONG_TIME_OF_DAY = 0.002;
 // What is usually shut lies far below all else, so that it never crowds an open place out of the server's sample.
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 1e-7 };
 const KEEPS_SUCH_HOURS = 2.5;
-const IN_THE_DARK = { unlit: 0.004, lit: 0.15, shines: 1.2 };
+const IN_THE_DARK = { unlit: 0.004, lit: 0.1, shines: 1.2 };
 const OUT_LATE = 0.003;
 const OUT_OF_SEASON = 0.1;
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN_HOUR = 10;
 
-// What an open-air place must score at its door, and how near it must be, to be worth going out for at an odd hour.
-const EARLY = { leastScore: 0.12, withinM: 2000 };
-const AFTER_DARK = { leastScore: 0.1, withinM: 1500 };
-const LATE = { leastScore: 0.55 * OUT_LATE, withinM: 1000 };
+// The appeal that an open-air place needs, and how near it must be, to be worth going out for at an odd hour.
+const LEAST_APPEAL = { early: 0.1, dark: 0.08, late: 0.45 * OUT_LATE };
+const ODD_HOUR_REACH_M = 2000;
 
 function suits(place, category, part) {
     const kind = kindOf(place);
@@ -42,24 +41,24 @@ export function timeliness(place, category, moment, isKnownOpen) {
         (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
         (IN_THE_DARK[lightOf(place, moment)] ?? 1) *
         (moment.part === 'late' && isOpenAir(place) ? OUT_LATE : 1) *
-        (moment.isWinter && kindOf(place).needsWarmth ? OUT_OF_SEASON : 1) *
+        (moment.isWinter && kindOf(place).needsWarmth && place.setting !== 'indoor' ? OUT_OF_SEASON : 1) *
         (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }
 
-function barAt(category, { part, isDark, hour }) {
-    if (isDark) return part === 'late' ? LATE : AFTER_DARK;
-    return SIGHTSEEING.includes(category) && hour < SIGHTS_OPEN_HOUR ? EARLY : null;
+function oddHourOf(category, { part, isDark, hour }) {
+    if (isDark) return part === 'late' ? 'late' : 'dark';
+    return SIGHTSEEING.includes(category) && part === 'morning' && hour < SIGHTS_OPEN_HOUR ? 'early' : null;
 }
 
 /**
  * Whether it is dealt only to a player who has been told that most places are shut. It is usually shut itself, or is in
- * the open air and too dark, slight or far for the hour. `scoreAtDoor` is its merit times its timeliness.
+ * the open air and too dark, slight or far for the hour.
  */
-export function isLastResort(place, category, moment, { isKnownOpen, distanceM, scoreAtDoor }) {
+export function isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }) {
     if (!isKnownOpen && isUsuallyShut(place, moment)) return true;
-    const bar = isOpenAir(place) && barAt(category, moment);
-    return Boolean(bar) && (scoreAtDoor < bar.leastScore || distanceM > bar.withinM);
+    const oddHour = isOpenAir(place) && oddHourOf(category, moment);
+    return Boolean(oddHour) && (appeal < LEAST_APPEAL[oddHour] || distanceM > ODD_HOUR_REACH_M);
 }
 
 const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...MAKES_BREAKFAST, ...Object.keys(HOURS_TRAITS)];

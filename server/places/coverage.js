@@ -3,7 +3,7 @@ import { CATEGORY_IDS } from '../../rules/categories.js';
 import { metresBetween } from '../../rules/geo.js';
 import { momentAt } from '../../rules/moment.js';
 import { SEARCH_RADII_M } from '../../rules/search.js';
-import { nearness } from '../../rules/suitability/journey.js';
+import { nearness, timeWellSpent } from '../../rules/suitability/journey.js';
 import { isLastResort } from '../../rules/suitability/timeliness.js';
 import { isOpenAt } from '../hours/spans.js';
 import { memoize } from '../memoize.js';
@@ -22,9 +22,13 @@ const bitOf = (category) => 1 << CATEGORY_IDS.indexOf(category);
 function isWorthDealing({ tile, row, spans }, score, { category, ...point }, nowMs) {
     const moment = momentAt({ ...tile.middle, utcOffsetMinutes: tile.clockAt(row, nowMs).offset }, nowMs);
     const distanceM = tile.metresTo(row, point);
-    const scoreAtDoor = score / nearness(distanceM, category);
-    const known = { isKnownOpen: spans && isOpenAt(spans, nowMs), distanceM, scoreAtDoor };
-    return !isLastResort(tile.profileAt(row).example, category, moment, known);
+    const { example } = tile.profileAt(row);
+    const appeal = (score / nearness(distanceM, category)) * timeWellSpent(example, moment, { distanceM });
+    return !isLastResort(example, category, moment, {
+        isKnownOpen: spans && isOpenAt(spans, nowMs),
+        distanceM,
+        appeal,
+    });
 }
 
 /** For each town, a bit for every category of which it has enough for a game, hours aside. */

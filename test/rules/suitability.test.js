@@ -137,6 +137,14 @@ test('after dark, Touch Grass leaves out what is unlit, plain or far, and late a
     assert.deepEqual(countsAt(23), [[4], [0], [0]]);
 });
 
+test('lit squares close by lead lit parks further off', () => {
+    const places = [
+        ...many(4, 'square', { types: ['square', 'has:fountain', 'has:trees', 'lit'], metres: 300 }),
+        ...many(4, 'park', { types: ['park', 'has:pond', 'has:woods', 'lit'], areaM2: 60000, metres: 1400 }),
+    ];
+    assert.equal(shareOf('square', decksOf(places, at(20, 'touch_grass'))), 1);
+});
+
 test('a famous square is worth more than a lookout of which nothing is known', () => {
     const places = [
         ...many(8, 'famous', { types: ['square', 'famous'] }),
