@@ -1,6 +1,6 @@
 // What a place's page says of it, given an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
 import { factsOf, labelOf } from '../rules/facts.js';
-import { kindOf } from '../rules/kinds.js';
+import { entryOf, kindOf } from '../rules/kinds.js';
 import { localHour, partOfDay } from '../rules/moment.js';
 import { isSolemn } from '../rules/solemn.js';
 import { journeyTo } from './distanceWords.js';
@@ -29,6 +29,11 @@ function outingOf(place, category, part) {
     return category === 'date_night' ? `${words} for two` : words;
 }
 
+function knownForLine(place) {
+    const { lead, hook } = place.knownFor;
+    return [lead ?? entryOf(place).leads[0], hook].filter(Boolean).join(': ');
+}
+
 function walkSceneOf(entrant, view) {
     const { by, minutes } = journeyTo(entrant, view) ?? {};
     return WALKS.find(({ withinMinutes }) => by === 'foot' && minutes <= withinMinutes);
@@ -42,14 +47,14 @@ export default function placeWords(entrant, view) {
     const { place, card } = entrant;
     const part = partOfDay(localHour(place, view.nowMs));
     const facts = factsOf(place, part);
-    const knownFor = capitalised([place.knownFor?.lead, place.knownFor?.hook].filter(Boolean).join(': '));
+    const knownFor = place.knownFor ? knownForLine(place) : null;
     const setting = !knownFor && !view.isPast && (facts.find(({ scene }) => scene) ?? walkSceneOf(entrant, view));
     const labels = facts.filter((fact) => fact.label && fact !== setting).map(({ label }) => label);
     // An old game kept no kind, so its teaser has to say what the place is.
     const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
 
     return {
-        headline: setting ? `${outingOf(place, view.game.category, part)} ${setting.scene}` : knownFor || null,
+        headline: setting ? `${outingOf(place, view.game.category, part)} ${setting.scene}` : knownFor,
         details: [kind, capitalised(card.priceBand ?? ''), ...labels.slice(0, FACTS_LISTED)].filter(Boolean),
     };
 }

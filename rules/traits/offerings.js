@@ -6,7 +6,6 @@ export default {
         hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
         emoji: '⛱️',
-        scene: 'with seats outside',
     },
     vegan: {
         label: 'Vegan',

@@ -144,6 +144,11 @@ test('with no setting, a headline speaks only of a walk that is known to be shor
     assert.equal(pageOf('bar rooftop', 'night_moves', 20, { isPast: true }).headline, null);
 });
 
+test('what a place is known for is its headline, after its kind where it has no lead of its own', () => {
+    const place = { ...MUSEUM, types: ['aquarium', 'beside:sea'], knownFor: { hook: 'sharks swim overhead' } };
+    assert.equal(placeWords({ place, card: {} }, { nowMs: inTokyo(12) }).headline, 'Aquarium: sharks swim overhead');
+});
+
 test('the details leave out the fact in the headline, and those that do not hold at this hour', () => {
     const detailsAt = (hour) => pageOf('park has:pond has:cafe has:benches', 'touch_grass', hour).details.join();
     assert.deepEqual([12, 21].map(detailsAt), ['Park,Café,Benches', 'Park,Benches']);
