@@ -28,7 +28,7 @@ function explain({ cause, mustHave, category, coverage }) {
     if (cause === 'shut')
         return {
             icon: MoonStar,
-            title: 'Most places are shut',
+            title: category === 'touch_grass' ? 'Most places are dark or shut' : 'Most places are shut',
             text: `Few ${places} near here are open or worth the trip right now.`,
         };
     if (coverage?.covered === false)

@@ -70,7 +70,7 @@ export default {
     person: {
         label: 'Biographical museum',
         emoji: ['🖋️', '👤'],
-        leads: ['Life-story museum', 'Life-story exhibits', "One person's past"],
+        leads: ['Biography museum', 'Biography exhibits', "One person's past"],
     },
     literature: {
         label: 'Literary museum',

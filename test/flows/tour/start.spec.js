@@ -61,6 +61,15 @@ onEachPhone((viewport) => {
         await inspectOnce(lost, "You're offline", 'offline');
     });
 
+    test('parks after dark', async ({ arrive }) => {
+        const player = await arriveAt(arrive, '00:30', { at: PARKS_ONLY });
+        await player.start('touch_grass', player.text('dark or shut'));
+        await inspect(player, 'dark');
+        await player.press('play-anyway');
+        await player.carryOnTo();
+        await inspectOnce(player, 'May be unlit', 'dark-anyway');
+    });
+
     test('dead ends', async ({ arrive }) => {
         for (const [at, category, landmark, name] of [
             [PARKS_ONLY, 'feed_me', 'Not enough spots', 'too-few'],
