@@ -32,6 +32,7 @@ const KEPT = [
     ['shop=books, name=Young Adult Books', 'bookshop', 'big_brain', 'indoor', null],
     ['leisure=sports_centre, sport=axe_throwing', 'axe_throwing', 'get_weird date_night', 'indoor', null],
     ['place=square, wikidata=Q1', 'square', 'touch_grass', 'outdoor', 0],
+    ['highway=pedestrian, tourism=attraction', 'street', 'touch_grass', 'outdoor', 0],
     ['leisure=garden, fee=yes', 'garden', 'touch_grass date_night', 'outdoor', null],
     ['tourism=viewpoint', 'viewpoint', 'touch_grass date_night', 'outdoor', 0],
     ['tourism=viewpoint, name=Zed Tower', 'tower', 'big_brain date_night', 'outdoor', null],

@@ -160,6 +160,7 @@ export const KIND_SELECTORS = {
         'highway=pedestrian area @says=square @holds=fountain|art|benches',
         'highway=pedestrian type=multipolygon @says=square @holds=fountain|art|benches',
     ],
+    street: ['highway=pedestrian tourism=attraction', 'highway=pedestrian @famous'],
     monument: [
         'historic=city_gate @notable',
         'historic=monument|memorial tourism=attraction',
