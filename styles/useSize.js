@@ -9,7 +9,7 @@ export default function useSize(guess) {
     const [size, setSize] = useState(null);
     const onLayout = useCallback(({ nativeEvent }) => {
         const { width, height } = nativeEvent.layout;
-        setSize((last) => (last.width === width && last.height === height ? last : { width, height }));
+        setSize((last) => (last?.width === width && last.height === height ? last : { width, height }));
     }, []);
 
     // `onLayout` alone would come a frame late.

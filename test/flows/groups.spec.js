@@ -1,7 +1,7 @@
 import { bandOf } from '../../rules/distance.js';
 import { AFTER_PATIENCE, test, voteIn } from './groupHarness.js';
 import { askToJoin, expect, STAGES, voteToTheEnd } from './harness.js';
-import { PARKS_ONLY } from './world.js';
+import { SEAFRONT } from './world.js';
 
 test('checks 7 and 8: a host gets a code, and two votes of three advance a card', async ({ gather }) => {
     const { host, code, guests, players } = await gather(['Sam', ' sam ']);
@@ -28,7 +28,7 @@ test('checks 7 and 8: a host gets a code, and two votes of three advance a card'
 });
 
 test("a host hides the group's winner, and Play again deals the same mood without it", async ({ arrive }) => {
-    const [host, guest] = [await arrive({ tier: 'pro', device: { at: PARKS_ONLY } }), await arrive()];
+    const [host, guest] = [await arrive({ tier: 'pro', device: { at: SEAFRONT } }), await arrive()];
     for (const step of ['host', 'choose-touch_grass', 'create-group']) await host.press(step);
     await host.carryOnTo(host.id('group-code'));
     await askToJoin(guest, await host.id('group-code').textContent(), 'Guest');

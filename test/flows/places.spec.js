@@ -1,7 +1,7 @@
 import { FIXTURE_POINT } from '../support/placesDir.js';
 import recordSearches from '../support/recordSearches.js';
 import { expect, NOON, test } from './harness.js';
-import { OFF_THE_KENT_COAST, PARKS_ONLY, SPREAD_OUT } from './world.js';
+import { OFF_THE_KENT_COAST, SEAFRONT, SPREAD_OUT } from './world.js';
 
 async function leaveGame(player) {
     await player.press('back');
@@ -24,7 +24,7 @@ test('the search widens to 20 km, sends a blurred position, and a short deck get
 });
 
 test('too few spots offers only what can be played now, at no cost', async ({ arrive }) => {
-    const player = await arrive({ frozenAt: NOON, device: { at: PARKS_ONLY } });
+    const player = await arrive({ frozenAt: NOON, device: { at: SEAFRONT } });
     await player.start('feed_me', player.text('Not enough spots nearby'));
 
     await expect(player.id(/^try-/)).toHaveText([/Touch Grass/]);

@@ -1,5 +1,5 @@
 import { expect, NOON, test } from './harness.js';
-import { PARKS_ONLY } from './world.js';
+import { SEAFRONT } from './world.js';
 
 const styles = (player, testId, name) =>
     player.id(testId).evaluateAll((nodes, key) => nodes.map((node) => getComputedStyle(node)[key]), name);
@@ -83,7 +83,7 @@ test('each card holds its whole teaser, and keeps a tint of its own to the final
 });
 
 test('a bracket of five opens with a qualifier, and has four marks', async ({ arrive }) => {
-    const player = await arrive({ tier: 'pro', frozenAt: NOON, device: { at: PARKS_ONLY } });
+    const player = await arrive({ tier: 'pro', frozenAt: NOON, device: { at: SEAFRONT } });
     await player.start('touch_grass');
     await expect(player.id('stage')).toHaveText('Qualifier');
     await expect(player.id('progress-mark')).toHaveCount(4);

@@ -1,7 +1,7 @@
 import { storedRow } from '../support/playedGames.js';
 import recordSearches from '../support/recordSearches.js';
 import { expect, hostGroup, NOON, test, todayAt } from './harness.js';
-import { MUSEUM_MILE, OFF_THE_KENT_COAST, PARKS_ONLY } from './world.js';
+import { MUSEUM_MILE, OFF_THE_KENT_COAST, SEAFRONT } from './world.js';
 
 const mailFrom = async (player, testId) =>
     (await player.linkOpenedBy(() => player.press(testId))).searchParams.get('body');
@@ -64,7 +64,7 @@ test('at 23:00 Big Brain warns before a game is spent, offers what is open, and 
 });
 
 test('a Night Moves load that crosses 04:00 says so, at no cost, and offers the rest', async ({ arrive }) => {
-    const player = await arrive({ frozenAt: todayAt('03:58'), device: { at: PARKS_ONLY } });
+    const player = await arrive({ frozenAt: todayAt('03:58'), device: { at: SEAFRONT } });
     await player.press('category-night_moves');
     await player.press('use-location');
     await player.id('ad-continue').waitFor();
@@ -80,7 +80,7 @@ test("a Play again that fails tells Support why, and goes back to the winner's p
     const player = await arrive({ tier: 'pro', frozenAt: NOON });
     await player.playGame();
     const winner = await player.id('winner-name').textContent();
-    await player.context.setGeolocation({ latitude: PARKS_ONLY.lat, longitude: PARKS_ONLY.lng });
+    await player.context.setGeolocation({ latitude: SEAFRONT.lat, longitude: SEAFRONT.lng });
     await player.page.route('**/places?*', (route) => route.fulfill({ status: 503, json: { error: 'Too busy.' } }));
     await player.press('play-again');
 

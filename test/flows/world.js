@@ -4,7 +4,8 @@ import { FIXTURE_PLACES, placeRecord, placeRecords } from '../support/placesDir.
 export const HARBOR = { lat: 55.5, lng: 3 };
 export const QUIET_HARBOR = { lat: 55.5, lng: 4 };
 export const SPREAD_OUT = { lat: 57.5, lng: 3 };
-export const PARKS_ONLY = { lat: 58, lng: 2 };
+export const SEAFRONT = { lat: 58, lng: 2 };
+export const UNLIT_PARKS = { lat: 56.5, lng: 2 };
 export const MUSEUM_MILE = { lat: 58, lng: 3.5 };
 export const ODD_NAMES = { lat: 56, lng: 5 };
 export const LONG_NAMES = { lat: 57, lng: 5 };
@@ -31,15 +32,17 @@ export const WORLD = [
         phone: '+44 1632 960000',
     }),
     ...[1, 5, 15].flatMap((km) => placeRecords(2, northOf(SPREAD_OUT, km))),
-    ...placeRecords(3, PARKS_ONLY),
+    ...placeRecords(3, SEAFRONT),
     ...placeRecords(5, {
-        ...PARKS_ONLY,
+        ...SEAFRONT,
         categories: ['touch_grass'],
-        types: ['park'],
+        // Worth going out for at any hour, since the backend runs on the real clock.
+        types: ['promenade', 'beside:sea', 'lit'],
         setting: 'outdoor',
         hours: '24/7',
     }),
-    ...placeRecords(5, { ...PARKS_ONLY, categories: ['night_moves'], types: ['bar'], hours: '24/7' }),
+    ...placeRecords(5, { ...UNLIT_PARKS, categories: ['touch_grass'], types: ['park'], setting: 'outdoor' }),
+    ...placeRecords(5, { ...SEAFRONT, categories: ['night_moves'], types: ['bar'], hours: '24/7' }),
     ...placeRecords(8, { ...MUSEUM_MILE, categories: ['big_brain'], types: ['museum'] }),
     ...placeRecords(8, { ...northOf(MUSEUM_MILE, 2), hours: '24/7' }),
 ];

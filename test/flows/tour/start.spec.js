@@ -1,6 +1,6 @@
 import { inspect, inspectOnce, onEachPhone } from '../../support/inspect.js';
 import { expect, test, todayAt } from '../harness.js';
-import { MUSEUM_MILE, OFF_THE_KENT_COAST, PARKS_ONLY } from '../world.js';
+import { MUSEUM_MILE, OFF_THE_KENT_COAST, SEAFRONT, UNLIT_PARKS } from '../world.js';
 
 onEachPhone((viewport) => {
     async function arriveAt(arrive, time, device) {
@@ -62,7 +62,7 @@ onEachPhone((viewport) => {
     });
 
     test('parks after dark', async ({ arrive }) => {
-        const player = await arriveAt(arrive, '00:30', { at: PARKS_ONLY });
+        const player = await arriveAt(arrive, '00:30', { at: UNLIT_PARKS });
         await player.start('touch_grass', player.text('dark or shut'));
         await inspect(player, 'dark');
         await player.press('play-anyway');
@@ -72,7 +72,7 @@ onEachPhone((viewport) => {
 
     test('dead ends', async ({ arrive }) => {
         for (const [at, category, landmark, name] of [
-            [PARKS_ONLY, 'feed_me', 'Not enough spots', 'too-few'],
+            [SEAFRONT, 'feed_me', 'Not enough spots', 'too-few'],
             [OFF_THE_KENT_COAST, 'feed_me', 'not covered', 'uncovered'],
             [MUSEUM_MILE, 'big_brain', 'Most places are shut', 'shut'],
             [MUSEUM_MILE, 'feed_me', 'Walkable is in the way', 'must-have'],
