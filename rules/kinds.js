@@ -100,7 +100,7 @@ function catalogue(entries, complete) {
     return Object.fromEntries(
         Object.entries(entries).map(([id, entry]) => [
             id,
-            { ...complete(entry, id), id, family: headOf(entry).emoji[0] },
+            { id, ...complete(entry, id), family: headOf(entry).emoji[0] },
         ]),
     );
 }

@@ -5,10 +5,11 @@ const MOST_KEPT_BYTES = 20 * 2 ** 20;
 const MOST_BYTES_A_CHARACTER = 3;
 
 const numbersFor = (size) => (size + NUMBER_BYTES - 1) >> 3;
+const textIn = (bytes, start, end) => bytes.toString('utf8', start, end);
 
 /**
- * Numbers, lists and texts, which are read back in the order that they were pushed. Its memory is used again and again,
- * since fresh memory costs an import more than filling it.
+ * Numbers, and parts that are lists or texts, to be read back in the order that they were pushed. A part starts with
+ * its size in bytes. A tape's memory is used again and again, since fresh memory costs an import more than filling it.
  */
 export default class Tape {
     /** How many numbers it holds, and how many have been read. */
@@ -52,23 +53,16 @@ export default class Tape {
         return this;
     }
 
-    /** The list can be the `view` of another tape, whatever that holds. */
+    /** The list can be the numbers of another tape, whatever they hold. */
     pushList(list) {
-        this.push(list.length).reserve(list.length).numbers.set(list, this.length);
+        this.push(list.length * NUMBER_BYTES).reserve(list.length);
+        this.numbers.set(list, this.length);
         this.length += list.length;
         return this;
     }
 
-    /** As `pushList`, for part of a list. */
-    pushSlice(list, start, end) {
-        const { numbers, length } = this.push(end - start).reserve(end - start);
-        for (let at = start; at < end; at++) numbers[length + at - start] = list[at];
-        this.length += end - start;
-        return this;
-    }
-
-    /** Pushes the text that `write(bytes, start)` lays down, which is at most `room` bytes. It gives where that ends. */
-    pushWritten(room, write) {
+    /** Pushes the part that `write(bytes, start)` lays down, which is at most `room` bytes. It gives where that ends. */
+    pushBytes(room, write) {
         const start = (this.reserve(1 + numbersFor(room)).length + 1) * NUMBER_BYTES;
         const size = write(this.bytes, start) - start;
         this.push(size).length += numbersFor(size);
@@ -76,7 +70,7 @@ export default class Tape {
     }
 
     pushText(text) {
-        return this.pushWritten(MOST_BYTES_A_CHARACTER * text.length, (bytes, at) => at + bytes.write(text, at));
+        return this.pushBytes(MOST_BYTES_A_CHARACTER * text.length, (bytes, at) => at + bytes.write(text, at));
     }
 
     seek(position) {
@@ -93,33 +87,33 @@ export default class Tape {
         return this.numbers[this.position++] | 0;
     }
 
-    /** Moves past a list, and gives where its numbers start. */
-    skipList() {
-        const count = this.nextInteger();
-        return (this.position += count) - count;
+    /** Moves past a part, and gives where its contents start. */
+    skipPart() {
+        const start = this.position + 1;
+        this.position = start + numbersFor(this.numbers[start - 1]);
+        return start;
     }
 
     nextList() {
-        return this.numbers.subarray(this.skipList(), this.position);
+        return this.numbers.subarray(this.skipPart(), this.position);
     }
 
-    /** What `read(bytes, start, end)` makes of the next text. */
-    nextWritten(read) {
-        const size = this.nextInteger();
-        const start = this.position * NUMBER_BYTES;
-        this.position += numbersFor(size);
+    /** What `read(bytes, start, end)` makes of the next part. */
+    nextBytes(read) {
+        const size = this.numbers[this.position] | 0;
+        const start = this.skipPart() * NUMBER_BYTES;
         return read(this.bytes, start, start + size);
     }
 
     nextText() {
-        return this.nextWritten((bytes, start, end) => bytes.toString('utf8', start, end));
+        return this.nextBytes(textIn);
     }
 }
 
 let tapes = [];
 let lentCount = 0;
 
-/** An empty tape, which is the borrower's until its task ends or awaits. */
+/** An empty tape, which is the borrower's until its task ends. */
 export const borrowTape = () => (tapes[lentCount++] ??= new Tape()).clear();
 
 /** The next task gets the same tapes, other than any that have grown too large to hold on to. */

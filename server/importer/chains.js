@@ -1,7 +1,8 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { namesOf, withoutKindWords } from '../places/twins.js';
+import { withoutKindWords } from '../places/twins.js';
 import { addTo } from '../addTo.js';
+import { hashOf } from './hash.js';
 import { indexNearby } from './nearby.js';
 import { tileAt } from './tiles.js';
 
@@ -10,49 +11,49 @@ const [SAME_HOUSE_M, NAMESAKE_REACH_M] = [100, 25000];
 const WITNESSES_A_TILE = 3;
 const BRAND_WORDS = 3;
 const PASTIME_CHAINS = ['cinema', 'escape_room', 'arcade'];
-const BRAND_MARK = 'brand:';
+const HOST = /\/\/(?:www\.)?([^/]*)/;
 
 // A claim is the `key` of a chain, with a `rank` that says how sure and how large the chain is.
 const [NAMESAKE, BRAND, WORLD_BRAND] = [0, 1, 2];
 const strongestFirst = (a, b) => b.rank - a.rank || (a.key < b.key ? -1 : Number(a.key > b.key)) || a.lat - b.lat;
+
+const isBranded = ({ rank }) => rank >= BRAND;
+
+function areBranches(business, other) {
+    const apartM = metresBetween(business, other);
+    return apartM < NAMESAKE_REACH_M && (apartM > SAME_HOUSE_M || isBranded(other));
+}
 
 const isBusiness = (kind) => kind.isVenue || kind.isShop || PASTIME_CHAINS.includes(kind.id);
 
 /** The key that the branches of a brand share, alike for "Costa" and "Costa Coffee". */
 export const chainKey = (words) => withoutKindWords(words).join('') || words.join('');
 
-export function claimOf(record) {
+export function claimOf(record, names) {
     const { chain, types } = record;
-    if (!chain) return { key: chainKey(namesOf(record)[0]), rank: NAMESAKE };
+    if (!chain) return { key: chainKey(names[0]), rank: NAMESAKE };
     return { key: chain, rank: types.includes('world_chain') ? WORLD_BRAND : BRAND };
 }
 
-/** "Pizza Express Euston" starts with a brand. For a venue one word is too little: "Paul's Place" is no branch. */
-function leadingBrands(words, kind) {
-    const leads = words.slice(0, BRAND_WORDS).map((_, at) => words.slice(0, at + 1).join(''));
-    return kind.isVenue ? leads.slice(1) : leads;
-}
-
 /**
- * What a business would have in common with another branch: a name, a brand, or a website named after its first word.
+ * Numbers for what a business would have in common with another branch: a name, a website named after its first word,
+ * or a brand. A brand's is negative.
  */
-export function marksOf(record) {
-    if (!isBusiness(kindOf(record))) return [];
-    const { chain, website } = record;
-    const [allWords, latinWords] = namesOf(record);
-    const words = withoutKindWords(allWords);
+export function marksOf(record, names) {
+    const kind = kindOf(record);
+    const words = isBusiness(kind) ? withoutKindWords(names[0]) : [];
     if (words.length === 0) return [];
-    const host = website?.split('/')[2].replace(/^www\./, '');
-    return [
-        allWords.join(''),
-        latinWords?.join(''),
-        `${record.types[0]}:${words.join('')}`,
-        words[0].length > 2 && host?.includes(words[0]) && host,
-        ...(chain ? [chain] : leadingBrands(words, kindOf(record))).map((key) => BRAND_MARK + key),
-    ].filter(Boolean);
+    const marks = names.map(hashOf);
+    marks.push(hashOf([kind.id, ':', ...words]));
+    const host = record.website?.match(HOST)[1];
+    if (words[0].length > 2 && host?.includes(words[0])) marks.push(hashOf([host]));
+    if (record.chain) return [...marks, -hashOf([record.chain])];
+    // "Pizza Express Euston" starts with a brand. For a venue one word is too little: "Paul's Place" is no branch.
+    for (let count = kind.isVenue ? 2 : 1; count <= Math.min(BRAND_WORDS, names[0].length); count++) {
+        marks.push(-hashOf(names[0].slice(0, count)));
+    }
+    return marks;
 }
-
-export const isBrandMark = (mark) => mark.startsWith(BRAND_MARK);
 
 /** A few to speak for each tile, so that thousands of namesakes cost no more each than two. */
 function witnessesAmong(businesses) {
@@ -67,36 +68,28 @@ function witnessesAmong(businesses) {
     });
 }
 
-/**
- * Of businesses that share a mark, each a point with a claim, `[business, claim]` for those that it shows to be
- * branches.
- */
-export function* chainsAmong(businesses, isBrand) {
-    if (businesses.every(({ rank }) => rank >= BRAND)) return;
-    const witnesses = isBrand ? businesses.filter(({ rank }) => rank >= BRAND) : businesses;
-    if (witnesses.length === 0) return;
+/** Of businesses that share a mark, each a point with a claim, every `branch` with the strongest `claim` on it. */
+export function chainsAmong(businesses, mark) {
+    if (businesses.length < 2 || businesses.every(isBranded)) return [];
+    const witnesses = mark < 0 ? businesses.filter(isBranded) : businesses;
+    if (witnesses.length === 0) return [];
     const witnessesNear = indexNearby(witnessesAmong(witnesses));
-    for (const business of businesses) {
-        if (business.rank >= BRAND) continue;
-        const isBranch = (other) => {
-            const apartM = metresBetween(business, other);
-            return apartM < NAMESAKE_REACH_M && (apartM > SAME_HOUSE_M || other.rank >= BRAND);
-        };
-        const branches = witnessesNear(business, NAMESAKE_REACH_M).filter(isBranch);
-        if (branches.length > 0) yield [business, [business, ...branches].sort(strongestFirst)[0]];
+    const found = [];
+    for (const branch of businesses) {
+        if (isBranded(branch)) continue;
+        const others = witnessesNear(branch, NAMESAKE_REACH_M).filter((other) => areBranches(branch, other));
+        if (others.length > 0) found.push({ branch, claim: [branch, ...others].sort(strongestFirst)[0] });
     }
+    return found;
 }
 
-/** A record in its own chain, or in the strongest of the `claims` on it. No chain is a Date Night. */
-export function asBranch(record, claims) {
-    const claim = record.chain ? claimOf(record) : claims?.sort(strongestFirst)[0];
-    if (!claim) return record;
-    return {
-        ...record,
-        chain: claim.key,
-        types: claim.rank === WORLD_BRAND ? [...new Set([...record.types, 'world_chain'])] : record.types,
-        categories: record.categories.filter((id) => id !== 'date_night'),
-        // On a branded branch, a link is far more often the brand's than its own.
-        notable: claim.rank >= BRAND && isBusiness(kindOf(record)) ? undefined : record.notable,
-    };
+/** Puts a record in the chain with the strongest of the `claims` on it. No chain is a Date Night. */
+export function joinChain(record, claims) {
+    const { rank, key } = claims.sort(strongestFirst)[0];
+    record.chain = key;
+    record.categories = record.categories.filter((id) => id !== 'date_night');
+    if (rank === WORLD_BRAND && !record.types.includes('world_chain')) record.types.push('world_chain');
+    // On a branded branch, a link is far more often the brand's than its own.
+    if (rank >= BRAND && isBusiness(kindOf(record))) record.notable = undefined;
+    return record;
 }

@@ -1,7 +1,8 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { TWIN_RADIUS_M, areTwins, hasStreet, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
+import { areTwins, hasStreet, splitNames, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
 import { addTo } from '../addTo.js';
+import { hashOf } from './hash.js';
 import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_M = 50;
@@ -26,38 +27,28 @@ function shareArticle(a, b) {
     return a.article && a.article === b.article && isOneKind && !a.chain && metresBetween(a, b) <= twinReachM(a);
 }
 
-/**
- * For each record that shares a name or an article, searches among its namesakes. So a crowd of other names costs
- * nothing.
- */
-function indexNamesakes(records) {
+/** A record shares one of these numbers with any duplicate. `names` are its `splitNames`. */
+export const namesakeKeys = (record, names) => [[record.article ?? record.providerId], ...twinKeys(names)].map(hashOf);
+
+/** For each item that shares a key, searches among its namesakes. So a crowd of other names costs nothing. */
+function indexNamesakes(items, keysOf) {
     const byKey = new Map();
-    for (const record of records) {
-        addTo(byKey, record.article ?? record.providerId, record);
-        for (const key of twinKeys(record)) addTo(byKey, key, record);
-    }
+    for (const item of items) for (const key of keysOf(item)) addTo(byKey, key, item);
     const searches = new Map();
     for (const namesakes of byKey.values()) {
         if (namesakes.length < 2) continue;
         const search = indexNearby(namesakes);
-        for (const record of namesakes) addTo(searches, record, search);
+        for (const item of namesakes) addTo(searches, item, search);
     }
     return searches;
 }
 
-/** No record further away than this is merged with it. */
-export const duplicateReachM = (record) =>
-    record.article && kindOf(record).isVague ? TWIN_RADIUS_M : twinReachM(record);
-
-/** Those of some records that could be merged with another of them. */
-export function withNamesakeNear(records) {
+/** Those of some drafts that could be merged with another of them. */
+export function withNamesakeNear(drafts) {
     const found = new Set();
-    for (const [record, searches] of indexNamesakes(records)) {
-        const reachM = twinReachM(record);
-        for (const search of searches) {
-            for (const other of search(record, reachM)) {
-                if (other !== record && metresBetween(record, other) <= reachM) found.add(record).add(other);
-            }
+    for (const [draft, searches] of indexNamesakes(drafts, (each) => each.namesakeKeys)) {
+        for (const other of searches.flatMap((search) => search(draft, draft.reachM))) {
+            if (other !== draft && metresBetween(draft, other) <= draft.reachM) found.add(draft).add(other);
         }
     }
     return found;
@@ -74,7 +65,7 @@ function closes(closure, record) {
 
 /** One record for each real place: the best described, with the facts that only its duplicates have. Closures stay. */
 export function mergeDuplicates(records) {
-    const searches = indexNamesakes(records);
+    const searches = indexNamesakes(records, (each) => namesakeKeys(each, splitNames(each)));
     const mayMerge = (record) => searches.has(record) && !record.isClosed;
     const merged = records.filter((record) => !mayMerge(record));
     const settled = new Set(records.filter(({ isClosed }) => isClosed));

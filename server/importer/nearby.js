@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE, narrowingAt } from './tiles.js';
 
-// An index of so few would cost more than it saves.
+// So few are quicker to look through than to index, whether they are all the items or one node's.
 const FEW = 8;
 
 const boxOfPoint = ({ lat, lng }) => ({ west: lng, south: lat, east: lng, north: lat });
@@ -16,7 +16,7 @@ export function indexNearby(items, boxAt = (at) => boxOfPoint(items.at(at))) {
         const all = Array.from({ length: items.length }, (_, at) => itemAt(at));
         return () => all;
     }
-    const index = new Flatbush(items.length);
+    const index = new Flatbush(items.length, FEW);
     for (let at = 0; at < items.length; at++) {
         const { west, south, east, north } = boxAt(at);
         index.add(west, south, east, north);

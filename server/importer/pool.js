@@ -1,49 +1,48 @@
 import Piscina from 'piscina';
-import runTask from './tasks.js';
 
-const ONE_THREAD = {
-    filename: new URL('tasks.js', import.meta.url).href,
-    minThreads: 1,
-    maxThreads: 1,
-    // Enough for the assistant to answer every other task.
-    concurrentTasksPerWorker: 16,
+const THREAD_OPTIONS = {
     // With atomics an idle thread is blocked, and a port that it has closed never says so.
     atomics: 'disabled',
-    // V8 lets garbage pile up in step with the limit, so these are what hold four threads under 2 GB.
+    // V8 lets garbage pile up in step with the limit, so these are what hold the threads under 2 GB.
     resourceLimits: { maxOldGenerationSizeMb: 380, maxYoungGenerationSizeMb: 48 },
 };
 
-const callerOf = (runner) => (name, job, transferList) => runner.run({ name, job }, { transferList });
+/** So many threads that `run` the default export of a file, or with 0 this one. */
+function startThreads(file, count, concurrentTasksPerWorker) {
+    const filename = new URL(file, import.meta.url).href;
+    if (count === 0) return { run: async (task) => (await import(filename)).default(task), destroy() {} };
+    return new Piscina({ ...THREAD_OPTIONS, filename, minThreads: count, maxThreads: count, concurrentTasksPerWorker });
+}
 
-/**
- * Starts so many threads, or with 0 uses this one. Each is a function `call(name, job, ports)` for tasks.js. A thread
- * compiles for itself all that it runs, so the last stages are split between an `assistant` and the `crew`.
- */
-export function createPool(count, onProgress) {
-    const workers = Array.from({ length: count }, () => new Piscina(ONE_THREAD));
-    const threads = (count > 0 ? workers : [{ run: runTask }]).map(callerOf);
+/** Starts so many threads for tasks.js, and perhaps one more to be their assistant, osm/lookups.js. */
+export function createPool(count, hasAssistant, onProgress) {
+    const threads = startThreads('tasks.js', count, 1);
+    const assistant = startThreads('osm/lookups.js', Number(hasAssistant), count);
+    const forEachThread = (make) => Array.from({ length: count || 1 }, (_, at) => make(at));
     let done = 0;
 
-    /** Awaits `work(item, call)` for each item, on whichever thread is free. It is `share` of the import. */
-    async function each(items, share, work, among = threads) {
-        const waiting = items.toReversed();
-        async function lane(call) {
-            while (waiting.length > 0) {
-                await work(waiting.pop(), call);
+    /** Resolves to `work(item)` for each item, with one under way for each thread. It is `share` of the import. */
+    async function map(items, share, work) {
+        const results = [];
+        let next = 0;
+        const lanes = forEachThread(async () => {
+            while (next < items.length) {
+                const at = next++;
+                results[at] = await work(items[at]);
                 onProgress(Math.min(1, (done += share / items.length)));
             }
-        }
-        const lanes = among.map(lane);
+        });
         await Promise.all(lanes).finally(() => {
-            waiting.length = 0;
+            next = items.length;
             return Promise.allSettled(lanes);
         });
+        return results;
     }
 
     return {
-        each,
-        assistant: threads[0],
-        crew: count > 1 ? threads.slice(1) : threads,
-        close: () => Promise.all(workers.map((worker) => worker.destroy())),
+        map,
+        run: (name, job, transferList) => threads.run({ name, job }, { transferList }),
+        assist: (job, transferList) => assistant.run(job, { transferList }),
+        close: () => Promise.all([threads.destroy(), assistant.destroy()]),
     };
 }

@@ -2,7 +2,9 @@
 // all. A row is whatever is pushed on a tape, filed under a partition. Any number of threads may write at once.
 import { randomUUID } from 'node:crypto';
 import { closeSync, mkdirSync, openSync, readSync, readdirSync, writeFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { addTo } from '../addTo.js';
 import Tape, { NUMBER_BYTES, borrowTape } from './Tape.js';
 
 const FILE_NUMBERS = (16 * 2 ** 20) / NUMBER_BYTES;
@@ -11,15 +13,10 @@ const LEAST_BATCHES = 48;
 const HASHED_PARTITIONS = 8191;
 
 /** The partition for an integer key, where keys are too many to have one each. */
-export const partitionOf = (key) => (Math.abs(key) % HASHED_PARTITIONS) | 0;
+export const partitionOf = (key) => (key >>> 0) % HASHED_PARTITIONS;
 
 // A file is a tape: a list of where each partition starts and the last one ends, and then their rows.
 const [file, index] = [new Tape(), new Tape()];
-
-/** As integers, since the bytes of a text may spell a NaN, which need not keep its bits. */
-function copy(source, start, end, target, to) {
-    for (let at = 2 * start, into = 2 * to; at < 2 * end; at++) target[into++] = source[at];
-}
 
 export class SpillWriter {
     #folder;
@@ -38,6 +35,11 @@ export class SpillWriter {
         if (this.#rows.length > FILE_NUMBERS) this.flush();
         if (partition !== this.#partition) this.#turnTo(partition);
         return this.#rows;
+    }
+
+    /** Starts a row with an integer `key`, in that key's partition. */
+    rowUnder(key) {
+        return this.row(partitionOf(key)).push(key);
     }
 
     #turnTo(partition) {
@@ -61,7 +63,12 @@ export class SpillWriter {
         for (let at = 1; at < starts.length; at++) starts[at] += starts[at - 1];
         file.clear().pushList(starts).reserve(this.#rows.length);
         this.#eachStretch((partition, start, end) => {
-            copy(this.#rows.integers, start, end, file.integers, starts[partition]);
+            this.#rows.bytes.copy(
+                file.bytes,
+                starts[partition] * NUMBER_BYTES,
+                start * NUMBER_BYTES,
+                end * NUMBER_BYTES,
+            );
             starts[partition] += end - start;
         });
 
@@ -85,7 +92,7 @@ function* filesIn(folder, from, to) {
             return tape;
         }
         try {
-            const last = Math.min(to, read(0, 1, index.clear()).nextInteger() - 1);
+            const last = Math.min(to, read(0, 1, index.clear()).next() / NUMBER_BYTES - 1);
             if (from < last) yield { read, starts: Int32Array.from(read(from + 1, last + 2, index.clear()).view()) };
         } finally {
             closeSync(descriptor);
@@ -105,6 +112,15 @@ export function eachRow(folder, range, read) {
     const rows = readSpill(folder, range);
     while (rows.position < rows.length) read(rows);
 }
+
+/** What `read(tape)` makes of each row from `rowUnder`, by its key. */
+export function readGroups(folder, range, read) {
+    const groups = new Map();
+    eachRow(folder, range, (row) => addTo(groups, row.next(), read(row)));
+    return groups;
+}
+
+export const discard = (...path) => rm(join(...path), { recursive: true, force: true });
 
 /** Splits a spill into ranges of partitions that each fit in memory, the largest first so that threads end together. */
 export function batchesOf(folder) {

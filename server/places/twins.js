@@ -68,13 +68,15 @@ function isShortFor(short, long, isLoose) {
     return (isLoose && short.length > 1) || withoutKindWords(long).every((word) => short.includes(word));
 }
 
-// Each place meets many neighbours, so its names are split once.
-const splitNames = new WeakMap();
-
 /** The `nameWords` of its name, and of any Latin one. */
-export function namesOf(place) {
-    if (!splitNames.has(place)) splitNames.set(place, [place.name, place.nameEn].filter(Boolean).map(nameWords));
-    return splitNames.get(place);
+export const splitNames = ({ name, nameEn }) => [name, nameEn].filter(Boolean).map(nameWords);
+
+// Each place meets many neighbours, so its names are split once.
+const namesByPlace = new WeakMap();
+
+function namesOf(place) {
+    if (!namesByPlace.has(place)) namesByPlace.set(place, splitNames(place));
+    return namesByPlace.get(place);
 }
 
 function shareName(a, b) {
@@ -105,12 +107,9 @@ export function areTwins(a, b) {
     return apartM <= SAME_DOOR_M && isStarter(a) !== isStarter(b) && (shareMostWords(a, b) || shareGrounds(a, b));
 }
 
-/** Two imported places whose names make them twins have one of these in common. */
-export function twinKeys(place) {
-    const keys = new Set();
-    for (const words of namesOf(place)) keys.add(words.join('')).add(withoutKindWords(words).sort().join(''));
-    keys.delete('');
-    return keys;
+/** Two imported places whose `splitNames` make them twins have one of these lists in common, once it is joined. */
+export function twinKeys(names) {
+    return [...names, ...names.map((words) => withoutKindWords(words).sort())].filter((words) => words[0]);
 }
 
 /** A kind can only suggest that a place is free, so any word of a price outweighs it. */

@@ -145,10 +145,10 @@ test('a file cut anywhere inside a block is refused', async () => {
     map.node({ amenity: 'cafe', name: 'Figment' });
     const path = join(createFolder(), 'map.osm.pbf');
     await map.save(path);
-    const whole = await readFile(path);
+    const [whole, scratchDir] = [await readFile(path), createFolder()];
     for (let length = encodeOsmPbf([]).length + 1; length < whole.length; length++) {
         await writeFile(path, whole.subarray(0, length));
-        await assert.rejects(importRegion(path, {}), /truncated/);
+        await assert.rejects(importRegion(path, { scratchDir, towns }), /truncated/);
     }
 });
 

@@ -3,24 +3,10 @@ import { text } from 'node:stream/consumers';
 
 const OUT_OF_MEMORY = 'It ran out of memory. Import it on a machine with more, or split it with "osmium extract".';
 
-// V8's defaults suit one thread that runs for days. Here each thread compiles the same code for itself, on cores that
-// are already busy, so it pays to compile more plainly and to collect garbage less often.
-const V8_OPTIONS = [
-    '--max-inlined-bytecode-size=100',
-    '--max-inlined-bytecode-size-cumulative=400',
-    '--no-turbo-inline-array-builtins',
-    '--no-turbo-loop-peeling',
-    '--no-regexp-tier-up',
-    '--min-semi-space-size=16',
-    '--initial-old-space-size=100',
-    '--no-allocation-site-pretenuring',
-];
-
 /** `importRegion`, in a process of its own, so that running out of memory costs only this extract. */
 export async function importApart(path, options, { signal, onProgress }) {
     const child = fork(new URL('importProcess.js', import.meta.url), [path], {
         stdio: ['ignore', 'inherit', 'pipe', 'ipc'],
-        execArgv: [...V8_OPTIONS, ...process.execArgv],
         signal,
     });
     let outcome = {};

@@ -1,3 +1,4 @@
+import { kindOf } from '../../../rules/kinds.js';
 import { nameWords } from '../../places/twins.js';
 import { chainKey } from '../chains.js';
 import { knownBrand } from './knownBrands.js';
@@ -6,13 +7,15 @@ const BRANCH_NAME = /\s\S+[^本商飯書茶理]店$/;
 const BRANCH_PAGE = /\/(locations?|stores|branches|filialen?|standorte?)[/.]/i;
 
 /**
- * The `key` of the chain that a place declares, and whether that `isWorldwide`: by its name or web page, or by the map's
- * word that it is a `branchOf` something, perhaps a `brand` with the Wikidata item `brandId`.
+ * The `key` of the chain that a place declares, by its tags, name or web page, and whether that `isWorldwide`. `words`
+ * are its name's.
  */
-export function declaredChain({ name, isVenue, country, branchOf }, website) {
-    const { brand, brandId } = branchOf ?? {};
-    const known = knownBrand(brandId, brand ?? (isVenue ? name : ''), country);
-    if (!branchOf && !known && !BRANCH_NAME.test(name) && !BRANCH_PAGE.test(website)) return undefined;
+export function declaredChain(record, tags, words, country) {
+    const { name, website } = record;
+    const { brand, 'brand:wikidata': brandId, branch } = tags;
+    const known = knownBrand(brandId, brand ? nameWords(brand) : kindOf(record).isVenue ? words : [], country);
+    const isBranch = brand || brandId || branch || known || BRANCH_NAME.test(name) || BRANCH_PAGE.test(website);
+    if (!isBranch) return undefined;
     return {
         key: chainKey(nameWords(known?.name ?? brand ?? name.replace(BRANCH_NAME, ''))),
         isWorldwide: known?.isWorldwide,

@@ -5,8 +5,6 @@ import { addTo } from '../../addTo.js';
 const WORLD = '001';
 const WORLDWIDE_FROM_COUNTRIES = 5;
 
-const keyOf = (name) => nameWords(name).join('');
-
 const [byId, byName] = [new Map(), new Map()];
 for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     .trim()
@@ -15,14 +13,15 @@ for (const line of readFileSync(new URL('names.tsv', import.meta.url), 'utf8')
     const areas = codes.split(' ');
     const brand = { name: names[0], areas, isWorldwide: /\d/.test(codes) || areas.length >= WORLDWIDE_FROM_COUNTRIES };
     if (id) byId.set(id, brand);
-    for (const name of names) addTo(byName, keyOf(name), brand);
+    for (const name of names) addTo(byName, nameWords(name).join(''), brand);
 }
 
 /**
- * The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under this very name in the country.
+ * The `{ name, isWorldwide }` of the chain that has this Wikidata item, or trades under these very words in the country.
  */
-export function knownBrand(id, name, country) {
+export function knownBrand(id, words, country) {
     return (
-        byId.get(id) ?? byName.get(keyOf(name))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))
+        byId.get(id) ??
+        byName.get(words.join(''))?.find(({ areas }) => areas.includes(country) || areas.includes(WORLD))
     );
 }

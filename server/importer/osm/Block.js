@@ -31,11 +31,6 @@ export default class Block extends Pbf {
         return this.buf[this.pos] < 0x80 ? this.buf[this.pos++] : this.readVarint();
     }
 
-    skip(tag) {
-        if ((tag & 7) === Pbf.Bytes) this.pos = this.readSmall() + this.pos;
-        else super.skip(tag);
-    }
-
     /** Moves into a message, a list or a string, and gives where it ends. */
     enter(position) {
         this.pos = position;

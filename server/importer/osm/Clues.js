@@ -28,7 +28,6 @@ const isWrittenUp = matcherFor([
     'wikimedia_commons',
 ]);
 const languageCount = (tags) => Object.keys(tags).filter((key) => /^name:[a-z]{2}$/.test(key)).length;
-const only = (value) => ({ has: (other) => other === value });
 
 // Mappers often copy the link of a chain, or of the person on the plinth, onto the place itself.
 function hasOwnLink(tags) {
@@ -78,7 +77,7 @@ export default class Clues {
     }
 
     get serves() {
-        return only(this.cuisines[0]?.id);
+        return this.cuisines[0]?.id;
     }
 
     get casual() {
@@ -110,9 +109,7 @@ export default class Clues {
         const levels = this.tags.level.split(';').map(Number);
         const lowest = Math.min(...levels);
         // Where the ground floor is called the first, mappers often write 1 for it.
-        return only(
-            Math.max(...levels) <= -1 ? 'below' : lowest >= HIGH_FROM_LEVEL ? 'high' : lowest >= 2 && 'upstairs',
-        );
+        return Math.max(...levels) <= -1 ? 'below' : lowest >= HIGH_FROM_LEVEL ? 'high' : lowest >= 2 && 'upstairs';
     }
 
     get highRise() {
@@ -122,14 +119,14 @@ export default class Clues {
     /** highland or alpine. */
     get altitude() {
         const metres = parseFloat(this.tags.ele);
-        return only(metres >= ALPINE_FROM_M ? 'alpine' : metres >= HIGHLAND_FROM_M && 'highland');
+        return metres >= ALPINE_FROM_M ? 'alpine' : metres >= HIGHLAND_FROM_M && 'highland';
     }
 
     /** point, tiny, small, medium, large or vast. */
     get size() {
         const { spanM } = this.shape;
-        if (spanM < SMALL_UNDER_M) return only(spanM === 0 ? 'point' : spanM < TINY_UNDER_M ? 'tiny' : 'small');
-        return only(spanM < LARGE_FROM_M ? 'medium' : spanM < VAST_FROM_M ? 'large' : 'vast');
+        if (spanM < SMALL_UNDER_M) return spanM === 0 ? 'point' : spanM < TINY_UNDER_M ? 'tiny' : 'small';
+        return spanM < LARGE_FROM_M ? 'medium' : spanM < VAST_FROM_M ? 'large' : 'vast';
     }
 
     get remote() {
@@ -153,7 +150,7 @@ export default class Clues {
     }
 
     get beside() {
-        return (this.#water ??= only(this.surroundings.waterBeside(this.shape)));
+        return (this.#water ??= this.surroundings.waterBeside(this.shape) ?? false);
     }
 
     get holds() {
@@ -161,6 +158,6 @@ export default class Clues {
     }
 
     get street() {
-        return (this.#street ??= only(this.surroundings.streetAtDoor(this.shape, this.tags['addr:street'])));
+        return (this.#street ??= this.surroundings.streetAtDoor(this.shape, this.tags['addr:street']) ?? false);
     }
 }

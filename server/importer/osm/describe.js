@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { KINDS } from '../../../rules/kinds.js';
-import { newRecord } from '../records.js';
+import { splitNames } from '../../places/twins.js';
+import { newRecord } from '../Draft.js';
 import Clues from './Clues.js';
-import { DETAILS, questionOn } from './details.js';
+import { DETAILS, LATER_DETAILS, addAnswer, questionOn } from './details.js';
 import { updatedYearOf } from './facts.js';
 import { behindGates } from './gates.js';
 import { TYPE_NAMES } from './Group.js';
@@ -19,6 +20,7 @@ const KIND_TABLE = new Table(Object.entries(KIND_SELECTORS));
 const isLeftOut = matcherFor(LEFT_OUT);
 const isForAdults = matcherFor(FOR_ADULTS);
 
+const isOpen = ({ record }) => !record.isClosed;
 const rounded = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
 /**
@@ -31,19 +33,21 @@ function providerIdOf({ type, id }, { name, lat, lng }) {
 }
 
 /** A feature that may be a place, with room for what each step learns of it. */
-function candidateOf(feature, { surroundings, thisYear }) {
+function candidateOf({ feature, surroundings }, { thisYear }) {
     const tags = feature.readTags();
     const updatedYear = updatedYearOf(tags, feature.entity.editSeconds, thisYear);
     if (!tags.name?.trim()) tags.name = nameOf(tags);
     const clues = new Clues(tags, feature, surroundings);
     return {
         feature,
+        surroundings,
         tags,
         clues,
         updatedYear,
         kind: undefined,
         gateHours: undefined,
         town: undefined,
+        names: undefined,
         record: undefined,
     };
 }
@@ -62,9 +66,9 @@ function identify({ feature, tags, kind, updatedYear }) {
 }
 
 /** The closure for a candidate of no kind, if it once had one. */
-function formerPlaceOf(candidate, { surroundings }) {
+function formerPlaceOf(candidate) {
     const tags = formerTags(candidate.tags);
-    const kind = tags && KIND_TABLE.first(tags, new Clues(tags, candidate.feature, surroundings));
+    const kind = tags && KIND_TABLE.first(tags, new Clues(tags, candidate.feature, candidate.surroundings));
     if (!kind && !isVacant(candidate.tags)) return undefined;
     return Object.assign(identify({ ...candidate, tags, kind }), { isClosed: true });
 }
@@ -81,36 +85,34 @@ function admit(place, { today }) {
     else Object.assign(place, behindGates(tags, KINDS[kind], clues.areas));
 }
 
-function answered(record, answer) {
-    if (!answer) return closureOf(record);
-    if (answer.chain?.isWorldwide) record.types.push('world_chain');
-    answer.chain &&= answer.chain.key;
-    return Object.assign(record, answer);
+function takeAnswer(place, answer) {
+    if (answer) addAnswer(place, answer);
+    else place.record = closureOf(place.record);
 }
 
-async function withAnswers(records, asking) {
-    const answers = (await asking).reverse();
-    return records.map((record) => (record.isClosed ? record : answered(record, answers.pop())));
+function addEach(details, places, context) {
+    for (const addDetail of details) for (const place of places) addDetail(place, context);
 }
 
 /**
- * Resolves to the records of some features: places, and closures for those that are gone, private or for adults only.
- * What was never worth dealing has none. All of them take each step together, which is a quarter faster than one after
- * another, since the code of one step fits the processor's caches.
+ * Resolves to the `record` and `names` of some features, each given with its surroundings: places, and closures for
+ * those that are gone, private or for adults only. What was never worth dealing has none. All of them take each step
+ * together, which is a quarter faster than one after another, since the code of one step fits the processor's caches.
  */
-export function describe(features, context) {
-    const candidates = features.map((feature) => candidateOf(feature, context));
+export async function describe(spots, context) {
+    const candidates = spots.map((spot) => candidateOf(spot, context));
     for (const each of candidates) each.kind = KIND_TABLE.first(each.tags, each.clues);
-    for (const each of candidates) each.record = each.kind ? identify(each) : formerPlaceOf(each, context);
+    for (const each of candidates) each.record = each.kind ? identify(each) : formerPlaceOf(each);
     const kept = candidates.filter(({ kind, record, tags, clues }) =>
         kind ? record.name && !isLeftOut(tags, clues) : record,
     );
     for (const each of kept) if (each.kind) admit(each, context);
-    const open = kept.filter(({ record }) => !record.isClosed);
-    for (const addDetail of DETAILS) for (const place of open) addDetail(place, context);
-    const asking = context.ask(open.map((place) => questionOn(place, context)));
-    return withAnswers(
-        kept.map(({ record }) => record),
-        asking,
-    );
+
+    const admitted = kept.filter(isOpen);
+    const asking = context.ask(admitted.map(questionOn));
+    addEach(DETAILS, admitted, context);
+    (await asking).forEach((answer, at) => takeAnswer(admitted[at], answer));
+    for (const each of kept) each.names = splitNames(each.record);
+    addEach(LATER_DETAILS, admitted.filter(isOpen), context);
+    return kept;
 }

@@ -1,10 +1,12 @@
 import { KINDS } from '../../../rules/kinds.js';
+import { declaredChain } from '../brands/declaredChain.js';
 import { addressOf } from './address.js';
 import { addFigures, traitsOf } from './facts.js';
 import { isFree } from './gates.js';
 import { SETTING_SELECTORS } from './kindSelectors.js';
 import { oneLine } from './names.js';
 import { Table } from './selectors.js';
+import { websiteOf } from './website.js';
 
 const SETTING_TABLE = new Table(Object.entries(SETTING_SELECTORS));
 
@@ -27,33 +29,36 @@ function addFacts({ record, kind, tags, clues, feature }, { thisYear }) {
     addFigures(record, tags, feature, thisYear);
 }
 
-function addTown(place, { nearestTown }) {
-    place.town = nearestTown(place.feature);
-    place.record.town = place.town.name;
+function addWebsite({ record, tags }) {
+    record.website = websiteOf(tags.website || tags['contact:website'] || tags.url);
 }
 
-function addAddress({ record, tags, town, feature }, { surroundings }) {
+function addChain({ record, tags, names, town }) {
+    const chain = declaredChain(record, tags, names[0], town.country);
+    record.chain = chain?.key;
+    if (chain?.isWorldwide) record.types.push('world_chain');
+}
+
+function addAddress({ record, tags, town, feature, surroundings }) {
     record.address = oneLine(addressOf(tags, town, () => surroundings.nearestStreetName(feature)));
 }
 
-/** The steps that fill in the `record` of a candidate (describe.js) that is open, in order. */
-export const DETAILS = [addTraits, addFacts, addTown, addAddress];
+// The steps that fill in the `record` of a candidate (describe.js) that is open, in order. The later ones need its town.
+export const DETAILS = [addTraits, addFacts, addWebsite];
+export const LATER_DETAILS = [addAddress, addChain];
 
-/** What lookups.js needs to give the rest of its details. */
-export function questionOn({ record, kind, tags, town, gateHours }, { statesAround }) {
-    const { brand, 'brand:wikidata': brandId, branch } = tags;
-    return {
-        name: record.name,
-        isVenue: KINDS[kind].isVenue,
-        lat: record.lat,
-        lng: record.lng,
-        states: statesAround(record),
-        country: town.country,
-        ownHours: tags.opening_hours,
-        gateHours,
-        website: tags.website || tags['contact:website'] || tags.url,
-        phone: tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile,
-        phoneCountry: tags['addr:country']?.toUpperCase(),
-        branchOf: (brand || brandId || branch) && { brand, brandId },
-    };
+/** What lookups.js needs to give the rest of its details. Lists pass between threads faster than objects do. */
+export function questionOn({ record, tags, gateHours }) {
+    const phone = tags.phone || tags['contact:phone'] || tags['contact:mobile'] || tags.mobile;
+    return [record.lat, record.lng, tags.opening_hours, gateHours, phone, phone && tags['addr:country']?.toUpperCase()];
+}
+
+export function addAnswer(place, [name, country, zone, phone, hours, rawHours]) {
+    const { record } = place;
+    place.town = { name, country };
+    record.town = name;
+    record.zone = zone;
+    record.phone = phone;
+    record.hours = hours;
+    record.rawHours = rawHours;
 }

@@ -8,7 +8,7 @@ const LENGTH_BYTES = 4;
 const [TYPE_FIELD, DATA_SIZE_FIELD] = [1, 3];
 const [RAW_FIELD, RAW_SIZE_FIELD, ZLIB_FIELD] = [1, 2, 3];
 const TIMESTAMP_FIELD = 32;
-const MAX_BLOCK_BYTES = 32 * 2 ** 20;
+const [MAX_HEADER_BYTES, MAX_BLOCK_BYTES] = [64 * 2 ** 10, 32 * 2 ** 20];
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_WITHIN_BYTES = 32;
 
@@ -25,17 +25,23 @@ function checkedSize(path) {
     return stats.size;
 }
 
+function unlessDamaged(read) {
+    try {
+        return read();
+    } catch (cause) {
+        throw new Error('The file is truncated or damaged. Download it again.', { cause });
+    }
+}
+
 /** Calls `read(bytesAt)` with the file open, and takes any failure in there for damage. */
 function reading(path, read) {
     const file = openSync(path);
+    function bytesAt(position, length) {
+        const bytes = Buffer.allocUnsafe(length);
+        return bytes.subarray(0, readSync(file, bytes, { position }));
+    }
     try {
-        return read((position, length) => {
-            if (length > MAX_BLOCK_BYTES) throw new RangeError('A block is larger than the format allows.');
-            const bytes = Buffer.allocUnsafe(length);
-            return bytes.subarray(0, readSync(file, bytes, { position }));
-        });
-    } catch (cause) {
-        throw new Error('The file is truncated or damaged. Download it again.', { cause });
+        return unlessDamaged(() => read(bytesAt));
     } finally {
         closeSync(file);
     }
@@ -46,19 +52,27 @@ function readHeaderField(field, block, pbf) {
     if (field === DATA_SIZE_FIELD) block.length = pbf.readVarint();
 }
 
-/** Reads only the headers, so a truncated file is refused at once however large it is. */
-function listBlocks(bytesAt, size) {
-    const blocks = [];
-    let position = 0;
-    while (position < size) {
-        const headerLength = bytesAt(position, LENGTH_BYTES).readUInt32BE();
-        const header = new Pbf(bytesAt(position + LENGTH_BYTES, headerLength));
-        const block = header.readFields(readHeaderField, { start: position + LENGTH_BYTES + headerLength });
-        position = block.start + block.length;
-        if (!block.length || position > size) throw new RangeError('A block is empty or runs past the end.');
-        blocks.push(block);
-    }
-    return blocks;
+function blockAt(bytesAt, position, size) {
+    const headerLength = bytesAt(position, LENGTH_BYTES).readUInt32BE();
+    const header = new Pbf(bytesAt(position + LENGTH_BYTES, Math.min(headerLength, MAX_HEADER_BYTES)));
+    const block = header.readFields(readHeaderField, { start: position + LENGTH_BYTES + headerLength });
+    const room = Math.min(MAX_BLOCK_BYTES, size - block.start);
+    if (!block.length || block.length > room) throw new RangeError('A block is empty or too long.');
+    return block;
+}
+
+/** Reads only their headers, so a truncated file is refused at once however large it is. */
+export function dataBlocksIn(path) {
+    const { size } = statSync(path);
+    return reading(path, (bytesAt) => {
+        const blocks = [];
+        for (let position = 0; position < size;) {
+            const block = blockAt(bytesAt, position, size);
+            if (block.type === 'OSMData') blocks.push(block);
+            position = block.start + block.length;
+        }
+        return blocks;
+    });
 }
 
 function readBlobField(field, blob, pbf) {
@@ -70,26 +84,31 @@ function readBlobField(field, blob, pbf) {
     }
 }
 
-/** A block's bytes, inflated. */
-export function contentOf(path, { start, length }) {
-    const { content } = reading(path, (bytesAt) =>
-        new Pbf(bytesAt(start, length)).readFields(readBlobField, { chunkSize: constants.Z_DEFAULT_CHUNK }),
-    );
-    if (!content) throw new Error('Its blocks are not compressed with zlib. Rewrite it with "osmium cat".');
-    return content;
+/** The inflated bytes of each of some adjacent blocks, last first. One read of them all keeps a disk going forward. */
+export function* contentsOf(path, blocks) {
+    const [{ start: first }, last] = [blocks[0], blocks.at(-1)];
+    const bytes = reading(path, (bytesAt) => bytesAt(first, last.start + last.length - first));
+    for (const { start, length } of blocks.toReversed()) {
+        const blob = new Pbf(bytes.subarray(start - first, start - first + length));
+        const { content } = unlessDamaged(() =>
+            blob.readFields(readBlobField, { chunkSize: constants.Z_DEFAULT_CHUNK }),
+        );
+        if (!content) throw new Error('Its blocks are not compressed with zlib. Rewrite it with "osmium cat".');
+        yield content;
+    }
 }
 
-/** An .osm.pbf file's `size`, its data `blocks`, and the `dateSeconds` that its header may give. */
+/** An .osm.pbf file's `size`, and the `dateSeconds` that its header may give. */
 export function openExtract(path) {
     const size = checkedSize(path);
     const isPbf = reading(path, (bytesAt) => bytesAt(0, SIGNATURE_WITHIN_BYTES).includes(SIGNATURE));
     if (!isPbf) throw new Error('It is not an OpenStreetMap extract in the .osm.pbf format.');
-    const blocks = reading(path, (bytesAt) => listBlocks(bytesAt, size));
-    const header = contentOf(path, blocks[0]);
+    const headerBlock = reading(path, (bytesAt) => blockAt(bytesAt, 0, size));
+    const [header] = contentsOf(path, [headerBlock]);
     for (const [feature, advice] of Object.entries(UNREAD_FEATURES)) {
         if (header.includes(feature)) throw new Error(advice);
     }
-    const extract = { path, size, blocks: blocks.filter(({ type }) => type === 'OSMData'), dateSeconds: 0 };
+    const extract = { path, size, dateSeconds: 0 };
     new Pbf(header).readFields((field, _, pbf) => {
         if (field === TIMESTAMP_FIELD) extract.dateSeconds = pbf.readVarint();
     });

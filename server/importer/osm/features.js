@@ -1,6 +1,6 @@
 // A feature is an entity in one of its roles: a shape (shape.js) with that `role`, and the note (notes.js) that it keeps.
 import { join } from 'node:path';
-import { SpillWriter, partitionOf, readSpill } from '../spill.js';
+import { SpillWriter, readSpill } from '../spill.js';
 import { eachTileNear } from '../tiles.js';
 import { entityIn, nameIn, pushNote, tagsIn } from './notes.js';
 import { ROLES } from './roles.js';
@@ -13,22 +13,17 @@ const MAX_SPAN_M = 50000;
 const [TILE, ROLE, LNG, LAT, SPAN, OUTLINE, POINTS] = [0, 1, 2, 3, 4, 5, 6];
 
 /** Files each feature under the tiles where it matters. */
-export class FeatureWriter {
-    #spill;
-    #tiles = new Set();
-
+export class FeatureWriter extends SpillWriter {
     constructor(folder) {
-        this.#spill = new SpillWriter(folder, 'features');
+        super(folder, 'features');
     }
 
     addShape(role, shape, note) {
         if (!shape || shape.spanM > MAX_SPAN_M) return;
         eachTileNear(shape, role.form === 'place' ? 0 : shape.spanM + role.reachM, (tile, shift) => {
             const { lat, lng, spanM, outline, points } = shift ? shiftedEast(shape, shift) : shape;
-            const row = this.#spill.row(partitionOf(tile));
-            row.push(tile).push(role.index).push(lng).push(lat).push(spanM).push(outline);
+            const row = this.rowUnder(tile).push(role.index).push(lng).push(lat).push(spanM).push(outline);
             if (role.form !== 'point') row.pushList(points);
-            if (role.form === 'place') this.#tiles.add(tile);
             pushNote(row, role, note);
         });
     }
@@ -41,19 +36,13 @@ export class FeatureWriter {
             }
         }
     }
-
-    /** Gives the tiles that have a place in them. */
-    close() {
-        this.#spill.flush();
-        return this.#tiles;
-    }
 }
 
 const roleAt = (rows, row) => ROLES[rows.numbers[row + ROLE] | 0];
 
 function pastPoints(rows, row) {
     rows.seek(row + POINTS);
-    if (roleAt(rows, row).form !== 'point') rows.skipList();
+    if (roleAt(rows, row).form !== 'point') rows.skipPart();
     return rows;
 }
 
@@ -79,7 +68,7 @@ class Feature {
 
     #note() {
         const rows = pastPoints(this.#rows, this.#row);
-        return rows.seek(rows.skipList());
+        return rows.seek(rows.skipPart());
     }
 
     get name() {
@@ -120,23 +109,23 @@ class Layer {
         const row = this.#starts[index];
         const rows = this.#rows.seek(row + POINTS);
         if (roleAt(rows, row).form === 'point') return boxIn(rows.numbers, row + LNG, row + LAT + 1);
-        return boxIn(rows.numbers, rows.skipList(), rows.position);
+        return boxIn(rows.numbers, rows.skipPart(), rows.position);
     }
 }
 
 const LAYER_NAMES = [...new Set(ROLES.map(({ layer }) => layer))];
 
-/** For each of some tiles in a batch, its layers by name. */
-export function readFeatures(folder, batch, tiles) {
+/** For each tile of a batch, its layers by name. */
+export function readFeatures(folder, batch) {
     const rows = readSpill(join(folder, 'features'), batch);
-    const newLayers = () => new Map(LAYER_NAMES.map((name) => [name, new Layer(rows)]));
-    const byTile = new Map(Array.from(tiles, (tile) => [tile, newLayers()]));
+    const byTile = new Map();
     for (let row = 0; row < rows.length; row = rows.position) {
         const { layer, keeps } = roleAt(rows, row);
-        const layers = byTile.get(rows.numbers[row + TILE] | 0);
-        layers?.get(layer).add(row);
+        const tile = rows.numbers[row + TILE] | 0;
+        if (!byTile.has(tile)) byTile.set(tile, new Map(LAYER_NAMES.map((name) => [name, new Layer(rows)])));
+        byTile.get(tile).get(layer).add(row);
         pastPoints(rows, row);
-        if (keeps) rows.skipList();
+        if (keeps) rows.skipPart();
     }
-    return byTile;
+    return [...byTile.values()];
 }

@@ -31,29 +31,16 @@ export function noteFor(role, group, at, start) {
     const { block } = group;
     if (role.keeps === 'name') {
         const name = valueAt(group, start, 'name');
-        note.clear().pushWritten(block.stringSize(name), (bytes, into) => block.copyString(name, bytes, into));
+        note.clear().pushBytes(block.stringSize(name), (bytes, into) => block.copyString(name, bytes, into));
     } else if (role.keeps === 'tags') {
         note.clear().push(group.type).push(group.ids[at]).push(group.editSecondsAt(at));
-        note.pushWritten(tagsSize(group, start), (bytes, into) => writeTags(group, start, bytes, into));
+        note.pushBytes(tagsSize(group, start), (bytes, into) => writeTags(group, start, bytes, into));
     }
     return role.keeps && note.view();
 }
 
 export const pushNote = (row, role, note) => role.keeps && row.pushList(note);
 export const nextNote = (rows, role) => role.keeps && rows.nextList();
-
-// Decoded together, one kanji would make each a two-byte string, and all later work on them slower.
-function stringsIn(bytes, start, end) {
-    const [ascii, strings] = [bytes.toString('latin1', start, end), []];
-    for (let at = start, from = start, bits = 0; at < end; at++) {
-        bits |= bytes[at];
-        if (bytes[at] > 0) continue;
-        strings.push(bits < 0x80 ? ascii.slice(from - start, at - start) : bytes.toString('utf8', from, at));
-        from = at + 1;
-        bits = 0;
-    }
-    return strings;
-}
 
 // These read a note from where it starts on a tape.
 export const nameIn = (tape) => oneLine(tape.nextText());
@@ -62,5 +49,5 @@ export const entityIn = (tape) => ({ type: tape.nextInteger(), id: tape.next(), 
 
 export function tagsIn(tape) {
     entityIn(tape);
-    return tagsFrom(tape.nextWritten(stringsIn));
+    return tagsFrom(tape.nextText().split('\0'));
 }

@@ -1,10 +1,7 @@
-// Reads an OpenStreetMap extract into source-neutral records. Each stage leaves its work in spills for the next, so the
-// memory that it takes does not grow with the file.
-import { rm } from 'node:fs/promises';
+// Reads an OpenStreetMap extract into drafts. Each stage leaves its work in spills for the next, so the memory that it
+// takes does not grow with the file.
 import { join } from 'node:path';
-import { addTo } from '../../addTo.js';
-import { batchesOf, partitionOf } from '../spill.js';
-import { TILE_RADIUS_M, middleOf } from '../tiles.js';
+import { batchesOf, discard } from '../spill.js';
 import { NODE, RELATION, WAY } from './Group.js';
 import { OUT_OF_ORDER, directoryOf, presumedSpans, splitIntoRuns } from './runs.js';
 
@@ -13,83 +10,58 @@ const SHARES = { survey: 0.01, relations: 0.02, ways: 0.14, nodes: 0.2, trace: 0
 // An extract without dates gives 1970.
 const EARLIEST_SECONDS = Date.UTC(2004) / 1000;
 
-const discard = (...path) => rm(join(...path), { recursive: true, force: true });
-
-/** Files every feature under its tiles. Gives the `tiles` that have a place in them, and the latest edit. */
+/** Files every feature under its tiles, and gives the time of the latest edit. */
 async function gatherFeatures(runs, { pool, folder, findsLatestEdit }) {
-    const found = { tiles: new Set(), editSeconds: 0 };
     const runsOf = (type) => runs.filter(({ spans }) => spans[type]);
     const stage = (task, parts, share, directory) =>
-        pool.each(parts, share, async (part, call) => {
-            const job = { folder, part, directory, findsLatestEdit };
-            const { tiles = [], editSeconds = 0, pointCount } = await call(task, job);
-            if (pointCount !== undefined) part.pointCount = pointCount;
-            for (const tile of tiles) found.tiles.add(tile);
-            found.editSeconds = Math.max(found.editSeconds, editSeconds);
-        });
+        pool.map(parts, share, (part) => pool.run(task, { folder, part, directory, findsLatestEdit }));
 
-    await stage('scanRelations', runsOf(RELATION), SHARES.relations, directoryOf(runs, WAY));
-    await stage('scanWays', runsOf(WAY), SHARES.ways, directoryOf(runs, NODE));
-    await stage('scanNodes', runsOf(NODE), SHARES.nodes);
-    await Promise.all([stage('traceWays', runsOf(WAY), SHARES.trace), discard(folder, 'nodeRequests')]);
-    const batches = batchesOf(join(folder, 'members'));
+    const relations = await stage('scanRelations', runsOf(RELATION), SHARES.relations, directoryOf(runs, WAY));
+    const ways = await stage('scanWays', runsOf(WAY), SHARES.ways, directoryOf(runs, NODE));
+    const nodes = await stage('scanNodes', runsOf(NODE), SHARES.nodes);
+    await Promise.all([stage('traceWays', ways, SHARES.trace), discard(folder, 'nodeRequests')]);
     await Promise.all([
-        stage('traceRelations', batches, SHARES.relations),
+        stage('traceRelations', batchesOf(join(folder, 'members')), SHARES.relations),
         discard(folder, 'positions'),
         discard(folder, 'ways'),
     ]);
-    return found;
+    return Math.max(...[...relations, ...ways, ...nodes].map(({ editSeconds }) => editSeconds));
 }
 
 async function gatherInAnyOrder(runs, context) {
     const { pool, folder } = context;
     try {
-        await pool.each(runs, SHARES.survey, async (run, call) => (run.first = await call('firstEntityIn', run)));
-        for (const run of runs) run.next = runs[run.index + 1]?.first;
-        for (const run of runs) run.spans = presumedSpans(run, run.next);
+        const firsts = await pool.map(runs, SHARES.survey, (run) => pool.run('firstEntityIn', run));
+        for (const run of runs) {
+            run.next = firsts[run.index + 1];
+            run.spans = presumedSpans(run, firsts[run.index]);
+        }
         return await gatherFeatures(runs, context);
     } catch (error) {
         if (error.message !== OUT_OF_ORDER) throw error;
         await discard(folder);
-        await pool.each(runs, 0, async (run, call) => (run.spans = await call('spansIn', run)));
+        await pool.map(runs, 0, async (run) => (run.spans = await pool.run('spansIn', run)));
         return gatherFeatures(runs, context);
     }
 }
 
-async function describePlaces(tiles, { pool, folder, scratch, towns, today }) {
-    const tilesIn = new Map();
-    for (const tile of tiles) addTo(tilesIn, partitionOf(tile), tile);
-
-    function describeBatch(batch, call) {
-        const townsByTile = new Map();
-        for (let partition = batch.from; partition < batch.to; partition++) {
-            for (const tile of tilesIn.get(partition) ?? []) {
-                townsByTile.set(tile, towns.recordsAround(middleOf(tile), TILE_RADIUS_M));
-            }
-        }
-        const { port1: port, port2: otherPort } = new MessageChannel();
-        return Promise.all([
-            pool.assistant('answerQuestions', otherPort, [otherPort]),
-            call('describeTiles', { folder, scratch, batch, townsByTile, today, port }, [port]),
-        ]);
-    }
-    // Two batches each, so that a thread has work while it waits for its answers.
-    await pool.each(batchesOf(join(folder, 'features')), SHARES.describe, describeBatch, [...pool.crew, ...pool.crew]);
-}
-
-/** Has each thread load what it will need to describe places. */
-export function prepareToRead({ assistant, crew }) {
-    return Promise.all([assistant('answerQuestions'), ...crew.map((call) => call('describeTiles'))]);
-}
-
 /**
- * Hands an extract's places to records.js, and leaves its own working files in `folder`. Gives its `dataDate`, unless
- * neither its header nor its edits have one.
+ * Leaves the drafts of an extract's places in `scratch`, and its own working files in `folder`. Gives its `dataDate`,
+ * unless neither its header nor its edits have one.
  */
 export async function readExtract(extract, { pool, scratch, folder, towns, today }) {
     const findsLatestEdit = extract.dateSeconds < EARLIEST_SECONDS;
-    const { tiles, editSeconds } = await gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit });
-    await describePlaces(tiles, { pool, folder, scratch, towns, today });
+    const [editSeconds] = await Promise.all([
+        gatherInAnyOrder(splitIntoRuns(extract), { pool, folder, findsLatestEdit }),
+        pool.assist({ towns }),
+    ]);
+    await pool.map(batchesOf(join(folder, 'features')), SHARES.describe, (batch) => {
+        const { port1, port2 } = new MessageChannel();
+        return Promise.all([
+            pool.run('describeTiles', { folder, scratch, batch, today, port: port1 }, [port1]),
+            pool.assist({ towns, port: port2 }, [port2]),
+        ]);
+    });
 
     const seconds = findsLatestEdit ? editSeconds : extract.dateSeconds;
     return { dataDate: seconds < EARLIEST_SECONDS ? undefined : new Date(seconds * 1000).toISOString() };

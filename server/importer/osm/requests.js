@@ -30,7 +30,7 @@ export class RequestWriter extends SpillWriter {
             while (end < ids.length && above < ids[end] && ids[end] < below) end++;
             for (let at = first; at < lows.length && (at === first || lows[at] <= ids[start]); at++) {
                 if (ids[start] > highs[at]) continue;
-                this.row(indexes[at]).push(asker).push(detail).push(start).pushSlice(ids, start, end);
+                this.row(indexes[at]).push(asker).push(detail).push(start).pushList(ids.subarray(start, end));
             }
         }
     }
@@ -53,7 +53,7 @@ export class Requests {
         this.#nextInBucket = zeros(rows.length);
         while (rows.position < rows.length) {
             this.#starts.push(rows.position);
-            this.#index(rows.seek(rows.position + HEAD_NUMBERS).skipList(), rows.position);
+            this.#index(rows.seek(rows.position + HEAD_NUMBERS).skipPart(), rows.position);
         }
     }
 
@@ -73,7 +73,7 @@ export class Requests {
             asker: rows.next(),
             detail: rows.next(),
             before: rows.next(),
-            from: rows.skipList(),
+            from: rows.skipPart(),
             to: rows.position,
         };
     }

@@ -1,7 +1,7 @@
 // Everything that an import keeps from the map: places, and what tells something about the places near it.
 import { KIND_SELECTORS } from './kindSelectors.js';
 import { FORMER_PLACES } from './lifecycle.js';
-import { Table, widestOf, withoutClues } from './selectors.js';
+import { Table, withoutClues } from './selectors.js';
 
 const ROADS = 'trunk|primary|secondary|tertiary|unclassified|residential|living_street';
 const GROUNDS = [
@@ -16,7 +16,7 @@ const GROUNDS = [
 export const NEIGHBOURHOOD_M = 1500;
 
 // Whole, with their tags.
-const KINDS_BY_TAGS = widestOf(Object.values(KIND_SELECTORS).flat().map(withoutClues));
+const KINDS_BY_TAGS = [...new Set(Object.values(KIND_SELECTORS).flat().map(withoutClues))];
 const PLACES = { place: [...KINDS_BY_TAGS.map((selector) => `${selector} @named`), ...FORMER_PLACES] };
 
 // Outlines, for what lies inside them. The tables read these as `@within`.

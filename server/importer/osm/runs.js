@@ -1,17 +1,17 @@
 // A run is the stretch of an extract that a thread reads at one go. Its `spans` give, for each type of entity that it
 // may hold, the `[low, high]` of their ids. So any thread can tell which run to ask for a way or a node.
 import { NODE, RELATION, WAY, groupsIn } from './Group.js';
-import { contentOf } from './extractFile.js';
+import { contentsOf, dataBlocksIn } from './extractFile.js';
 
 const LEAST_RUNS = 40;
 const [MAX_RUN_BYTES, MAX_RUN_BLOCKS] = [12 * 2 ** 20, 192];
 
 export const OUT_OF_ORDER = 'The extract is not sorted.';
 
-export function splitIntoRuns({ path, size, blocks }) {
+export function splitIntoRuns({ path, size }) {
     const mostBytes = Math.min(MAX_RUN_BYTES, size / LEAST_RUNS);
     const runs = [];
-    for (const block of blocks) {
+    for (const block of dataBlocksIn(path)) {
         const last = runs.at(-1)?.blocks;
         if (last?.length < MAX_RUN_BLOCKS && block.start - last[0].start < mostBytes) last.push(block);
         else runs.push({ index: runs.length, path, blocks: [block] });
@@ -19,14 +19,19 @@ export function splitIntoRuns({ path, size, blocks }) {
     return runs;
 }
 
+/** Last first. */
+function* groupsOf(path, blocks) {
+    for (const content of contentsOf(path, blocks)) yield* groupsIn(content);
+}
+
 export function firstEntityIn({ path, blocks }) {
     let first;
-    for (const { type, ids } of groupsIn(contentOf(path, blocks[0]))) first = { type, id: ids[0] };
+    for (const { type, ids } of groupsOf(path, [blocks[0]])) first = { type, id: ids[0] };
     return first;
 }
 
-/** A run's spans if the extract is sorted, as nearly all are: from its `first` entity to the next run's. */
-export function presumedSpans({ index, first }, next = { type: RELATION, id: Infinity }) {
+/** A run's spans if the extract is sorted, as nearly all are: from its `first` entity to the `next` run's. */
+export function presumedSpans({ index, next = { type: RELATION, id: Infinity } }, first) {
     if (!(first?.type <= next.type)) throw new Error(OUT_OF_ORDER);
     const span = (type) => [
         type === first.type && index > 0 ? first.id : -Infinity,
@@ -38,11 +43,9 @@ export function presumedSpans({ index, first }, next = { type: RELATION, id: Inf
 /** A run's true spans, at the cost of reading it. */
 export function spansIn({ path, blocks }) {
     const spans = [null, null, null];
-    for (const block of blocks) {
-        for (const { type, ids } of groupsIn(contentOf(path, block))) {
-            const span = (spans[type] ??= [Infinity, -Infinity]);
-            for (const id of ids) [span[0], span[1]] = [Math.min(span[0], id), Math.max(span[1], id)];
-        }
+    for (const { type, ids } of groupsOf(path, blocks)) {
+        const span = (spans[type] ??= [Infinity, -Infinity]);
+        for (const id of ids) [span[0], span[1]] = [Math.min(span[0], id), Math.max(span[1], id)];
     }
     return spans;
 }
@@ -58,14 +61,12 @@ function checkSpan(ids, [low, high]) {
  */
 export function eachGroup({ path, blocks, spans, next }, type, visit) {
     let nextId = next?.type === type ? next.id : NaN;
-    for (const block of blocks.toReversed()) {
-        for (const group of groupsIn(contentOf(path, block))) {
-            const { ids } = group;
-            checkSpan(ids, spans[group.type] ?? []);
-            if (group.type !== type) continue;
-            visit(group, (at) => ids[at] !== (at + 1 < ids.length ? ids[at + 1] : nextId));
-            nextId = ids[0];
-        }
+    for (const group of groupsOf(path, blocks)) {
+        const { ids } = group;
+        checkSpan(ids, spans[group.type] ?? []);
+        if (group.type !== type) continue;
+        visit(group, (at) => ids[at] !== (at + 1 < ids.length ? ids[at + 1] : nextId));
+        nextId = ids[0];
     }
 }
 

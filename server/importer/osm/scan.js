@@ -1,7 +1,7 @@
 // Reads the runs of an extract, wholes before their parts: relations request their ways, and ways their nodes.
 import { join } from 'node:path';
 import { addTo } from '../../addTo.js';
-import { SpillWriter, partitionOf } from '../spill.js';
+import { SpillWriter } from '../spill.js';
 import { borrowTape } from '../Tape.js';
 import { FeatureWriter } from './features.js';
 import { NODE, RELATION, WAY } from './Group.js';
@@ -48,7 +48,7 @@ export function scanRelations(job) {
             const outlineWayCount = isOutline ? wayIds.size : 0;
             requests.add(id, Number(needsOutline(roles)), Float64Array.from(wayIds));
             for (const role of roles) {
-                const row = relations.row(partitionOf(id)).push(id).push(outlineWayCount).push(role.index);
+                const row = relations.rowUnder(id).push(outlineWayCount).push(role.index);
                 pushNote(row, role, noteFor(role, group, at, start));
             }
         }),
@@ -95,7 +95,7 @@ export function scanWays(job) {
     ways.flush();
     requests.add(run.index, 0, nodeIds.view());
     requests.flush();
-    return { editSeconds, pointCount: nodeIds.length };
+    return { editSeconds, index: run.index, pointCount: nodeIds.length };
 }
 
 export function scanNodes(job) {
@@ -117,8 +117,9 @@ export function scanNodes(job) {
     });
     asked.forEach(({ asker, before, from, to }) => {
         const row = positions.row(asker | 0);
-        row.push(before).pushSlice(points, 2 * from, 2 * to);
+        row.push(before).pushList(points.subarray(2 * from, 2 * to));
     });
     positions.flush();
-    return { editSeconds, tiles: features.close() };
+    features.flush();
+    return { editSeconds };
 }

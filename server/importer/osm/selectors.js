@@ -1,5 +1,5 @@
 // A selector is terms that must all hold: `key`, `!key`, `key=a|b` or `key!=a|b`. A key that starts with @ names a
-// clue, which is true or false, or else anything that `has` values.
+// clue, which is true or false, or one value, or else anything that `has` values.
 import { memoize } from '../../memoize.js';
 
 const CACHED_VALUES = 5000;
@@ -20,7 +20,9 @@ export const valuesOf = memoize(CACHED_VALUES, (text = '') => {
 
 // Each key and key=value that a selector names has a number, its token, so that matching compares no text.
 const vocabulary = new Map();
-let tokenCount = 0;
+// All tags have this one. A selector that starts with a clue is looked up by it.
+const ANYTHING = 0;
+let tokenCount = 1;
 
 function tokenFor(key, value) {
     if (!vocabulary.has(key)) vocabulary.set(key, { token: tokenCount++, byValue: new Map() });
@@ -48,6 +50,7 @@ export function tagsFrom(list) {
     for (let at = 1; at < list.length; at += 2) {
         if (list[at]) addTokens(tokens, list[at - 1], (tags[list[at - 1]] = list[at]));
     }
+    tokens.push(ANYTHING);
     return tags;
 }
 
@@ -75,6 +78,7 @@ function hasAny(found, tokens) {
 
 function isTold(clue, values) {
     if (!clue || !values) return Boolean(clue);
+    if (typeof clue === 'string') return values.includes(clue);
     for (let at = 0; at < values.length; at++) if (clue.has(values[at])) return true;
     return false;
 }
@@ -85,12 +89,6 @@ function allHold(terms, found, clues) {
         if ((tokens ? hasAny(found, tokens) : isTold(clues[key], values)) === isNegated) return false;
     }
     return true;
-}
-
-function insertInOrder(numbers, number) {
-    let at = numbers.push(number) - 1;
-    for (; at > 0 && numbers[at - 1] > number; at--) numbers[at] = numbers[at - 1];
-    numbers[at] = number;
 }
 
 const termsOf = (selector) => selector.split(' ').map(readTerm);
@@ -104,13 +102,6 @@ export function matcherFor(selectors) {
 /** The selector as far as tags alone can tell, so it lets too many through. */
 export const withoutClues = (selector) => selector.replace(/ !?@\S+/g, '');
 
-/** The same test as some selectors, without those that only add terms to another. */
-export function widestOf(selectors) {
-    const all = new Set(selectors);
-    const narrows = (selector) => [...selector.matchAll(/ /g)].some(({ index }) => all.has(selector.slice(0, index)));
-    return [...all].filter((selector) => !narrows(selector));
-}
-
 /**
  * Rows of `[answer, selectors]`. A selector is looked up by its first term, which should be its rarest and no negation.
  */
@@ -120,7 +111,6 @@ export class Table {
     /** For each key that any term names, whether its 'value' is read or only its 'presence'. */
     reads = new Map();
     #byToken = [];
-    #byClue = [];
     #answers;
 
     constructor(rows) {
@@ -132,24 +122,23 @@ export class Table {
                 }
                 const [{ key, tokens }] = terms;
                 if (tokens) this.keys.add(key);
-                else this.#byClue.push({ row, terms });
-                for (const token of tokens ?? []) (this.#byToken[token] ??= []).push({ row, terms: terms.slice(1) });
+                const entry = { row, terms: tokens ? terms.slice(1) : terms };
+                for (const token of tokens ?? [ANYTHING]) (this.#byToken[token] ??= []).push(entry);
             }
         });
         this.#byToken = Array.from(this.#byToken, (entries) => entries ?? NONE);
     }
 
-    /** The entries to try for each of the tokens `found`, and after those the ones that start with a clue. */
-    #entriesAt(found, at) {
-        return at === found.length ? this.#byClue : found[at] < this.#byToken.length ? this.#byToken[found[at]] : NONE;
+    #entriesFor(token) {
+        return token < this.#byToken.length ? this.#byToken[token] : NONE;
     }
 
     /** The answer of the first row that matches. */
     first(tags, clues) {
         const found = tags[TOKENS];
         let first = this.#answers.length;
-        for (let at = 0; at <= found.length; at++) {
-            const entries = this.#entriesAt(found, at);
+        for (let at = 0; at < found.length; at++) {
+            const entries = this.#entriesFor(found[at]);
             for (let next = 0; next < entries.length && entries[next].row < first; next++) {
                 if (allHold(entries[next].terms, found, clues)) first = entries[next].row;
             }
@@ -165,13 +154,13 @@ export class Table {
     /** As `all`, from the tags' tokens alone. */
     allFor(found, clues) {
         const rows = [];
-        for (let at = 0; at <= found.length; at++) {
-            const entries = this.#entriesAt(found, at);
+        for (let at = 0; at < found.length; at++) {
+            const entries = this.#entriesFor(found[at]);
             for (let next = 0; next < entries.length; next++) {
                 const { row, terms } = entries[next];
-                if (allHold(terms, found, clues) && !rows.includes(row)) insertInOrder(rows, row);
+                if (allHold(terms, found, clues) && !rows.includes(row)) rows.push(row);
             }
         }
-        return rows.map((row) => this.#answers[row]);
+        return rows.sort((a, b) => a - b).map((row) => this.#answers[row]);
     }
 }

@@ -26,13 +26,8 @@ export function boxIn(points, start, end) {
 
 export const boxOf = ({ points }) => boxIn(points, 0, points.length);
 
-function nodesFoundOf(line) {
-    let count = 0;
-    for (let at = 0; at < line.length; at += 2) if (!Number.isNaN(line[at])) count++;
-    return count;
-}
-
-const lacksNode = (line) => 2 * nodesFoundOf(line) < line.length;
+const hasNode = (line) => !line.every(Number.isNaN);
+const lacksNode = (line) => line.includes(NaN);
 const isLoop = (line) => line[0] === line[line.length - 2] && line[1] === line[line.length - 1];
 const endsOf = (line) => [pointAt(line, 0), pointAt(line, line.length - 2)];
 const westToEast = (a, b) => a.lng - b.lng || a.lat - b.lat;
@@ -66,12 +61,9 @@ function crossingsAt(points, lat) {
         const from = points[at - 1];
         const to = points[at + 1];
         if (!((from > lat && to <= lat) || (from <= lat && to > lat))) continue;
-        const crossing = points[at - 2] + ((points[at] - points[at - 2]) * (lat - from)) / (to - from);
-        let place = crossings.push(crossing) - 1;
-        for (; place > 0 && crossings[place - 1] > crossing; place--) crossings[place] = crossings[place - 1];
-        crossings[place] = crossing;
+        crossings.push(points[at - 2] + ((points[at] - points[at - 2]) * (lat - from)) / (to - from));
     }
-    return crossings;
+    return crossings.sort((a, b) => a - b);
 }
 
 // The middle of a crescent-shaped park is not in the park, so the point is moved inside, or else onto the line.
@@ -102,10 +94,10 @@ export const shapeOfPoint = (lat, lng) => ({ lat, lng, spanM: 0, outline: OPEN, 
  * The shape of some lines, which may or may not be all that a feature has. Null when none of them is in the extract.
  */
 export function shapeOf(lines, hasEveryLine) {
-    const present = lines.filter((line) => nodesFoundOf(line) > 0);
-    if (present.length === 0) return null;
+    const present = lines.length > 1 ? lines.filter(hasNode) : lines;
     let points = joined(present);
     let box = boxOf({ points });
+    if (box.east < box.west) return null;
     if (box.east - box.west > 180) {
         points = points.map((degrees, at) => (at % 2 ? degrees : unwrap(degrees, box.east)));
         box = boxOf({ points });

@@ -63,7 +63,7 @@ const isTaggedPrivate = matcherFor([
 const isNotice = (word) => ONLY_A_NOTICE.test(fold(word));
 
 const ISO_DATE = /\d{4}(-\d\d){0,2}/;
-const dateIn = (text) => text?.match(ISO_DATE)?.[0];
+const dateIn = (text) => text?.match(ISO_DATE)?.[0] ?? '';
 
 /** Any end date but one still to come, since "yes" and "spring" are written of what has ended. Ruins have one too. */
 const hasEnded = (tags, today) =>

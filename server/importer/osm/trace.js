@@ -1,6 +1,6 @@
 // Puts the answers to scan.js's requests together: positions into ways, and ways into relations.
 import { join } from 'node:path';
-import { SpillWriter, eachRow, partitionOf } from '../spill.js';
+import { SpillWriter, eachRow, readGroups } from '../spill.js';
 import { FeatureWriter } from './features.js';
 import { nextNote } from './notes.js';
 import { ROLES } from './roles.js';
@@ -9,7 +9,7 @@ import { MEMBER, blankPoints } from './scan.js';
 /** Where several runs were asked for a node, only one has it. */
 function placePoints(points, row) {
     const { numbers } = row;
-    for (let into = 2 * row.nextInteger(), at = row.skipList(); at < row.position; at++, into++) {
+    for (let into = 2 * row.nextInteger(), at = row.skipPart(); at < row.position; at++, into++) {
         if (!Number.isNaN(numbers[at])) points[into] = numbers[at];
     }
 }
@@ -24,24 +24,20 @@ export function traceWays({ folder, part: run }) {
         const role = row.nextInteger();
         if (role !== MEMBER) return features.addLines(ROLES[role], [line], true, nextNote(row, ROLES[role]));
         const relationId = row.next();
-        members.row(partitionOf(relationId)).push(relationId).push(row.next()).pushList(line);
+        members.rowUnder(relationId).push(row.next()).pushList(line);
     });
     members.flush();
-    return { tiles: features.close() };
+    features.flush();
 }
 
 export function traceRelations({ folder, part: batch }) {
-    const linesByRelation = new Map();
-    eachRow(join(folder, 'members'), batch, (row) => {
-        const [relationId, wayId] = [row.next(), row.next()];
-        if (!linesByRelation.has(relationId)) linesByRelation.set(relationId, new Map());
-        linesByRelation.get(relationId).set(wayId, row.nextList());
-    });
+    const waysByRelation = readGroups(join(folder, 'members'), batch, (row) => [row.next(), row.nextList()]);
     const features = new FeatureWriter(folder);
     eachRow(join(folder, 'relations'), batch, (row) => {
-        const lines = [...(linesByRelation.get(row.next())?.values() ?? [])];
+        // Extracts joined end to end can each hold the same way.
+        const lines = [...new Map(waysByRelation.get(row.next())).values()];
         const [outlineWayCount, role] = [row.next(), ROLES[row.nextInteger()]];
         features.addLines(role, lines, lines.length === outlineWayCount, nextNote(row, role));
     });
-    return { tiles: features.close() };
+    features.flush();
 }
