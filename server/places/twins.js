@@ -118,7 +118,13 @@ function priceLevelOf(twins, types) {
     return level < (types.includes('ticketed') ? 1 : 0) ? null : level;
 }
 
-// The date of a landmark is not that of the pub inside it.
+/** A pub in a landmark, or a restaurant in a casino. */
+function isInsideOther(a, b) {
+    const shareCategory = kindOf(a).categories.some((category) => kindOf(b).categories.includes(category));
+    return isVenue(a) !== isVenue(b) || (isVenue(a) && !shareCategory);
+}
+
+// The date and fame of a landmark are not those of the pub inside it.
 const NOT_SHARED = { foundedYear: undefined, heightM: undefined, maker: undefined, knownFor: undefined };
 
 /** "A shop" says more than "an attraction": that it has a door, and when that is open. */
@@ -136,7 +142,7 @@ export function withFactsOf(kept, twin) {
     const types = union(clearer.types.slice(0, 1), kept.types.slice(1), twin.types.slice(1));
     return {
         ...twin,
-        ...(isVenue(kept) !== isVenue(twin) && NOT_SHARED),
+        ...(isInsideOther(kept, twin) && NOT_SHARED),
         ...Object.fromEntries(known),
         address: hasStreet(twin) && !hasStreet(kept) ? twin.address : kept.address,
         categories: union(categoriesBeside(kept, twin), categoriesBeside(twin, kept)),

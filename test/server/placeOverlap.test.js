@@ -114,6 +114,12 @@ test("a place that is mapped only as an attraction takes its starter twin's kind
     assert.deepEqual([types[0], setting, categories], ['cathedral', 'indoor', ['big_brain']]);
 });
 
+test("a casino's restaurant is not known for its roulette", async () => {
+    const { name, lat, lng, providerId } = STARTERS.find(({ types, knownFor }) => types[0] === 'casino' && knownFor);
+    const store = await openStore(await createPlacesDir([placeRecord({ name, lat, lng, types: ['restaurant'] })]));
+    assert.deepEqual([store.find(providerId).types[0], store.find(providerId).knownFor], ['restaurant', undefined]);
+});
+
 test('a starter place that an import marks closed, or shows as an empty unit, is not served', async () => {
     for (const types of [twin.types, []]) {
         const store = await openStore(await createPlacesDir([{ ...twin, types, isClosed: true }]));
