@@ -7,12 +7,12 @@ const GATE_HOURS = [9, 19];
 const CLOSING_SOON_HOURS = CLOSING_SOON_MS / HOUR_MS;
 // This far inside their kind's usual hours, most places that list their own are open.
 const FRINGE_HOURS = 1.5;
-const [SUNDAY, MIDNIGHT] = [0, 24];
+const [THURSDAY, MIDNIGHT] = [4, 24];
 
 /** The traits that overrule a kind's usual hours, each as what it makes of `[opens, closes]`. */
 export const HOURS_TRAITS = {
     opens_early: ([opens, closes]) => [Math.min(opens, 8), closes],
-    open_late: ([opens, closes]) => [opens, Math.max(closes, 25)],
+    open_late: ([opens, closes]) => [opens, Math.max(closes, 26)],
     daytime_only: ([opens, closes]) => [Math.min(opens, 11), Math.min(closes, 17)],
     evenings_only: ([opens, closes]) => [Math.max(opens, 17), Math.max(closes, 22)],
 };
@@ -39,7 +39,8 @@ export function usualStateOf(place, { hour, weekday }) {
     const [opens, mostlyCloses] = hours;
     // The small hours belong to the night before.
     const [now, day] = hour < opens ? [hour + 24, (weekday + 6) % 7] : [hour, weekday];
-    const closes = day === SUNDAY && mostlyCloses >= MIDNIGHT ? mostlyCloses - 1 : mostlyCloses;
+    // From Sunday to Wednesday, a night out ends an hour sooner.
+    const closes = day < THURSDAY && mostlyCloses >= MIDNIGHT ? mostlyCloses - 1 : mostlyCloses;
     const { usualDays, daysOff, lull } = kindOf(place);
     if (now >= closes - CLOSING_SOON_HOURS || usualDays?.includes(day) === false) return 'shut';
 

@@ -13,6 +13,9 @@ const WALKS = [
     { withinMinutes: 15, scene: 'a short walk away' },
 ];
 
+// One place can be both a pub and a restaurant.
+const CAME_FOR = { feed_me: 'meal', night_moves: 'drink' };
+
 const PARTS = {
     morning: { meal: 'Breakfast', other: 'A morning' },
     lunch: { meal: 'Lunch', other: 'A midday' },
@@ -23,9 +26,9 @@ const PARTS = {
 
 /** "Dinner for two", "A morning stroll". */
 function outingOf(place, category, part) {
-    const { outing } = kindOf(place);
-    const isMeal = outing === 'meal' || (outing === 'drink' && category === 'feed_me');
-    const words = isMeal ? PARTS[part].meal : `${PARTS[part].other} ${isSolemn(place) ? 'visit' : outing}`;
+    const usual = kindOf(place).outing;
+    const outing = (['meal', 'drink'].includes(usual) && CAME_FOR[category]) || usual;
+    const words = outing === 'meal' ? PARTS[part].meal : `${PARTS[part].other} ${isSolemn(place) ? 'visit' : outing}`;
     return category === 'date_night' ? `${words} for two` : words;
 }
 

@@ -188,7 +188,6 @@ export default {
         suits: ['morning', 'afternoon'],
         isVeggie: true,
         implies: ['breakfast', 'takeaway'],
-        canBeRomantic: true,
         outing: 'treat',
     },
     dessert_shop: {

@@ -189,7 +189,7 @@ export default {
         nouns: ['cathedral'],
         categories: ['big_brain'],
         setting: 'indoor',
-        usualHours: [8, 19],
+        usualHours: [9, 19],
         isSolemn: true,
         isLandmark: true,
     },

@@ -25,6 +25,7 @@ function suits(place, category, part) {
     const isKitchenShut =
         category === 'feed_me' && kind.categories[0] === 'night_moves' && !place.types.includes('open_late');
     if (part === 'late' && isKitchenShut) return false;
+    if (part === 'afternoon' && category === 'date_night' && kind.id === 'restaurant') return false;
     const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
     const byKind = kind.suits.includes(part);
     // Bagels make a breakfast of any counter, but no dish makes a dinner of a café.

@@ -131,6 +131,7 @@ test('a headline names the outing that a place makes at this hour, in its settin
         ['restaurant beside:canal outdoor_seating', 'date_night', 19, 'Dinner for two by the canal'],
         ['gastropub fireplace', 'night_moves', 23, 'A late-night drink by the fireplace'],
         ['gastropub fireplace', 'feed_me', 12, 'Lunch by the fireplace'],
+        ['restaurant on_square', 'night_moves', 20, 'An evening drink on the square'],
         ['park has:woods', 'touch_grass', 8, 'A morning stroll through the woods'],
         ['statue solemn in_park', 'get_weird', 15, 'An afternoon visit in the park'],
     ];

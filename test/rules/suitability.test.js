@@ -165,6 +165,12 @@ test('a beach gives way in winter, on either side of the equator', () => {
     assert.equal(beachShare(10, DECEMBER), beachShare(10, JULY));
 });
 
+test('an afternoon date is a coffee or a stroll, and an evening one may be dinner', () => {
+    const places = [...meals('meal', openUntil(12)), ...ofKinds('other', 'tea_house promenade cinema rooftop_bar')];
+    const mealsAt = (hour) => shareOf('meal', decksOf(places, at(hour, 'date_night')));
+    assert.ok(mealsAt(16) < 0.15 && mealsAt(19) > 0.4);
+});
+
 test('a show is rare, and says that it needs a ticket', () => {
     const shows = ofKinds('show', 'theatre concert_hall', 'step_free');
     assert.ok(shareOf('show', decksOf([...meals('meal'), ...shows], at(19, 'date_night'))) < 0.08);
