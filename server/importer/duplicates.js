@@ -28,7 +28,9 @@ function shareArticle(a, b) {
 }
 
 /** A record shares one of these numbers with any duplicate. `names` are its `splitNames`. */
-export const namesakeKeys = (record, names) => [[record.article ?? record.providerId], ...twinKeys(names)].map(hashOf);
+export function namesakeKeys(record, names) {
+    return [hashOf([record.article ?? record.providerId]), ...new Set(twinKeys(names).map(hashOf))];
+}
 
 /** For each item that shares a key, searches among its namesakes. So a crowd of other names costs nothing. */
 function indexNamesakes(items, keysOf) {
