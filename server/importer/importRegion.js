@@ -8,7 +8,7 @@ import { createPool } from './pool.js';
 import { batchesOf, discard } from './spill.js';
 
 // The size of extract that repays each further thread, since each loads and compiles its code anew.
-const THREADS_FROM_MB = [1, 12, 24, 300];
+const THREADS_FROM_MB = [1, 12, 24, 60];
 // Of the time that an import takes. The reader has the rest.
 const SHARES = { merge: 0.03, link: 0.03, finish: 0.03 };
 

@@ -8,7 +8,7 @@ import { TYPE_NAMES } from './Group.js';
 import Surroundings from './Surroundings.js';
 
 // Few enough that their tags stay in the processor's cache from one step of `describe` to the next.
-const PLACES_AT_ONCE = 128;
+const PLACES_AT_ONCE = 256;
 
 /** Where extracts joined by "osmium cat" overlap, a place comes twice. A hand-drawn id names no one place. */
 function latestCopies(layer) {

@@ -3,7 +3,7 @@
 import { NODE, RELATION, WAY, groupsIn } from './Group.js';
 import { contentsOf, dataBlocksIn } from './extractFile.js';
 
-const LEAST_RUNS = 40;
+const LEAST_RUNS = 80;
 const [MAX_RUN_BYTES, MAX_RUN_BLOCKS] = [12 * 2 ** 20, 192];
 
 export const OUT_OF_ORDER = 'The extract is not sorted.';
