@@ -26,12 +26,6 @@ export function middleOf(tile) {
     };
 }
 
-export function isNearEdge(point, reachM) {
-    let count = 0;
-    eachTileNear(point, reachM, () => count++);
-    return count > 1;
-}
-
 /**
  * Calls `visit(tile, shift)` for each tile in reach of a point. `shift` takes a longitude to that tile's side of 180°.
  */

@@ -58,7 +58,7 @@ export function scanRelations(job) {
     return { editSeconds };
 }
 
-/** Gives each node of a wanted way a number, under which its position will come back. */
+/** Gives each node of a wanted way a number, under which its position will come back to `traceWays`. */
 export function scanWays(job) {
     const { folder, part: run, directory } = job;
     const asked = new Requests(join(folder, 'wayRequests'), run);
