@@ -1,6 +1,6 @@
 import { metresBetween } from '../../rules/geo.js';
 import { kindOf } from '../../rules/kinds.js';
-import { areTwins, hasStreet, splitNames, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
+import { TWIN_RADIUS_M, areTwins, hasStreet, splitNames, twinKeys, twinReachM, withFactsOf } from '../places/twins.js';
 import { addTo } from '../addTo.js';
 import { hashOf } from './hash.js';
 import { indexNearby } from './nearby.js';
@@ -49,8 +49,10 @@ function indexNamesakes(items, keysOf) {
 export function withNamesakeNear(drafts) {
     const found = new Set();
     for (const [draft, searches] of indexNamesakes(drafts, (each) => each.namesakeKeys)) {
-        for (const other of searches.flatMap((search) => search(draft, draft.reachM))) {
-            if (other !== draft && metresBetween(draft, other) <= draft.reachM) found.add(draft).add(other);
+        if (found.has(draft)) continue;
+        for (const other of searches.flatMap((search) => search(draft, TWIN_RADIUS_M))) {
+            const isInReach = metresBetween(draft, other) <= Math.max(draft.reachM, other.reachM);
+            if (other !== draft && isInReach) found.add(draft).add(other);
         }
     }
     return found;
