@@ -60,6 +60,8 @@ const ANY_KIND = {
     knownBy: null,
     /** 'unlit' when it needs daylight, and 'shines' when the dark suits it. */
     afterDark: null,
+    /** It is open ground with no green to speak of. */
+    isPaved: false,
     /** Few want it outdoors in winter. */
     needsWarmth: false,
     /** It suits a date as it is. */

@@ -9,6 +9,7 @@ const WRONG_TIME_OF_DAY = 0.002;
 const UNSURE_OPEN = { core: 0.25, fringe: 0.03, shut: 1e-7 };
 const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.1, shines: 1.2 };
+const PAVED_BY_DAY = 0.15;
 const OUT_LATE = 0.003;
 const OUT_OF_SEASON = 0.1;
 const SIGHTSEEING = ['get_weird', 'big_brain'];
@@ -32,6 +33,16 @@ function suits(place, category, part) {
     return part === 'morning' ? (byDish ?? byKind) : byKind && byDish !== false;
 }
 
+/** What the light, the hour and the season leave of being outdoors. */
+function conditionsFor(place, moment) {
+    const { isPaved, needsWarmth } = kindOf(place);
+    return (
+        (IN_THE_DARK[lightOf(place, moment)] ?? (isPaved ? PAVED_BY_DAY : 1)) *
+        (moment.part === 'late' && isOpenAir(place) ? OUT_LATE : 1) *
+        (moment.isWinter && needsWarmth && place.setting !== 'indoor' ? OUT_OF_SEASON : 1)
+    );
+}
+
 const chanceOfOpen = (place, moment) =>
     (UNSURE_OPEN[usualStateOf(place, moment)] ?? 1) * (keepsHoursFor(place, moment) ? KEEPS_SUCH_HOURS : 1);
 
@@ -40,9 +51,7 @@ export function timeliness(place, category, moment, isKnownOpen) {
     if (category === 'date_night' && isUnlit(place, moment)) return 0;
     return (
         (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
-        (IN_THE_DARK[lightOf(place, moment)] ?? 1) *
-        (moment.part === 'late' && isOpenAir(place) ? OUT_LATE : 1) *
-        (moment.isWinter && kindOf(place).needsWarmth && place.setting !== 'indoor' ? OUT_OF_SEASON : 1) *
+        conditionsFor(place, moment) *
         (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }
