@@ -1,6 +1,7 @@
 import { clientFor } from '../support/backendClient.js';
 import { receiptOf } from '../support/groupDeck.js';
 import { askToJoin, test as base, expect, hostGroup } from './harness.js';
+import { ALWAYS_OPEN } from './world.js';
 
 /** For what shows only after the host's 20 s, or once the app has stopped dialling. */
 export const AFTER_PATIENCE = { timeout: 45000 };
@@ -9,7 +10,7 @@ export const test = base.extend({
     /** A host and guests in one lobby, each in the app. The guests have no location. */
     gather: ({ arrive }, provide) =>
         provide(async (nicknames, opening) => {
-            const host = await arrive({ tier: 'pro', ...opening });
+            const host = await arrive({ tier: 'pro', ...opening, device: { at: ALWAYS_OPEN, ...opening?.device } });
             const code = await hostGroup(host);
             const guests = [];
             for (const nickname of nicknames) {

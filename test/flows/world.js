@@ -3,6 +3,8 @@ import { FIXTURE_PLACES, placeRecord, placeRecords } from '../support/placesDir.
 // Made-up spots in the North Sea, each far from the others and from every real place.
 export const HARBOR = { lat: 55.5, lng: 3 };
 export const QUIET_HARBOR = { lat: 55.5, lng: 4 };
+/** A full deck of food at any hour, for the flows that run on the real clock. */
+export const ALWAYS_OPEN = { lat: 56.5, lng: 4 };
 export const SPREAD_OUT = { lat: 57.5, lng: 3 };
 export const SEAFRONT = { lat: 58, lng: 2 };
 export const UNLIT_PARKS = { lat: 56.5, lng: 2 };
@@ -19,6 +21,9 @@ const withNeighbours = (point, fields) => [placeRecord({ ...point, ...fields }),
 
 export const WORLD = [
     ...FIXTURE_PLACES,
+    ...FIXTURE_PLACES.filter(({ categories }) => categories.includes('feed_me')).map(({ name, types }, at) =>
+        placeRecord({ name, types, hours: '24/7', ...northOf(ALWAYS_OPEN, (at + 1) / 10) }),
+    ),
     ...withNeighbours(HARBOR, { name: 'Blue Harbor Cafe', types: ['restaurant', 'beside:harbor'] }),
     ...withNeighbours(QUIET_HARBOR, { name: 'Blue Door', types: ['restaurant', 'beside:harbor'] }),
     ...withNeighbours(ODD_NAMES, { name: ODD_NAME, providerId: 'osm:way/77', hours: '24/7' }),
