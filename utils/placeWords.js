@@ -5,6 +5,7 @@ import { localHour, partOfDay } from '../rules/moment.js';
 import { isSolemn } from '../rules/solemn.js';
 import { journeyTo } from './distanceWords.js';
 import { capitalised } from './format.js';
+import { openingWords } from './openingWords.js';
 
 const FACTS_LISTED = 4;
 // What sets the scene where no fact does.
@@ -44,14 +45,16 @@ function walkSceneOf(entrant, view) {
 
 /**
  * The `headline` says why to go: what the place is known for, or else the outing that it makes now, as in "An evening
- * stroll by the canal". It is null with nothing to say. The `details` say what it is, and its other facts.
+ * stroll by the canal". A shut place makes none. The `details` say what it is, and its other facts.
  */
 export default function placeWords(entrant, view) {
     const { place, card } = entrant;
     const part = partOfDay(localHour(place, view.nowMs));
     const facts = factsOf(place, part);
     const knownFor = place.knownFor ? knownForLine(place) : null;
-    const setting = !knownFor && !view.isPast && (facts.find(({ scene }) => scene) ?? walkSceneOf(entrant, view));
+    const isShut = ['closed', 'likelyShut'].includes(openingWords(entrant, view.nowMs)?.status);
+    const invites = !knownFor && !view.isPast && !isShut;
+    const setting = invites && (facts.find(({ scene }) => scene) ?? walkSceneOf(entrant, view));
     const labels = facts.filter((fact) => fact.label && fact !== setting).map(({ label }) => label);
     // An old game kept no kind, so its teaser has to say what the place is.
     const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
