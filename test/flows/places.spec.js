@@ -35,7 +35,7 @@ test('too few spots offers only what can be played now, at no cost', async ({ ar
 });
 
 test('an area with no data is one tap from a game in the nearest covered town', async ({ arrive }) => {
-    const player = await arrive({ tier: 'pro', device: { at: OFF_THE_KENT_COAST } });
+    const player = await arrive({ tier: 'pro', frozenAt: NOON, device: { at: OFF_THE_KENT_COAST } });
     await player.start('big_brain', player.text('not covered yet'));
     await expect(player.id('covered-town').first()).toContainText('London');
     await player.press('covered-town');
