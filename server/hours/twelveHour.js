@@ -27,6 +27,10 @@ function isUnlikelyNight(range) {
     return hour >= 5 || (hour >= 4 && length >= 18 * HOUR) || (hour > 2 && length > 18 * HOUR);
 }
 
+/** "21:30-18:30" is more often a slip for 09:30 than a night that lasts until the next afternoon. */
+const outlastsAnyNight = (range) =>
+    range.endsNextDay && range.to - range.from < DAY_MINUTES && !isSunTime(range.to) && closingHour(range) >= 13;
+
 /** How a string's doubtful closing times are meant, judged by all of its ranges: 'am', 'pm' or 'either'. */
 function readingOf(ranges) {
     const doubtful = ranges.filter(couldEndPm);
@@ -69,6 +73,7 @@ export function withTimesAsMeant(rules) {
     return rules.map((rule) => {
         if (!opens(rule)) return rule;
         const meant = rangesAsMeant(rule.ranges, reading, earliestOpening);
-        return { ...rule, ranges: meant, state: reading === 'either' && meant.some(couldEndPm) ? UNSURE : rule.state };
+        const isInDoubt = (reading === 'either' && meant.some(couldEndPm)) || meant.some(outlastsAnyNight);
+        return { ...rule, ranges: meant, state: isInDoubt ? UNSURE : rule.state };
     });
 }

@@ -35,6 +35,7 @@ const KINDS = {
         '11:30-02:30,05:00-10:00': { closed: 'Fr 16:00, Fr 06:00, Fr 01:00', open: 'Fr 13:00, Fr 21:00' },
         '09:00-12:00,01:00-05:00': { closed: 'Fr 02:00', open: 'Fr 14:00' },
         '17:00-12:00': { closed: 'Fr 09:00', open: 'Fr 23:00' },
+        'Mo-Fr 07:00-19:30; Sa 21:30-18:30': { unknown: 'Sa 23:00, Su 04:00', open: 'Fr 12:00' },
     },
     'true nights and mornings': {
         '18:00-03:00': { open: 'Fr 02:00' },
