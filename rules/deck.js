@@ -20,6 +20,7 @@ function poolsOf(candidates) {
 /** Up to eight `cards`, nearest first, and their `places`. */
 export function dealDeck(candidates, { category, nowMs, random }) {
     const chosen = chooseCandidates(poolsOf(candidates), {
+        category,
         draftOf: (place) => draftOf(place, category, nowMs),
         random,
     });

@@ -28,6 +28,8 @@ const ANY_FACT = {
     item: null,
     /** The parts of the day in which it holds. Null for all of them. */
     suits: null,
+    /** It is no reason to go in the cold season. */
+    needsWarmth: false,
 };
 
 export const fact = (fields) => ({ ...ANY_FACT, ...fields });
@@ -131,8 +133,8 @@ function menu(cuisine, kind) {
 
 const READERS = [claimToFame, size, founding, height, elevation, authorship, renown, neighbour];
 
-/** The facts that hold in a `part` of the day, the most telling first. */
-export function factsOf(place, part) {
+/** The facts that hold at a moment (moment.js), the most telling first. */
+export function factsOf(place, { part, season }) {
     const kind = kindOf(place);
     const read = READERS.flatMap((reader) => reader(place, kind) ?? []);
     const isUnsaid = (trait) => !kind.implies.includes(trait) && !read.some(({ id }) => id === trait);
@@ -143,7 +145,7 @@ export function factsOf(place, part) {
         ...cuisinesOf(place).map((cuisine) => menu(cuisine, kind)),
     ]
         .map(fact)
-        .filter(({ suits }) => !suits || suits.includes(part))
+        .filter(({ suits, needsWarmth }) => (suits?.includes(part) ?? true) && !(needsWarmth && season === 'cold'))
         .sort((a, b) => b.interest - a.interest);
 }
 

@@ -66,7 +66,7 @@ const ANY_KIND = {
     needsWarmth: false,
     /** It suits a date as it is. */
     isRomantic: false,
-    /** It suits a date when it has a setting or a charm (romance.js). */
+    /** It can make a date, for its setting or for want of a better one (romance.js). */
     canBeRomantic: false,
     /** It reliably feeds vegetarians. */
     isVeggie: false,
@@ -112,7 +112,7 @@ const allOf = (kinds, shared) =>
 
 const ENTRIES = {
     ...allOf(eating, { outing: 'meal' }),
-    ...allOf(drinking, { outing: 'drink' }),
+    ...allOf(drinking, { outing: 'drink', suits: ['lunch', 'afternoon', 'evening', 'late'] }),
     ...allOf(goingOut, { outing: 'outing' }),
     ...learning,
     ...oddities,
@@ -135,8 +135,8 @@ export const CUISINES = catalogue({ ...cuisines, ...dishes }, (cuisine, id) => {
 });
 
 /**
- * What a museum, sight, shop or bar is given over to. It has a kind's `label`, `emoji`, `leads`, `worth` and
- * `resembles`, and `isFlavour` when it makes the same sort of outing as its kind.
+ * What a museum, sight, shop or bar is given over to. It has a kind's `label`, `emoji`, `leads`, `worth`,
+ * `resembles` and `isRomantic`, and `isFlavour` when it makes the same sort of outing as its kind.
  */
 export const SUBJECTS = catalogue({ ...exhibits, ...subjects }, (subject) => ({ nouns: [], ...subject }));
 

@@ -1,12 +1,18 @@
 import { getPosition, getTimes } from 'suncalc';
-import { MINUTE_MS } from './calendar.js';
+import { DAY_MS, MINUTE_MS } from './calendar.js';
 
 const SOLAR_MINUTES_PER_DEGREE = 4;
 // A player needs time to get there, so the light is judged a little ahead.
 const ARRIVAL_MS = 20 * MINUTE_MS;
 const DUSK_DEGREES = -4;
-// The noon sun stays below this from October to mid-March in London, and never does in the tropics.
-const WINTER_NOON_DEGREES = 35;
+// The weather runs this far behind the sun.
+const SEASON_LAG_MS = 25 * DAY_MS;
+// Each season, with the height of the noon sun below which it holds. London is cold from mid-November to mid-March, and
+// the tropics are always warm.
+const SEASONS = [
+    ['cold', 28],
+    ['cool', 38],
+];
 
 // Each part of the day, with the hour at which it ends.
 const PARTS = [
@@ -33,15 +39,22 @@ export function localHour(place, atMs) {
     return local.getUTCHours() + local.getUTCMinutes() / 60;
 }
 
+const sunAt = ({ lat, lng }, date) => getPosition(date, lat, lng).altitude;
+
+/** 'warm', 'cool' or 'cold'. */
+function seasonAt(spot, nowMs) {
+    const noonDegrees = sunAt(spot, getTimes(new Date(nowMs - SEASON_LAG_MS), spot.lat, spot.lng).solarNoon);
+    return SEASONS.find(([, below]) => noonDegrees < below)?.[0] ?? 'warm';
+}
+
 /** The time as it is lived at `{ lat, lng, utcOffsetMinutes }`. Sunday is `weekday` 0. */
 export function momentAt(spot, nowMs) {
     const hour = localHour(spot, nowMs);
-    const sunAt = (date) => getPosition(date, spot.lat, spot.lng).altitude;
     return {
         hour,
         weekday: new Date(localMs(spot, nowMs)).getUTCDay(),
         part: partOfDay(hour),
-        isDark: sunAt(new Date(nowMs + ARRIVAL_MS)) < DUSK_DEGREES,
-        isWinter: sunAt(getTimes(new Date(nowMs), spot.lat, spot.lng).solarNoon) < WINTER_NOON_DEGREES,
+        isDark: sunAt(spot, new Date(nowMs + ARRIVAL_MS)) < DUSK_DEGREES,
+        season: seasonAt(spot, nowMs),
     };
 }

@@ -9,9 +9,9 @@ export const SEARCH_RADII_M = [3000, 8000, 20000];
 export const WIDEST_RADIUS_M = SEARCH_RADII_M[SEARCH_RADII_M.length - 1];
 export const TOWN_QUERY_MAX = 100;
 
-function isEnough(candidates, radius) {
+function isEnough(candidates, radius, category) {
     const worthy = worthDealing(candidates);
-    const contenders = contendersAmong(worthy, DECK_SIZE);
+    const contenders = contendersAmong(worthy, { needed: DECK_SIZE, category });
     const rested = contenders.filter((candidate) => !isResting(candidate));
     // Rested cards are worth one step further out, and no more.
     const isFresh = rested.length >= Math.min(DECK_SIZE, contenders.length) || radius > SEARCH_RADII_M[0];
@@ -36,7 +36,7 @@ async function widenSearch(fetchPlaces, request) {
             if (canPlay(pool)) break;
             throw error;
         }
-        if (isEnough(pool.candidates, radius)) break;
+        if (isEnough(pool.candidates, radius, request.category)) break;
     }
     return pool;
 }

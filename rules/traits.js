@@ -1,3 +1,4 @@
+import { CATEGORY_IDS } from './categories.js';
 import { CUISINES, SUBJECTS } from './kinds.js';
 import contents from './traits/contents.js';
 import offerings from './traits/offerings.js';
@@ -14,6 +15,8 @@ export const TRAITS = [
     ...TRAIT_FACTS.keys(),
     'solemn',
     'world_chain',
+    // It belongs to that category by its kind, but few who chose it would go.
+    ...CATEGORY_IDS.map((id) => `minor:${id}`),
     // It charges for entry, so it has a gate that shuts.
     'ticketed',
     ...Object.keys(HOURS_TRAITS),

@@ -7,7 +7,8 @@ const GATE_HOURS = [9, 19];
 const CLOSING_SOON_HOURS = CLOSING_SOON_MS / HOUR_MS;
 // This far inside their kind's usual hours, most places that list their own are open.
 const FRINGE_HOURS = 1.5;
-const [THURSDAY, MIDNIGHT] = [4, 24];
+const SUNDAY_FRINGE_HOURS = 2.5;
+const [SUNDAY, THURSDAY, MIDNIGHT] = [0, 4, 24];
 
 /** The traits that overrule a kind's usual hours, each as what it makes of `[opens, closes]`. */
 export const HOURS_TRAITS = {
@@ -44,9 +45,10 @@ export function usualStateOf(place, { hour, weekday }) {
     const { usualDays, daysOff, lull } = kindOf(place);
     if (now >= closes - CLOSING_SOON_HOURS || usualDays?.includes(day) === false) return 'shut';
 
+    const fringe = day === SUNDAY ? SUNDAY_FRINGE_HOURS : FRINGE_HOURS;
     const isDoubtful =
-        (now < opens + FRINGE_HOURS && !place.types.includes('opens_early')) ||
-        now > closes - FRINGE_HOURS ||
+        (now < opens + fringe && !place.types.includes('opens_early')) ||
+        now > closes - fringe ||
         (lull && now >= lull[0] && now < lull[1]) ||
         daysOff.includes(day);
     return isDoubtful ? 'fringe' : 'core';

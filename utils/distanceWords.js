@@ -6,10 +6,12 @@ import { WALKABLE_M } from '../rules/mustHaves.js';
 import { distanceBand } from './cardWords.js';
 import { calendarDate, distanceText } from './format.js';
 
-const WAYS = [
-    { by: 'foot', withinM: WALKABLE_M, metresAMinute: 80 },
-    { by: 'bike', withinM: 5000, metresAMinute: 250 },
-];
+const WAYS = {
+    walk: { withinM: WALKABLE_M, metresAMinute: 80 },
+    ride: { withinM: 5000, metresAMinute: 250 },
+};
+/** A longer walk is worth offering as a ride too. */
+export const SHORT_WALK_MINUTES = 15;
 // Streets make a journey this much longer than the straight line.
 const DETOUR = 1.3;
 
@@ -30,9 +32,11 @@ export function distanceWords(entrant, view) {
     return distance && [distance, from, day].filter(Boolean).join(' ');
 }
 
-/** `{ by, minutes }` on foot or by bike. Null unless the player is known to be near enough for either. */
+/** The minutes to `walk` there and to `ride` a bike. Each is missing unless the player is known to be near enough. */
 export function journeyTo({ place }, { position }) {
     const metres = position ? metresBetween(position, place) : Infinity;
-    const way = WAYS.find(({ withinM }) => metres <= withinM);
-    return way ? { by: way.by, minutes: Math.max(1, Math.round((metres * DETOUR) / way.metresAMinute)) } : null;
+    const ways = Object.entries(WAYS).filter(([, { withinM }]) => metres <= withinM);
+    return Object.fromEntries(
+        ways.map(([way, { metresAMinute }]) => [way, Math.max(1, Math.round((metres * DETOUR) / metresAMinute))]),
+    );
 }

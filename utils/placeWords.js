@@ -1,17 +1,18 @@
 // What a place's page says of it, given an entrant (gameSummary.js) and the view of its game (hooks/useGameView.js).
 import { factsOf, labelOf } from '../rules/facts.js';
 import { entryOf, kindOf } from '../rules/kinds.js';
-import { localHour, partOfDay } from '../rules/moment.js';
+import { momentAt } from '../rules/moment.js';
 import { isSolemn } from '../rules/solemn.js';
-import { journeyTo } from './distanceWords.js';
+import { SHORT_WALK_MINUTES, journeyTo } from './distanceWords.js';
 import { capitalised } from './format.js';
 import { openingWords } from './openingWords.js';
 
 const FACTS_LISTED = 4;
 // What sets the scene where no fact does.
-const WALKS = [
-    { withinMinutes: 6, scene: 'a few minutes away' },
-    { withinMinutes: 15, scene: 'a short walk away' },
+const JOURNEYS = [
+    { way: 'walk', withinMinutes: 6, scene: 'a few minutes away' },
+    { way: 'walk', withinMinutes: SHORT_WALK_MINUTES, scene: 'a short walk away' },
+    { way: 'ride', withinMinutes: 10, scene: 'a short ride away' },
 ];
 
 // One place can be both a pub and a restaurant.
@@ -25,12 +26,12 @@ const PARTS = {
     late: { meal: 'A late supper', other: 'A late-night' },
 };
 
-/** "Dinner for two", "A morning stroll". */
-function outingOf(place, category, part) {
+/** "Dinner for two by the canal", "A morning stroll". */
+function outingOf(place, category, part, scene) {
     const usual = kindOf(place).outing;
     const outing = (['meal', 'drink'].includes(usual) && CAME_FOR[category]) || usual;
     const words = outing === 'meal' ? PARTS[part].meal : `${PARTS[part].other} ${isSolemn(place) ? 'visit' : outing}`;
-    return category === 'date_night' ? `${words} for two` : words;
+    return [words, category === 'date_night' && 'for two', scene].filter(Boolean).join(' ');
 }
 
 function knownForLine(place) {
@@ -38,9 +39,9 @@ function knownForLine(place) {
     return [lead ?? entryOf(place).leads[0], hook].filter(Boolean).join(': ');
 }
 
-function walkSceneOf(entrant, view) {
-    const { by, minutes } = journeyTo(entrant, view) ?? {};
-    return WALKS.find(({ withinMinutes }) => by === 'foot' && minutes <= withinMinutes);
+function journeySceneOf(entrant, view) {
+    const minutes = journeyTo(entrant, view);
+    return JOURNEYS.find(({ way, withinMinutes }) => minutes[way] <= withinMinutes);
 }
 
 /**
@@ -49,18 +50,18 @@ function walkSceneOf(entrant, view) {
  */
 export default function placeWords(entrant, view) {
     const { place, card } = entrant;
-    const part = partOfDay(localHour(place, view.nowMs));
-    const facts = factsOf(place, part);
+    const moment = momentAt(place, view.nowMs);
+    const facts = factsOf(place, moment);
     const knownFor = place.knownFor ? knownForLine(place) : null;
     const isShut = ['closed', 'likelyShut'].includes(openingWords(entrant, view.nowMs)?.status);
     const invites = !knownFor && !view.isPast && !isShut;
-    const setting = invites && (facts.find(({ scene }) => scene) ?? walkSceneOf(entrant, view));
+    const setting = invites && (facts.find(({ scene }) => scene) ?? journeySceneOf(entrant, view));
     const labels = facts.filter((fact) => fact.label && fact !== setting).map(({ label }) => label);
     // An old game kept no kind, so its teaser has to say what the place is.
     const kind = place.types.length > 0 ? labelOf(place) : card.teaser;
 
     return {
-        headline: setting ? `${outingOf(place, view.game.category, part)} ${setting.scene}` : knownFor,
+        headline: invites ? outingOf(place, view.game.category, moment.part, setting?.scene) : knownFor,
         details: [kind, capitalised(card.priceBand ?? ''), ...labels.slice(0, FACTS_LISTED)].filter(Boolean),
     };
 }

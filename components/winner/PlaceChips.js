@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../rules/kinds.js';
 import { palette } from '../../styles/palette.js';
 import { space } from '../../styles/spacing.js';
-import { distanceTo, distanceWords, journeyTo } from '../../utils/distanceWords.js';
+import { SHORT_WALK_MINUTES, distanceTo, distanceWords, journeyTo } from '../../utils/distanceWords.js';
 import { capitalised } from '../../utils/format.js';
 import { lightWords, openingWords, usualHoursNote } from '../../utils/openingWords.js';
 import AppText from '../AppText.js';
@@ -17,9 +17,10 @@ const STATUS_HUES = { open: palette.teal, closing: palette.amber, likelyShut: pa
 const LIGHT_LOOKS = { day: { icon: Sun }, night: { icon: Moon }, unlit: { icon: Moon, hue: palette.amber } };
 
 function journeyChip(entrant, view) {
-    const { by, minutes } = journeyTo(entrant, view) ?? {};
-    if (by === 'foot') return { icon: Footprints, label: `${minutes} min walk` };
-    if (by === 'bike') return { icon: Bike, label: `${distanceTo(entrant, view)}, ${minutes} min by bike` };
+    const { walk, ride } = journeyTo(entrant, view);
+    if (walk <= SHORT_WALK_MINUTES) return { icon: Footprints, label: `${walk} min walk` };
+    if (walk) return { icon: Footprints, label: `${walk} min walk, ${ride} by bike` };
+    if (ride) return { icon: Bike, label: `${distanceTo(entrant, view)}, ${ride} min by bike` };
     const distance = distanceWords(entrant, view);
     return distance && { label: capitalised(distance) };
 }

@@ -12,7 +12,8 @@ import { isLastResort, timeliness } from '../suitability/timeliness.js';
 import { isUsuallyShut } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
-const CONTENDS_FROM = 1 / 5;
+// Most kitchens will do for a meal, but an outing has to repay the effort.
+const CONTENDS_FROM = { meal: 1 / 5, outing: 1 / 3 };
 
 /**
  * The places of a pool that may be dealt, each with its score in two parts: `nearness`, and `appeal` for the rest.
@@ -60,8 +61,9 @@ export const worthDealing = (candidates) => candidates.filter((candidate) => !ca
 export const isResting = ({ wonAt, dealtAt }) => wonAt > 0 || dealtAt > 0;
 
 /** A place with a small share of the appeal that the `needed` best all have is not in the running, however near. */
-export function contendersAmong(candidates, needed, appealOf = ({ appeal }) => appeal) {
+export function contendersAmong(candidates, { needed, category }, appealOf = ({ appeal }) => appeal) {
     const appeals = candidates.map(appealOf);
-    const bar = Float64Array.from(appeals).sort()[Math.max(0, appeals.length - needed)] * CONTENDS_FROM;
+    const share = CONTENDS_FROM[category === 'feed_me' ? 'meal' : 'outing'];
+    const bar = Float64Array.from(appeals).sort()[Math.max(0, appeals.length - needed)] * share;
     return candidates.filter((_candidate, at) => appeals[at] >= bar);
 }

@@ -38,11 +38,11 @@ function echo(entries, { likeness }, times) {
 }
 
 /** One more entry for a deck, from the first pool that has any left. */
-function drawBeside(chosen, pools, { draftOf, random }) {
+function drawBeside(chosen, pools, { category, draftOf, random }) {
     const left = pools.map((pool) => pool.filter((entry) => !chosen.includes(entry))).find((pool) => pool.length > 0);
     const contenders = contendersAmong(
         left,
-        DECK_SIZE - chosen.length,
+        { needed: DECK_SIZE - chosen.length, category },
         (entry) => entry.appeal * entry.echo ** ECHO_IN_CONTENDING,
     );
     const full = chosen

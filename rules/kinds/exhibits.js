@@ -4,12 +4,14 @@ export default {
         label: 'Art museum',
         emoji: ['🖼️', '🎨'],
         leads: ['Art museum', 'Art exhibits', 'Gallery', 'Creative exhibits'],
+        isRomantic: true,
     },
     modern_art: {
         label: 'Modern art museum',
         emoji: ['🎨', '🔶'],
         leads: ['Modern art', 'Contemporary gallery', 'Gallery of today'],
         resembles: 'art',
+        isRomantic: true,
     },
     history: {
         label: 'History museum',

@@ -259,7 +259,7 @@ export default {
         setting: 'outdoor',
         worth: 0.7,
         afterDark: 'unlit',
-        ifUnexplained: 0.25,
+        ifUnexplained: 0.12,
         outing: 'dose of history',
     },
 };

@@ -11,7 +11,7 @@ export default {
         worth: 1,
         afterDark: 'shines',
         isRomantic: true,
-        ifUnexplained: 0.25,
+        ifUnexplained: 0.22,
         outing: 'view',
     },
     botanical_garden: {
@@ -56,6 +56,7 @@ export default {
         ifUnexplained: 0.7,
         visitMinutes: 30,
         suits: ['morning', 'lunch', 'afternoon', 'evening'],
+        needsWarmth: true,
     },
     park: {
         label: 'Park',
@@ -69,7 +70,7 @@ export default {
         afterDark: 'unlit',
         knownBy: 'contents',
         implies: ['in_park', 'by_park'],
-        ifUnexplained: 0.7,
+        ifUnexplained: 0.5,
         visitMinutes: 30,
         canBeRomantic: true,
         suits: ['morning', 'lunch', 'afternoon', 'evening'],
@@ -217,6 +218,7 @@ export default {
         outing: 'picnic',
         suits: ['lunch', 'afternoon'],
         needsWarmth: true,
+        ifUnexplained: 0.3,
     },
     pier: {
         label: 'Pier',

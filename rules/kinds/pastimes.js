@@ -56,7 +56,7 @@ export default {
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 22],
-        worth: 0.4,
+        worth: 0.15,
         visitMinutes: 45,
         outing: 'climb',
     },

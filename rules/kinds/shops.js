@@ -39,7 +39,7 @@ export default {
         categories: ['get_weird'],
         setting: 'indoor',
         usualHours: [10, 20],
-        worth: 0.6,
+        worth: 0.25,
         isShop: true,
     },
     odd_shop: {

@@ -11,21 +11,30 @@ const KEEPS_SUCH_HOURS = 2.5;
 const IN_THE_DARK = { unlit: 0.004, lit: 0.1, shines: 1.2 };
 const PAVED_BY_DAY = 0.15;
 const OUT_LATE = 0.003;
-const OUT_OF_SEASON = 0.1;
+// What each season leaves of the open air: late at night, for a date, and for what needs warmth.
+const IN_SEASON = {
+    warm: { late: 1, date: 1, summery: 1 },
+    cool: { late: 0.8, date: 0.15, summery: 0.4 },
+    cold: { late: 0.3, date: 0.003, summery: 0.05 },
+};
 const SIGHTSEEING = ['get_weird', 'big_brain'];
-const SIGHTS_OPEN_HOUR = 10;
+const SIGHTS_OPEN = { from: 10, until: 18 };
 
-// The appeal that an open-air place needs, and how near it must be, to be worth going out for at an odd hour.
-const LEAST_APPEAL = { early: 0.1, dark: 0.08, late: 0.45 * OUT_LATE };
+// The appeal that makes a place worth going out for at an odd hour, and how near one in the open air must be.
+const LEAST_APPEAL = { indoors: 0.03, openAir: 0.08, openAirLate: 0.45 * OUT_LATE };
 const ODD_HOUR_REACH_M = 2000;
+
+/** Late at night a pub's kitchen has shut though its door has not. */
+const isKitchenShut = (place, category, part) =>
+    part === 'late' &&
+    category === 'feed_me' &&
+    kindOf(place).categories[0] === 'night_moves' &&
+    !place.types.includes('open_late');
 
 function suits(place, category, part) {
     const kind = kindOf(place);
     if (part === 'morning' && MAKES_BREAKFAST.some((trait) => place.types.includes(trait))) return true;
-    // Late at night a pub's kitchen has shut though its door has not.
-    const isKitchenShut =
-        category === 'feed_me' && kind.categories[0] === 'night_moves' && !place.types.includes('open_late');
-    if (part === 'late' && isKitchenShut) return false;
+    if (isKitchenShut(place, category, part)) return false;
     if (part === 'afternoon' && category === 'date_night' && kind.id === 'restaurant') return false;
     const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
     const byKind = kind.suits.includes(part);
@@ -34,12 +43,16 @@ function suits(place, category, part) {
 }
 
 /** What the light, the hour and the season leave of being outdoors. */
-function conditionsFor(place, moment) {
+function conditionsFor(place, category, moment) {
     const { isPaved, needsWarmth } = kindOf(place);
+    const { late, date, summery } = IN_SEASON[moment.season];
+    const inSeason = needsWarmth && place.setting !== 'indoor' ? summery : 1;
+    if (!isOpenAir(place)) return inSeason;
     return (
+        inSeason *
         (IN_THE_DARK[lightOf(place, moment)] ?? (isPaved ? PAVED_BY_DAY : 1)) *
-        (moment.part === 'late' && isOpenAir(place) ? OUT_LATE : 1) *
-        (moment.isWinter && needsWarmth && place.setting !== 'indoor' ? OUT_OF_SEASON : 1)
+        (moment.part === 'late' ? OUT_LATE * late : 1) *
+        (category === 'date_night' ? date : 1)
     );
 }
 
@@ -51,24 +64,24 @@ export function timeliness(place, category, moment, isKnownOpen) {
     if (category === 'date_night' && isUnlit(place, moment)) return 0;
     return (
         (suits(place, category, moment.part) ? 1 : WRONG_TIME_OF_DAY) *
-        conditionsFor(place, moment) *
+        conditionsFor(place, category, moment) *
         (isKnownOpen ? 1 : chanceOfOpen(place, moment))
     );
 }
 
-function oddHourOf(category, { part, isDark, hour }) {
-    if (isDark) return part === 'late' ? 'late' : 'dark';
-    return SIGHTSEEING.includes(category) && part === 'morning' && hour < SIGHTS_OPEN_HOUR ? 'early' : null;
-}
-
 /**
- * Whether it is dealt only to a player who has been told that most places are shut. It is usually shut itself, or is in
- * the open air and too dark, slight or far for the hour.
+ * Whether it is dealt only to a player who has been told that most places are shut. It is usually shut itself, or is too
+ * dark, slight or far for an odd hour: any sight once the museums have shut, and the open air in the dark or for a date
+ * in the cold.
  */
 export function isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }) {
-    if (!isKnownOpen && isUsuallyShut(place, moment)) return true;
-    const oddHour = isOpenAir(place) && oddHourOf(category, moment);
-    return Boolean(oddHour) && (appeal < LEAST_APPEAL[oddHour] || distanceM > ODD_HOUR_REACH_M);
+    const { part, hour, isDark, season } = moment;
+    if (!isKnownOpen && (isUsuallyShut(place, moment) || isKitchenShut(place, category, part))) return true;
+    const isAfterHours = SIGHTSEEING.includes(category) && (hour < SIGHTS_OPEN.from || hour >= SIGHTS_OPEN.until);
+    if (!isOpenAir(place)) return isAfterHours && appeal < LEAST_APPEAL.indoors;
+    const isOddHour = isAfterHours || isDark || (category === 'date_night' && season === 'cold');
+    const least = part === 'late' ? LEAST_APPEAL.openAirLate : LEAST_APPEAL.openAir;
+    return isOddHour && (appeal < least || distanceM > ODD_HOUR_REACH_M);
 }
 
 const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...MAKES_BREAKFAST, ...Object.keys(HOURS_TRAITS)];

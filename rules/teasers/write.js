@@ -1,7 +1,7 @@
 import { teaserOf } from '../card.js';
 import { factsOf } from '../facts.js';
 import { kindOf } from '../kinds.js';
-import { localHour, partOfDay } from '../moment.js';
+import { momentAt } from '../moment.js';
 import { isSolemn } from '../solemn.js';
 import { closingFacts } from './closingTime.js';
 import { CATEGORY_HOOKS, QUIET_HOOKS, TICKET_HOOKS } from './fallbacks.js';
@@ -20,12 +20,12 @@ function plainHooksOf(place, category) {
 
 /** All that a place's card could say, before the rest of its deck is known. */
 export function draftOf(place, category, nowMs) {
-    const part = partOfDay(localHour(place, nowMs));
+    const moment = momentAt(place, nowMs);
     const draft = {
         place,
         category,
-        part,
-        facts: kindOf(place).needsTicket ? [] : [...factsOf(place, part), ...closingFacts(place, nowMs)],
+        part: moment.part,
+        facts: kindOf(place).needsTicket ? [] : [...factsOf(place, moment), ...closingFacts(place, nowMs)],
         plainHooks: plainHooksOf(place, category),
         isSolemn: isSolemn(place),
         hidesName: hidesNameOf(place),

@@ -52,6 +52,7 @@ export default {
         item: 'a fountain',
         leads: ['Fountain', 'Water feature'],
         scene: 'by the fountain',
+        needsWarmth: true,
     },
     'has:woods': {
         label: 'Woods',
@@ -70,6 +71,7 @@ export default {
         item: 'flower beds',
         leads: ['Flower beds', 'Planted borders'],
         scene: 'among the flower beds',
+        needsWarmth: true,
     },
     'has:art': {
         label: 'Outdoor art',
@@ -96,6 +98,7 @@ export default {
         emoji: '🧺',
         item: 'picnic tables',
         leads: ['Picnic spot'],
+        needsWarmth: true,
     },
     'has:dog_run': {
         label: 'Dog run',

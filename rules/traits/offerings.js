@@ -6,6 +6,7 @@ export default {
         hooks: ['with seats outside', 'with open-air tables', 'with outdoor seating'],
         modifiers: ['Terrace', 'Patio'],
         emoji: '⛱️',
+        needsWarmth: true,
     },
     vegan: {
         label: 'Vegan',

@@ -1,6 +1,6 @@
 // The backend's store. Reading, merging and packing places happen here, so they never hold up a request or a group.
 import { workerData } from 'piscina';
-import { isDateBySetting } from '../../rules/romance.js';
+import { canBeDate } from '../../rules/romance.js';
 import { withLandmarks } from './landmarks.js';
 import { packTile } from './packTile.js';
 import { Store } from './store.js';
@@ -13,7 +13,7 @@ export async function refresh() {
 }
 
 const withDateNight = (record) =>
-    isDateBySetting(record) ? { ...record, categories: [...record.categories, 'date_night'] } : record;
+    canBeDate(record) ? { ...record, categories: [...record.categories, 'date_night'] } : record;
 
 export default function readTile({ cell, year }) {
     return packTile(cell, withLandmarks(store.recordsIn(cell)).map(withDateNight), year);

@@ -121,12 +121,13 @@ test('one far better family does not take the whole deck', () => {
 
 test('at 23:00, museums with unknown hours are left out while four others can be dealt', () => {
     const museums = many(20, 'museum', { types: ['museum'] });
-    const late = [
-        ...many(3, 'sight', { types: ['monument', 'lit', 'famous'] }),
-        barePlace('late', { types: ['museum'], ...openUntil(12) }),
-    ];
+    const late = many(4, 'late', {
+        types: ['museum', 'subject:art'],
+        website: 'https://example.com',
+        ...openUntil(13),
+    });
     const options = { category: 'big_brain', nowMs: hoursAfterNoon(11) };
-    assert.deepEqual(dealtIds([...museums, ...late], options), ['late', 'sight0', 'sight1', 'sight2']);
+    assert.deepEqual(dealtIds([...museums, ...late], options), ['late0', 'late1', 'late2', 'late3']);
 
     const anyway = deal([...museums, ...late.slice(1)], options);
     assert.deepEqual(countsOf('museum', [anyway]), [5]);

@@ -173,8 +173,53 @@ test('a beach gives way in winter, on either side of the equator', () => {
     assert.equal(beachShare(10, DECEMBER), beachShare(10, JULY));
 });
 
+test('in the cold, a date moves indoors', () => {
+    function outdoorShare(month) {
+        const places = [...ofKinds('out', 'promenade lake'), ...ofKinds('in', 'cafe coffee_shop tea_house', 'view')];
+        const options = { category: 'date_night', origin: { lat: 50, lng: 0 }, nowMs: Date.UTC(2026, month, 15, 10) };
+        const there = places.map((place) => ({ ...place, lat: 50, website: 'https://example.com' }));
+        return shareOf('out', decksOf(there, options));
+    }
+    const [JANUARY, JULY] = [0, 6];
+    assert.ok(outdoorShare(JANUARY) < 0.1 && outdoorShare(JULY) > 0.4);
+});
+
+test('the weather runs behind the sun', () => {
+    const seasonIn = (lat, month) => momentAt({ lat, lng: 0 }, Date.UTC(2026, month, 1, 12)).season;
+    const [MARCH, APRIL, OCTOBER] = [2, 3, 9];
+    assert.deepEqual(
+        [seasonIn(51.5, MARCH), seasonIn(51.5, APRIL), seasonIn(51.5, OCTOBER), seasonIn(20, MARCH)],
+        ['cold', 'cool', 'warm', 'warm'],
+    );
+});
+
+test('a place that is minor for one category gives way there, and nowhere else', () => {
+    const places = [
+        ...many(12, 'minor', { types: ['lake', 'minor:date_night'] }),
+        ...many(12, 'fair', { types: ['lake'] }),
+    ];
+    const shareIn = (category) => shareOf('minor', decksOf(places, at(14, category)));
+    assert.ok(shareIn('date_night') < 0.05 && shareIn('touch_grass') > 0.35);
+});
+
+test('once the museums have shut, a sight has to be worth the trip though it is open', () => {
+    const open = (prefix, kind) => many(4, prefix, { types: [kind], website: 'https://example.com', ...openUntil(12) });
+    const places = [
+        ...open('good', 'arcade'),
+        ...open('slight', 'odd_shop').map((shop) => ({ ...shop, chain: shop.id })),
+    ];
+    const slightAt = (hour) => countsOf('slight', decksOf(places, at(hour, 'get_weird')));
+    assert.deepEqual([slightAt(15), slightAt(19)], [[4], [0]]);
+});
+
+test('late at night, a pub with no hours is no kitchen', () => {
+    const places = [...ofKinds('pub', 'gastropub'), ...many(4, 'meal', openUntil(14))];
+    const pubsAt = (hour) => countsOf('pub', decksOf(places, at(hour)));
+    assert.deepEqual([pubsAt(20), pubsAt(22.25)], [[4], [0]]);
+});
+
 test('an afternoon date is a coffee or a stroll, and an evening one may be dinner', () => {
-    const places = [...meals('meal', openUntil(12)), ...ofKinds('other', 'tea_house promenade cinema rooftop_bar')];
+    const places = [...meals('meal', openUntil(12)), ...ofKinds('other', 'tea_house promenade lake rooftop_bar')];
     const mealsAt = (hour) => shareOf('meal', decksOf(places, at(hour, 'date_night')));
     assert.ok(mealsAt(16) < 0.15 && mealsAt(19) > 0.4);
 });

@@ -11,7 +11,7 @@ test('the map can give every kind and trait, and no others', () => {
     assert.deepEqual(Object.keys(KIND_SELECTORS).sort(), Object.keys(KINDS).sort());
     const selected = new Set([SUBJECT_SELECTORS, ...Object.values(traitTables)].flatMap(Object.keys));
     const fromSelectors = TRAITS.filter(
-        (trait) => !/^cuisine:|^(world_chain|opens_early|open_late|daytime_only|evenings_only)$/.test(trait),
+        (trait) => !/^cuisine:|^minor:|^(world_chain|opens_early|open_late|daytime_only|evenings_only)$/.test(trait),
     );
     assert.deepEqual([...selected].sort(), fromSelectors.sort());
 });

@@ -56,18 +56,21 @@ test('a place is served with the well-known building that it stands by, and neve
     ]);
 });
 
-test('a bar with a setting or a charm is also a date, unless it is a chain or a quick meal', async (t) => {
-    const bar = (name, traits, fields) =>
-        placeRecords(1, { name, types: ['bar', ...traits], categories: ['night_moves'], ...fields });
+test('a bar, an art museum and a park with charm are also dates, and a chain or a quick meal is not', async (t) => {
+    const one = (name, types, fields) =>
+        placeRecords(1, { name, types: types.split(' '), categories: ['get_weird'], ...fields });
     const get = await serve(t, [
-        ...bar('Quay', ['beside:river']),
-        ...bar('Old', ['historic']),
-        ...bar('Grill', ['beside:river', 'cuisine:kebab']),
-        ...bar('Plain', []),
-        ...bar('Branch', ['beside:river'], { chain: 'b' }),
+        ...one('Bar', 'bar'),
+        ...one('Grill', 'bar beside:river cuisine:kebab'),
+        ...one('Branch', 'bar beside:river', { chain: 'b' }),
+        ...one('Art', 'museum subject:art'),
+        ...one('Coins', 'museum subject:money beside:river'),
+        ...one('Roses', 'park has:flowers', { areaM2: 30000 }),
+        ...one('Patch', 'park has:flowers', { areaM2: 2000 }),
+        ...one('Field', 'park', { areaM2: 30000 }),
     ]);
     const { places } = (await get('/places', { ...SEARCH, category: 'date_night' })).json();
-    assert.deepEqual(places.map(({ name }) => name).sort(), ['Old', 'Quay']);
+    assert.deepEqual(places.map(({ name }) => name).sort(), ['Art', 'Bar', 'Roses']);
 });
 
 test('a bad parameter gets a 400 that names it', async (t) => {
@@ -138,12 +141,13 @@ test('after dark, coverage offers sights only where four are lit and within a wa
             categories: ['get_weird'],
             setting: 'outdoor',
         });
-    async function playableWith(records) {
-        const get = await serve(t, records, NOON_MS + 12 * HOUR_MS);
+    async function playableWith(records, hour = 20) {
+        const get = await serve(t, records, NOON_MS + (hour - 12) * HOUR_MS);
         return (await get('/coverage', SEARCH)).json().playable;
     }
     assert.deepEqual(await playableWith([...sights(500), ...sights(2500, 'lit')]), []);
     assert.deepEqual(await playableWith(sights(500, 'lit')), ['get_weird']);
+    assert.deepEqual(await playableWith(sights(500, 'lit'), 24), [], 'not at midnight in the cold');
 });
 
 test('an uncovered point is offered the nearest cities with a game, and not their suburbs', async (t) => {

@@ -90,7 +90,7 @@ export const KIND_SELECTORS = {
     theme_park: ['tourism=theme_park'],
     flea_market: ['amenity=marketplace @says=flea'],
     market: ['amenity=marketplace'],
-    occult_shop: ['shop=psychic|esoteric|occult'],
+    occult_shop: ['shop=esoteric|occult'],
     antique_shop: ['shop=antiques'],
     record_shop: ['shop=music @says=records'],
     game_shop: ['shop=games'],
