@@ -30,7 +30,8 @@ const PARTS = {
 function outingOf(place, category, part, scene) {
     const usual = kindOf(place).outing;
     const outing = (['meal', 'drink'].includes(usual) && CAME_FOR[category]) || usual;
-    const words = outing === 'meal' ? PARTS[part].meal : `${PARTS[part].other} ${isSolemn(place) ? 'visit' : outing}`;
+    const isTooLight = isSolemn(place) && outing !== 'stroll';
+    const words = outing === 'meal' ? PARTS[part].meal : `${PARTS[part].other} ${isTooLight ? 'visit' : outing}`;
     return [words, category === 'date_night' && 'for two', scene].filter(Boolean).join(' ');
 }
 

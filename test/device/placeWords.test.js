@@ -133,6 +133,7 @@ test('a headline names the outing that a place makes at this hour, in its settin
         ['gastropub fireplace', 'feed_me', 12, 'Lunch by the fireplace'],
         ['restaurant on_square', 'night_moves', 20, 'An evening drink on the square'],
         ['park has:woods', 'touch_grass', 8, 'A morning stroll through the woods'],
+        ['park solemn has:art', 'touch_grass', 15, 'An afternoon stroll past outdoor art'],
         ['statue solemn in_park', 'get_weird', 15, 'An afternoon visit in the park'],
     ];
     for (const [types, category, hour, headline] of CASES)
