@@ -148,7 +148,6 @@ export default {
         visitMinutes: 60,
         nouns: ['pub', 'pints'],
         resembles: 'pub',
-        canBeRomantic: true,
     },
     pub: {
         label: 'Pub',

@@ -144,7 +144,7 @@ export default {
         usualHours: [7, 20],
         suits: ['morning', 'lunch', 'afternoon'],
         knownBy: 'cuisine',
-        ifUnexplained: 0.5,
+        ifUnexplained: 0.35,
         canBeRomantic: true,
     },
     casual_restaurant: {

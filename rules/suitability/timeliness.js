@@ -20,9 +20,13 @@ const IN_SEASON = {
 const SIGHTSEEING = ['get_weird', 'big_brain'];
 const SIGHTS_OPEN = { from: 10, until: 18 };
 
-// The appeal that makes a place worth going out for at an odd hour, and how near one in the open air must be.
-const LEAST_APPEAL = { indoors: 0.03, openAir: 0.08, openAirLate: 0.45 * OUT_LATE };
-const ODD_HOUR_REACH_M = 2000;
+// What makes a place worth going out for at an odd hour. A facade or a monument must be remarkable to stand in for a museum.
+const WORTH_IT = {
+    indoors: { appeal: 0.03, withinM: 3000 },
+    openAir: { appeal: 0.08, withinM: 2000 },
+    facade: { appeal: 0.4, withinM: 2000 },
+    late: { appeal: 0.45 * OUT_LATE, withinM: 2000 },
+};
 
 /** Late at night a pub's kitchen has shut though its door has not. */
 const isKitchenShut = (place, category, part) =>
@@ -69,19 +73,23 @@ export function timeliness(place, category, moment, isKnownOpen) {
     );
 }
 
+/** The odd hours are those when the museums are shut, and in the open air the dark, or the cold for a date. */
+function barAtOddHour(place, category, { part, hour, isDark, season }) {
+    const isAfterHours = SIGHTSEEING.includes(category) && (hour < SIGHTS_OPEN.from || hour >= SIGHTS_OPEN.until);
+    if (!isOpenAir(place)) return isAfterHours ? WORTH_IT.indoors : null;
+    if (isAfterHours && category === 'big_brain') return WORTH_IT.facade;
+    if (part === 'late' && (isAfterHours || isDark)) return WORTH_IT.late;
+    return isAfterHours || isDark || (category === 'date_night' && season === 'cold') ? WORTH_IT.openAir : null;
+}
+
 /**
  * Whether it is dealt only to a player who has been told that most places are shut. It is usually shut itself, or is too
- * dark, slight or far for an odd hour: any sight once the museums have shut, and the open air in the dark or for a date
- * in the cold.
+ * dark, slight or far for an odd hour.
  */
 export function isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }) {
-    const { part, hour, isDark, season } = moment;
-    if (!isKnownOpen && (isUsuallyShut(place, moment) || isKitchenShut(place, category, part))) return true;
-    const isAfterHours = SIGHTSEEING.includes(category) && (hour < SIGHTS_OPEN.from || hour >= SIGHTS_OPEN.until);
-    if (!isOpenAir(place)) return isAfterHours && appeal < LEAST_APPEAL.indoors;
-    const isOddHour = isAfterHours || isDark || (category === 'date_night' && season === 'cold');
-    const least = part === 'late' ? LEAST_APPEAL.openAirLate : LEAST_APPEAL.openAir;
-    return isOddHour && (appeal < least || distanceM > ODD_HOUR_REACH_M);
+    if (!isKnownOpen && (isUsuallyShut(place, moment) || isKitchenShut(place, category, moment.part))) return true;
+    const bar = barAtOddHour(place, category, moment);
+    return Boolean(bar) && (appeal < bar.appeal || distanceM > bar.withinM);
 }
 
 const TIMELY_TRAITS = ['lit', 'in_park', 'ticketed', ...MAKES_BREAKFAST, ...Object.keys(HOURS_TRAITS)];

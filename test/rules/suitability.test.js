@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { candidatesIn } from '../../rules/deck/candidates.js';
 import { momentAt } from '../../rules/moment.js';
-import { countsOf, deal, decksOf, hoursAfterNoon, many, openUntil, shareOf } from '../support/deckPool.js';
+import { countsOf, deal, decksOf, hoursAfterNoon, many, openUntil, requestOf, shareOf } from '../support/deckPool.js';
 
 const CUISINES = 'thai greek sushi ramen tapas french indian steak'.split(' ');
 const at = (hour, category = 'feed_me') => ({ category, nowMs: hoursAfterNoon(hour - 12) });
@@ -210,6 +211,13 @@ test('once the museums have shut, a sight has to be worth the trip though it is 
     ];
     const slightAt = (hour) => countsOf('slight', decksOf(places, at(hour, 'get_weird')));
     assert.deepEqual([slightAt(15), slightAt(19)], [[4], [0]]);
+});
+
+test('facades fill Big Brain by day, and make no game of it before the museums open', () => {
+    const facades = many(4, 'facade', { types: ['landmark', 'famous'] });
+    const isGameAt = (hour) =>
+        candidatesIn(facades, requestOf(at(hour, 'big_brain'))).every((one) => !one.isLastResort);
+    assert.deepEqual([8.5, 14].map(isGameAt), [false, true]);
 });
 
 test('late at night, a pub with no hours is no kitchen', () => {
