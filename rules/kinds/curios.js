@@ -23,7 +23,7 @@ export default {
         worth: 0.9,
         afterDark: 'unlit',
         outing: 'climb',
-        ifUnexplained: 0.3,
+        ifUnexplained: 0.1,
     },
     old_aircraft: {
         label: 'Retired aircraft',

@@ -135,7 +135,6 @@ export default {
         worth: 1.2,
         resembles: 'pub',
         visitMinutes: 45,
-        canBeRomantic: true,
         needsWarmth: true,
     },
     gastropub: {

@@ -9,7 +9,7 @@ export default {
         visitMinutes: 75,
         suits: ['lunch', 'afternoon', 'evening', 'late'],
         outing: 'game',
-        worth: 0.5,
+        worth: 0.3,
         ifUnexplained: 0.4,
     },
     arcade: {
@@ -57,6 +57,7 @@ export default {
         isRomantic: true,
         visitMinutes: 90,
         outing: 'soak',
+        needsWarmth: true,
     },
     maze: {
         label: 'Maze',

@@ -252,6 +252,6 @@ export default {
         isSprawling: true,
         afterDark: 'unlit',
         visitMinutes: 30,
-        ifUnexplained: 0.4,
+        ifUnexplained: 0.2,
     },
 };
