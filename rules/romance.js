@@ -18,7 +18,7 @@ const ANY_PARK = 0.4;
 const has = ({ types }, traits) => types.some((type) => traits.test(type));
 // Coffee and cake are casual too, but make a date where a kebab does not.
 const isQuickMeal = ({ isCasual, suits }) => isCasual && (suits?.includes('evening') ?? true);
-const isRomantic = (place) => kindOf(place).isRomantic || specialitiesOf(place)[0]?.isRomantic;
+const hasRomanticSpeciality = (place) => Boolean(specialitiesOf(place)[0]?.isRomantic);
 
 /** Whether a place can be a date though its kind is none: a café or bar, a park with a setting, or an art museum. */
 export function canBeDate(place) {
@@ -26,14 +26,14 @@ export function canBeDate(place) {
     if (place.chain || cuisinesOf(place).some(isQuickMeal) || place.types.includes('solemn')) return false;
     if (isVenue) return canBeRomantic;
     const isCharming = has(place, CHARMS) && !(place.areaM2 < ROOM_TO_STROLL_M2);
-    return Boolean(isRomantic(place)) || (canBeRomantic && (has(place, SETTINGS) || isCharming));
+    return hasRomanticSpeciality(place) || (canBeRomantic && (has(place, SETTINGS) || isCharming));
 }
 
 /** What Date Night multiplies a place's worth by. */
 export function romanceOf(place) {
     const kind = kindOf(place);
     const romance =
-        (isRomantic(place) ? ROMANTIC : 1) *
+        (kind.isRomantic || hasRomanticSpeciality(place) ? ROMANTIC : 1) *
         (has(place, SETTINGS) ? ROMANTIC : 1) *
         (has(place, CHARMS) || has(place, OCCASIONS) || place.priceLevel > 2 ? AN_OCCASION : 1);
     if (kind.canBeRomantic && !kind.isVenue) return romance * ANY_PARK;

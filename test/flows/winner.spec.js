@@ -1,7 +1,14 @@
 import { runScript } from '../support/commands.js';
 import { createPlacesDir, placeRecords } from '../support/placesDir.js';
 import { expect, NOON, test } from './harness.js';
-import { ODD_NAME, ODD_NAMES } from './world.js';
+import { ALWAYS_OPEN, ODD_NAME, ODD_NAMES } from './world.js';
+
+test('a long walk is also offered as a ride', async ({ atFirstPair }) => {
+    const player = await atFirstPair({ at: { ...ALWAYS_OPEN, lng: ALWAYS_OPEN.lng + 0.021 } });
+    await player.pickAll('a', 500);
+    await player.reveal();
+    await expect(player.id('place-chips')).toContainText(/^2\d min walk, [78] by bike/);
+});
 
 test('Directions, Share and a report carry an awkward name intact, and every place opens', async ({ atFirstPair }) => {
     const player = await atFirstPair({ at: ODD_NAMES });

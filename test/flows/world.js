@@ -42,7 +42,7 @@ export const WORLD = [
         ...SEAFRONT,
         categories: ['touch_grass'],
         // Worth going out for at any hour, since the backend runs on the real clock.
-        types: ['promenade', 'beside:sea', 'lit'],
+        types: ['promenade', 'beside:sea', 'lit', 'famous'],
         setting: 'outdoor',
         hours: '24/7',
     }),
