@@ -27,7 +27,7 @@ test('too few spots offers only what can be played now, at no cost', async ({ ar
     const player = await arrive({ frozenAt: NOON, device: { at: SEAFRONT } });
     await player.start('feed_me', player.text('Not enough spots nearby'));
 
-    await expect(player.id(/^try-/)).toHaveText([/Touch Grass/]);
+    await expect(player.id(/^try-/)).toHaveText([/Touch Grass/, /Date Night/]);
     await expect(player.id('games-left')).toHaveText('3 of 3 left');
     await player.press('try-touch_grass');
     await player.carryOnTo();
