@@ -56,6 +56,14 @@ export function usualStateOf(place, { hour, weekday }) {
 
 export const isUsuallyShut = (place, moment) => usualStateOf(place, moment) === 'shut';
 
+/** Late at night a pub's kitchen has shut though its door has not. */
+export const isKitchenShut = (place, { part }) =>
+    part === 'late' && kindOf(place).categories[0] === 'night_moves' && !place.types.includes('open_late');
+
+/** Whether places like it are mostly shut for what a category comes for. */
+export const isUsuallyShutFor = (place, category, moment) =>
+    isUsuallyShut(place, moment) || (category === 'feed_me' && isKitchenShut(place, moment));
+
 /** True when a place's hours are unknown, and places like it are mostly shut at its own time of day. */
 export function isLikelyShut(place, nowMs) {
     return openStatus(place, nowMs) === 'unknown' && isUsuallyShut(place, momentAt(place, nowMs));

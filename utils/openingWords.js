@@ -3,7 +3,7 @@ import { closesAt, openStatus } from '../rules/hours.js';
 import { kindOf } from '../rules/kinds.js';
 import { isUnlit, sunsetAt } from '../rules/openAir.js';
 import { localHour, momentAt } from '../rules/moment.js';
-import { isLikelyShut, keepsHoursFor, usualStateOf } from '../rules/usualHours.js';
+import { isKitchenShut, isLikelyShut, keepsHoursFor, usualStateOf } from '../rules/usualHours.js';
 import { clockTime, phoneTime } from './time.js';
 
 const OWN_HOURS_NOTES = { morning: 'It is known for its early start.', late: 'On most nights it runs past midnight.' };
@@ -40,6 +40,9 @@ export function openingWords({ place, card }, phoneMs) {
     // Once the spans have run out, a place's own listed hours say more than its kind's.
     if (isLikelyShut(place, phoneMs) && (card.usuallyShut || !place.hoursText)) {
         return { status: 'likelyShut', text: 'Usually shut now' };
+    }
+    if (card.usuallyShut && isKitchenShut(place, momentAt(place, nowMs))) {
+        return { status: 'likelyShut', text: 'Kitchen usually shut now' };
     }
     return place.hoursText === null && !isGateless(place) ? { status, text: 'No hours listed' } : null;
 }

@@ -29,7 +29,7 @@ function journeyChip(entrant, view) {
 export default function PlaceChips({ entrant, view }) {
     const opening = openingWords(entrant, view.nowMs);
     const light = lightWords(entrant.place, view.nowMs);
-    const note = usualHoursNote(entrant.place, view.nowMs);
+    const note = opening?.status !== 'likelyShut' && usualHoursNote(entrant.place, view.nowMs);
     const chips = [
         journeyChip(entrant, view),
         opening && { label: opening.text, hue: STATUS_HUES[opening.status] },

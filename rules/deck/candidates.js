@@ -9,7 +9,7 @@ import { hasAll, reachOf } from '../mustHaves.js';
 import { nearness, timeWellSpent } from '../suitability/journey.js';
 import { meritOf } from '../suitability/merit.js';
 import { isLastResort, timeliness } from '../suitability/timeliness.js';
-import { isUsuallyShut } from '../usualHours.js';
+import { isUsuallyShutFor } from '../usualHours.js';
 import { groupByChain } from './chains.js';
 
 // Most kitchens will do for a meal, but an outing has to repay the effort.
@@ -42,7 +42,7 @@ export function candidatesIn(places, { origin, category, nowMs, mustHaves, hidde
             distanceM,
             appeal,
             nearness: nearness(distanceM, category),
-            usuallyShut: !isKnownOpen && isUsuallyShut(place, moment),
+            usuallyShut: !isKnownOpen && isUsuallyShutFor(place, category, moment),
             unlit: isUnlit(place, moment),
             isLastResort: isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }),
         };

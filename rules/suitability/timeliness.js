@@ -1,7 +1,7 @@
 // How well a place suits a moment (moment.js).
 import { kindOf, specialitiesOf, varietyOf } from '../kinds.js';
 import { isOpenAir, isUnlit, lightOf } from '../openAir.js';
-import { HOURS_TRAITS, isUsuallyShut, keepsHoursFor, usualStateOf } from '../usualHours.js';
+import { HOURS_TRAITS, isKitchenShut, isUsuallyShutFor, keepsHoursFor, usualStateOf } from '../usualHours.js';
 
 const MAKES_BREAKFAST = ['breakfast', 'cuisine:breakfast', 'opens_early'];
 const WRONG_TIME_OF_DAY = 0.002;
@@ -28,17 +28,10 @@ const WORTH_IT = {
     late: { appeal: 0.45 * OUT_LATE, withinM: 2000 },
 };
 
-/** Late at night a pub's kitchen has shut though its door has not. */
-const isKitchenShut = (place, category, part) =>
-    part === 'late' &&
-    category === 'feed_me' &&
-    kindOf(place).categories[0] === 'night_moves' &&
-    !place.types.includes('open_late');
-
 function suits(place, category, part) {
     const kind = kindOf(place);
     if (part === 'morning' && MAKES_BREAKFAST.some((trait) => place.types.includes(trait))) return true;
-    if (isKitchenShut(place, category, part)) return false;
+    if (category === 'feed_me' && isKitchenShut(place, { part })) return false;
     if (part === 'afternoon' && category === 'date_night' && kind.id === 'restaurant') return false;
     const byDish = specialitiesOf(place)[0]?.suits?.includes(part);
     const byKind = kind.suits.includes(part);
@@ -87,7 +80,7 @@ function barAtOddHour(place, category, { part, hour, isDark, season }) {
  * dark, slight or far for an odd hour.
  */
 export function isLastResort(place, category, moment, { isKnownOpen, distanceM, appeal }) {
-    if (!isKnownOpen && (isUsuallyShut(place, moment) || isKitchenShut(place, category, moment.part))) return true;
+    if (!isKnownOpen && isUsuallyShutFor(place, category, moment)) return true;
     const bar = barAtOddHour(place, category, moment);
     return Boolean(bar) && (appeal < bar.appeal || distanceM > bar.withinM);
 }

@@ -179,6 +179,15 @@ test('in the cold season, a page makes nothing of flower beds or seats outside',
     assert.equal(wordsIn(0), 'An afternoon stroll through the woods,Park');
 });
 
+test("a pub that was dealt as a late meal keeps its card's warning on its page", () => {
+    const place = { ...MUSEUM, lat: 35, types: ['gastropub'] };
+    const textOf = (usuallyShut, hour) => openingWords({ place, card: { usuallyShut } }, inTokyo(hour)).text;
+    assert.deepEqual(
+        [textOf(true, 22.25), textOf(false, 22.25), textOf(true, 20)],
+        ['Kitchen usually shut now', 'No hours listed', 'No hours listed'],
+    );
+});
+
 test('the details leave out the fact in the headline, and those that do not hold at this hour', () => {
     const detailsAt = (hour) => pageOf('park has:pond has:cafe has:benches', 'touch_grass', hour).details.join();
     assert.deepEqual([12, 21].map(detailsAt), ['Park,Café,Benches', 'Park,Benches']);

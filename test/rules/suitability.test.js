@@ -224,6 +224,10 @@ test('late at night, a pub with no hours is no kitchen', () => {
     const places = [...ofKinds('pub', 'gastropub'), ...many(4, 'meal', openUntil(14))];
     const pubsAt = (hour) => countsOf('pub', decksOf(places, at(hour)));
     assert.deepEqual([pubsAt(20), pubsAt(22.25)], [[4], [0]]);
+
+    const marksIn = (category) =>
+        deal(ofKinds('pub', 'gastropub'), at(22.25, category)).map((card) => card.usuallyShut);
+    assert.deepEqual(['feed_me', 'night_moves'].map(marksIn), [Array(4).fill(true), Array(4).fill(false)]);
 });
 
 test('an afternoon date is a coffee or a stroll, and an evening one may be dinner', () => {
